@@ -1,0 +1,40 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@sentry',
+  '@shopify/flash-list',
+  'expo',
+  '@expo',
+  '@reduxjs/toolkit',
+  'react-redux',
+  'immer',
+  'marked',
+  'github-slugger',
+  'standard-navigation',
+];
+
+const common = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/server/.venv', '<rootDir>/build'],
+  transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],
+};
+
+const NATIVE_TESTS = '**/*.native.test.ts?(x)';
+const RULE_TESTS = '<rootDir>/lib/**/*.test.ts';
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    // The rules in lib/ are free of React Native, so they skip its slow test environment.
+    { ...common, displayName: 'rules', testMatch: [RULE_TESTS] },
+    {
+      ...common,
+      displayName: 'ios',
+      preset: 'jest-expo/ios',
+      testMatch: ['**/*.test.ts?(x)'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/lib/'],
+    },
+    { ...common, displayName: 'android', preset: 'jest-expo/android', testMatch: [NATIVE_TESTS] },
+  ],
+};
