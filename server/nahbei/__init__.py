@@ -1,0 +1,1 @@
+"""The Nahbei API server."""
