@@ -1,0 +1,148 @@
+import { createCipheriv, createDecipheriv, randomBytes, randomUUID } from 'node:crypto';
+
+import { selectPendingReminders } from '@/services/device/reminderSelection';
+import type {
+  AppStatus,
+  Cipher,
+  DeviceAdapters,
+  ExportedFile,
+  PermissionStatus,
+  PositionResult,
+  ScheduledReminder,
+} from '@/services/device/types';
+
+import { FakeDateTimePicker, FakePinMap } from './fakeComponents';
+
+const NONCE_LENGTH = 12;
+const TAG_LENGTH = 16;
+
+const nodeCipher: Cipher = {
+  generateKey: async () => randomBytes(32).toString('base64'),
+  async importKey(encodedKey) {
+    const key = Buffer.from(encodedKey, 'base64');
+    return {
+      async encrypt(plaintext, associatedData) {
+        const nonce = randomBytes(NONCE_LENGTH);
+        const cipher = createCipheriv('aes-256-gcm', key, nonce).setAAD(Buffer.from(associatedData));
+        const parts = [nonce, cipher.update(plaintext, 'utf8'), cipher.final(), cipher.getAuthTag()];
+        return Buffer.concat(parts).toString('base64');
+      },
+      async decrypt(ciphertext, associatedData) {
+        const bytes = Buffer.from(ciphertext, 'base64');
+        const decipher = createDecipheriv('aes-256-gcm', key, bytes.subarray(0, NONCE_LENGTH))
+          .setAAD(Buffer.from(associatedData))
+          .setAuthTag(bytes.subarray(-TAG_LENGTH));
+        const parts = [decipher.update(bytes.subarray(NONCE_LENGTH, -TAG_LENGTH)), decipher.final()];
+        return Buffer.concat(parts).toString('utf8');
+      },
+    };
+  },
+};
+
+function createInMemoryStore() {
+  const items = new Map<string, string>();
+  return {
+    items,
+    getItem: async (key: string) => items.get(key) ?? null,
+    setItem: async (key: string, value: string) => void items.set(key, value),
+    removeItem: async (key: string) => void items.delete(key),
+    getAllKeys: async () => [...items.keys()],
+    multiGet: async (keys: readonly string[]) => keys.map((key) => [key, items.get(key) ?? null] as const),
+    multiRemove: async (keys: readonly string[]) => keys.forEach((key) => items.delete(key)),
+    clear: async () => items.clear(),
+  };
+}
+
+function createEmitter<Value>() {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    emit: (value: Value) => listeners.forEach((listener) => listener(value)),
+    addListener(listener: (value: Value) => void) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}
+
+function createFakeNetwork() {
+  const emitter = createEmitter<boolean>();
+  let isCurrentlyOnline = true;
+  return {
+    setOnline(isOnline: boolean) {
+      isCurrentlyOnline = isOnline;
+      emitter.emit(isOnline);
+    },
+    addListener(listener: (isOnline: boolean) => void) {
+      listener(isCurrentlyOnline);
+      return emitter.addListener(listener);
+    },
+  };
+}
+
+function createFakeNotifications() {
+  const taps = createEmitter<string>();
+  const notifications = {
+    permission: 'undetermined' as PermissionStatus,
+    pendingReminders: [] as ScheduledReminder[],
+    tap: taps.emit,
+    addTapListener: taps.addListener,
+    getPermission: async () => notifications.permission,
+    async requestPermission() {
+      if (notifications.permission === 'undetermined') notifications.permission = 'granted';
+      return notifications.permission;
+    },
+    async replaceReminders(reminders: readonly ScheduledReminder[]) {
+      notifications.pendingReminders = selectPendingReminders(reminders, new Date());
+    },
+    getPushToken: async () =>
+      notifications.permission === 'granted' ? { platform: 'ios' as const, token: 'fake-push-token' } : null,
+  };
+  return notifications;
+}
+
+/**
+ * In-memory adapters. Inspect `keyValueStore.items`, `notifications.pendingReminders` or any `jest.fn`, and
+ * drive them with `network.setOnline`, `appState.setStatus` and `notifications.tap`.
+ */
+export function createFakeAdapters() {
+  const appStatuses = createEmitter<AppStatus>();
+  return {
+    secureStore: createInMemoryStore(),
+    keyValueStore: createInMemoryStore(),
+    cipher: { ...nodeCipher },
+    createUuid: (): string => randomUUID(),
+    deviceName: 'Test phone',
+    files: {
+      shareFile: jest.fn(async (_file: ExportedFile) => {}),
+      saveFile: jest.fn(async (_file: ExportedFile): Promise<'saved' | 'cancelled'> => 'saved'),
+      deleteTemporaryFiles: jest.fn(async () => {}),
+    },
+    shareText: jest.fn(async (_message: string) => {}),
+    DateTimePicker: FakeDateTimePicker,
+    PinMap: FakePinMap,
+    location: {
+      requestPosition: jest.fn(async (): Promise<PositionResult> => ({
+        status: 'granted',
+        coordinates: { latitude: 51.3397, longitude: 12.3731 },
+      })),
+    },
+    haptics: { playTick: jest.fn(), playSuccess: jest.fn() },
+    notifications: createFakeNotifications(),
+    appLock: {
+      isAvailable: jest.fn(async () => true),
+      authenticate: jest.fn(async (): Promise<'success' | 'failed' | 'unavailable'> => 'success'),
+      setPreviewHidden: jest.fn(async (_isHidden: boolean) => {}),
+    },
+    network: createFakeNetwork(),
+    appState: { addListener: appStatuses.addListener, setStatus: appStatuses.emit },
+    locale: { getLanguageCodes: jest.fn(() => ['de']) },
+    browser: {
+      openUrl: jest.fn(async (_url: string) => {}),
+      callPhoneNumber: jest.fn(async (_phoneNumber: string) => {}),
+      openSystemSettings: jest.fn(async () => {}),
+    },
+    crashReporter: { isAvailable: true, setEnabled: jest.fn(), reportError: jest.fn() },
+  } satisfies DeviceAdapters;
+}
+
+export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
