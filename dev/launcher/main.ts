@@ -1,0 +1,73 @@
+import { type DemoLogin, fetchDemoLogins, startApiServer } from './apiServer';
+import { CommandError, runMain } from './commandError';
+import { startExpoCommand } from './expo';
+import { LOOPBACK_HOST } from './network';
+import { type LauncherOptions, parseLauncherOptions } from './options';
+import { waitUntilResponding } from './processes';
+import { createMetroBundleSource } from '../previewServer/bundleSources';
+import { startPreviewServer } from '../previewServer/previewServer';
+
+const services: { stop: () => Promise<void> }[] = [];
+
+async function stopServices(): Promise<void> {
+  await Promise.all(services.map((service) => service.stop()));
+}
+
+function printSummary(options: LauncherOptions, apiUrl: string, logins: DemoLogin[]): void {
+  const phoneHint = options.isOnLan
+    ? `open http://${options.publicHost}:${options.metroPort} in the development build`
+    : 'restart with: npm run dev -- --lan';
+  const loginLines = logins.map(
+    ({ name, role, email, password }) => `  ${name} (${role}): ${email} / ${password}`,
+  );
+  console.log(`
+Nahbei is running. Ctrl-C stops it.
+
+  Preview   http://${LOOPBACK_HOST}:${options.previewPort}  (the first load takes about a minute)
+  API       ${apiUrl}/docs
+  Mailbox   ${apiUrl}/dev/mailbox
+  Phone     ${phoneHint}
+
+Demo logins
+${loginLines.join('\n')}
+`);
+}
+
+/** Starts every service and resolves when Metro ends, which handles Ctrl-C itself in a terminal. */
+async function runServices(options: LauncherOptions): Promise<void> {
+  const publicApiUrl = `http://${options.publicHost}:${options.apiPort}`;
+
+  console.log('Preparing the database and starting the API …');
+  const api = startApiServer(options.bindHost, options.apiPort, options.apiFlags);
+  services.push(api);
+  await api.waitUntilReady();
+  api.child.stdout?.pipe(process.stdout);
+  api.child.stderr?.pipe(process.stderr);
+
+  const metroUrl = `http://localhost:${options.metroPort}`;
+  const metro = startExpoCommand(['start', '--port', `${options.metroPort}`], {
+    variables: { EXPO_PUBLIC_API_URL: publicApiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: options.publicHost },
+    stdio: 'inherit',
+  });
+  services.push(metro);
+  await waitUntilResponding(metro, `${metroUrl}/status`);
+
+  const bundleSource = createMetroBundleSource(metroUrl);
+  services.push(await startPreviewServer({ port: options.previewPort, apiUrl: api.url, bundleSource }));
+  printSummary(options, publicApiUrl, await fetchDemoLogins(api.url));
+
+  const apiFailure = api.exit.then((exitCode) => {
+    throw new CommandError(`The API ended with exit code ${exitCode}.`);
+  });
+  await Promise.race([metro.exit, apiFailure]);
+}
+
+runMain(async () => {
+  const options = await parseLauncherOptions(process.argv.slice(2));
+  const interruption = new Promise((resolve) => {
+    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+      process.on(signal, resolve);
+    }
+  });
+  await Promise.race([runServices(options), interruption]).finally(stopServices);
+});
