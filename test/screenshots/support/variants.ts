@@ -1,0 +1,75 @@
+import type { Page } from '@playwright/test';
+
+/** Changes how the open screen is shown and returns the function that undoes the change. */
+type ApplyVariant = (page: Page) => Promise<() => Promise<unknown>>;
+
+const NARROW_VIEWPORT = { width: 320, height: 568 };
+const LARGE_TEXT_SCALE = 2;
+
+export async function resizeViewport(page: Page, size: { width?: number; height: number }) {
+  const originalSize = page.viewportSize()!;
+  await page.setViewportSize({ ...originalSize, ...size });
+  return () => page.setViewportSize(originalSize);
+}
+
+async function applyDarkScheme(page: Page) {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  return () => page.emulateMedia({ colorScheme: 'light' });
+}
+
+async function applyEnglish(page: Page) {
+  const setLanguage = (language: 'de' | 'en') =>
+    page.evaluate(async (code) => void (await window.nahbeiPreview.setLanguage(code)), language);
+  await setLanguage('en');
+  return () => setLanguage('de');
+}
+
+/** React Native for Web has no font scale, so the text is scaled here. As on a phone, icons and the tab bar are not. */
+async function applyLargeText(page: Page) {
+  const styleSheet = await page.evaluateHandle((scale) => {
+    const isScalable = (element: Element) =>
+      element.matches('input, textarea') ||
+      [...element.childNodes].some((node) => node instanceof Text && /[^\s\p{Private_Use}]/u.test(node.data));
+    const elements = [...document.body.querySelectorAll<HTMLElement>(':not([role="tablist"]:has(a) *)')];
+    const rules = elements.filter(isScalable).map((element, index) => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      element.dataset.scaledText = `${index}`;
+      return `[data-scaled-text="${index}"] {
+        font-size: calc(${fontSize} * ${scale}) !important;
+        line-height: calc(${lineHeight} * ${scale}) !important;
+      }`;
+    });
+    return document.head.appendChild(
+      Object.assign(document.createElement('style'), { textContent: rules.join('') }),
+    );
+  }, LARGE_TEXT_SCALE);
+
+  return () =>
+    styleSheet.evaluate((element) => {
+      element.remove();
+      document
+        .querySelectorAll('[data-scaled-text]')
+        .forEach((text) => text.removeAttribute('data-scaled-text'));
+    });
+}
+
+const VARIANTS: Record<string, ApplyVariant> = {
+  default: async () => async () => {},
+  narrow: (page) => resizeViewport(page, NARROW_VIEWPORT),
+  dark: applyDarkScheme,
+  'large-text': applyLargeText,
+  english: applyEnglish,
+};
+
+/** Returns the variants that SCREENSHOT_VARIANTS names: a comma-separated list, or "all". */
+export function getSelectedVariants(): { name: string; apply: ApplyVariant }[] {
+  const selection = process.env.SCREENSHOT_VARIANTS ?? 'default';
+  const names = selection === 'all' ? Object.keys(VARIANTS) : selection.split(',');
+  return names.map((name) => {
+    const apply = VARIANTS[name];
+    if (!apply) {
+      throw new Error(`SCREENSHOT_VARIANTS accepts all, ${Object.keys(VARIANTS).join(', ')}; got "${name}".`);
+    }
+    return { name, apply };
+  });
+}
