@@ -1,5 +1,6 @@
 import { createCipheriv, createDecipheriv, randomBytes, randomUUID } from 'node:crypto';
 
+import { createEmitter } from '@/dev/adapters/emitter';
 import { selectPendingReminders } from '@/services/device/reminderSelection';
 import type {
   AppStatus,
@@ -50,17 +51,6 @@ function createInMemoryStore() {
     multiGet: async (keys: readonly string[]) => keys.map((key) => [key, items.get(key) ?? null] as const),
     multiRemove: async (keys: readonly string[]) => keys.forEach((key) => items.delete(key)),
     clear: async () => items.clear(),
-  };
-}
-
-function createEmitter<Value>() {
-  const listeners = new Set<(value: Value) => void>();
-  return {
-    emit: (value: Value) => listeners.forEach((listener) => listener(value)),
-    addListener(listener: (value: Value) => void) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
   };
 }
 
