@@ -18,6 +18,7 @@ import { fakeAppLock } from './fakeAppLock';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { createFakeNotifications } from './fakeNotifications';
 import { FakePinMap } from './FakePinMap';
+import { installFontScale } from './fontScale';
 import { readPreviewSetting } from './previewControls';
 
 const SECURE_STORE_PREFIX = 'secureStore/';
@@ -89,6 +90,7 @@ export function createBrowserAdapters(): DeviceAdapters {
     crashReports: [],
     tapNotification: notificationTaps.emit,
     setAppStatus: appStatuses.emit,
+    setFontScale: installFontScale(Number(readPreviewSetting('fontScale')) || 1),
     setLanguage: (language) => i18next.changeLanguage(language),
   };
 

@@ -8,6 +8,7 @@ export interface PreviewControls {
   crashReports: unknown[];
   tapNotification(linkPath: string): void;
   setAppStatus(status: AppStatus): void;
+  setFontScale(scale: number): void;
   setLanguage(language: 'de' | 'en'): Promise<unknown>;
 }
 

@@ -1,0 +1,95 @@
+import type { ExpoConfig } from 'expo/config';
+
+// Native resources are built before the JavaScript theme exists, so they repeat its colours.
+const PRIMARY_COLOR = '#1B7350';
+const DARK_PRIMARY_COLOR = '#7FD3AA';
+const BACKGROUND_COLOR = '#EDF2EA';
+const DARK_BACKGROUND_COLOR = '#131A16';
+
+const PERMISSION_TEXTS = {
+  de: {
+    NSLocationWhenInUseUsageDescription:
+      'Nahbei zeigt Ihren Standort auf der Karte der Anbieter. Er wird nicht gespeichert und nicht an uns gesendet.',
+    NSFaceIDUsageDescription: 'Mit Face ID öffnen nur Sie Nahbei.',
+  },
+  en: {
+    NSLocationWhenInUseUsageDescription:
+      'Nahbei shows your position on the provider map. It is not stored and not sent to us.',
+    NSFaceIDUsageDescription: 'With Face ID, only you can open Nahbei.',
+  },
+};
+
+// Expo's template and the libraries declare these, and the app uses none of them.
+const BLOCKED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_BACKGROUND_LOCATION',
+  'android.permission.DETECT_SCREEN_CAPTURE',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.READ_MEDIA_IMAGES',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+];
+
+const applicationId = process.env.APP_ID || 'org.nahbei.app';
+const buildNumber = Number(process.env.APP_BUILD_NUMBER || 1);
+const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+
+const config: ExpoConfig = {
+  name: 'Nahbei',
+  slug: 'nahbei',
+  scheme: 'nahbei',
+  version: '0.1.0',
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  primaryColor: PRIMARY_COLOR,
+  icon: './assets/icon.png',
+  locales: { de: { ios: PERMISSION_TEXTS.de }, en: { ios: PERMISSION_TEXTS.en } },
+  ios: {
+    bundleIdentifier: applicationId,
+    buildNumber: String(buildNumber),
+    supportsTablet: true,
+    infoPlist: { CFBundleDevelopmentRegion: 'de' },
+  },
+  android: {
+    package: applicationId,
+    versionCode: buildNumber,
+    allowBackup: false,
+    blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: PRIMARY_COLOR,
+    },
+  },
+  extra: { hasGoogleMapsKey: Boolean(googleMapsApiKey) },
+  plugins: [
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 128,
+        backgroundColor: BACKGROUND_COLOR,
+        dark: { image: './assets/splash-icon.png', backgroundColor: DARK_BACKGROUND_COLOR },
+      },
+    ],
+    ['expo-localization', { supportedLocales: ['de', 'en'] }],
+    ['expo-secure-store', { faceIDPermission: PERMISSION_TEXTS.de.NSFaceIDUsageDescription }],
+    ['expo-local-authentication', { faceIDPermission: PERMISSION_TEXTS.de.NSFaceIDUsageDescription }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: PERMISSION_TEXTS.de.NSLocationWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: PRIMARY_COLOR }],
+    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
+    ['./plugins/withAsyncStorageSize', { sizeInMegabytes: 100 }],
+    ['./plugins/withAndroidAccentColor', { light: PRIMARY_COLOR, dark: DARK_PRIMARY_COLOR }],
+    './plugins/withoutFirebaseAutoInit',
+  ],
+};
+
+export default config;
