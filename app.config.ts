@@ -22,7 +22,6 @@ const PERMISSION_TEXTS = {
 // Expo's template and the libraries declare these, and the app uses none of them.
 const BLOCKED_ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_BACKGROUND_LOCATION',
-  'android.permission.DETECT_SCREEN_CAPTURE',
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.READ_MEDIA_IMAGES',
   'android.permission.SYSTEM_ALERT_WINDOW',
@@ -38,7 +37,7 @@ const config: ExpoConfig = {
   slug: 'nahbei',
   scheme: 'nahbei',
   version: '0.1.0',
-  orientation: 'default',
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   primaryColor: PRIMARY_COLOR,
   icon: './assets/icon.png',
@@ -47,7 +46,10 @@ const config: ExpoConfig = {
     bundleIdentifier: applicationId,
     buildNumber: String(buildNumber),
     supportsTablet: true,
-    infoPlist: { CFBundleDevelopmentRegion: 'de' },
+    infoPlist: {
+      CFBundleDevelopmentRegion: 'de',
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: applicationId,
