@@ -1,0 +1,1 @@
+"""Development tooling and stand-ins. The product works without this package."""

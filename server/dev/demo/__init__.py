@@ -1,0 +1,1 @@
+"""Demo data, dated relative to the development clock."""

@@ -1,0 +1,30 @@
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from nahbei.accounts.access_tokens import AuthenticatedUser, authenticate_access_token
+from nahbei.accounts.errors import HealthConsentRequiredError
+from nahbei.core.dependencies import Context, DatabaseSession
+
+BearerCredentials = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
+
+
+def get_current_user(
+    credentials: BearerCredentials, session: DatabaseSession, context: Context
+) -> AuthenticatedUser:
+    return authenticate_access_token(
+        session,
+        access_token=credentials.credentials,
+        now=context.adapters.clock.get_now(),
+        settings=context.settings,
+    )
+
+
+CurrentUser = Annotated[AuthenticatedUser, Depends(get_current_user)]
+
+
+def require_health_consent(user: AuthenticatedUser) -> None:
+    """Refuse the request unless `user` has given the health consent."""
+    if not user.has_health_consent:
+        raise HealthConsentRequiredError

@@ -1,0 +1,3 @@
+from nahbei.core.feature import Feature
+
+feature = Feature()

@@ -1,0 +1,66 @@
+"""Helpers for the commands of the `nahbei` command line."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from typing import TypeVar
+
+from pydantic import ValidationError
+from sqlalchemy import Engine
+from sqlalchemy.exc import OperationalError
+from sqlmodel import Session
+
+from nahbei.core.database import create_database_engine, create_session
+from nahbei.core.settings import DatabaseSettings
+
+SettingsType = TypeVar("SettingsType", bound=DatabaseSettings)
+
+ACCESS_DENIED_ERROR_NUMBERS = {1044, 1045, 1698}
+UNKNOWN_DATABASE_ERROR_NUMBER = 1049
+
+
+def load_settings(settings_class: type[SettingsType]) -> SettingsType:
+    """Read `settings_class` from the environment, or exit with one line that names each fault."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        faults = [
+            f"{'__'.join(map(str, detail['loc'])).upper()} {detail['msg']}".strip()
+            for detail in error.errors()
+        ]
+        raise SystemExit(f"Invalid settings (see .env.example): {'; '.join(faults)}") from None
+
+
+def verify_connection(engine: Engine) -> None:
+    """Connect once, or exit with one line that names the fix."""
+    try:
+        engine.connect().close()
+    except OperationalError as error:
+        error_number = error.orig.args[0] if error.orig else None
+        url = engine.url
+        if error_number in ACCESS_DENIED_ERROR_NUMBERS:
+            fix = (
+                f"MySQL refused the login of '{url.username}'. Create a user as .env.example "
+                "shows, and set DATABASE_URL in .env."
+            )
+        elif error_number == UNKNOWN_DATABASE_ERROR_NUMBER:
+            fix = f"The database '{url.database}' does not exist. Create it or change DATABASE_URL."
+        else:
+            fix = (
+                f"MySQL is not reachable at {url.host}:{url.port or 3306}. Start it, or set "
+                "DATABASE_URL in .env."
+            )
+        raise SystemExit(fix) from None
+
+
+def connect_database() -> Engine:
+    """Return a verified engine for DATABASE_URL. It cannot use encrypted columns."""
+    engine = create_database_engine(load_settings(DatabaseSettings).database_url)
+    verify_connection(engine)
+    return engine
+
+
+@contextmanager
+def open_content_transaction() -> Iterator[Session]:
+    """Yield a session for content tables, which needs no setting but DATABASE_URL."""
+    with create_session(connect_database()) as session, session.begin():
+        yield session

@@ -1,0 +1,34 @@
+"""Builds the FastAPI application."""
+
+from fastapi import FastAPI
+
+from nahbei.core.adapters import Adapters, AppContext
+from nahbei.core.error_handlers import ApiError, register_error_handlers
+from nahbei.core.settings import Settings
+from nahbei.features import FEATURES
+
+MAX_REQUEST_BYTES = 1_000_000
+
+
+def create_api() -> FastAPI:
+    """Return the routes without settings or adapters, which is enough for the OpenAPI file."""
+    app = FastAPI(
+        title="Nahbei API",
+        version="1.0.0",
+        # The interactive documentation pages would load scripts from a third party.
+        docs=None,
+        max_body_size=MAX_REQUEST_BYTES,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"4XX": {"model": ApiError, "description": "Error"}},
+    )
+    register_error_handlers(app)
+    for feature in FEATURES:
+        for router in feature.routers:
+            app.include_router(router)
+    return app
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    app = create_api()
+    app.state.context = AppContext(settings, adapters)
+    return app
