@@ -20,6 +20,7 @@ const PERMISSION_TEXTS = {
 };
 
 // Expo's template and the libraries declare these, and the app uses none of them.
+// DETECT_SCREEN_CAPTURE must stay: expo-screen-capture needs it at launch on Android 14 and later.
 const BLOCKED_ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_BACKGROUND_LOCATION',
   'android.permission.READ_EXTERNAL_STORAGE',

@@ -14,7 +14,8 @@ function rebuildFrame(frame: StackFrame): StackFrame[] {
       filename: `app:///${bundleName}`,
       function: frame.function?.match(FUNCTION_NAME_PATTERN)?.[0],
       lineno: frame.lineno,
-      colno: frame.colno,
+      // Hermes counts bytecode offsets from 0, and Sentry counts columns from 1.
+      colno: (frame.colno ?? 0) + 1,
       in_app: true,
     },
   ];
@@ -35,7 +36,7 @@ export function rebuildCrashEvent(event: ErrorEvent): ErrorEvent {
     type: undefined,
     event_id: event.event_id,
     timestamp: event.timestamp,
-    platform: event.platform,
+    platform: 'javascript',
     level: event.level,
     release: event.release,
     environment: event.environment,

@@ -16,11 +16,8 @@ export function createCrashReporter({ dsn, release }: { dsn?: string; release: s
       enableAutoSessionTracking: false,
       sendClientReports: false,
       maxBreadcrumbs: 0,
-      defaultIntegrations: [
-        Sentry.reactNativeErrorHandlersIntegration(),
-        Sentry.createReactNativeRewriteFrames(),
-        Sentry.dedupeIntegration(),
-      ],
+      // Without the RewriteFrames integration: it gives every frame the bundle's name, which defeats the allowlist.
+      defaultIntegrations: [Sentry.reactNativeErrorHandlersIntegration(), Sentry.dedupeIntegration()],
       // The global error handlers cannot be removed, so an opt-out takes effect here.
       beforeSend: (event) => (isReportingEnabled ? rebuildCrashEvent(event) : null),
     });

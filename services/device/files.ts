@@ -21,7 +21,7 @@ function findUnusedFileName(directory: Directory, fileName: string): string {
   const usedNames = new Set(directory.list().map((entry) => entry.name));
   let candidate = fileName;
   for (let counter = 2; usedNames.has(candidate); counter += 1) {
-    candidate = fileName.replace(/(\.\w+)?$/, ` (${counter})$1`);
+    candidate = fileName.replace(/(\.\w+)?$/, `-${counter}$1`);
   }
   return candidate;
 }
