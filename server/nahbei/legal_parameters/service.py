@@ -21,11 +21,14 @@ class LegalParameters:
                 return row
         return None
 
-    def get_value(self, code: str, *, on: date) -> int:
+    def get_row(self, code: str, *, on: date) -> LegalParameter:
         row = self.find_row(code, on=on)
         if row is None:
             raise LookupError(f"No legal parameter '{code}' is valid on {on}")
-        return row.value
+        return row
+
+    def get_value(self, code: str, *, on: date) -> int:
+        return self.get_row(code, on=on).value
 
 
 def list_parameter_rows(session: Session) -> Sequence[LegalParameter]:

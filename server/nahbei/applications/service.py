@@ -1,0 +1,155 @@
+from datetime import date, datetime
+from uuid import UUID
+
+from sqlmodel import Session, select
+
+from nahbei.applications.advice_visits import build_advice_visit
+from nahbei.applications.application_deadlines import (
+    calculate_application_deadlines,
+    get_benefit_start,
+)
+from nahbei.applications.deadline_schemas import ApplicationDeadlines
+from nahbei.applications.models import ApplicationKind, CareApplication
+from nahbei.applications.schemas import CareApplicationChanges, CareApplicationPublic, CareTimeline
+from nahbei.applications.validation import validate_application
+from nahbei.core.clock import get_berlin_date
+from nahbei.core.errors import ConflictError, NotFoundError
+from nahbei.legal_parameters.service import get_legal_parameters
+from nahbei.profiles.care_levels import edit_care_level, record_care_level
+from nahbei.profiles.changes import lock_profile, publish_profile_change
+from nahbei.profiles.models import CareLevel, CareProfile
+
+MAX_APPLICATIONS_PER_PROFILE = 50
+
+
+class ApplicationLimitReachedError(ConflictError):
+    code = "application_limit_reached"
+
+    def __init__(self) -> None:
+        super().__init__(f"A profile holds at most {MAX_APPLICATIONS_PER_PROFILE} applications")
+
+
+def list_applications(session: Session, *, profile_id: UUID) -> list[CareApplication]:
+    """Return the profile's applications, newest first."""
+    rows = session.exec(select(CareApplication).where(CareApplication.profile_id == profile_id))
+    return sorted(
+        rows, key=lambda row: (row.sent_on or row.notice_on, row.created_at), reverse=True
+    )
+
+
+def get_latest_application(session: Session, *, profile_id: UUID) -> CareApplication | None:
+    return next(iter(list_applications(session, profile_id=profile_id)), None)
+
+
+def get_deadlines(
+    session: Session, *, profile: CareProfile, application: CareApplication, today: date
+) -> ApplicationDeadlines:
+    """Calculate the deadlines of `application`, which need not be stored."""
+    return calculate_application_deadlines(
+        get_legal_parameters(session), application=application, profile=profile, today=today
+    )
+
+
+def build_timeline(session: Session, *, profile: CareProfile, today: date) -> CareTimeline:
+    parameters = get_legal_parameters(session)
+    applications = [
+        CareApplicationPublic(
+            **application.model_dump(),
+            applied_on=application.applied_on,
+            final_care_level=application.final_care_level,
+            deadlines=calculate_application_deadlines(
+                parameters, application=application, profile=profile, today=today
+            ),
+        )
+        for application in list_applications(session, profile_id=profile.id)
+    ]
+    advice_visit = build_advice_visit(session, parameters, profile=profile, today=today)
+    return CareTimeline(applications=applications, advice_visit=advice_visit)
+
+
+def save_application(
+    session: Session,
+    *,
+    profile: CareProfile,
+    application_id: UUID,
+    changes: CareApplicationChanges,
+    now: datetime,
+) -> None:
+    """Apply the fields that `changes` sets, and create the application if it is new."""
+    lock_profile(session, profile_id=profile.id)
+    application = session.get(CareApplication, application_id)
+    if application is None:
+        application = add_application(
+            session, profile=profile, application_id=application_id, kind=changes.kind, now=now
+        )
+    elif application.profile_id != profile.id:
+        raise NotFoundError("care application", application_id)
+    values = changes.model_dump(by_alias=False, exclude_unset=True, exclude={"updates_profile"})
+    application.sqlmodel_update(values)
+    validate_application(
+        application,
+        changed_fields=values,
+        parameters=get_legal_parameters(session),
+        today=get_berlin_date(now),
+    )
+    if changes.updates_profile:
+        record_decided_level(session, profile=profile, application=application)
+    if application.notice_on is None and profile.care_level == CareLevel.NONE:
+        profile.care_level = CareLevel.APPLIED
+    publish_profile_change(session, profile_id=profile.id)
+
+
+def add_application(
+    session: Session,
+    *,
+    profile: CareProfile,
+    application_id: UUID,
+    kind: ApplicationKind,
+    now: datetime,
+) -> CareApplication:
+    """Add an application without dates. The caller holds the profile's lock and sets them."""
+    if len(list_applications(session, profile_id=profile.id)) >= MAX_APPLICATIONS_PER_PROFILE:
+        raise ApplicationLimitReachedError
+    application = CareApplication(
+        id=application_id,
+        profile_id=profile.id,
+        kind=kind,
+        previous_care_level=profile.care_level.number if kind == ApplicationKind.UPGRADE else 0,
+        created_at=now,
+    )
+    session.add(application)
+    return application
+
+
+def record_decided_level(
+    session: Session, *, profile: CareProfile, application: CareApplication
+) -> None:
+    if application.final_care_level is None:
+        return
+    care_level = CareLevel.from_number(application.final_care_level)
+    start_date = application.level_starts_on
+    if care_level == profile.care_level:
+        # Only the start of a newly granted level is news; a refused upgrade changes nothing.
+        if start_date and care_level.number != application.previous_care_level:
+            edit_care_level(session, profile=profile, care_level=care_level, start_date=start_date)
+        return
+    if start_date is None and application.applied_on:
+        start_date = get_benefit_start(application, applied_on=application.applied_on).starts_on
+    record_care_level(
+        session,
+        profile=profile,
+        care_level=care_level,
+        start_date=start_date or application.notice_on,
+    )
+
+
+def delete_application(session: Session, *, profile: CareProfile, application_id: UUID) -> None:
+    """Delete the application if it exists. A granted level stays in the profile."""
+    lock_profile(session, profile_id=profile.id)
+    application = session.get(CareApplication, application_id)
+    if application is None or application.profile_id != profile.id:
+        return
+    session.delete(application)
+    if application.notice_on is None and profile.care_level == CareLevel.APPLIED:
+        profile.care_level = CareLevel.NONE
+    publish_profile_change(session, profile_id=profile.id)
