@@ -1,0 +1,160 @@
+import { findEntitlement, listEntitlements, type Entitlement } from './entitlements';
+import { getPeriodEnd } from './periods';
+import { findBenefit, findParameter, getFundAmountCents } from './rules';
+import type { Benefit, BenefitRules, CareFacts, Expense } from './types';
+
+/** A ceiling on the expenses of one period. Limits with the same `key` draw on the same money. */
+type Limit = { key: string; limitCents: number };
+
+export type Settlement = { expense: Expense; coveredCents: number; ownShareCents: number };
+
+export type Ledger = {
+  /** In order of service date. */
+  settlements: Settlement[];
+  usedCentsByLimitKey: ReadonlyMap<string, number>;
+};
+
+export type Balance = {
+  benefit: Benefit;
+  limitCents: number;
+  usedCents: number;
+  /** At most what is left of the shared budget. */
+  remainingCents: number;
+  /** What is left for a close relative as substitute, or null if the benefit has no such cap. */
+  relativeRemainingCents: number | null;
+  periodEnd: string;
+};
+
+export const SUBSTITUTE_CARE_CODE = 'substitute_care';
+
+function getBudgetPeriodEnd(benefit: Benefit, date: string): string | null {
+  return getPeriodEnd(benefit.isAccruing ? 'year' : benefit.period, date);
+}
+
+function getLimitKey(benefit: Benefit, date: string): string {
+  return `${benefit.code}/${getBudgetPeriodEnd(benefit, date)}`;
+}
+
+/** Sums the monthly amounts from January to the month of `date`. A part month counts in full. */
+function getAccruedCents(rules: BenefitRules, facts: CareFacts, benefit: Benefit, date: string): number {
+  let accruedCents = 0;
+  for (let month = 1; month <= Number(date.slice(5, 7)); month += 1) {
+    const monthEnd = getPeriodEnd('month', `${date.slice(0, 4)}-${String(month).padStart(2, '0')}-01`);
+    accruedCents += getFundAmountCents(rules, facts, benefit, monthEnd ?? date) ?? 0;
+  }
+  return accruedCents;
+}
+
+function getOwnLimit(rules: BenefitRules, facts: CareFacts, benefit: Benefit, date: string): Limit {
+  const limitCents = benefit.isAccruing
+    ? getAccruedCents(rules, facts, benefit, date)
+    : (getFundAmountCents(rules, facts, benefit, date) ?? 0);
+  return { key: getLimitKey(benefit, date), limitCents };
+}
+
+function listLimits(rules: BenefitRules, facts: CareFacts, benefit: Benefit, date: string): Limit[] {
+  const ownLimit = getOwnLimit(rules, facts, benefit, date);
+  const budget = benefit.budgetCode === null ? undefined : findBenefit(rules, benefit.budgetCode, date);
+  if (!budget) return [ownLimit];
+  // A budget without an amount at this level sets no ceiling, but its use counts once the level rises.
+  const budgetCents = getFundAmountCents(rules, facts, budget, date) ?? Infinity;
+  return [ownLimit, { key: getLimitKey(budget, date), limitCents: budgetCents }];
+}
+
+/** § 39b SGB XI: the fee of a close relative or household member is capped at some months of Pflegegeld. */
+function findRelativeLimit(
+  rules: BenefitRules,
+  facts: CareFacts,
+  benefit: Benefit,
+  date: string,
+): Limit | undefined {
+  if (benefit.code !== SUBSTITUTE_CARE_CODE) return undefined;
+  const allowanceCents = findEntitlement(rules, facts, 'care_allowance', date)?.amountCents ?? 0;
+  const monthCount = findParameter(rules, 'relative_substitute_allowance_months', date) ?? 0;
+  return { key: `${getLimitKey(benefit, date)}/relative`, limitCents: allowanceCents * monthCount };
+}
+
+function getRemainingCents(usedCents: ReadonlyMap<string, number>, limits: readonly Limit[]): number {
+  return Math.max(0, Math.min(...limits.map((limit) => limit.limitCents - (usedCents.get(limit.key) ?? 0))));
+}
+
+function addUsage(usedCents: Map<string, number>, limit: Limit, amountCents: number): void {
+  usedCents.set(limit.key, (usedCents.get(limit.key) ?? 0) + amountCents);
+}
+
+export function isCloseRelative(expense: Pick<Expense, 'substituteKind'>): boolean {
+  return expense.substituteKind === 'close_relative' || expense.substituteKind === 'household_member';
+}
+
+/** Returns what the fund covers of `expense`, and adds that amount to `usedCents`. */
+function chargeExpense(
+  rules: BenefitRules,
+  facts: CareFacts,
+  expense: Expense,
+  usedCents: Map<string, number>,
+): number {
+  const { benefitCode, serviceDate } = expense;
+  const entitlement = findEntitlement(rules, facts, benefitCode, serviceDate);
+  if (!entitlement || entitlement.eligibility === 'ineligible') return 0;
+
+  const limits = listLimits(rules, facts, entitlement.benefit, serviceDate);
+  const relativeLimit = isCloseRelative(expense)
+    ? findRelativeLimit(rules, facts, entitlement.benefit, serviceDate)
+    : undefined;
+  const feeLimits = relativeLimit ? [...limits, relativeLimit] : limits;
+  const feeCents = Math.min(expense.amountCents, getRemainingCents(usedCents, feeLimits));
+  const coveredCents = Math.min(feeCents + expense.extraExpensesCents, getRemainingCents(usedCents, limits));
+
+  limits.forEach((limit) => addUsage(usedCents, limit, coveredCents));
+  if (relativeLimit) addUsage(usedCents, relativeLimit, feeCents);
+  return coveredCents;
+}
+
+/** Splits each expense into the fund's and the family's share, by the level and rates of its service date. */
+export function settleExpenses(rules: BenefitRules, facts: CareFacts, expenses: readonly Expense[]): Ledger {
+  const usedCentsByLimitKey = new Map<string, number>();
+  const settlements = [...expenses].sort(compareExpenses).map((expense) => {
+    const coveredCents = chargeExpense(rules, facts, expense, usedCentsByLimitKey);
+    const ownShareCents = expense.amountCents + expense.extraExpensesCents - coveredCents;
+    return { expense, coveredCents, ownShareCents };
+  });
+  return { settlements, usedCentsByLimitKey };
+}
+
+function compareExpenses(left: Expense, right: Expense): number {
+  if (left.serviceDate !== right.serviceDate) return left.serviceDate < right.serviceDate ? -1 : 1;
+  return Date.parse(left.createdAt) - Date.parse(right.createdAt);
+}
+
+/** Tells whether expenses can be recorded on the benefit itself or on one that is paid from it. */
+function isBudget({ benefit, eligibility }: Entitlement, entitlements: readonly Entitlement[]): boolean {
+  return (
+    eligibility === 'eligible' &&
+    entitlements.some(
+      ({ benefit: other }) => other.acceptsExpenses && [other.code, other.budgetCode].includes(benefit.code),
+    )
+  );
+}
+
+/** Lists what is left of each eligible budget in the period that holds `date`. */
+export function listBalances(rules: BenefitRules, facts: CareFacts, ledger: Ledger, date: string): Balance[] {
+  const entitlements = listEntitlements(rules, facts, date);
+  return entitlements.flatMap((entitlement) => {
+    const { benefit } = entitlement;
+    const periodEnd = getBudgetPeriodEnd(benefit, date);
+    if (periodEnd === null || !entitlement.amountCents || !isBudget(entitlement, entitlements)) return [];
+
+    const usedCents = ledger.usedCentsByLimitKey;
+    const ownLimit = getOwnLimit(rules, facts, benefit, date);
+    const limits = listLimits(rules, facts, benefit, date);
+    const relativeLimit = findRelativeLimit(rules, facts, benefit, date);
+    return {
+      benefit,
+      limitCents: ownLimit.limitCents,
+      usedCents: usedCents.get(ownLimit.key) ?? 0,
+      remainingCents: getRemainingCents(usedCents, limits),
+      relativeRemainingCents: relativeLimit ? getRemainingCents(usedCents, [...limits, relativeLimit]) : null,
+      periodEnd,
+    };
+  });
+}

@@ -1,0 +1,73 @@
+import { differenceInYears } from 'date-fns/differenceInYears';
+import { parseISO } from 'date-fns/parseISO';
+
+import { coversCareLevel, findBenefit, getCareLevelOn, getFundAmountCents } from './rules';
+import type { Benefit, BenefitRules, CareFacts } from './types';
+
+export type MissingFact = 'birthDate' | 'careLevelStartDate';
+export type IneligibilityReason = 'livingSituation' | 'ageLimit' | 'careLevelStartDate';
+
+type Eligibility =
+  | { eligibility: 'eligible' }
+  | { eligibility: 'unknown'; missingFact: MissingFact }
+  | { eligibility: 'ineligible'; reason: IneligibilityReason };
+
+export type Entitlement = Eligibility & {
+  benefit: Benefit;
+  /** The fund's share, or null if the benefit has no fixed amount. */
+  amountCents: number | null;
+};
+
+function getEligibility(benefit: Benefit, facts: CareFacts, date: string): Eligibility {
+  if (benefit.livingSituation !== null && benefit.livingSituation !== facts.livingSituation) {
+    return { eligibility: 'ineligible', reason: 'livingSituation' };
+  }
+  if (benefit.ageLimit !== null) {
+    if (facts.birthDate === null) return { eligibility: 'unknown', missingFact: 'birthDate' };
+    const age = differenceInYears(parseISO(date), parseISO(facts.birthDate));
+    if (age >= benefit.ageLimit) return { eligibility: 'ineligible', reason: 'ageLimit' };
+  }
+  if (benefit.careLevelHeldOn !== null) {
+    if (facts.careLevelHistory.at(-1)?.validFrom === null) {
+      return { eligibility: 'unknown', missingFact: 'careLevelStartDate' };
+    }
+    if (!coversCareLevel(benefit, getCareLevelOn(facts, benefit.careLevelHeldOn))) {
+      return { eligibility: 'ineligible', reason: 'careLevelStartDate' };
+    }
+  }
+  return { eligibility: 'eligible' };
+}
+
+/** Returns undefined if no row of `code` is valid on `date` for the level held on that day. */
+export function findEntitlement(
+  rules: BenefitRules,
+  facts: CareFacts,
+  code: string,
+  date: string,
+): Entitlement | undefined {
+  const benefit = findBenefit(rules, code, date);
+  if (!benefit || !coversCareLevel(benefit, getCareLevelOn(facts, date))) return undefined;
+  return {
+    benefit,
+    amountCents: getFundAmountCents(rules, facts, benefit, date),
+    ...getEligibility(benefit, facts, date),
+  };
+}
+
+/** Lists the benefits that are valid on `date` for the level held on that day, in the editors' order. */
+export function listEntitlements(rules: BenefitRules, facts: CareFacts, date: string): Entitlement[] {
+  const codes = new Set(rules.benefits.map((benefit) => benefit.code));
+  return [...codes]
+    .flatMap((code) => findEntitlement(rules, facts, code, date) ?? [])
+    .sort((left, right) => left.benefit.sortIndex - right.benefit.sortIndex);
+}
+
+/** Lists this year's changes in the law. A benefit lost to one is included; one of another setting is not. */
+export function listChangedEntitlements(entitlements: readonly Entitlement[], today: string): Entitlement[] {
+  return entitlements.filter(
+    (entitlement) =>
+      entitlement.benefit.changeNote !== null &&
+      entitlement.benefit.validFrom.slice(0, 4) === today.slice(0, 4) &&
+      !(entitlement.eligibility === 'ineligible' && entitlement.reason === 'livingSituation'),
+  );
+}

@@ -1,0 +1,20 @@
+import { getPeriodEnd } from './periods';
+import type { Benefit, BenefitTracking, TrackingStatus } from './types';
+
+export const TRACKING_STATUSES = ['open', 'applied', 'granted', 'used'] as const satisfies TrackingStatus[];
+
+export function findTracking(trackings: readonly BenefitTracking[], code: string): BenefitTracking | undefined {
+  return trackings.find((tracking) => tracking.benefitCode === code);
+}
+
+/** "Used" lasts for the period in which it was set; the next period's money is open again. */
+export function getStatus(
+  trackings: readonly BenefitTracking[],
+  benefit: Benefit,
+  date: string,
+): TrackingStatus {
+  const tracking = findTracking(trackings, benefit.code);
+  if (!tracking) return 'open';
+  const periodEnd = getPeriodEnd(benefit.period, tracking.statusSetOn);
+  return tracking.status === 'used' && periodEnd !== null && periodEnd < date ? 'open' : tracking.status;
+}
