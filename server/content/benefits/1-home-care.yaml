@@ -9,6 +9,7 @@
   letter_type: benefit_type_change
   legal_basis: § 37 SGB XI
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: Kommt aufs Konto, en: Paid into the account }
   description:
     de: Geld für die Pflege durch Angehörige, Freunde oder Nachbarn. Es geht an die pflegebedürftige Person. Belege brauchen Sie nicht.
@@ -41,6 +42,7 @@
   provider_category: home_care
   legal_basis: § 36 SGB XI
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: Rechnet mit der Kasse ab, en: Bills the fund directly }
   description:
     de: Ein Pflegedienst kommt ins Haus und hilft beim Waschen und Anziehen, bei der Betreuung und im Haushalt.
@@ -73,6 +75,7 @@
   provider_category: home_care
   legal_basis: § 38 SGB XI
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: Beides anteilig nutzen, en: Use a share of both }
   description:
     de: Sie pflegen selbst, und ein Pflegedienst übernimmt einen Teil. Braucht der Dienst die Hälfte seines Betrags, bleibt die Hälfte des Pflegegelds.
@@ -102,6 +105,7 @@
   provider_category: household_help
   legal_basis: § 45a Abs. 6 SGB XI
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: Statt Pflegedienst, en: Instead of a care service }
   description:
     de: Bis zu {{number:in_kind_conversion_percent}} % des Betrags für den Pflegedienst dürfen Sie für Haushaltshilfe oder Betreuung einsetzen. Den Entlastungsbetrag gibt es daneben weiter.
@@ -130,6 +134,7 @@
   provider_category: day_care
   legal_basis: § 41 SGB XI
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: Tagsüber gut betreut, en: Looked after by day }
   description:
     de: Betreuung in einer Einrichtung, tagsüber oder nachts, mit Fahrdienst. Das Geld gibt es zusätzlich. Pflegegeld und Pflegedienst bleiben ungekürzt.

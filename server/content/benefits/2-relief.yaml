@@ -9,6 +9,7 @@
   provider_category: household_help
   legal_basis: § 45b SGB XI
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: Für Haushalt und Betreuung, en: For housework and company }
   description:
     de: Geld für Hilfe, die Sie entlastet, etwa beim Putzen, Einkaufen oder Spazierengehen. Es gilt auch für Tagespflege und Kurzzeitpflege. Die Kasse erstattet Rechnungen und zahlt es nie einfach aus.
@@ -57,6 +58,7 @@
   provider_category: household_help
   legal_basis: §§ 45b, 144 Abs. 8 SGB XI
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: Für Haushalt und Betreuung, en: For housework and company }
   description:
     de: Geld für Hilfe im Alltag, etwa beim Putzen oder Einkaufen. Mit Pflegegrad 1 gilt es auch für Körperpflege durch einen Pflegedienst. Die Kasse erstattet Rechnungen und zahlt es nie einfach aus.

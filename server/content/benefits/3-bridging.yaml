@@ -6,6 +6,7 @@
   care_level_min: 2
   living_situation: home
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: Wenn Sie ausfallen, en: When you cannot be there }
   description:
     de: Ein gemeinsamer Topf für Zeiten, in denen die gewohnte Pflege ausfällt, etwa bei Urlaub, Krankheit oder nach dem Krankenhaus.
@@ -46,6 +47,7 @@
   letter_type: substitute_care_claim
   provider_category: home_care
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: Teil der Überbrückung, en: Part of bridging care }
   description:
     de: Jemand anderes pflegt, während Sie Urlaub machen, krank sind oder einen Termin haben. Das kann ein Pflegedienst, die Nachbarin oder jemand aus der Familie sein.
@@ -88,6 +90,7 @@
   accepts_expenses: true
   letter_type: short_term_care_application
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: Teil der Überbrückung, en: Part of bridging care }
   description:
     de: Einige Tage oder Wochen in einer Pflegeeinrichtung, etwa nach dem Krankenhaus oder wenn es zu Hause gerade nicht geht.
@@ -122,6 +125,7 @@
   provider_category: home_care
   legal_basis: § 39 Abs. 2 und 6 SGB XI
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: Teil der Überbrückung, en: Part of bridging care }
   description:
     de: Ein Pflege- oder Betreuungsdienst springt zu Hause ein, wenn plötzlich etwas passiert oder Sie nicht mehr können.

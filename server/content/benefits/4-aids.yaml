@@ -10,6 +10,7 @@
   provider_category: assistive_device
   legal_basis: § 40 Abs. 1 und 2 SGB XI
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: Verbrauch bei der Pflege, en: Used up in daily care }
   description:
     de: Dinge, die bei der Pflege verbraucht werden, etwa Einmalhandschuhe, Desinfektionsmittel und Bettschutz.
@@ -47,6 +48,7 @@
   provider_category: assistive_device
   legal_basis: § 40 Abs. 1 und 3 SGB XI
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: Meist geliehen, en: Usually on loan }
   description:
     de: Geräte, die die Pflege leichter machen, Beschwerden lindern oder mehr Selbstständigkeit bringen. Meist leiht die Kasse sie aus.
@@ -73,6 +75,7 @@
   provider_category: emergency_call
   legal_basis: § 40 Abs. 1 SGB XI
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: Hilfe auf Knopfdruck, en: Help at the push of a button }
   description:
     de: Ein Knopf am Arm oder um den Hals ruft Hilfe, etwa nach einem Sturz.
@@ -102,6 +105,7 @@
   letter_type: home_adaptation_application
   legal_basis: § 40 Abs. 4 SGB XI
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: 'Dusche, Rampe, Lift', en: 'Shower, ramp, stairlift' }
   description:
     de: Ein Zuschuss für Umbauten, etwa eine ebene Dusche, breitere Türen oder einen Treppenlift.
@@ -130,6 +134,7 @@
   living_situation: home
   legal_basis: §§ 40a, 40b SGB XI
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: Nur amtlich gelistete, en: Officially listed ones only }
   description:
     de: Die Kasse erstattet geprüfte Programme, die bei der Pflege helfen. Nahbei gehört nicht dazu und ist ohnehin kostenlos.
@@ -157,6 +162,7 @@
   provider_category: home_care
   legal_basis: §§ 40b, 40c SGB XI
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: Durch einen Pflegedienst, en: From a care service }
   description:
     de: Ein Pflegedienst hilft dabei, eine digitale Pflegeanwendung zu nutzen.

@@ -7,6 +7,7 @@
   provider_category: counselling
   legal_basis: §§ 7a, 7b (Fassung bis 2026), § 144 Abs. 4 SGB XI
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: Auf Wunsch zu Hause, en: At home if you wish }
   description:
     de: Eine Fachkraft klärt mit Ihnen, welche Hilfe passt, und schreibt einen Versorgungsplan.
@@ -33,6 +34,7 @@
   provider_category: counselling
   legal_basis: § 37 Abs. 3 SGB XI
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: Pflicht bei Pflegegeld, en: Required with care allowance }
   description:
     de: Eine Pflegefachkraft kommt vorbei, gibt Tipps und sieht, ob die Pflege gut gelingt.
@@ -58,6 +60,7 @@
   provider_category: counselling
   legal_basis: § 45 SGB XI
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: Handgriffe lernen, en: Learn the practical skills }
   description:
     de: Sie lernen, wie Pflege leichter geht und wie Sie dabei auf sich achten. Die Schulung kann auch zu Hause stattfinden.

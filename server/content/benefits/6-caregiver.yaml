@@ -7,6 +7,7 @@
   living_situation: home
   legal_basis: §§ 19, 44 SGB XI
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: Die Kasse zahlt Beiträge, en: The fund pays contributions }
   description:
     de: Die Pflegekasse zahlt Rentenbeiträge für die Person, die pflegt. Dazu kommen Unfallschutz und unter Umständen die Arbeitslosenversicherung.
@@ -36,6 +37,7 @@
   letter_type: care_support_allowance_application
   legal_basis: § 44a Abs. 3 SGB XI, § 2 PflegeZG
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: Für berufstätige Angehörige, en: For relatives with a job }
   description:
     de: Müssen Sie plötzlich die Pflege organisieren, dürfen Sie der Arbeit fernbleiben. Die Kasse ersetzt in der Regel {{number:care_support_allowance_percent}} % des Nettolohns, bis zu einer Obergrenze.
@@ -62,6 +64,7 @@
   living_situation: home
   legal_basis: § 44a Abs. 1 SGB XI
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: Für Ihre Versicherung, en: For your own insurance }
   description:
     de: Steigen Sie für die Pflege eine Zeit lang aus dem Beruf aus, zahlt die Kasse die Mindestbeiträge zu Ihrer Kranken- und Pflegeversicherung.
@@ -85,6 +88,7 @@
   reduced_code: care_allowance
   legal_basis: § 42b SGB XI
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: Gemeinsam zur Kur, en: Go to the clinic together }
   description:
     de: Gehen Sie zur Kur oder Reha, kann die gepflegte Person mitkommen oder so lange in einem Pflegeheim wohnen. Die Kasse zahlt Pflege, Unterkunft, Essen und Fahrt.

@@ -8,6 +8,7 @@
   living_situation: home
   legal_basis: § 45f SGB XI
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: In einer Wohngruppe, en: In a shared home }
   description:
     de: Geld für eine Person, die den Alltag einer Pflege-Wohngemeinschaft organisiert.
@@ -32,6 +33,7 @@
   living_situation: home
   legal_basis: § 45g SGB XI
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: Zuschuss zum Start, en: A grant to get started }
   description:
     de: Ein einmaliger Zuschuss, wenn Sie eine Pflege-Wohngemeinschaft mitgründen.
@@ -59,6 +61,7 @@
   living_situation: home
   legal_basis: § 45h SGB XI
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: Nur mit besonderem Vertrag, en: Needs a special contract }
   description:
     de: Ein fester Zuschuss in einer Wohnform, die einen eigenen Versorgungsvertrag mit den Pflegekassen hat.
@@ -84,6 +87,7 @@
   living_situation: facility
   legal_basis: § 43 SGB XI
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: Geht direkt ans Heim, en: Paid directly to the home }
   description:
     de: Die Kasse zahlt einen festen Teil der Pflegekosten im Heim.
@@ -117,6 +121,7 @@
   care_level_held_on: 2026-12-31
   legal_basis: § 144 Abs. 7 SGB XI
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: Wenn schon 2026 bezogen, en: If already drawn in 2026 }
   description:
     de: Ein kleiner Zuschuss zu den Heimkosten mit Pflegegrad 1.
@@ -143,6 +148,7 @@
   living_situation: facility
   legal_basis: § 43c SGB XI
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: Steigt mit jedem Jahr, en: Rises with each year }
   description:
     de: Die Kasse übernimmt einen Teil Ihres Anteils an den Pflegekosten. Im ersten Jahr sind es {{number:residential_supplement_year_1_percent}} %, im zweiten {{number:residential_supplement_year_2_percent}} %, im dritten {{number:residential_supplement_year_3_percent}} % und danach {{number:residential_supplement_year_4_percent}} %.
@@ -165,6 +171,7 @@
   living_situation: facility
   legal_basis: § 43b SGB XI
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: Gesellschaft im Heim, en: Company in the care home }
   description:
     de: Betreuungskräfte im Heim nehmen sich Zeit, etwa zum Vorlesen, Spielen oder Spazierengehen.
@@ -188,6 +195,7 @@
   living_situation: facility
   legal_basis: § 43a SGB XI
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: In einer Einrichtung, en: In a residential facility }
   description:
     de: Die Kasse übernimmt {{number:disability_facility_percent}} % des Entgelts, bis zum Höchstbetrag.

@@ -6,6 +6,7 @@
   living_situation: home
   legal_basis: § 33b Abs. 6 EStG
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: Vom Finanzamt, en: From the tax office }
   description:
     de: Ihr zu versteuerndes Einkommen sinkt im Jahr um {{euro:care_tax_allowance_level_2_cents}} bei Pflegegrad 2, um {{euro:care_tax_allowance_level_3_cents}} bei Pflegegrad 3 und um {{euro:care_tax_allowance_level_4_cents}} ab Pflegegrad 4.
@@ -26,6 +27,7 @@
   care_level_min: 0
   legal_basis: § 35a Abs. 2 EStG
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: Vom Finanzamt, en: From the tax office }
   description:
     de: Die Steuer sinkt um {{number:household_tax_reduction_percent}} % der Kosten für Hilfe im Haushalt, höchstens um {{euro:household_tax_reduction_max_cents}} im Jahr.
@@ -47,6 +49,7 @@
   living_situation: home
   legal_basis: §§ 3 bis 5 PflegeZG, §§ 2 bis 3 FPfZG
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: Vom Arbeitgeber, en: From your employer }
   description:
     de: Mit der Pflegezeit steigen Sie bis zu {{number:care_leave_max_months}} Monate ganz oder teilweise aus. Mit der Familienpflegezeit arbeiten Sie bis zu {{number:family_care_leave_max_months}} Monate weniger. Sie haben Kündigungsschutz und können ein zinsloses Darlehen bekommen.
@@ -68,6 +71,7 @@
   provider_category: counselling
   legal_basis: §§ 18, 94 Abs. 1a SGB XII
   reviewed_on: 2027-01-10
+  review_due_on: 2027-07-01
   summary: { de: Vom Sozialamt, en: From the welfare office }
   description:
     de: Reichen Pflegekasse, Einkommen und Erspartes nicht, kann das Sozialamt Pflegekosten übernehmen.
