@@ -32,7 +32,7 @@ def read_catalogue(session: Session) -> Catalogue:
     for row in session.exec(select(Benefit).order_by(col(Benefit.code), col(Benefit.valid_from))):
         values = {**row.model_dump(warnings=False), "rates": rates_by_benefit_id[row.id]}
         try:
-            benefits.append(BenefitPublic.model_validate(values, by_alias=False))
+            benefits.append(BenefitPublic.model_validate(values, by_alias=False, by_name=True))
         except ValidationError as error:
             column_names = ", ".join(sorted({str(detail["loc"][0]) for detail in error.errors()}))
             problems.append(f"{describe_row(row)}: malformed {column_names}; the app hides the row")

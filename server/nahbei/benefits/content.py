@@ -2,8 +2,8 @@
 
 from pathlib import Path
 
-from pydantic import BaseModel, ValidationError
-from sqlmodel import Session, select
+from pydantic import BaseModel, Field, ValidationError
+from sqlmodel import Session, col, select
 
 from nahbei.benefits.models import Benefit, BenefitRate
 from nahbei.benefits.schemas import BenefitFields
@@ -19,7 +19,7 @@ SORT_INDEX_STEP = 10
 
 
 class BenefitContent(BenefitFields):
-    rates: dict[int, int] = {}  # noqa: RUF012
+    rates: dict[int, int] = Field(default_factory=dict)
 
 
 class VersionList(BaseModel):
@@ -47,7 +47,7 @@ def load_benefits(session: Session, *, overwrite: bool) -> int:
     benefit_count = store_content_rows(
         session, benefits, key_fields=("code", "valid_from"), overwrite=overwrite
     )
-    stored_keys = session.exec(select(Benefit.id, Benefit.code, Benefit.valid_from))
+    stored_keys = session.exec(select(Benefit.id, Benefit.code, col(Benefit.valid_from)))
     ids = {(code, valid_from): benefit_id for benefit_id, code, valid_from in stored_keys}
     rates = [
         BenefitRate(

@@ -60,7 +60,7 @@ def delete_expense(session: Session, *, profile_id: UUID, expense_id: UUID) -> N
 
 def _validate_expense(session: Session, value: ExpenseValue, *, today: date) -> None:
     validities = session.exec(
-        select(Benefit.valid_from, Benefit.valid_to).where(
+        select(col(Benefit.valid_from), col(Benefit.valid_to)).where(
             Benefit.code == value.benefit_code, Benefit.accepts_expenses
         )
     ).all()

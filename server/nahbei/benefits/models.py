@@ -98,12 +98,12 @@ class Benefit(TableModel, table=True):
         'The steps to get it. JSON: [{"de": "...", "en": "..."}, ...].', sa_type=JSON
     )
     change_note: dict[str, str] | None = create_text_field(
-        "What is new in this row. Shown until the end of the year of valid_from."
+        "What is new, shown in its first year."
     )
     open_question: dict[str, str] | None = create_text_field("What the law leaves unsettled.")
 
     amount_cents: int | None = create_commented_field(
-        "In cents, for all levels. NULL if the amounts are in benefit_rate or none is fixed."
+        "In cents, for all levels. NULL with rates or without a fixed amount."
     )
     period: str | None = create_code_field("month, quarter, year, once or per_measure.")
     is_accruing: bool = create_commented_field(
@@ -125,8 +125,7 @@ class Benefit(TableModel, table=True):
     )
 
     section: str = create_code_field(
-        "featured, main, additional, general (grouped by payment_mode), special_housing or "
-        "outside_fund."
+        "featured, main, additional, general, special_housing or outside_fund."
     )
     sort_index: int = create_commented_field("Order within the section, ascending.")
     letter_type: str | None = create_code_field("The letter that claims the benefit.")
