@@ -33,7 +33,9 @@ export function calculateCombination(input: CombinationInput): Combination {
   return {
     coveredServiceCents,
     convertedCents,
-    allowanceCents: Math.round((fullAllowanceCents * (FULL_BASIS_POINTS - usedBasisPoints)) / FULL_BASIS_POINTS),
+    allowanceCents: Math.round(
+      (fullAllowanceCents * (FULL_BASIS_POINTS - usedBasisPoints)) / FULL_BASIS_POINTS,
+    ),
     ownShareCents: careServiceCents + everydaySupportCents - usedCents,
     usedBasisPoints,
   };

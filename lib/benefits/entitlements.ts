@@ -28,7 +28,7 @@ function getEligibility(benefit: Benefit, facts: CareFacts, date: string): Eligi
     if (age >= benefit.ageLimit) return { eligibility: 'ineligible', reason: 'ageLimit' };
   }
   if (benefit.careLevelHeldOn !== null) {
-    if (facts.careLevelHistory.at(-1)?.validFrom === null) {
+    if (facts.careLevelHistory.at(-1)?.startDate === null) {
       return { eligibility: 'unknown', missingFact: 'careLevelStartDate' };
     }
     if (!coversCareLevel(benefit, getCareLevelOn(facts, benefit.careLevelHeldOn))) {

@@ -34,7 +34,7 @@ export function getAmountCents(benefit: Benefit, careLevel: number): number | nu
 
 /** Returns the level held on `date`, or 0 for none. An entry without a date holds for all earlier days. */
 export function getCareLevelOn(facts: CareFacts, date: string): number {
-  return facts.careLevelHistory.findLast((entry) => (entry.validFrom ?? '') <= date)?.careLevel ?? 0;
+  return facts.careLevelHistory.findLast((entry) => (entry.startDate ?? '') <= date)?.careLevel ?? 0;
 }
 
 /** Returns the part of the statutory amount on `date` that the fund pays (§ 28(2) SGB XI: less with Beihilfe). */

@@ -3,7 +3,10 @@ import type { Benefit, BenefitTracking, TrackingStatus } from './types';
 
 export const TRACKING_STATUSES = ['open', 'applied', 'granted', 'used'] as const satisfies TrackingStatus[];
 
-export function findTracking(trackings: readonly BenefitTracking[], code: string): BenefitTracking | undefined {
+export function findTracking(
+  trackings: readonly BenefitTracking[],
+  code: string,
+): BenefitTracking | undefined {
   return trackings.find((tracking) => tracking.benefitCode === code);
 }
 

@@ -97,9 +97,7 @@ class Benefit(TableModel, table=True):
     how_to: list[dict[str, str]] = create_commented_field(
         'The steps to get it. JSON: [{"de": "...", "en": "..."}, ...].', sa_type=JSON
     )
-    change_note: dict[str, str] | None = create_text_field(
-        "What is new, shown in its first year."
-    )
+    change_note: dict[str, str] | None = create_text_field("What is new, shown in its first year.")
     open_question: dict[str, str] | None = create_text_field("What the law leaves unsettled.")
 
     amount_cents: int | None = create_commented_field(
