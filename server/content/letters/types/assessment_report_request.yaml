@@ -7,7 +7,6 @@ legalBasis: § 18c SGB XI, § 25 SGB X
 reviewedOn: 2027-01-10
 title: { de: Gutachten anfordern, en: Request the report }
 summary: { de: "Nachlesen, wie die Punkte zustande kamen", en: See how the points came about }
-requires: { applicationStage: [awaiting_decision, decided, objected, closed] }
 
 traps:
   - text:

@@ -7,9 +7,7 @@ legalBasis: § 84 SGG
 reviewedOn: 2027-01-10
 title: { de: Widerspruch, en: Objection }
 summary: { de: Wenn der Bescheid nicht passt, en: When the notice is not right }
-requires:
-  insuranceType: [statutory]
-  applicationStage: [decided, objected, closed]
+requires: { insuranceType: [statutory] }
 notApplicable:
   de: Bei einer privaten Versicherung gibt es keinen förmlichen Widerspruch. Fordern Sie das Gutachten an und bitten Sie die Versicherung schriftlich um eine neue Prüfung.
   en: Private insurance has no formal objection. Request the report and ask the insurer in writing to review the decision.

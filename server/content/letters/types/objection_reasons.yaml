@@ -7,9 +7,7 @@ legalBasis: §§ 14, 15 SGB XI
 reviewedOn: 2027-01-10
 title: { de: Widerspruch begründen, en: Reasons for the objection }
 summary: { de: "Zeigen, wo das Gutachten vom Alltag abweicht", en: Show where the report differs from daily life }
-requires:
-  insuranceType: [statutory]
-  applicationStage: [decided, objected, closed]
+requires: { insuranceType: [statutory] }
 notApplicable:
   de: Bei einer privaten Versicherung gibt es keinen förmlichen Widerspruch. Bitten Sie die Versicherung schriftlich um eine neue Prüfung.
   en: Private insurance has no formal objection. Ask the insurer in writing to review the decision.

@@ -1,0 +1,106 @@
+"""A letter type, complete in itself: its questions, its guidance and its German template."""
+
+from datetime import date
+from typing import Any, Literal
+
+from pydantic import model_validator
+
+from nahbei.core.schemas import ApiModel, LocalizedText
+from nahbei.letters.document import BlockStyle, LetterReference
+from nahbei.letters.fields import LetterField, LetterStep
+from nahbei.letters.values import Condition
+
+LetterGroup = Literal["application", "objection", "money", "aids", "work", "authority"]
+CalculationName = Literal[
+    "month_end", "objection_deadline", "decision_delay", "substitute_care_deadline"
+]
+# fmt: off
+LetterIcon = Literal[
+    "aid", "apply", "assignment", "authority", "bed", "consumables", "copy", "home", "money",
+    "objection", "office", "reasons", "receipt", "reminder", "report", "send", "sign", "statement",
+    "substitute", "switch", "upgrade", "work",
+]
+# fmt: on
+
+
+class LetterTrap(ApiModel):
+    text: LocalizedText
+    when: Condition = {}
+    valid_to: date | None = None
+    """The first day on which the text is no longer shown."""
+
+
+class LetterAdvice(ApiModel):
+    icon: LetterIcon
+    title: LocalizedText
+    text: LocalizedText
+    when: Condition = {}
+    shows_deadline: bool = False
+    """The letter's `arrive_by` date, if it has one, replaces `text`."""
+
+
+class LetterFollowUp(ApiModel):
+    letter_type: str
+    when: Condition = {}
+
+
+class LetterTypePublic(ApiModel):
+    """The part of a letter type that the app needs."""
+
+    code: str
+    group: LetterGroup
+    position: int
+    icon: LetterIcon
+    title: LocalizedText
+    summary: LocalizedText
+    legal_basis: str
+    reviewed_on: date
+    requires: Condition = {}
+    not_applicable: LocalizedText | None = None
+    traps: list[LetterTrap]
+    steps: list[LetterStep]
+    advice: list[LetterAdvice]
+    follow_ups: list[LetterFollowUp] = []
+
+    def get_fields(self) -> list[LetterField]:
+        return [field for step in self.steps for field in step.fields]
+
+
+class Enclosure(ApiModel):
+    label: LocalizedText
+    when: Condition = {}
+
+
+class BlockTemplate(ApiModel):
+    """A Jinja template for one block. A block that renders to nothing is left out."""
+
+    text: str
+    style: BlockStyle = BlockStyle.PARAGRAPH
+
+    @model_validator(mode="before")
+    @classmethod
+    def expand_plain_text(cls, data: Any) -> Any:
+        return {"text": data} if isinstance(data, str) else data
+
+
+class RepeatedBlocks(ApiModel):
+    """Renders `blocks` once for each `item` of the list or multiple choice named `for_each`."""
+
+    for_each: str
+    blocks: list[BlockTemplate]
+
+
+class LetterTypeDefinition(LetterTypePublic):
+    age_below: int | None = None
+    care_level_one_held_on: date | None = None
+    """With care level 1, the type applies only if the profile had that level on this day."""
+    suggested_when: Condition | None = None
+    calculation: CalculationName | None = None
+    enclosures: list[Enclosure] = []
+    passages: dict[str, str]
+    sender: list[str]
+    recipient: list[str]
+    references: list[LetterReference]
+    subject: str
+    body: list[BlockTemplate | RepeatedBlocks]
+    signature: str

@@ -1,0 +1,22 @@
+"""The embedded typeface. The PDF standard fonts lack letters such as ı, Ł and ễ."""
+
+import unicodedata
+
+from font_roboto import font_files
+from reportlab.pdfbase import pdfmetrics
+from reportlab.pdfbase.ttfonts import TTFont
+
+REGULAR_FONT = "Roboto"
+BOLD_FONT = "RobotoBold"
+
+_regular_font = TTFont(REGULAR_FONT, font_files[REGULAR_FONT])
+pdfmetrics.registerFont(_regular_font)
+pdfmetrics.registerFont(TTFont(BOLD_FONT, font_files[BOLD_FONT]))
+
+
+def is_printable(text: str) -> bool:
+    """Return whether the font has a glyph for every visible character of `text`."""
+    return all(
+        character.isspace() or ord(character) in _regular_font.face.charToGlyph
+        for character in unicodedata.normalize("NFC", text)
+    )
