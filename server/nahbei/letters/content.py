@@ -47,7 +47,9 @@ def read_definitions(directory: Path = LETTERS_DIRECTORY) -> list[LetterTypeDefi
         data["steps"] = [resolve_step(entry) for entry in frame["steps"] + own["steps"]]
         for key in ("advice", "enclosures", "followUps"):
             data[key] = own.get(key, []) + frame.get(key, [])
-        data["advice"] = [advice[item] if isinstance(item, str) else item for item in data["advice"]]
+        data["advice"] = [
+            advice[item] if isinstance(item, str) else item for item in data["advice"]
+        ]
         return LetterTypeDefinition.model_validate(data, extra="forbid")
 
     definitions = []
@@ -92,7 +94,9 @@ def _find_unknown_names(definition: LetterTypeDefinition) -> list[str]:
     used_names.update(name for step in definition.steps for name in step.when)
     used_names.update(name for field in definition.get_fields() for name in field.when)
     field_names = {field.name for field in definition.get_fields()}
-    return sorted(used_names - field_names - FACT_NAMES - VARIABLE_NAMES - {"item", "labels", "today"})
+    return sorted(
+        used_names - field_names - FACT_NAMES - VARIABLE_NAMES - {"item", "labels", "today"}
+    )
 
 
 def _list_template_sources(definition: LetterTypeDefinition) -> Iterator[str]:

@@ -3,7 +3,7 @@
 from datetime import date
 from typing import Any, Literal
 
-from pydantic import model_validator
+from pydantic import Field, model_validator
 
 from nahbei.core.schemas import ApiModel, LocalizedText
 from nahbei.letters.document import BlockStyle, LetterReference
@@ -25,7 +25,7 @@ LetterIcon = Literal[
 
 class LetterTrap(ApiModel):
     text: LocalizedText
-    when: Condition = {}
+    when: Condition = Field(default_factory=dict)
     valid_to: date | None = None
     """The first day on which the text is no longer shown."""
 
@@ -34,14 +34,14 @@ class LetterAdvice(ApiModel):
     icon: LetterIcon
     title: LocalizedText
     text: LocalizedText
-    when: Condition = {}
+    when: Condition = Field(default_factory=dict)
     shows_deadline: bool = False
     """The letter's `arrive_by` date, if it has one, replaces `text`."""
 
 
 class LetterFollowUp(ApiModel):
     letter_type: str
-    when: Condition = {}
+    when: Condition = Field(default_factory=dict)
 
 
 class LetterTypePublic(ApiModel):
@@ -55,12 +55,12 @@ class LetterTypePublic(ApiModel):
     summary: LocalizedText
     legal_basis: str
     reviewed_on: date
-    requires: Condition = {}
+    requires: Condition = Field(default_factory=dict)
     not_applicable: LocalizedText | None = None
     traps: list[LetterTrap]
     steps: list[LetterStep]
     advice: list[LetterAdvice]
-    follow_ups: list[LetterFollowUp] = []
+    follow_ups: list[LetterFollowUp] = Field(default_factory=list)
 
     def get_fields(self) -> list[LetterField]:
         return [field for step in self.steps for field in step.fields]
@@ -68,7 +68,7 @@ class LetterTypePublic(ApiModel):
 
 class Enclosure(ApiModel):
     label: LocalizedText
-    when: Condition = {}
+    when: Condition = Field(default_factory=dict)
 
 
 class BlockTemplate(ApiModel):
@@ -96,7 +96,7 @@ class LetterTypeDefinition(LetterTypePublic):
     """With care level 1, the type applies only if the profile had that level on this day."""
     suggested_when: Condition | None = None
     calculation: CalculationName | None = None
-    enclosures: list[Enclosure] = []
+    enclosures: list[Enclosure] = Field(default_factory=list)
     passages: dict[str, str]
     sender: list[str]
     recipient: list[str]

@@ -42,7 +42,9 @@ def remember_values(
         for field in step.fields
         if field.name in values and (step.skip_when_known or field.is_remembered)
     }
-    profile_values = {name: remembered.pop(name) for name in PROFILE_FIELD_NAMES & remembered.keys()}
+    profile_values = {
+        name: remembered.pop(name) for name in PROFILE_FIELD_NAMES & remembered.keys()
+    }
     if not profile_values.items() <= get_profile_values(profile).items():
         changes = ProfileDetails.model_validate(profile_values)
         update_profile(session, profile=profile, changes=changes, today=today)

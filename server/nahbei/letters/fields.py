@@ -3,7 +3,7 @@
 from enum import StrEnum
 from typing import Literal, Self
 
-from pydantic import model_validator
+from pydantic import Field, model_validator
 
 from nahbei.core.schemas import ApiModel, LocalizedText
 from nahbei.letters.values import Condition
@@ -51,7 +51,7 @@ class LetterItemField(ApiModel):
     label: LocalizedText
     help: LocalizedText | None = None
     is_optional: bool = False
-    options: list[LetterOption] = []
+    options: list[LetterOption] = Field(default_factory=list)
     minimum: float = 0
     maximum: float = NUMBER_MAXIMUM
     max_length: int = LINE_MAX_LENGTH
@@ -75,11 +75,11 @@ class LetterItemField(ApiModel):
 
 
 class LetterField(LetterItemField):
-    when: Condition = {}
+    when: Condition = Field(default_factory=dict)
     is_remembered: bool = False
     """The answer is the default in the profile's later letters."""
     is_health_data: bool = False
-    fields: list[LetterItemField] = []
+    fields: list[LetterItemField] = Field(default_factory=list)
     """The fields of each item of a list."""
     add_label: LocalizedText | None = None
 
@@ -90,7 +90,7 @@ class LetterStep(ApiModel):
     self_title: LocalizedText | None = None
     """Replaces `title` when the profile is the user's own."""
     help: LocalizedText | None = None
-    when: Condition = {}
+    when: Condition = Field(default_factory=dict)
     skip_when_known: bool = False
     """All answers are remembered, and the app leaves the step out once it has them."""
     fields: list[LetterField]

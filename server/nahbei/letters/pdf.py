@@ -11,6 +11,7 @@ from reportlab.platypus import (
     HRFlowable,
     KeepInFrame,
     KeepTogether,
+    NextPageTemplate,
     PageTemplate,
     Spacer,
     Table,
@@ -32,6 +33,7 @@ from nahbei.pdf.blocks import (
 from nahbei.pdf.fonts import REGULAR_FONT
 from nahbei.pdf.pages import (
     LEFT_MARGIN,
+    NUMBERED_PAGE_ID,
     PAGE_HEIGHT,
     TEXT_WIDTH,
     create_frame,
@@ -65,10 +67,12 @@ def render_letter_pdf(letter: LetterDocument) -> bytes:
         "first",
         [create_text_frame(top=SUBJECT_TOP)],
         onPage=partial(_draw_letterhead, letter),
-        autoNextPageTemplate=1,
     )
-    *opening_blocks, last_block = (BLOCK_FACTORIES[block.style](block.text) for block in letter.body)
+    *opening_blocks, last_block = (
+        BLOCK_FACTORIES[block.style](block.text) for block in letter.body
+    )
     flowables = [
+        NextPageTemplate(NUMBERED_PAGE_ID),
         create_paragraph(letter.subject, SUBJECT),
         create_paragraph(letter.salutation),
         *opening_blocks,
@@ -86,7 +90,9 @@ def _create_closing(letter: LetterDocument) -> list[Flowable]:
     closing = [
         create_paragraph(letter.closing),
         Spacer(0, 11 * mm),
-        HRFlowable(width=70 * mm, thickness=0.5, color=SECONDARY_COLOR, hAlign="LEFT", spaceAfter=3),
+        HRFlowable(
+            width=70 * mm, thickness=0.5, color=SECONDARY_COLOR, hAlign="LEFT", spaceAfter=3
+        ),
         create_paragraph(letter.signature, SMALL),
     ]
     if letter.enclosures:

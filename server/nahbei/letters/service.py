@@ -5,8 +5,8 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select
 from sqlmodel import Session, col, func
 
+from nahbei.accounts.access_tokens import AuthenticatedUser
 from nahbei.accounts.dependencies import require_health_consent
-from nahbei.accounts.models import User
 from nahbei.core.clock import get_berlin_date
 from nahbei.core.errors import ConflictError, InvalidInputError, NotFoundError
 from nahbei.letters.calculations import run_calculation
@@ -32,7 +32,9 @@ MAX_LETTERS_PER_PROFILE = 200
 EXPENSE_ID_FIELD_NAME = "expenseId"
 
 
-def list_letters(session: Session, *, profile: CareProfile, user: User) -> list[LetterSummary]:
+def list_letters(
+    session: Session, *, profile: CareProfile, user: AuthenticatedUser
+) -> list[LetterSummary]:
     statement = (
         select(*(getattr(Letter, name) for name in LetterSummary.model_fields))
         .where(*_get_visibility_filters(profile, user))
@@ -41,7 +43,9 @@ def list_letters(session: Session, *, profile: CareProfile, user: User) -> list[
     return [LetterSummary.model_validate(row) for row in session.execute(statement)]
 
 
-def get_letter(session: Session, *, profile: CareProfile, user: User, letter_id: UUID) -> Letter:
+def get_letter(
+    session: Session, *, profile: CareProfile, user: AuthenticatedUser, letter_id: UUID
+) -> Letter:
     filters = _get_visibility_filters(profile, user)
     letter = session.scalar(select(Letter).where(col(Letter.id) == letter_id, *filters))
     if letter is None:
@@ -53,7 +57,7 @@ def save_letter(
     session: Session,
     *,
     profile: CareProfile,
-    user: User,
+    user: AuthenticatedUser,
     letter_id: UUID,
     request: LetterSave,
     now: datetime,
@@ -119,14 +123,18 @@ def mark_letter_sent(
         listener(session, event)
 
 
-def _get_visibility_filters(profile: CareProfile, user: User) -> Sequence[ColumnElement[bool]]:
+def _get_visibility_filters(
+    profile: CareProfile, user: AuthenticatedUser
+) -> Sequence[ColumnElement[bool]]:
     filters = [col(Letter.profile_id) == profile.id]
     if not user.has_health_consent:
         filters.append(col(Letter.has_health_details).is_(False))
     return filters
 
 
-def _check_can_save(session: Session, *, profile: CareProfile, stored_letter: Letter | None) -> None:
+def _check_can_save(
+    session: Session, *, profile: CareProfile, stored_letter: Letter | None
+) -> None:
     if stored_letter is None:
         statement = select(func.count()).where(col(Letter.profile_id) == profile.id)
         if session.execute(statement).scalar_one() >= MAX_LETTERS_PER_PROFILE:

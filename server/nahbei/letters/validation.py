@@ -46,7 +46,9 @@ def validate_answers(
 def has_health_details(definition: LetterTypeDefinition, values: LetterValues) -> bool:
     return any(
         (field.is_health_data and bool(values.get(field.name)))
-        or any(option.is_health_data for option in get_selected_options(field, values.get(field.name)))
+        or any(
+            option.is_health_data for option in get_selected_options(field, values.get(field.name))
+        )
         for field in definition.get_fields()
     )
 
@@ -76,7 +78,9 @@ def _validate_field(
         accepted = [option.value for option in get_selected_options(field, entries)]
     else:
         accepted = [
-            _validate_item(field.fields, item, path=f"{field.name}.{index}", today=today, errors=errors)
+            _validate_item(
+                field.fields, item, path=f"{field.name}.{index}", today=today, errors=errors
+            )
             for index, item in enumerate(get_items(entries))
         ]
     if len(accepted) != len(entries):

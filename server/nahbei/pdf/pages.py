@@ -17,6 +17,7 @@ RIGHT_MARGIN = 20 * mm
 TOP_MARGIN = 20 * mm
 BOTTOM_MARGIN = 20 * mm
 TEXT_WIDTH = PAGE_WIDTH - LEFT_MARGIN - RIGHT_MARGIN
+NUMBERED_PAGE_ID = "numbered"
 
 
 def create_frame(*, left: float, top: float, width: float, height: float) -> Frame:
@@ -39,7 +40,7 @@ def _draw_page_number(canvas: Canvas, document: BaseDocTemplate) -> None:
 
 
 def create_numbered_page() -> PageTemplate:
-    return PageTemplate("numbered", [create_text_frame()], onPage=_draw_page_number)
+    return PageTemplate(NUMBERED_PAGE_ID, [create_text_frame()], onPage=_draw_page_number)
 
 
 def render_pages(

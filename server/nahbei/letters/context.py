@@ -1,0 +1,77 @@
+"""Which letters fit a profile, and what is already known for them."""
+
+from dataclasses import dataclass
+from datetime import date
+
+from dateutil.relativedelta import relativedelta
+from sqlmodel import Session
+
+from nahbei.letters.definition import LetterTypeDefinition
+from nahbei.letters.details import get_profile_values, get_remembered_values
+from nahbei.letters.letter_types import list_definitions
+from nahbei.letters.schemas import LetterContext
+from nahbei.letters.values import LetterValues, is_contradicted, is_satisfied
+from nahbei.profiles.care_levels import get_care_level_history
+from nahbei.profiles.models import CareLevel, CareLevelPeriod, CareProfile, Relation
+
+FACT_NAMES = {"careLevel", "profileFor", "signer", "applicationStage"}
+
+
+@dataclass(frozen=True)
+class Situation:
+    profile: CareProfile
+    care_level_history: list[CareLevelPeriod]
+
+    @property
+    def facts(self) -> LetterValues:
+        is_own_profile = self.profile.relation is Relation.SELF
+        return {
+            "careLevel": self.profile.care_level.value,
+            "profileFor": "self" if is_own_profile else "relative",
+            **({"signer": "insured"} if is_own_profile else {}),
+        }
+
+
+def get_situation(session: Session, *, profile: CareProfile) -> Situation:
+    return Situation(profile, get_care_level_history(session, profile_id=profile.id))
+
+
+def build_letter_context(session: Session, *, profile: CareProfile, today: date) -> LetterContext:
+    situation = get_situation(session, profile=profile)
+    offered = [
+        definition
+        for definition in list_definitions(session)
+        if is_applicable(definition, situation, answers={}, today=today)
+    ]
+    return LetterContext(
+        facts=situation.facts,
+        known_values=get_remembered_values(session, profile=profile),
+        offered_types=[definition.code for definition in offered],
+        suggested_types=[
+            definition.code
+            for definition in offered
+            if definition.suggested_when
+            and is_satisfied(definition.suggested_when, situation.facts)
+        ],
+    )
+
+
+def is_applicable(
+    definition: LetterTypeDefinition, situation: Situation, *, answers: LetterValues, today: date
+) -> bool:
+    """Return False if the profile, as corrected by `answers`, rules the letter type out."""
+    values = {**get_profile_values(situation.profile), **situation.facts, **answers}
+    if is_contradicted(definition.requires, values):
+        return False
+    if definition.age_below is not None:
+        if birth_date := values.get("birthDate"):
+            age = relativedelta(today, date.fromisoformat(str(birth_date))).years
+            return age < definition.age_below
+        return situation.profile.relation is Relation.CHILD
+    if definition.care_level_one_held_on and situation.profile.care_level is CareLevel.LEVEL_1:
+        return any(
+            period.care_level.number > 0
+            and (period.start_date or date.min) <= definition.care_level_one_held_on
+            for period in situation.care_level_history
+        )
+    return True
