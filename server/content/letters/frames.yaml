@@ -23,7 +23,7 @@ insured_to_fund:
     - &insuredName { label: Versicherte Person, text: "{{ insuredName }}" }
     - &birthDate { label: Geburtsdatum, text: "{{ birthDate | date }}" }
     - label: Anschrift
-      text: '{% if signer != "insured" %}{{ insuredStreet }}, {{ insuredPostcode }} {{ insuredCity }}{% endif %}'
+      text: "{% if signer != 'insured' %}{{ insuredStreet }}\n{{ insuredPostcode }} {{ insuredCity }}{% endif %}"
     - &insuranceNumber { label: Versichertennr., text: "{{ insuranceNumber }}" }
     - &policyNumber { label: Versicherungsnr., text: "{{ policyNumber }}" }
     - { label: Ihr Zeichen, text: "{{ noticeReference }}" }
@@ -67,7 +67,7 @@ caregiver_to_fund:
   references:
     - *insuredName
     - *birthDate
-    - { label: Anschrift, text: "{{ insuredStreet }}, {{ insuredPostcode }} {{ insuredCity }}" }
+    - { label: Anschrift, text: "{{ insuredStreet }}\n{{ insuredPostcode }} {{ insuredCity }}" }
     - *insuranceNumber
     - *policyNumber
     - &caregiverPhone { label: Telefon, text: "{{ caregiverPhone | phone }}" }

@@ -1,16 +1,30 @@
 """Dates and sums that a letter type takes from the legal rules rather than from an answer."""
 
+from collections.abc import Callable, Mapping
 from dataclasses import dataclass, field
 from datetime import date
 
 from dateutil.relativedelta import relativedelta
 from sqlmodel import Session
 
+from nahbei.applications import deadlines
+from nahbei.applications.application_deadlines import calculate_application_deadlines
+from nahbei.applications.models import CareApplication, ShortLimitReason
+from nahbei.core.errors import InvalidInputError
+from nahbei.legal_parameters.service import LegalParameters, get_legal_parameters
 from nahbei.letters.context import Situation
 from nahbei.letters.definition import CalculationName
-from nahbei.letters.values import LetterValues
+from nahbei.letters.values import LetterValue, LetterValues, get_items
 
 VARIABLE_NAMES = {"latePaymentCents", "lateWeekCount", "exceededLimitOn", "isAssessorListDue"}
+
+
+@dataclass(frozen=True)
+class CalculationInput:
+    parameters: LegalParameters
+    situation: Situation
+    values: LetterValues
+    today: date
 
 
 @dataclass(frozen=True)
@@ -27,6 +41,89 @@ def run_calculation(
     values: LetterValues,
     today: date,
 ) -> CalculationResult:
-    if name == "month_end":
-        return CalculationResult(arrive_by=today + relativedelta(day=31))
-    return CalculationResult()
+    if name is None:
+        return CalculationResult()
+    parameters = get_legal_parameters(session)
+    return CALCULATIONS[name](CalculationInput(parameters, situation, values, today))
+
+
+def calculate_month_end(inputs: CalculationInput) -> CalculationResult:
+    """§ 33(1) SGB XI: the month's end keeps the month only for a need that began before it."""
+    start = deadlines.calculate_benefit_start(
+        received_on=inputs.today, need_started_on=_parse_optional_date(inputs.values["needStartedOn"])
+    )
+    if start.reason == "need_in_same_month":
+        return CalculationResult()
+    return CalculationResult(arrive_by=inputs.today + relativedelta(day=31))
+
+
+def calculate_objection_deadline(inputs: CalculationInput) -> CalculationResult:
+    if inputs.values.get("objectionSentOn"):
+        return CalculationResult()
+    notice_on = _get_covered_date(inputs, "noticeOn", code="objection_months")
+    application = inputs.situation.application
+    lacks_instruction = bool(
+        application and application.notice_on == notice_on and not application.has_remedy_instruction
+    )
+    deadline = deadlines.calculate_objection_deadline(
+        inputs.parameters,
+        notice_on=notice_on,
+        has_remedy_instruction=not lacks_instruction
+    )
+    return CalculationResult(arrive_by=deadline.due_on)
+
+
+def calculate_decision_delay(inputs: CalculationInput) -> CalculationResult:
+    profile = inputs.situation.profile
+    application = CareApplication(
+        received_on=_get_covered_date(inputs, "receivedOn", code="decision_working_days"),
+        visit_on=_parse_optional_date(inputs.values["visitOn"]),
+        is_urgent=bool(inputs.values["isUrgent"]),
+        short_limit_reason=ShortLimitReason(str(inputs.values["shortLimitReason"])),
+        previous_care_level=profile.care_level.number,
+    )
+    limits = calculate_application_deadlines(
+        inputs.parameters, application=application, profile=profile, today=inputs.today
+    )
+    variables: LetterValues = {
+        "isAssessorListDue": bool(limits.assessor_list and limits.assessor_list.due_on < inputs.today)
+    }
+    if payment := limits.late_payment:
+        variables["latePaymentCents"] = payment.amount_cents
+        variables["lateWeekCount"] = payment.week_count
+        variables["exceededLimitOn"] = payment.due_on.isoformat()
+    return CalculationResult(variables=variables)
+
+
+def calculate_substitute_care_deadline(inputs: CalculationInput) -> CalculationResult:
+    code = "substitute_care_claim_years"
+    due_dates = []
+    for index, period in enumerate(get_items(inputs.values["periods"])):
+        starts_on = date.fromisoformat(str(period["startDate"]))
+        due_on = inputs.parameters.find_row(code, on=starts_on) and deadlines.calculate_claim_deadline(
+            inputs.parameters, code=code, arose_on=starts_on
+        )
+        if not due_on or due_on < inputs.today:
+            raise InvalidInputError({f"periods.{index}.startDate": "claim_expired"})
+        due_dates.append(due_on)
+    return CalculationResult(arrive_by=min(due_dates))
+
+
+def _parse_optional_date(value: LetterValue) -> date | None:
+    return date.fromisoformat(str(value)) if value else None
+
+
+def _get_covered_date(inputs: CalculationInput, name: str, *, code: str) -> date:
+    """Return the answer `name`, and refuse it if the legal parameter `code` starts later."""
+    day = date.fromisoformat(str(inputs.values[name]))
+    if inputs.parameters.find_row(code, on=day) is None:
+        raise InvalidInputError({name: "date_too_early"})
+    return day
+
+
+CALCULATIONS: Mapping[CalculationName, Callable[[CalculationInput], CalculationResult]] = {
+    "month_end": calculate_month_end,
+    "objection_deadline": calculate_objection_deadline,
+    "decision_delay": calculate_decision_delay,
+    "substitute_care_deadline": calculate_substitute_care_deadline,
+}

@@ -6,6 +6,8 @@ from datetime import date
 from dateutil.relativedelta import relativedelta
 from sqlmodel import Session
 
+from nahbei.applications.models import CareApplication
+from nahbei.applications.service import get_latest_application
 from nahbei.letters.definition import LetterTypeDefinition
 from nahbei.letters.details import get_profile_values, get_remembered_values
 from nahbei.letters.letter_types import list_definitions
@@ -21,6 +23,7 @@ FACT_NAMES = {"careLevel", "profileFor", "signer", "applicationStage"}
 class Situation:
     profile: CareProfile
     care_level_history: list[CareLevelPeriod]
+    application: CareApplication | None
 
     @property
     def facts(self) -> LetterValues:
@@ -28,12 +31,27 @@ class Situation:
         return {
             "careLevel": self.profile.care_level.value,
             "profileFor": "self" if is_own_profile else "relative",
+            "applicationStage": self._get_application_stage(),
             **({"signer": "insured"} if is_own_profile else {}),
         }
 
+    def _get_application_stage(self) -> str | None:
+        application = self.application
+        if application is None:
+            return "awaiting_decision" if self.profile.care_level is CareLevel.APPLIED else None
+        if application.notice_on is None:
+            return "awaiting_decision"
+        if application.is_accepted or application.answer_on:
+            return "closed"
+        return "objected" if application.objection_sent_on else "decided"
+
 
 def get_situation(session: Session, *, profile: CareProfile) -> Situation:
-    return Situation(profile, get_care_level_history(session, profile_id=profile.id))
+    return Situation(
+        profile,
+        get_care_level_history(session, profile_id=profile.id),
+        get_latest_application(session, profile_id=profile.id),
+    )
 
 
 def build_letter_context(session: Session, *, profile: CareProfile, today: date) -> LetterContext:
@@ -45,7 +63,8 @@ def build_letter_context(session: Session, *, profile: CareProfile, today: date)
     ]
     return LetterContext(
         facts=situation.facts,
-        known_values=get_remembered_values(session, profile=profile),
+        known_values={
+**get_remembered_values(session, profile=profile), **_get_application_values(situation.application)},
         offered_types=[definition.code for definition in offered],
         suggested_types=[
             definition.code
@@ -75,3 +94,21 @@ def is_applicable(
             for period in situation.care_level_history
         )
     return True
+
+
+def _get_application_values(application: CareApplication | None) -> LetterValues:
+    if application is None:
+        return {}
+    dates = {
+        "appliedOn": application.applied_on,
+        "receivedOn": application.applied_on,
+        "visitOn": application.visit_on,
+        "noticeOn": application.notice_on,
+        "objectionSentOn": application.objection_sent_on,
+    }
+    values: LetterValues = {name: day.isoformat() for name, day in dates.items() if day}
+    # The urgency of a decided application says nothing about the next one.
+    if application.notice_on is None:
+        values["isUrgent"] = application.is_urgent
+        values["shortLimitReason"] = application.short_limit_reason.value
+    return values

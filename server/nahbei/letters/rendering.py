@@ -116,5 +116,6 @@ def _list_enclosures(definition: LetterTypeDefinition, values: LetterValues) -> 
 
 
 def _normalize_spaces(text: str) -> str:
-    """Drop the spaces that template tags leave, and keep a section sign with its number."""
-    return re.sub(" {2,}", " ", text).strip().replace("§ ", f"§{NO_BREAK_SPACE}")
+    """Drop the spaces that template tags leave, and keep legal citations from breaking."""
+    single_spaced = re.sub(" {2,}", " ", text).strip()
+    return re.sub(r"(§|Abs\.|SGB) ", rf"\1{NO_BREAK_SPACE}", single_spaced)

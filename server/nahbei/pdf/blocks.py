@@ -15,16 +15,16 @@ SECONDARY_COLOR = colors.HexColor("#555555")
 RULE_COLOR = colors.HexColor("#BBBBBB")
 
 BODY = ParagraphStyle(
-    "body", fontName=REGULAR_FONT, fontSize=11, leading=14.5, spaceAfter=8, allowWidows=False
+    "body", fontName=REGULAR_FONT, fontSize=11, leading=14.5, spaceBefore=8, spaceAfter=8, allowWidows=False
 )
 TITLE = ParagraphStyle("title", BODY, fontName=BOLD_FONT, fontSize=18, leading=23, spaceAfter=4)
 HEADING = ParagraphStyle(
-    "heading", BODY, fontName=BOLD_FONT, spaceBefore=12, spaceAfter=4, keepWithNext=True
+    "heading", BODY, fontName=BOLD_FONT, spaceBefore=16, spaceAfter=4, keepWithNext=True
 )
 BULLET = ParagraphStyle(
-    "bullet", BODY, leftIndent=5 * mm, bulletFontName=REGULAR_FONT, spaceAfter=4
+    "bullet", BODY, leftIndent=5 * mm, bulletFontName=REGULAR_FONT, spaceBefore=4, spaceAfter=4
 )
-SMALL = ParagraphStyle("small", BODY, fontSize=9.5, leading=12.5, spaceAfter=0)
+SMALL = ParagraphStyle("small", BODY, fontSize=9.5, leading=12.5, spaceBefore=0, spaceAfter=0)
 SMALL_BOLD = ParagraphStyle("small_bold", SMALL, fontName=BOLD_FONT)
 CAPTION = ParagraphStyle("caption", SMALL, textColor=SECONDARY_COLOR)
 

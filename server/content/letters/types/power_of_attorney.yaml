@@ -54,7 +54,7 @@ body:
     {{ insuredCity }}, bevollmächtige
   - >-
     {{ caregiverName }}, geboren am {{ caregiverBirthDate | date }}, wohnhaft {{ caregiverStreet }},
-    {{ caregiverPostcode }} {{ caregiverCity }}{% if caregiverPhone %}, Telefon {{ caregiverPhone | phone }}{% endif %},
+    {{ caregiverPostcode }} {{ caregiverCity }},
   - >-
     mich Ihnen gegenüber in Angelegenheiten der Pflegeversicherung zu vertreten
     {%- if insuranceType == "statutory" %} (§ 13 SGB X){% endif %}. Die bevollmächtigte Person darf für mich:
