@@ -50,7 +50,8 @@ def run_calculation(
 def calculate_month_end(inputs: CalculationInput) -> CalculationResult:
     """§ 33(1) SGB XI: the month's end keeps the month only for a need that began before it."""
     start = deadlines.calculate_benefit_start(
-        received_on=inputs.today, need_started_on=_parse_optional_date(inputs.values["needStartedOn"])
+        received_on=inputs.today,
+        need_started_on=_parse_optional_date(inputs.values["needStartedOn"]),
     )
     if start.reason == "need_in_same_month":
         return CalculationResult()
@@ -63,12 +64,12 @@ def calculate_objection_deadline(inputs: CalculationInput) -> CalculationResult:
     notice_on = _get_covered_date(inputs, "noticeOn", code="objection_months")
     application = inputs.situation.application
     lacks_instruction = bool(
-        application and application.notice_on == notice_on and not application.has_remedy_instruction
+        application
+        and application.notice_on == notice_on
+        and not application.has_remedy_instruction
     )
     deadline = deadlines.calculate_objection_deadline(
-        inputs.parameters,
-        notice_on=notice_on,
-        has_remedy_instruction=not lacks_instruction
+        inputs.parameters, notice_on=notice_on, has_remedy_instruction=not lacks_instruction
     )
     return CalculationResult(arrive_by=deadline.due_on)
 
@@ -86,7 +87,9 @@ def calculate_decision_delay(inputs: CalculationInput) -> CalculationResult:
         inputs.parameters, application=application, profile=profile, today=inputs.today
     )
     variables: LetterValues = {
-        "isAssessorListDue": bool(limits.assessor_list and limits.assessor_list.due_on < inputs.today)
+        "isAssessorListDue": bool(
+            limits.assessor_list and limits.assessor_list.due_on < inputs.today
+        )
     }
     if payment := limits.late_payment:
         variables["latePaymentCents"] = payment.amount_cents
@@ -100,9 +103,9 @@ def calculate_substitute_care_deadline(inputs: CalculationInput) -> CalculationR
     due_dates = []
     for index, period in enumerate(get_items(inputs.values["periods"])):
         starts_on = date.fromisoformat(str(period["startDate"]))
-        due_on = inputs.parameters.find_row(code, on=starts_on) and deadlines.calculate_claim_deadline(
-            inputs.parameters, code=code, arose_on=starts_on
-        )
+        due_on = inputs.parameters.find_row(
+            code, on=starts_on
+        ) and deadlines.calculate_claim_deadline(inputs.parameters, code=code, arose_on=starts_on)
         if not due_on or due_on < inputs.today:
             raise InvalidInputError({f"periods.{index}.startDate": "claim_expired"})
         due_dates.append(due_on)

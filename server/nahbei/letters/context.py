@@ -64,7 +64,9 @@ def build_letter_context(session: Session, *, profile: CareProfile, today: date)
     return LetterContext(
         facts=situation.facts,
         known_values={
-**get_remembered_values(session, profile=profile), **_get_application_values(situation.application)},
+            **get_remembered_values(session, profile=profile),
+            **_get_application_values(situation.application),
+        },
         offered_types=[definition.code for definition in offered],
         suggested_types=[
             definition.code

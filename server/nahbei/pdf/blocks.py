@@ -15,7 +15,13 @@ SECONDARY_COLOR = colors.HexColor("#555555")
 RULE_COLOR = colors.HexColor("#BBBBBB")
 
 BODY = ParagraphStyle(
-    "body", fontName=REGULAR_FONT, fontSize=11, leading=14.5, spaceBefore=8, spaceAfter=8, allowWidows=False
+    "body",
+    fontName=REGULAR_FONT,
+    fontSize=11,
+    leading=14.5,
+    spaceBefore=8,
+    spaceAfter=8,
+    allowWidows=False,
 )
 TITLE = ParagraphStyle("title", BODY, fontName=BOLD_FONT, fontSize=18, leading=23, spaceAfter=4)
 HEADING = ParagraphStyle(
