@@ -9,7 +9,7 @@ from sqlmodel import Session
 
 from nahbei.applications import deadlines
 from nahbei.applications.application_deadlines import calculate_application_deadlines
-from nahbei.applications.models import CareApplication, ShortLimitReason
+from nahbei.applications.models import ApplicationKind, CareApplication, ShortLimitReason
 from nahbei.core.errors import InvalidInputError
 from nahbei.legal_parameters.service import LegalParameters, get_legal_parameters
 from nahbei.letters.context import Situation
@@ -76,7 +76,10 @@ def calculate_objection_deadline(inputs: CalculationInput) -> CalculationResult:
 
 def calculate_decision_delay(inputs: CalculationInput) -> CalculationResult:
     profile = inputs.situation.profile
+    # Built from the answers and never stored, since the user may have corrected the dates.
     application = CareApplication(
+        kind=ApplicationKind.UPGRADE if profile.care_level.number else ApplicationKind.INITIAL,
+        created_at=profile.created_at,
         received_on=_get_covered_date(inputs, "receivedOn", code="decision_working_days"),
         visit_on=_parse_optional_date(inputs.values["visitOn"]),
         is_urgent=bool(inputs.values["isUrgent"]),
