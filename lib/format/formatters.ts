@@ -1,0 +1,55 @@
+import { format } from 'date-fns/format';
+import { de } from 'date-fns/locale/de';
+import { enGB } from 'date-fns/locale/en-GB';
+import { parseISO } from 'date-fns/parseISO';
+
+export const LANGUAGES = ['de', 'en'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+const DATE_LOCALES = { de, en: enGB };
+
+const DATE_PATTERNS = {
+  /** 25. Januar */
+  dayMonth: { de: 'd.\u00a0MMMM', en: 'd\u00a0MMMM' },
+  /** 25. Januar 2027 */
+  long: { de: 'd.\u00a0MMMM yyyy', en: 'd\u00a0MMMM yyyy' },
+  /** Montag, 25. Januar */
+  weekdayDayMonth: { de: 'EEEE, d.\u00a0MMMM', en: 'EEEE, d\u00a0MMMM' },
+  /** Montag, 25. Januar 2027 */
+  full: { de: 'EEEE, d.\u00a0MMMM yyyy', en: 'EEEE, d\u00a0MMMM yyyy' },
+  /** 25.01.2027, as in a date field and on the fund's letters */
+  numeric: { de: 'dd.MM.yyyy', en: 'dd.MM.yyyy' },
+  weekday: { de: 'EEEE', en: 'EEEE' },
+  shortWeekday: { de: 'cccccc', en: 'cccccc' },
+  month: { de: 'LLLL', en: 'LLLL' },
+  monthYear: { de: 'LLLL yyyy', en: 'LLLL yyyy' },
+};
+
+export type DateStyle = keyof typeof DATE_PATTERNS;
+
+// Both languages write amounts as the fund's letters do, so that users can compare and retype them.
+const wholeNumberFormat = new Intl.NumberFormat('de-DE', { maximumFractionDigits: 0 });
+const centsFormat = new Intl.NumberFormat('de-DE', { minimumFractionDigits: 2, maximumFractionDigits: 2 });
+const DECIMAL_FORMATS = {
+  de: new Intl.NumberFormat('de-DE', { maximumFractionDigits: 2 }),
+  en: new Intl.NumberFormat('en-GB', { maximumFractionDigits: 2 }),
+};
+
+/** Formats the ISO calendar date `date`. */
+export function formatDate(date: string, language: Language, style: DateStyle = 'long'): string {
+  return format(parseISO(date), DATE_PATTERNS[style][language], { locale: DATE_LOCALES[language] });
+}
+
+/** Returns `1.497 €` or `207,51 €`. */
+export function formatEuro(cents: number): string {
+  return `${(cents % 100 === 0 ? wholeNumberFormat : centsFormat).format(cents / 100)}\u00a0€`;
+}
+
+export function formatNumber(value: number, language: Language): string {
+  return DECIMAL_FORMATS[language].format(value);
+}
+
+/** Returns the text of a date field for `date`. */
+export function formatDateInput(date: string | null | undefined): string {
+  return date ? formatDate(date, 'de', 'numeric') : '';
+}
