@@ -1,0 +1,74 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { radius, size, spacing, typography } from '@/constants/theme';
+import { createThemedStyles, useTheme } from '@/hooks/useTheme';
+
+export interface InputBoxProps extends TextInputProps {
+  /** Names the input for screen readers. */
+  label: string;
+  icon?: IconName;
+  /** A button or a unit at the right edge. */
+  trailing?: ReactNode;
+  hasError?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+/** A text input without a visible label, as for a search. In a form, use `TextField`. */
+export function InputBox({ label, icon, trailing, hasError, onFocus, onBlur, ...inputProps }: InputBoxProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={[styles.box, isFocused && styles.focused, hasError && styles.invalid]}>
+      {icon && <Icon name={icon} color="onSurfaceVariant" />}
+      <TextInput
+        aria-label={label}
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={colors.onSurfaceVariant}
+        cursorColor={colors.primary}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, inputProps.multiline && styles.multiline]}
+        {...inputProps}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: 14,
+    paddingRight: spacing.xs,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+  invalid: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.button,
+    paddingVertical: spacing.md,
+    paddingHorizontal: 0,
+    fontFamily: typography.reading.fontFamily,
+    fontSize: typography.reading.fontSize,
+    color: colors.onSurface,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: { minHeight: size.button * 2 + spacing.lg, textAlignVertical: 'top' },
+}));

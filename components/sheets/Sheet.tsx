@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsSheetCovered } from '@/components/overlays/SheetHost';
+import { Footer } from '@/components/ui/Footer';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { radius, size, spacing } from '@/constants/theme';
+import { useAnimatedTarget } from '@/hooks/useAnimatedTarget';
+import { useBackHandler } from '@/hooks/useBackHandler';
+import { createThemedStyles } from '@/hooks/useTheme';
+
+const SLIDE_DISTANCE = 120;
+
+export interface SheetProps {
+  title: string;
+  onClose: () => void;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A bottom sheet, open while it is mounted. Its children render outside the screen's route context. */
+export function Sheet(props: SheetProps) {
+  return (
+    <Portal>
+      <SheetPanel {...props} />
+    </Portal>
+  );
+}
+
+function SheetPanel({ title, onClose, footer, children }: SheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isCovered = useIsSheetCovered();
+  const openFraction = useAnimatedTarget(1, { durationMs: 220, useNativeDriver: true });
+  const translateY = openFraction.interpolate({ inputRange: [0, 1], outputRange: [SLIDE_DISTANCE, 0] });
+  useBackHandler(onClose);
+
+  return (
+    <KeyboardAvoidingView aria-hidden={isCovered} behavior="padding" style={styles.overlay}>
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+      <Animated.View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={[styles.panel, { marginTop: insets.top + spacing.xl, transform: [{ translateY }] }]}
+      >
+        <View style={styles.handle} />
+        <Row gap="md" style={styles.header}>
+          <Text role="heading" variant="headline" style={styles.title}>
+            {title}
+          </Text>
+          <RoundButton icon="close" label={t('common.close')} onPress={onClose} />
+        </Row>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: spacing.xl + (footer ? 0 : insets.bottom) },
+          ]}
+        >
+          {children}
+        </ScrollView>
+        {footer && <Footer>{footer}</Footer>}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  overlay: { flex: 1, justifyContent: 'flex-end' },
+  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
+  panel: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: size.maxContentWidth,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    backgroundColor: colors.background,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: spacing.xs,
+    marginTop: spacing.sm,
+    borderRadius: radius.round,
+    backgroundColor: colors.outline,
+  },
+  header: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  title: { flex: 1 },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+}));

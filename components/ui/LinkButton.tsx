@@ -1,0 +1,42 @@
+import { StyleSheet } from 'react-native';
+
+import { size, spacing } from '@/constants/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  /** For screen readers, when `label` is ambiguous without its surroundings. */
+  accessibilityLabel?: string;
+}
+
+/** A left-aligned green action inside running content. */
+export function LinkButton({ label, onPress, icon, trailingIcon, accessibilityLabel }: Props) {
+  return (
+    <Touchable aria-label={accessibilityLabel ?? label} onPress={() => onPress()} style={styles.button}>
+      {icon && <Icon name={icon} size={22} color="primary" />}
+      <Text variant="bodyStrong" color="primary" style={styles.label}>
+        {label}
+      </Text>
+      {trailingIcon && <Icon name={trailingIcon} size={20} color="primary" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: spacing.sm,
+    minHeight: size.touchTarget,
+    minWidth: size.touchTarget,
+    maxWidth: '100%',
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,23 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+/** A quiet remark, such as a legal source or a word on data protection. */
+export function Note({ text, icon = 'information-outline' }: { text: string; icon?: IconName }) {
+  return (
+    <View style={styles.note}>
+      <Icon name={icon} size={20} color="onSurfaceVariant" />
+      <Text variant="secondary" color="onSurfaceVariant" style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { flexDirection: 'row', gap: spacing.sm },
+  text: { flex: 1 },
+});

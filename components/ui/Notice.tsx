@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+
+import { radius, size, spacing, type TintName } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  text: string;
+  title?: string;
+  icon?: IconName;
+  tint?: TintName;
+  action?: { label: string; onPress: () => void };
+}
+
+/** A tinted box for something that the user should not overlook. */
+export function Notice({ text, title, icon = 'information-outline', tint = 'task', action }: Props) {
+  const { tints } = useTheme();
+  return (
+    <View
+      role={tint === 'error' ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: tints[tint].background }]}
+    >
+      <Icon name={icon} size={22} tint={tint} />
+      <View style={styles.texts}>
+        {title ? <Text variant="bodyStrong">{title}</Text> : null}
+        <Text>{text}</Text>
+        {action && (
+          <Touchable aria-label={action.label} onPress={() => action.onPress()} style={styles.action}>
+            <Text variant="bodyStrong" tint={tint} style={styles.actionLabel}>
+              {action.label}
+            </Text>
+            <Icon name="arrow-right" size={20} tint={tint} />
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg, borderRadius: radius.answer },
+  texts: { flex: 1, gap: 2 },
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: size.touchTarget,
+    marginBottom: -spacing.md,
+  },
+  actionLabel: { flexShrink: 1 },
+});
