@@ -1,0 +1,33 @@
+import { combineSlices, configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
+
+import type { EncryptedStorage } from '@/services/storage/encryptedStorage';
+
+import { activeProfileSlice, loadActiveProfile } from './activeProfileSlice';
+import { authSlice, type AuthState } from './authSlice';
+import { draftsSlice, loadDrafts } from './draftsSlice';
+
+const rootReducer = combineSlices(authSlice, activeProfileSlice, draftsSlice);
+
+interface ThunkDependencies {
+  storage: EncryptedStorage;
+}
+
+/** Creates the store of one user, or of the guest, from that user's `storage`. */
+export async function createStore(auth: AuthState, storage: EncryptedStorage) {
+  const extraArgument: ThunkDependencies = { storage };
+  return configureStore({
+    reducer: rootReducer,
+    preloadedState: {
+      auth,
+      activeProfile: await loadActiveProfile(storage),
+      drafts: await loadDrafts(storage),
+    },
+    middleware: (getDefaultMiddleware) => getDefaultMiddleware({ thunk: { extraArgument } }),
+    devTools: false,
+  });
+}
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppStore = Awaited<ReturnType<typeof createStore>>;
+export type AppDispatch = AppStore['dispatch'];
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkDependencies, UnknownAction>;

@@ -1,0 +1,37 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { AuthState } from '@/redux/authSlice';
+import { type AppStore, createStore } from '@/redux/store';
+import { createPersistentQueryClient } from '@/services/api/queryCache';
+import type { DeviceAdapters } from '@/services/device/types';
+import { type EncryptedStorage, openEncryptedStorage } from '@/services/storage/encryptedStorage';
+
+export const GUEST_NAMESPACE = 'guest';
+
+/** Everything that the phone holds for one user, or for the guest. Two scopes share no state. */
+export interface AccountScope {
+  userId: string | null;
+  store: AppStore;
+  queryClient: QueryClient;
+  storage: EncryptedStorage;
+  /** Ignores all later writes, so that a late response cannot store data after sign-out. */
+  close: () => void;
+}
+
+export async function openAccountScope(adapters: DeviceAdapters, auth: AuthState): Promise<AccountScope> {
+  const baseStorage = await openEncryptedStorage(adapters, auth.userId ?? GUEST_NAMESPACE);
+  let isClosed = false;
+  const storage: EncryptedStorage = {
+    ...baseStorage,
+    setItem: async (key, value) => (isClosed ? undefined : baseStorage.setItem(key, value)),
+  };
+  return {
+    userId: auth.userId,
+    store: await createStore(auth, storage),
+    queryClient: await createPersistentQueryClient(storage),
+    storage,
+    close: () => {
+      isClosed = true;
+    },
+  };
+}
