@@ -55,7 +55,7 @@ module.exports = defineConfig([
   },
   {
     files: ['{app,components}/**/*.tsx'],
-    ignores: [...TEST_FILES, 'app/createApp.tsx'],
+    ignores: [...TEST_FILES, 'app/createApp.tsx', 'app/Providers.tsx'],
     rules: restrictImports({
       group: ['@tanstack/react-query', 'react-redux', 'axios', '@/services/api/generated/*'],
       allowTypeImports: true,

@@ -1,0 +1,5 @@
+import type { AppFeature } from '@/app/navigation/types';
+
+export type ApplicationParamList = Record<never, never>;
+
+export const applicationFeature: AppFeature<keyof ApplicationParamList> = { routes: {} };

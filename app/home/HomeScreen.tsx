@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { TabProps } from '@/app/navigation/types';
+import { VerificationNotice } from '@/components/account/VerificationNotice';
+import { HomeHero } from '@/components/home/HomeHero';
+import { Avatar } from '@/components/ui/Avatar';
+import { TabScreen } from '@/components/ui/TabScreen';
+import { Touchable } from '@/components/ui/Touchable';
+import { size } from '@/constants/theme';
+import { useMe } from '@/hooks/account/useMe';
+import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useToday';
+import { getBerlinTime } from '@/lib/dates/berlin';
+import { getPartOfDay } from '@/lib/home/greeting';
+
+export function HomeScreen({ profile }: TabProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const navigation = useNavigation();
+  const today = useToday();
+  const userName = useMe().data?.displayName ?? '';
+
+  return (
+    <TabScreen
+      title={t(`home.greeting.${getPartOfDay(getBerlinTime(new Date()))}`, { name: userName })}
+      titleVariant="section"
+      subtitle={formatDate(today, 'weekdayDayMonth')}
+      leading={
+        <Touchable aria-label={t('settings.title')} onPress={() => navigation.navigate('Settings')}>
+          <Avatar name={userName} size={size.touchTarget} />
+        </Touchable>
+      }
+    >
+      <HomeHero profile={profile} />
+      <VerificationNotice />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '@/app/navigation/types';
+import { OperatorDetails } from '@/components/legal/OperatorDetails';
+import { HeroCard } from '@/components/ui/HeroCard';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+
+export function LegalScreen({ route }: ScreenProps<'Legal'>) {
+  const { t } = useTranslation();
+  const { page } = route.params;
+  const { heading, summary, sections } = t(`legal.${page}`, { returnObjects: true });
+
+  return (
+    <Screen title={t(`legal.titles.${page}`)}>
+      <HeroCard>
+        <Stack gap="xs">
+          <Text role="heading" variant="headline" color="onHero">
+            {heading}
+          </Text>
+          <Text color="onHeroVariant">{summary}</Text>
+        </Stack>
+      </HeroCard>
+      {page === 'imprint' && <OperatorDetails page={page} />}
+      {Object.values(sections).map(({ title, text }) => (
+        <Section key={title} title={title}>
+          <Text variant="reading">{text}</Text>
+        </Section>
+      ))}
+      {page !== 'imprint' && <OperatorDetails page={page} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import type { AppFeature } from '@/app/navigation/types';
+
+export type PrivacyParamList = Record<never, never>;
+
+export const privacyFeature: AppFeature<keyof PrivacyParamList> = { routes: {} };

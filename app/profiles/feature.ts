@@ -1,0 +1,19 @@
+import type { AppFeature } from '@/app/navigation/types';
+
+import { EditProfileScreen } from './EditProfileScreen';
+import { NewProfileScreen } from './NewProfileScreen';
+import { ProfilesScreen } from './ProfilesScreen';
+
+export type ProfilesParamList = {
+  Profiles: undefined;
+  NewProfile: undefined;
+  EditProfile: { profileId: string };
+};
+
+export const profilesFeature: AppFeature<keyof ProfilesParamList> = {
+  routes: {
+    Profiles: { component: ProfilesScreen },
+    NewProfile: { component: NewProfileScreen },
+    EditProfile: { component: EditProfileScreen },
+  },
+};

@@ -1,0 +1,19 @@
+export const settings = {
+  title: 'Einstellungen',
+  editName: 'Namen ändern',
+  notifications: 'Erinnerungen',
+  notificationsDescription: 'Fristen, Termine und Mitteilungen',
+  app: 'Konto und App',
+  privacy: 'Ihre Daten',
+  privacyDescription: 'Einwilligungen, Export, Konto löschen',
+  language: 'Sprache',
+  languageNote: 'Briefe an die Pflegekasse sind immer auf Deutsch.',
+  about: 'Über Nahbei',
+  signOut: 'Abmelden',
+  signOutTitle: 'Von diesem Handy abmelden?',
+  signOutText:
+    'Ihre Daten werden von diesem Handy gelöscht, und es erinnert Sie nicht mehr an Fristen. In Ihrem Konto bleibt alles erhalten.',
+  signOutUnsentText:
+    'Auf diesem Handy liegen Entwürfe oder Einträge, die noch nicht gesendet sind. Sie gehen beim Abmelden verloren.',
+  signOutUnsentConfirm: 'Trotzdem abmelden',
+};

@@ -1,0 +1,82 @@
+import type { account as de } from '../de/account';
+
+export const account: typeof de = {
+  welcome: {
+    title: 'You give care. We help with the paperwork.',
+    text: 'Care level, applications and the right help nearby, step by step.',
+    nonProfit: 'Non-profit',
+    free: 'Free',
+    noAds: 'No ads',
+    estimate: 'Estimate the level without an account',
+    sessionExpired: 'Please sign in again. Your drafts are still here.',
+  },
+  fields: {
+    displayName: 'Your first name',
+    email: 'E-mail address',
+    password: 'Password',
+    newPassword: 'New password',
+    passwordHint: 'At least {{length}} characters. A short sentence is easy to remember.',
+    code: 'Code from the e-mail',
+    codeHint: 'Eight digits. Please look in your spam folder too.',
+  },
+  signUp: {
+    title: 'Create account',
+    heading: 'Good to have you here',
+    description: 'With an account, your applications and deadlines are stored safely.',
+    consentHeading: 'You decide about your data',
+    consentDescription: 'We show no ads and sell nothing on.',
+    privacyConsent: 'I accept the privacy terms',
+    privacyConsentText: 'Needed for the account.',
+    readPrivacyNotice: 'Read the privacy terms',
+    encryptionNote: 'Health data is encrypted on your phone and in our database.',
+  },
+  healthConsent: {
+    label: 'Nahbei may store health data',
+    text: 'Voluntary, and you can withdraw it at any time. It lets us store estimates, letters with health details, and measurements in the logbook.',
+    title: 'May we store health data?',
+    confirm: 'Yes, I consent',
+    decline: 'Not now',
+  },
+  signIn: {
+    title: 'Sign in',
+    heading: 'Welcome back',
+    description: 'Carry on where you left off.',
+    forgotPassword: 'Forgot your password?',
+  },
+  reset: {
+    title: 'Forgot password',
+    heading: 'We will send you a code',
+    description: 'With it you can set a new password straight away.',
+    sendCode: 'Send code',
+    codeHeading: 'Check your inbox',
+    codeDescription:
+      'If there is an account for {{email}}, the code is on its way. It is valid for 15 minutes.',
+    unverifiedNote:
+      'If you never confirmed your address, this works only on a phone where you have signed in before.',
+    savePassword: 'Save password',
+  },
+  verification: {
+    title: 'Confirm e-mail',
+    prompt: 'Please confirm your address',
+    promptText: 'We have sent a code to {{email}}.',
+    enterCode: 'Confirm or correct',
+    heading: 'Is this your address?',
+    description:
+      'We have sent a code to it. With a confirmed address you can always get back into your account.',
+    confirm: 'Confirm',
+    resend: 'Send the code again',
+    codeSent: 'A new code is on its way.',
+    correctAddress: 'Correct the address',
+    verified: 'Thank you, your address is confirmed.',
+  },
+  errors: {
+    privacy_consent_required: 'We cannot create an account without the privacy terms.',
+    password_too_short: 'The password needs at least 10 characters.',
+    password_too_long: 'The password can have at most 128 characters.',
+    incomplete_code: 'The code has eight digits.',
+    invalid_code: 'This code is wrong or has expired. You can ask for a new one.',
+    email_taken: 'There is already an account for this address.',
+    invalid_credentials: 'The e-mail address or the password is wrong.',
+    email_already_verified: 'Your address is already confirmed.',
+  },
+};

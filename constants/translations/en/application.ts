@@ -1,0 +1,3 @@
+import type { application as de } from '../de/application';
+
+export const application: typeof de = { errors: {} };

@@ -1,0 +1,3 @@
+import type { bookings as de } from '../de/bookings';
+
+export const bookings: typeof de = { errors: {} };

@@ -1,0 +1,3 @@
+import type { circle as de } from '../de/circle';
+
+export const circle: typeof de = { errors: {} };

@@ -1,0 +1,3 @@
+import type { guidance as de } from '../de/guidance';
+
+export const guidance: typeof de = { errors: {} };

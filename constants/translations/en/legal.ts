@@ -1,0 +1,79 @@
+import type { legal as de } from '../de/legal';
+
+export const legal: typeof de = {
+  titles: { privacy: 'Privacy', imprint: 'Imprint', accessibility: 'Accessibility' },
+  contact: {
+    operator: 'Operator',
+    email: 'E-mail',
+    phone: 'Phone',
+    privacy: 'Questions about privacy',
+    representedBy: 'Represented by {{name}}',
+    authority: 'Supervisory authority',
+  },
+  privacy: {
+    heading: 'Your data belongs to you',
+    summary: 'No ads, no tracking, no selling. We store only what you enter and what the account needs.',
+    sections: {
+      account: {
+        title: 'Your account',
+        text: 'We store your name, your e-mail address, a hash of your password and the phones on which you are signed in. We need this to offer you Nahbei (Art. 6(1)(b) GDPR).',
+      },
+      care: {
+        title: 'Details about the care',
+        text: 'We store profiles, applications, letters, expenses, bookings and the logbook to show them to you again and to work out deadlines. The names of the people in care, free text, insurance number and IBAN are encrypted in the database.',
+      },
+      health: {
+        title: 'Health data',
+        text: 'We store estimates, letters with health details and measurements only with your separate consent (Art. 9(2)(a) GDPR). You can withdraw it at any time. An estimate without an account stays on your phone.',
+      },
+      recipients: {
+        title: 'Who sees what',
+        text: 'People whom you invite to the care circle see the profile, the entitlements, the state of the application and the logbook without private entries. A provider sees only your request to them. We send nothing to the care fund: you post the letters yourself.',
+      },
+      device: {
+        title: 'On your phone',
+        text: 'Saved content and drafts are encrypted, and erased when you sign out. Your position stays on the phone. The map loads only when you open it, and comes from Apple or Google. Crash reports go to Sentry only if you switch them on, and contain none of your texts.',
+      },
+      retention: {
+        title: 'How long we keep data',
+        text: 'Until you delete an entry, a profile or your account. A deleted account is blocked at once and removed within 30 days. We must keep payment records for eight years, with no link to your account.',
+      },
+      rights: {
+        title: 'Your rights',
+        text: 'You have the right of access, rectification, erasure, restriction, portability and objection. You can also complain to a data protection authority.',
+      },
+    },
+  },
+  imprint: {
+    heading: 'Who is behind Nahbei',
+    summary: 'Nahbei is a non-profit service for family caregivers.',
+    sections: {
+      advice: {
+        title: 'No legal advice',
+        text: 'Nahbei gives general information and fills templates with your details. It does not replace legal or medical advice. The care fund decides on the care level and benefits.',
+      },
+      credits: {
+        title: 'Sources',
+        text: 'Postcodes: © OpenStreetMap contributors and GeoNames (CC BY 4.0). Typeface: Figtree (SIL Open Font License). Icons: Material Design Icons (Apache 2.0).',
+      },
+    },
+  },
+  accessibility: {
+    heading: 'Nahbei should work well for everyone',
+    summary: 'We follow the WCAG 2.2 guidelines, level AA.',
+    sections: {
+      features: {
+        title: 'What Nahbei offers',
+        text: 'Text grows with your phone’s setting up to twice its size. All buttons are large and labelled for screen readers. Nahbei follows dark mode and the setting for reduced motion.',
+      },
+      limits: {
+        title: 'Known limits',
+        text: 'There has been no independent audit. PDF letters are not tagged for screen readers; their text is in the preview. The map shows the same providers as the list. There are no texts in Easy Read or sign language.',
+      },
+      feedback: {
+        title: 'Report a barrier',
+        text: 'Is there something you cannot read or operate? Write to us or give us a call.',
+      },
+    },
+  },
+};

@@ -1,0 +1,21 @@
+import type { settings as de } from '../de/settings';
+
+export const settings: typeof de = {
+  title: 'Settings',
+  editName: 'Change name',
+  notifications: 'Reminders',
+  notificationsDescription: 'Deadlines, appointments and messages',
+  app: 'Account and app',
+  privacy: 'Your data',
+  privacyDescription: 'Consents, export, delete account',
+  language: 'Language',
+  languageNote: 'Letters to the care fund are always in German.',
+  about: 'About Nahbei',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out of this phone?',
+  signOutText:
+    'Your data will be erased from this phone, and it will no longer remind you of deadlines. Everything stays in your account.',
+  signOutUnsentText:
+    'This phone holds drafts or entries that have not been sent. They will be lost when you sign out.',
+  signOutUnsentConfirm: 'Sign out anyway',
+};

@@ -1,0 +1,14 @@
+import { useAppSelector } from '@/redux/hooks';
+
+/** Null for a guest. */
+export function useUserId(): string | null {
+  return useAppSelector((state) => state.auth.userId);
+}
+
+export function useIsSignedIn(): boolean {
+  return useUserId() !== null;
+}
+
+export function useIsSessionExpired(): boolean {
+  return useAppSelector((state) => state.auth.isSessionExpired);
+}

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Choice } from '@/components/ui/ChoiceGroup';
+import { getCareLevelNumber } from '@/lib/profiles/profile';
+import type {
+  CareLevel,
+  InsuranceType,
+  LivingSituation,
+  Relation,
+  Topic,
+} from '@/services/api/generated/types.gen';
+import { zCareLevel, zInsuranceType, zTopic } from '@/services/api/generated/zod.gen';
+
+const RELATIONS = [
+  { value: 'parent', icon: 'human-cane', tint: 'primary' },
+  { value: 'partner', icon: 'heart-outline', tint: 'health' },
+  { value: 'child', icon: 'human-male-child', tint: 'visit' },
+  { value: 'self', icon: 'account-outline', tint: 'task' },
+  { value: 'other', icon: 'account-multiple-outline', tint: 'mood' },
+] as const;
+
+const LIVING_SITUATIONS = [
+  { value: 'home', icon: 'home-outline', tint: 'primary' },
+  { value: 'facility', icon: 'office-building-outline', tint: 'visit' },
+] as const;
+
+interface ProfileChoices {
+  relations: Choice<Relation>[];
+  careLevels: Choice<CareLevel>[];
+  livingSituations: Choice<LivingSituation>[];
+  insuranceTypes: Choice<InsuranceType>[];
+  topics: Choice<Topic>[];
+}
+
+export function useCareLevelLabel(): (careLevel: CareLevel) => string {
+  const { t } = useTranslation();
+  return (careLevel) => {
+    const level = getCareLevelNumber(careLevel);
+    if (level !== null) return t('common.careLevel', { level });
+    return t(careLevel === 'applied' ? 'profiles.careLevels.applied' : 'profiles.careLevels.none');
+  };
+}
+
+export function useProfileChoices(): ProfileChoices {
+  const { t } = useTranslation();
+  const getCareLevelLabel = useCareLevelLabel();
+  return {
+    relations: RELATIONS.map((choice) => ({ ...choice, label: t(`profiles.relations.${choice.value}`) })),
+    careLevels: zCareLevel.options.map((value) => ({ value, label: getCareLevelLabel(value) })),
+    livingSituations: LIVING_SITUATIONS.map((choice) => ({
+      ...choice,
+      label: t(`profiles.livingSituations.${choice.value}`),
+      description: t(`profiles.livingSituations.${choice.value}Description`),
+    })),
+    insuranceTypes: zInsuranceType.options.map((value) => ({
+      value,
+      label: t(`profiles.insuranceTypes.${value}`),
+    })),
+    topics: zTopic.options.map((value) => ({ value, label: t(`profiles.topics.${value}`) })),
+  };
+}
