@@ -34,7 +34,7 @@ bodyMarkdown:
 
     ## Was danach passiert
 
-    Die Kasse muss Ihnen eine kostenlose Beratung innerhalb von zwei Wochen anbieten und beauftragt die [Begutachtung](article:assessment-visit). Normalerweise muss sie binnen 25 Arbeitstagen entscheiden. **Vom 1. Januar bis 30. April 2027 ist diese Frist ausgesetzt,** außer in besonders dringenden Fällen. Schreiben Sie deshalb in den Antrag, warum es eilt. Kürzere Fristen für die Begutachtung gelten unter anderem im Krankenhaus, bei Palliativversorgung und bei angekündigter Pflegezeit.
+    Die Kasse muss Ihnen eine kostenlose Beratung innerhalb von {{number:care_counselling_offer_weeks}} Wochen anbieten und beauftragt die [Begutachtung](article:assessment-visit). Normalerweise muss sie binnen {{number:decision_working_days}} Arbeitstagen entscheiden. **Vom 1. Januar bis 30. April 2027 ist diese Frist ausgesetzt,** außer in besonders dringenden Fällen. Schreiben Sie deshalb in den Antrag, warum es eilt. Kürzere Fristen für die Begutachtung gelten unter anderem im Krankenhaus, bei Palliativversorgung und bei angekündigter Pflegezeit.
 
     > **Gut zu wissen:** Seit 2027 kann man Ihnen vor der Begutachtung anbieten, den Antrag zurückzunehmen. Das müssen Sie nicht. Mit einer Rücknahme geben Sie in der Regel auch den Antragstag auf.
   en: |
@@ -56,7 +56,7 @@ bodyMarkdown:
 
     ## What happens next
 
-    The fund must offer free counselling within two weeks, and it orders the [assessment](article:assessment-visit). Normally it has to decide within 25 working days. **From 1 January to 30 April 2027 this limit is suspended,** except in particularly urgent cases. So say in the application why it is urgent. Shorter limits for the assessment apply in hospital, in palliative care and when care leave has been announced, among other cases.
+    The fund must offer free counselling within {{number:care_counselling_offer_weeks}} weeks, and it orders the [assessment](article:assessment-visit). Normally it has to decide within {{number:decision_working_days}} working days. **From 1 January to 30 April 2027 this limit is suspended,** except in particularly urgent cases. So say in the application why it is urgent. Shorter limits for the assessment apply in hospital, in palliative care and when care leave has been announced, among other cases.
 
     > **Good to know:** Since 2027 you may be offered the chance to withdraw the application before the assessment. You do not have to. Withdrawing normally gives up your application date too.
 steps:

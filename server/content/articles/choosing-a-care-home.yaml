@@ -28,7 +28,7 @@ bodyMarkdown:
 
     Der Preis besteht aus Pflege, Unterkunft, Verpflegung und [Investitionskosten](glossary:investment_costs). Die Kasse zahlt nur zur Pflege dazu: von {{benefit:residential_care:2}} im Monat bei Pflegegrad 2 bis {{benefit:residential_care:5}} bei Pflegegrad 5. Der Eigenanteil an der Pflege ist innerhalb eines Heims für die Pflegegrade 2 bis 5 gleich.
 
-    Auf diesen Anteil gibt es einen [Zuschlag](glossary:residential_supplement): 15 Prozent im ersten Jahr, dann 30, 50 und ab dem vierten Jahr 75 Prozent. Für die übrigen Kosten gilt er nicht. Lassen Sie sich **die gesamte Summe** nennen, die Sie im ersten Monat selbst zahlen. Reicht das Geld nicht, informieren Sie vor dem Einzug das [Sozialamt](article:help-from-the-sozialamt).
+    Auf diesen Anteil gibt es einen [Zuschlag](glossary:residential_supplement): {{number:residential_supplement_year_1_percent}} Prozent im ersten Jahr, dann {{number:residential_supplement_year_2_percent}}, {{number:residential_supplement_year_3_percent}} und ab dem vierten Jahr {{number:residential_supplement_year_4_percent}} Prozent. Für die übrigen Kosten gilt er nicht. Lassen Sie sich **die gesamte Summe** nennen, die Sie im ersten Monat selbst zahlen. Reicht das Geld nicht, informieren Sie vor dem Einzug das [Sozialamt](article:help-from-the-sozialamt).
 
     ## Der Vertrag
 
@@ -48,7 +48,7 @@ bodyMarkdown:
 
     The price is made up of care, lodging, meals and [investment costs](glossary:investment_costs). The fund contributes only to the care: from {{benefit:residential_care:2}} a month at level 2 to {{benefit:residential_care:5}} at level 5. Within one home, the resident's share of the care costs is the same for levels 2 to 5.
 
-    There is a [supplement](glossary:residential_supplement) on that share: 15 per cent in the first year, then 30, 50 and, from the fourth year, 75 per cent. It does not apply to the other costs. Ask for **the total sum** that you will pay yourselves in the first month. If the money will not stretch, tell the [Sozialamt](article:help-from-the-sozialamt) before the move.
+    There is a [supplement](glossary:residential_supplement) on that share: {{number:residential_supplement_year_1_percent}} per cent in the first year, then {{number:residential_supplement_year_2_percent}}, {{number:residential_supplement_year_3_percent}} and, from the fourth year, {{number:residential_supplement_year_4_percent}} per cent. It does not apply to the other costs. Ask for **the total sum** that you will pay yourselves in the first month. If the money will not stretch, tell the [Sozialamt](article:help-from-the-sozialamt) before the move.
 
     ## The contract
 

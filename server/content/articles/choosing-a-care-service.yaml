@@ -22,7 +22,7 @@ bodyMarkdown:
 
     Ab Pflegegrad 2 rechnet ein zugelassener Dienst direkt mit der Pflegekasse ab. Diese [Pflegesachleistung](glossary:home_care_in_kind) reicht von {{benefit:home_care_in_kind:2}} im Monat bei Pflegegrad 2 bis {{benefit:home_care_in_kind:5}} bei Pflegegrad 5. Was darüber liegt, zahlen Sie selbst. [Investitionskosten](glossary:investment_costs) können hinzukommen.
 
-    Das Pflegegeld sinkt im selben Verhältnis: Verbraucht der Dienst die Hälfte seines Budgets, bleibt die Hälfte des Pflegegelds. An die gewählte Aufteilung dieser [Kombinationsleistung](glossary:combination_benefit) sind Sie sechs Monate gebunden. Ärztlich verordnete Pflege, etwa ein Verbandswechsel, läuft dagegen über die Krankenkasse.
+    Das Pflegegeld sinkt im selben Verhältnis: Verbraucht der Dienst die Hälfte seines Budgets, bleibt die Hälfte des Pflegegelds. An die gewählte Aufteilung dieser [Kombinationsleistung](glossary:combination_benefit) sind Sie {{number:combination_binding_months}} Monate gebunden. Ärztlich verordnete Pflege, etwa ein Verbandswechsel, läuft dagegen über die Krankenkasse.
 
     ## Fragen für das erste Gespräch
 
@@ -50,7 +50,7 @@ bodyMarkdown:
 
     From care level 2, an approved service bills the care fund directly. This [benefit in kind](glossary:home_care_in_kind) ranges from {{benefit:home_care_in_kind:2}} a month at level 2 to {{benefit:home_care_in_kind:5}} at level 5. You pay anything above that yourself. [Investment costs](glossary:investment_costs) may be added.
 
-    The care allowance falls in the same proportion: if the service uses half of its budget, half of the allowance remains. The split that you choose for this [combination benefit](glossary:combination_benefit) binds you for six months. Care prescribed by a doctor, such as changing a dressing, goes through the health insurer instead.
+    The care allowance falls in the same proportion: if the service uses half of its budget, half of the allowance remains. The split that you choose for this [combination benefit](glossary:combination_benefit) binds you for {{number:combination_binding_months}} months. Care prescribed by a doctor, such as changing a dressing, goes through the health insurer instead.
 
     ## Questions for the first conversation
 

@@ -22,11 +22,11 @@ bodyMarkdown:
 
     Verlangen Sie ein Gespräch mit dem Sozialdienst. Sagen Sie deutlich, was zu Hause **nicht** geht: „Dritter Stock ohne Aufzug, und tagsüber ist niemand da.“ Sonst geht die Klinik leicht davon aus, dass die Familie alles übernimmt. Lassen Sie sich auf der Station zeigen, wie das Aufstehen und der Gang zur Toilette gerade klappen.
 
-    Gibt es noch keinen [Pflegegrad](glossary:care_level), stellen Sie den Antrag sofort. Ist die weitere Versorgung sonst nicht gesichert, muss die Begutachtung in der Klinik binnen fünf Arbeitstagen stattfinden.
+    Gibt es noch keinen [Pflegegrad](glossary:care_level), stellen Sie den Antrag sofort. Ist die weitere Versorgung sonst nicht gesichert, muss die Begutachtung in der Klinik binnen {{number:inpatient_assessment_working_days}} Arbeitstagen stattfinden.
 
     ## Wenn es zu Hause noch nicht geht
 
-    Ab Pflegegrad 2 kann eine [Kurzzeitpflege](glossary:short_term_care) die Zeit überbrücken. Ohne Pflegegrad 2 kann bei schwerer Krankheit die Krankenkasse einspringen, mit Kurzzeitpflege oder bis zu vier Wochen Haushaltshilfe. Wenn Sie angestellt sind, dürfen Sie in einer akuten Lage [bis zu zehn Arbeitstage fehlen](article:leave-from-work).
+    Ab Pflegegrad 2 kann eine [Kurzzeitpflege](glossary:short_term_care) die Zeit überbrücken. Ohne Pflegegrad 2 kann bei schwerer Krankheit die Krankenkasse einspringen, mit Kurzzeitpflege oder bis zu vier Wochen Haushaltshilfe. Wenn Sie angestellt sind, dürfen Sie in einer akuten Lage [bis zu {{number:care_support_allowance_days}} Arbeitstage fehlen](article:leave-from-work).
 
     ## Der erste Tag
 
@@ -44,11 +44,11 @@ bodyMarkdown:
 
     Ask to speak to the hospital's social service (Sozialdienst). Say clearly what is **not** possible at home: “Third floor, no lift, and nobody is there during the day.” Otherwise the hospital may assume that the family will do everything. Have the ward show you how getting up and going to the toilet work at present.
 
-    If there is no [care level](glossary:care_level) yet, apply at once. Where further care cannot otherwise be secured, the assessment must take place in hospital within five working days.
+    If there is no [care level](glossary:care_level) yet, apply at once. Where further care cannot otherwise be secured, the assessment must take place in hospital within {{number:inpatient_assessment_working_days}} working days.
 
     ## If home is not possible yet
 
-    From care level 2, [short-term care](glossary:short_term_care) can bridge the gap. Without level 2, the health insurer may step in during a serious illness, with short-term care or up to four weeks of household help. If you are employed, you may [stay off work for up to ten working days](article:leave-from-work) in an acute situation.
+    From care level 2, [short-term care](glossary:short_term_care) can bridge the gap. Without level 2, the health insurer may step in during a serious illness, with short-term care or up to four weeks of household help. If you are employed, you may [stay off work for up to {{number:care_support_allowance_days}} working days](article:leave-from-work) in an acute situation.
 
     ## The first day
 

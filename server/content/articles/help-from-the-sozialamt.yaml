@@ -24,7 +24,7 @@ bodyMarkdown:
 
     ## Müssen die Kinder zahlen?
 
-    Nur bei einem Jahreseinkommen von mehr als {{euro:parental_support_income_limit_cents}}. Wer darunter liegt, wird vom Sozialamt nicht zum Unterhalt für die Eltern herangezogen. Lesen Sie Verträge mit Heim oder Pflegedienst trotzdem genau. Unterschreiben Sie nur in Vertretung und übernehmen Sie nicht nebenbei eine eigene Bürgschaft.
+    Nur bei einem Jahreseinkommen von mehr als {{euro:parent_support_income_threshold_cents}}. Wer darunter liegt, wird vom Sozialamt nicht zum Unterhalt für die Eltern herangezogen. Lesen Sie Verträge mit Heim oder Pflegedienst trotzdem genau. Unterschreiben Sie nur in Vertretung und übernehmen Sie nicht nebenbei eine eigene Bürgschaft.
 
     ## Was das Amt prüft
 
@@ -46,7 +46,7 @@ bodyMarkdown:
 
     ## Do the children have to pay?
 
-    Only with an annual income above {{euro:parental_support_income_limit_cents}}. The office does not ask anyone below that to support their parents. Still, read contracts with a home or care service carefully. Sign only as a representative, and do not give a personal guarantee in passing.
+    Only with an annual income above {{euro:parent_support_income_threshold_cents}}. The office does not ask anyone below that to support their parents. Still, read contracts with a home or care service carefully. Sign only as a representative, and do not give a personal guarantee in passing.
 
     ## What the office checks
 

@@ -32,7 +32,7 @@ bodyMarkdown:
 
     ## Hilfe, die schnell greifen kann
 
-    Seit 2027 ist die akute Überlastung der Pflegeperson ausdrücklich ein Grund für Hilfe. Ab Pflegegrad 2 kann ein zugelassener Pflege- oder Betreuungsdienst zu Hause einspringen. Bezahlt wird das aus dem [Überbrückungsbetrag](glossary:bridging_amount) von {{benefit:bridging_amount}} im Jahr. Für mehr als drei Kalendertage braucht der Dienst die Zustimmung der Kasse. Aus demselben Budget ist eine [Kurzzeitpflege](glossary:short_term_care) in einer Einrichtung möglich.
+    Seit 2027 ist die akute Überlastung der Pflegeperson ausdrücklich ein Grund für Hilfe. Ab Pflegegrad 2 kann ein zugelassener Pflege- oder Betreuungsdienst zu Hause einspringen. Bezahlt wird das aus dem [Überbrückungsbetrag](glossary:bridging_amount) von {{benefit:bridging_amount}} im Jahr. Für mehr als {{number:acute_home_care_consent_days}} Kalendertage braucht der Dienst die Zustimmung der Kasse. Aus demselben Budget ist eine [Kurzzeitpflege](glossary:short_term_care) in einer Einrichtung möglich.
 
     ## Danach: eine Sache dauerhaft abgeben
 
@@ -56,7 +56,7 @@ bodyMarkdown:
 
     ## Help that can start quickly
 
-    Since 2027, acute overload of the caregiver has expressly been a ground for help. From care level 2, an approved care or support service can step in at home. It is paid from the [bridging amount](glossary:bridging_amount) of {{benefit:bridging_amount}} a year. For more than three calendar days the service needs the fund's consent. [Short-term care](glossary:short_term_care) in a facility is possible from the same budget.
+    Since 2027, acute overload of the caregiver has expressly been a ground for help. From care level 2, an approved care or support service can step in at home. It is paid from the [bridging amount](glossary:bridging_amount) of {{benefit:bridging_amount}} a year. For more than {{number:acute_home_care_consent_days}} calendar days the service needs the fund's consent. [Short-term care](glossary:short_term_care) in a facility is possible from the same budget.
 
     ## After that: hand over one thing for good
 

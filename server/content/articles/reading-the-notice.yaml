@@ -28,7 +28,7 @@ bodyMarkdown:
 
     ## 3. Eine Befristung
 
-    Ein Pflegegrad kann befristet werden, insgesamt für höchstens drei Jahre. Steht dort ein Enddatum, tragen Sie es mit einigen Monaten Vorlauf in den Kalender ein.
+    Ein Pflegegrad kann befristet werden, insgesamt für höchstens {{number:max_level_limit_years}} Jahre. Steht dort ein Enddatum, tragen Sie es mit einigen Monaten Vorlauf in den Kalender ein.
 
     ## 4. Die Punkte
 
@@ -54,7 +54,7 @@ bodyMarkdown:
 
     ## 3. A time limit
 
-    A care level can be time-limited, for at most three years in all. If there is an end date, put it in your calendar with a few months' warning.
+    A care level can be time-limited, for at most {{number:max_level_limit_years}} years in all. If there is an end date, put it in your calendar with a few months' warning.
 
     ## 4. The points
 

@@ -20,20 +20,20 @@ bodyMarkdown:
 
     ## Vertretung zu Hause
 
-    Ab Pflegegrad 2 zahlt die Kasse [Verhinderungspflege](glossary:substitute_care), wenn Sie wegen Urlaub, Krankheit oder aus anderen Gründen ausfallen, für höchstens acht Wochen im Jahr. Seit 2027 hängt die Obergrenze vom Pflegegrad ab:
+    Ab Pflegegrad 2 zahlt die Kasse [Verhinderungspflege](glossary:substitute_care), wenn Sie wegen Urlaub, Krankheit oder aus anderen Gründen ausfallen, für höchstens {{number:substitute_care_max_weeks}} Wochen im Jahr. Seit 2027 hängt die Obergrenze vom Pflegegrad ab:
 
     - Pflegegrad 2: {{benefit:substitute_care:2}} im Jahr
     - Pflegegrad 3: {{benefit:substitute_care:3}} im Jahr
     - Pflegegrad 4: {{benefit:substitute_care:4}} im Jahr
     - Pflegegrad 5: {{benefit:substitute_care:5}} im Jahr
 
-    Vertreten kann Sie ein Dienst oder eine Nachbarin. Für Verwandte und Verschwägerte bis zum zweiten Grad und für Mitbewohner gibt es in der Regel höchstens zwei Monatsbeträge des Pflegegelds. Nachgewiesene Auslagen können bis zur Obergrenze dazukommen. Einen Antrag vorab brauchen Sie nicht. Reichen Sie die Belege **bis zum Ende des folgenden Jahres** ein.
+    Vertreten kann Sie ein Dienst oder eine Nachbarin. Für Verwandte und Verschwägerte bis zum zweiten Grad und für Mitbewohner gibt es in der Regel höchstens {{number:relative_substitute_allowance_months}} Monatsbeträge des Pflegegelds. Nachgewiesene Auslagen können bis zur Obergrenze dazukommen. Einen Antrag vorab brauchen Sie nicht. Reichen Sie die Belege **bis zum Ende des folgenden Jahres** ein.
 
     ## Einige Tage in einer Einrichtung
 
     Für eine Reise passt oft die [Kurzzeitpflege](glossary:short_term_care). Fragen Sie Monate vorher nach einem Platz und stellen Sie den Antrag vor dem Aufenthalt. Die Kasse zahlt nur die Pflegekosten. Unterkunft, Essen und Investitionskosten bleiben bei Ihnen.
 
-    Beide Leistungen kommen aus demselben [Überbrückungsbetrag](glossary:bridging_amount) von {{benefit:bridging_amount}} im Jahr. Ein Rest verfällt am Jahresende. Teilen Sie Ihr übriges Budget durch den täglichen Pflegesatz des Hauses, dann wissen Sie, für wie viele Tage es reicht. Oft sind es deutlich weniger als acht Wochen. Das Pflegegeld läuft in dieser Zeit zur Hälfte weiter.
+    Beide Leistungen kommen aus demselben [Überbrückungsbetrag](glossary:bridging_amount) von {{benefit:bridging_amount}} im Jahr. Ein Rest verfällt am Jahresende. Teilen Sie Ihr übriges Budget durch den täglichen Pflegesatz des Hauses, dann wissen Sie, für wie viele Tage es reicht. Oft sind es deutlich weniger als {{number:short_term_care_max_weeks}} Wochen. Das Pflegegeld läuft in dieser Zeit zur Hälfte weiter.
 
     ## Die Übergabe
 
@@ -45,20 +45,20 @@ bodyMarkdown:
 
     ## A stand-in at home
 
-    From care level 2, the fund pays for [substitute care](glossary:substitute_care) when you are away through holiday, illness or other reasons, for at most eight weeks a year. Since 2027 the cap depends on the care level:
+    From care level 2, the fund pays for [substitute care](glossary:substitute_care) when you are away through holiday, illness or other reasons, for at most {{number:substitute_care_max_weeks}} weeks a year. Since 2027 the cap depends on the care level:
 
     - Level 2: {{benefit:substitute_care:2}} a year
     - Level 3: {{benefit:substitute_care:3}} a year
     - Level 4: {{benefit:substitute_care:4}} a year
     - Level 5: {{benefit:substitute_care:5}} a year
 
-    A service or a neighbour can stand in. For relatives by blood or marriage up to the second degree, and for members of the household, the limit is normally two months of care allowance. Proven expenses can be added up to the cap. You need not apply in advance. Send in the receipts **by the end of the following year.**
+    A service or a neighbour can stand in. For relatives by blood or marriage up to the second degree, and for members of the household, the limit is normally {{number:relative_substitute_allowance_months}} months of care allowance. Proven expenses can be added up to the cap. You need not apply in advance. Send in the receipts **by the end of the following year.**
 
     ## Some days in a facility
 
     For a trip, [short-term care](glossary:short_term_care) often fits. Ask about a place months ahead and apply before the stay. The fund pays only the care costs. Lodging, meals and investment costs remain with you.
 
-    Both benefits come from the same [bridging amount](glossary:bridging_amount) of {{benefit:bridging_amount}} a year. Any rest lapses at the end of the year. Divide your remaining budget by the facility's daily care rate to see how many days it covers. It is often well under eight weeks. Half of the care allowance continues during this time.
+    Both benefits come from the same [bridging amount](glossary:bridging_amount) of {{benefit:bridging_amount}} a year. Any rest lapses at the end of the year. Divide your remaining budget by the facility's daily care rate to see how many days it covers. It is often well under {{number:short_term_care_max_weeks}} weeks. Half of the care allowance continues during this time.
 
     ## The handover
 

@@ -33,7 +33,7 @@ class HelpLineGroup(StrEnum):
 
 def create_json_field(comment: str) -> Any:
     """Return a JSON column whose `comment` shows its format in the database console."""
-    return Field(sa_type=JSON(none_as_null=True), sa_column_kwargs={"comment": comment})  # type: ignore[call-overload]
+    return Field(sa_type=JSON(none_as_null=True), sa_column_kwargs={"comment": comment})
 
 
 class Article(TableModel, table=True):
