@@ -1,6 +1,6 @@
 slug: after-a-fall
 category: everyday
-position: 40
+position: 190
 tags: [falls]
 careLevels: [0, 1, 2, 3, 4, 5]
 publishedAt: 2027-01-01T00:00:00Z

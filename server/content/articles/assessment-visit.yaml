@@ -2,7 +2,7 @@ slug: assessment-visit
 category: paperwork
 position: 20
 tags: []
-careLevels: [0, 1, 2]
+careLevels: [0]
 publishedAt: 2027-01-01T00:00:00Z
 reviewedOn: 2027-01-10
 title:

@@ -1,6 +1,6 @@
 slug: changes-in-2027
 category: paperwork
-position: 50
+position: 30
 tags: []
 careLevels: [0, 1, 2, 3, 4, 5]
 publishedAt: 2027-01-01T00:00:00Z

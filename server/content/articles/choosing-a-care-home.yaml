@@ -1,6 +1,6 @@
 slug: choosing-a-care-home
 category: paperwork
-position: 110
+position: 420
 tags: []
 careLevels: [3, 4, 5]
 publishedAt: 2027-01-01T00:00:00Z

@@ -1,6 +1,6 @@
 slug: choosing-a-care-service
 category: paperwork
-position: 90
+position: 290
 tags: [after_hospital, working_caregiver]
 careLevels: [2, 3, 4, 5]
 publishedAt: 2027-01-01T00:00:00Z

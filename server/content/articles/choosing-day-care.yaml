@@ -1,6 +1,6 @@
 slug: choosing-day-care
 category: paperwork
-position: 100
+position: 330
 tags: [dementia, working_caregiver]
 careLevels: [2, 3, 4, 5]
 publishedAt: 2027-01-01T00:00:00Z

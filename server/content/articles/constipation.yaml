@@ -1,7 +1,7 @@
 slug: constipation
 category: nutrition
-position: 60
-tags: [after_hospital]
+position: 410
+tags: []
 careLevels: [1, 2, 3, 4, 5]
 publishedAt: 2027-01-01T00:00:00Z
 reviewedOn: 2027-01-10

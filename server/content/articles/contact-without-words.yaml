@@ -1,6 +1,6 @@
 slug: contact-without-words
 category: activities
-position: 70
+position: 140
 tags: [dementia]
 careLevels: [4, 5]
 publishedAt: 2027-01-01T00:00:00Z

@@ -1,7 +1,7 @@
 slug: days-in-bed
 category: activities
-position: 60
-tags: [after_hospital]
+position: 130
+tags: []
 careLevels: [4, 5]
 publishedAt: 2027-01-01T00:00:00Z
 reviewedOn: 2027-01-10

@@ -1,6 +1,6 @@
 slug: drinking-enough
 category: nutrition
-position: 10
+position: 100
 tags: [dementia]
 careLevels: [0, 1, 2, 3, 4, 5]
 publishedAt: 2027-01-01T00:00:00Z

@@ -1,6 +1,6 @@
 slug: eating-with-dementia
 category: nutrition
-position: 40
+position: 310
 tags: [dementia]
 careLevels: [2, 3, 4, 5]
 publishedAt: 2027-01-01T00:00:00Z

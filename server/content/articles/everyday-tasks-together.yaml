@@ -1,8 +1,8 @@
 slug: everyday-tasks-together
 category: activities
-position: 20
+position: 120
 tags: [dementia]
-careLevels: [2, 3]
+careLevels: [2]
 publishedAt: 2027-01-01T00:00:00Z
 reviewedOn: 2027-01-10
 title:

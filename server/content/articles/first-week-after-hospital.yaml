@@ -1,6 +1,6 @@
 slug: first-week-after-hospital
 category: everyday
-position: 10
+position: 40
 tags: [after_hospital]
 careLevels: [0, 1, 2, 3, 4, 5]
 publishedAt: 2027-01-01T00:00:00Z

@@ -1,6 +1,6 @@
 slug: getting-up-and-transfers
 category: everyday
-position: 20
+position: 180
 tags: [falls, after_hospital]
 careLevels: [2, 3, 4, 5]
 publishedAt: 2027-01-01T00:00:00Z

@@ -1,6 +1,6 @@
 slug: going-out
 category: activities
-position: 50
+position: 360
 tags: [falls]
 careLevels: [1, 2, 3, 4]
 publishedAt: 2027-01-01T00:00:00Z

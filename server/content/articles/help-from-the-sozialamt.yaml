@@ -1,6 +1,6 @@
 slug: help-from-the-sozialamt
 category: paperwork
-position: 80
+position: 390
 tags: []
 careLevels: [2, 3, 4, 5]
 publishedAt: 2027-01-01T00:00:00Z

@@ -1,7 +1,7 @@
 slug: incontinence
 category: everyday
-position: 70
-tags: [dementia]
+position: 320
+tags: []
 careLevels: [1, 2, 3, 4, 5]
 publishedAt: 2027-01-01T00:00:00Z
 reviewedOn: 2027-01-10

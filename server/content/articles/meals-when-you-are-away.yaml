@@ -1,6 +1,6 @@
 slug: meals-when-you-are-away
 category: nutrition
-position: 70
+position: 350
 tags: [working_caregiver]
 careLevels: [0, 1, 2, 3]
 publishedAt: 2027-01-01T00:00:00Z

@@ -1,6 +1,6 @@
 slug: medication-routine
 category: everyday
-position: 80
+position: 160
 tags: [after_hospital, dementia]
 careLevels: [0, 1, 2, 3, 4, 5]
 publishedAt: 2027-01-01T00:00:00Z

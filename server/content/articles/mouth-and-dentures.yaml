@@ -1,7 +1,7 @@
 slug: mouth-and-dentures
 category: nutrition
-position: 50
-tags: [dementia]
+position: 380
+tags: []
 careLevels: [2, 3, 4, 5]
 publishedAt: 2027-01-01T00:00:00Z
 reviewedOn: 2027-01-10

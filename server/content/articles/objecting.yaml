@@ -1,6 +1,6 @@
 slug: objecting
 category: paperwork
-position: 40
+position: 220
 tags: []
 careLevels: [0, 1, 2, 3, 4]
 publishedAt: 2027-01-01T00:00:00Z

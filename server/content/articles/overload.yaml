@@ -1,6 +1,6 @@
 slug: overload
 category: self_care
-position: 40
+position: 170
 tags: [working_caregiver, dementia]
 careLevels: [0, 1, 2, 3, 4, 5]
 publishedAt: 2027-01-01T00:00:00Z

@@ -1,6 +1,6 @@
 slug: preventing-falls
 category: everyday
-position: 30
+position: 50
 tags: [falls, after_hospital]
 careLevels: [0, 1, 2, 3, 4]
 publishedAt: 2027-01-01T00:00:00Z

@@ -1,6 +1,6 @@
 slug: preventing-pressure-sores
 category: everyday
-position: 50
+position: 80
 tags: [after_hospital]
 careLevels: [3, 4, 5]
 publishedAt: 2027-01-01T00:00:00Z

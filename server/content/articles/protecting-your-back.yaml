@@ -1,6 +1,6 @@
 slug: protecting-your-back
 category: self_care
-position: 20
+position: 300
 tags: []
 careLevels: [2, 3, 4, 5]
 publishedAt: 2027-01-01T00:00:00Z

@@ -1,8 +1,8 @@
 slug: reading-the-notice
 category: paperwork
-position: 30
+position: 210
 tags: []
-careLevels: [0, 1, 2]
+careLevels: [0, 1, 2, 3, 4]
 publishedAt: 2027-01-01T00:00:00Z
 reviewedOn: 2027-01-10
 title:

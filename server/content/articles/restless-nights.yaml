@@ -1,6 +1,6 @@
 slug: restless-nights
 category: everyday
-position: 90
+position: 200
 tags: [dementia]
 careLevels: [2, 3, 4, 5]
 publishedAt: 2027-01-01T00:00:00Z

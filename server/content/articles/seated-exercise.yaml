@@ -1,6 +1,6 @@
 slug: seated-exercise
 category: activities
-position: 30
+position: 280
 tags: [falls, after_hospital]
 careLevels: [1, 2, 3]
 publishedAt: 2027-01-01T00:00:00Z

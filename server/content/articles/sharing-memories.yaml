@@ -1,8 +1,8 @@
 slug: sharing-memories
 category: activities
-position: 40
+position: 150
 tags: [dementia]
-careLevels: [2, 3, 4]
+careLevels: [3, 4]
 publishedAt: 2027-01-01T00:00:00Z
 reviewedOn: 2027-01-10
 title:

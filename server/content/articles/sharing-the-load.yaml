@@ -1,6 +1,6 @@
 slug: sharing-the-load
 category: self_care
-position: 50
+position: 250
 tags: [working_caregiver]
 careLevels: [0, 1, 2, 3, 4, 5]
 publishedAt: 2027-01-01T00:00:00Z

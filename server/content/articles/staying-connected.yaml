@@ -1,6 +1,6 @@
 slug: staying-connected
 category: activities
-position: 10
+position: 110
 tags: []
 careLevels: [0, 1]
 publishedAt: 2027-01-01T00:00:00Z

@@ -1,6 +1,6 @@
 slug: swallowing-problems
 category: nutrition
-position: 20
+position: 270
 tags: [dementia, after_hospital]
 careLevels: [3, 4, 5]
 publishedAt: 2027-01-01T00:00:00Z

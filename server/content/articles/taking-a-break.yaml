@@ -1,6 +1,6 @@
 slug: taking-a-break
 category: self_care
-position: 70
+position: 90
 tags: [working_caregiver]
 careLevels: [2, 3, 4, 5]
 publishedAt: 2027-01-01T00:00:00Z

@@ -1,6 +1,6 @@
 slug: talking-with-dementia
 category: everyday
-position: 100
+position: 60
 tags: [dementia]
 careLevels: [0, 1, 2, 3, 4, 5]
 publishedAt: 2027-01-01T00:00:00Z

@@ -1,6 +1,6 @@
 slug: washing
 category: everyday
-position: 60
+position: 260
 tags: [dementia]
 careLevels: [2, 3, 4, 5]
 publishedAt: 2027-01-01T00:00:00Z

@@ -1,6 +1,6 @@
 slug: weight-loss
 category: nutrition
-position: 30
+position: 240
 tags: [after_hospital]
 careLevels: [1, 2, 3, 4, 5]
 publishedAt: 2027-01-01T00:00:00Z

@@ -1,6 +1,6 @@
 slug: when-care-turns-into-anger
 category: self_care
-position: 60
+position: 400
 tags: [dementia]
 careLevels: [0, 1, 2, 3, 4, 5]
 publishedAt: 2027-01-01T00:00:00Z

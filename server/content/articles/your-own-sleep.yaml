@@ -1,6 +1,6 @@
 slug: your-own-sleep
 category: self_care
-position: 10
+position: 340
 tags: [dementia, working_caregiver]
 careLevels: [2, 3, 4, 5]
 publishedAt: 2027-01-01T00:00:00Z

@@ -6,7 +6,7 @@ from alembic import op
 from nahbei.core import columns
 
 revision = "guidance"
-down_revision = "accounts_and_profiles"
+down_revision = "benefits"
 
 
 def upgrade() -> None:

@@ -1,20 +1,7 @@
 from collections import Counter
 from datetime import timedelta
 
-import pytest
-from sqlmodel import select
-
-from nahbei.guidance.models import Article, ArticleCategory
-
-
-@pytest.fixture
-def edit_article(session):
-    def edit(slug, **fields):
-        article = session.exec(select(Article).where(Article.slug == slug)).one()
-        article.sqlmodel_update(fields)
-        session.commit()
-
-    return edit
+from nahbei.guidance.models import ArticleCategory
 
 
 def list_slugs(client):
