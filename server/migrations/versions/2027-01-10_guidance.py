@@ -6,7 +6,7 @@ from alembic import op
 from nahbei.core import columns
 
 revision = "guidance"
-down_revision = "benefits"
+down_revision = "letters"
 
 
 def upgrade() -> None:
