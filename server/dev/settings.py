@@ -4,6 +4,7 @@ import base64
 
 from pydantic import Field, SecretStr
 
+from nahbei.core.commands import load_settings
 from nahbei.core.settings import DatabaseSettings, Operator, Settings
 
 DEMO_OPERATOR = Operator(
@@ -26,7 +27,7 @@ class DevDatabaseSettings(DatabaseSettings):
 
 def create_dev_settings(*, public_url: str = "http://localhost:8000") -> Settings:
     return Settings(
-        database_url=DevDatabaseSettings().database_url,
+        database_url=load_settings(DevDatabaseSettings).database_url,
         public_url=public_url,
         secret_key=SecretStr("development-secret-key-not-for-production"),
         encryption_keys={1: base64.b64encode(b"development-encryption-key-00001")},

@@ -1,6 +1,7 @@
 """The `nahbei` command line."""
 
 import json
+from pathlib import Path
 from typing import Annotated
 
 import typer
@@ -12,6 +13,7 @@ from nahbei.core.migrations import apply_migrations
 from nahbei.core.settings import SERVER_DIRECTORY
 from nahbei.features import FEATURES, find_content_problems, load_all_content
 from nahbei.main import create_api
+from nahbei.worker import run_worker
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
@@ -49,11 +51,13 @@ def check_content() -> None:
 
 
 @app.command()
-def export_openapi() -> None:
-    """Write server/openapi.json, from which the app's API client is generated."""
+def export_openapi(output: Path = SERVER_DIRECTORY / "openapi.json") -> None:
+    """Write the OpenAPI file, from which the app's API client is generated."""
     document = json.dumps(create_api().openapi(), indent=2, ensure_ascii=False)
-    (SERVER_DIRECTORY / "openapi.json").write_text(document + "\n", encoding="utf-8")
+    output.write_text(document + "\n", encoding="utf-8")
 
+
+app.command("worker")(run_worker)
 
 for feature in FEATURES:
     for command in feature.commands:

@@ -13,6 +13,7 @@ from nahbei.circle.feature import feature as circle
 from nahbei.guidance.feature import feature as guidance
 from nahbei.legal_parameters.feature import feature as legal_parameters
 from nahbei.letters.feature import feature as letters
+from nahbei.live.feature import feature as live
 from nahbei.logbook.feature import feature as logbook
 from nahbei.operations.feature import feature as operations
 from nahbei.privacy.feature import feature as privacy
@@ -26,6 +27,7 @@ FEATURES = (
     accounts,
     profiles,
     legal_parameters,
+    live,
     assessments,
     letters,
     applications,

@@ -1,9 +1,10 @@
 """Configuration, read from environment variables and the repository's `.env` file."""
 
+import re
 from pathlib import Path
 from typing import Annotated, Self
 
-from pydantic import Base64Bytes, Field, SecretStr, model_validator
+from pydantic import Base64Bytes, Field, SecretStr, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from nahbei.core.schemas import ApiModel
@@ -41,6 +42,13 @@ class DatabaseSettings(BaseSettings):
     )
 
     database_url: str = Field(repr=False)
+
+    @field_validator("database_url")
+    @classmethod
+    def check_database_url(cls, url: str) -> str:
+        if not re.fullmatch(r"(mysql|mariadb)(\+pymysql)?://.*@[^/@:]+(:\d+)?/[^/?]+(\?.*)?", url):
+            raise ValueError("must have the form mysql://user:password@host:3306/database")
+        return url
 
 
 class Settings(DatabaseSettings):

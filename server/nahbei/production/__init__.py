@@ -1,0 +1,1 @@
+"""The settings and adapters that only production uses."""
