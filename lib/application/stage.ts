@@ -1,0 +1,46 @@
+import type { CareApplicationPublic } from '@/services/api/generated/types.gen';
+
+export type CareApplication = CareApplicationPublic;
+
+export type Stage =
+  | 'sent'
+  | 'visitScheduled'
+  | 'visitDone'
+  | 'decided'
+  | 'decidedPrivately'
+  | 'objectionMissed'
+  | 'objected'
+  | 'answered'
+  | 'closed';
+
+/** Derived on the phone, so that a cached timeline still moves on with the calendar. */
+export function getStage(application: CareApplication, today: string): Stage {
+  const { visitOn, deadlines } = application;
+  if (application.isAccepted) return 'closed';
+  if (application.answerOn)
+    return deadlines.courtAction && today <= deadlines.courtAction.dueOn ? 'answered' : 'closed';
+  if (application.objectionSentOn) return 'objected';
+  if (application.noticeOn) {
+    // The server calculates no objection deadline for private insurance.
+    if (!deadlines.objection) return 'decidedPrivately';
+    return today <= deadlines.objection.dueOn ? 'decided' : 'objectionMissed';
+  }
+  if (!visitOn) return 'sent';
+  return today <= visitOn ? 'visitScheduled' : 'visitDone';
+}
+
+/** Whether withdrawing the acceptance would offer a remedy again. */
+export function canReopen(application: CareApplication, today: string): boolean {
+  return application.isAccepted && getStage({ ...application, isAccepted: false }, today) !== 'closed';
+}
+
+/** The last day of an objection that is in time only because the notice arrived late. */
+export function getLateArrivalDueOn({ deadlines }: CareApplication, today: string): string | null {
+  const dueOn = deadlines.objection?.lateArrivalDueOn;
+  return dueOn && today <= dueOn ? dueOn : null;
+}
+
+export function isDecisionOverdue({ noticeOn, deadlines }: CareApplication, today: string): boolean {
+  const dueOn = deadlines.decision?.dueOn;
+  return !noticeOn && !!dueOn && dueOn < today;
+}
