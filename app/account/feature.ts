@@ -1,5 +1,6 @@
 import type { AppFeature } from '@/app/navigation/types';
 import { useLanguageSync } from '@/hooks/account/useLanguage';
+import { useLiveConnection } from '@/hooks/useLiveEvents';
 
 import { ResetPasswordScreen } from './ResetPasswordScreen';
 import { SignInScreen } from './SignInScreen';
@@ -15,6 +16,7 @@ export type AccountParamList = {
 
 function AccountBackground() {
   useLanguageSync();
+  useLiveConnection();
   return null;
 }
 

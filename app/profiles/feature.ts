@@ -1,4 +1,5 @@
 import type { AppFeature } from '@/app/navigation/types';
+import { useProfileUpdates } from '@/hooks/profiles/useProfileUpdates';
 
 import { EditProfileScreen } from './EditProfileScreen';
 import { NewProfileScreen } from './NewProfileScreen';
@@ -10,10 +11,16 @@ export type ProfilesParamList = {
   EditProfile: { profileId: string };
 };
 
+function ProfilesBackground() {
+  useProfileUpdates();
+  return null;
+}
+
 export const profilesFeature: AppFeature<keyof ProfilesParamList> = {
   routes: {
     Profiles: { component: ProfilesScreen },
     NewProfile: { component: NewProfileScreen },
     EditProfile: { component: EditProfileScreen },
   },
+  Background: ProfilesBackground,
 };

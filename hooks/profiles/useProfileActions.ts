@@ -2,7 +2,6 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import type { Profile } from '@/lib/profiles/profile';
 import { activateProfile } from '@/redux/activeProfileSlice';
-import { deleteMatchingDrafts } from '@/redux/draftsSlice';
 import { useAppDispatch } from '@/redux/hooks';
 import { listProfilesOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import * as api from '@/services/api/generated/sdk.gen';
@@ -44,8 +43,6 @@ export function useProfileActions(): ProfileActions {
     async deleteProfile(profileId) {
       await api.deleteProfile({ path: { profile_id: profileId } });
       await updateCache((profiles) => profiles.filter(({ id }) => id !== profileId));
-      queryClient.removeQueries(matchProfileQueries(profileId));
-      await dispatch(deleteMatchingDrafts(profileId));
     },
   };
 }

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { AuthState } from '@/redux/authSlice';
 import { type AppStore, createStore } from '@/redux/store';
+import type { LiveMessage } from '@/services/api/liveConnection';
 import { createPersistentQueryClient } from '@/services/api/queryCache';
 import type { DeviceAdapters } from '@/services/device/types';
 import { type EncryptedStorage, openEncryptedStorage } from '@/services/storage/encryptedStorage';
@@ -14,6 +15,7 @@ export interface AccountScope {
   store: AppStore;
   queryClient: QueryClient;
   storage: EncryptedStorage;
+  liveListeners: Set<(message: LiveMessage) => void>;
   /** Ignores all later writes, so that a late response cannot store data after sign-out. */
   close: () => void;
 }
@@ -30,6 +32,7 @@ export async function openAccountScope(adapters: DeviceAdapters, auth: AuthState
     store: await createStore(auth, storage),
     queryClient: await createPersistentQueryClient(storage),
     storage,
+    liveListeners: new Set(),
     close: () => {
       isClosed = true;
     },

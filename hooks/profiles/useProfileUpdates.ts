@@ -1,0 +1,35 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+
+import { useLiveEvents } from '@/hooks/useLiveEvents';
+import { deleteMatchingDrafts } from '@/redux/draftsSlice';
+import { useAppDispatch } from '@/redux/hooks';
+import { listProfilesQueryKey } from '@/services/api/generated/@tanstack/react-query.gen';
+import { matchProfileQueries } from '@/services/api/queryCache';
+
+import { useProfiles } from './useProfiles';
+
+/** Refetches a profile that changed elsewhere, and erases the cache and drafts of one that left the list. */
+export function useProfileUpdates(): void {
+  const queryClient = useQueryClient();
+  const dispatch = useAppDispatch();
+  const { data: profiles } = useProfiles();
+  const previousProfilesRef = useRef(profiles);
+
+  useLiveEvents('profile', (profileId) => {
+    if (profileId === null) return;
+    void queryClient.invalidateQueries({ queryKey: listProfilesQueryKey() });
+    void queryClient.invalidateQueries(matchProfileQueries(profileId));
+  });
+
+  useEffect(() => {
+    if (!profiles) return;
+    for (const { id } of previousProfilesRef.current ?? []) {
+      if (profiles.some((profile) => profile.id === id)) continue;
+      queryClient.removeQueries(matchProfileQueries(id));
+      // A draft that cannot be deleted stays encrypted until sign-out.
+      dispatch(deleteMatchingDrafts(id)).catch(() => undefined);
+    }
+    previousProfilesRef.current = profiles;
+  }, [profiles, queryClient, dispatch]);
+}
