@@ -17,7 +17,8 @@ beforeEach(() => {
   onDone = jest.fn();
 });
 
-const renderEditor = (options) => renderWithProviders(<ProfileEditor profile={profile} onDone={onDone} />, options);
+const renderEditor = (options) =>
+  renderWithProviders(<ProfileEditor profile={profile} onDone={onDone} />, options);
 const typeText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
@@ -42,7 +43,9 @@ test('an impossible date is refused beside its field', async () => {
 });
 
 test("the server's field error appears beside its field", async () => {
-  api.routes[UPDATE_ROUTE] = createErrorResponse(422, 'invalid_input', { careLevelStartDate: 'date_before_birth' });
+  api.routes[UPDATE_ROUTE] = createErrorResponse(422, 'invalid_input', {
+    careLevelStartDate: 'date_before_birth',
+  });
   await renderEditor();
 
   pressButton('Speichern');

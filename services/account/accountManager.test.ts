@@ -17,7 +17,8 @@ beforeEach(() => {
   adapters = createFakeAdapters();
   api = createFakeApi({
     'GET /profiles': { body: [createProfile()] },
-    'GET /me': ({ authorization }) => (authorization === 'Bearer access-2' ? { body: createUser() } : UNAUTHORIZED),
+    'GET /me': ({ authorization }) =>
+      authorization === 'Bearer access-2' ? { body: createUser() } : UNAUTHORIZED,
     'POST /auth/refresh': NEW_TOKENS,
   });
 });
@@ -62,7 +63,10 @@ describe('an expired access token', () => {
 
     await getMe();
 
-    expect(api.getRequests('POST /auth/refresh').map(({ body }) => body.refreshToken)).toEqual(['refresh-1', 'refresh-1']);
+    expect(api.getRequests('POST /auth/refresh').map(({ body }) => body.refreshToken)).toEqual([
+      'refresh-1',
+      'refresh-1',
+    ]);
   });
 
   test('is replaced in storage for the next launch', async () => {
@@ -114,7 +118,8 @@ test("signing in moves the guest's drafts into the account, except those of the 
 });
 
 describe('signing out', () => {
-  const listUserKeys = () => [...adapters.keyValueStore.items.keys()].filter((key) => key.includes(createUser().id));
+  const listUserKeys = () =>
+    [...adapters.keyValueStore.items.keys()].filter((key) => key.includes(createUser().id));
 
   test("erases the user's data, also without a connection", async () => {
     const manager = await launchSignedIn();

@@ -20,7 +20,12 @@ interface Options {
 }
 
 /** Keeps a WebSocket to the server open, reconnecting with backoff, until the returned function is called. */
-export function openLiveConnection({ apiUrl, getAccessToken, renewAccessToken, onMessage }: Options): () => void {
+export function openLiveConnection({
+  apiUrl,
+  getAccessToken,
+  renewAccessToken,
+  onMessage,
+}: Options): () => void {
   let socket: WebSocket;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let reconnectDelayMs = MIN_RECONNECT_DELAY_MS;

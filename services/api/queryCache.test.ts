@@ -56,7 +56,10 @@ test('lost access erases the stored response', async () => {
 });
 
 test('a transient response is not stored', async () => {
-  await fetchQuery(await launchQueryClient(), 'search', () => ['result'], { ...TRANSIENT_QUERY, gcTime: Infinity });
+  await fetchQuery(await launchQueryClient(), 'search', () => ['result'], {
+    ...TRANSIENT_QUERY,
+    gcTime: Infinity,
+  });
 
   expect((await launchQueryClient()).getQueryData(['search'])).toBeUndefined();
 });
