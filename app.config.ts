@@ -2,7 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 // Native resources are built before the JavaScript theme exists, so they repeat its colours.
 const PRIMARY_COLOR = '#1B7350';
-const DARK_PRIMARY_COLOR = '#7FD3AA';
+const DARK_PRIMARY_COLOR = '#7AD4A9';
 const BACKGROUND_COLOR = '#EDF2EA';
 const DARK_BACKGROUND_COLOR = '#131A16';
 
