@@ -26,7 +26,7 @@ start_mysql() {
   "${mysqld[@]}" --bind-address=127.0.0.1 --port="$port" --socket="$RUN_DIRECTORY/mysql.sock" --mysqlx=OFF \
     --skip-log-bin --innodb-flush-log-at-trx-commit=0 --innodb-doublewrite=OFF >"$log_file" 2>&1 &
   wait_for_log_line $! "$log_file" 'ready for connections'
-  export DATABASE_URL="mysql+pymysql://root@127.0.0.1:$port/nahbei"
+  export DATABASE_URL="mysql://root@127.0.0.1:$port/nahbei_dev"
 }
 
 start_redis() {

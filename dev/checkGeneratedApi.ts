@@ -1,4 +1,3 @@
-import { createClient } from '@hey-api/openapi-ts';
 import { mkdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
@@ -20,7 +19,8 @@ async function generateExpectedFiles(): Promise<void> {
   rmSync(EXPECTED_DIRECTORY, { recursive: true, force: true });
   mkdirSync(path.dirname(schemaFile), { recursive: true });
   await waitForSuccess(startServerCommand(['nahbei', 'export-openapi', '--output', schemaFile]));
-  // The plugins come from openapi-ts.config.ts.
+  // The generator is an ES module only. It takes its plugins from openapi-ts.config.ts.
+  const { createClient } = await import('@hey-api/openapi-ts');
   await createClient({
     input: schemaFile,
     output: path.join(EXPECTED_DIRECTORY, CLIENT_PATH),

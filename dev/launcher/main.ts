@@ -38,7 +38,11 @@ async function runServices(options: LauncherOptions): Promise<void> {
   const publicApiUrl = `http://${options.publicHost}:${options.apiPort}`;
 
   console.log('Preparing the database and starting the API …');
-  const api = startApiServer(options.bindHost, options.apiPort, options.apiFlags);
+  const api = startApiServer(options.bindHost, options.apiPort, [
+    ...options.apiFlags,
+    '--public-url',
+    publicApiUrl,
+  ]);
   services.push(api);
   await api.waitUntilReady();
   api.child.stdout?.pipe(process.stdout);

@@ -1,4 +1,3 @@
-/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern. */
 import {
   type APIRequestContext,
   type BrowserContext,
@@ -6,7 +5,6 @@ import {
   type Page,
   test as base,
 } from '@playwright/test';
-import { randomBytes } from 'node:crypto';
 
 import { createTestClock, type TestClock } from './clock';
 import { createMailbox, type Mailbox } from './mailbox';
@@ -28,6 +26,7 @@ interface TestFixtures {
 export const test = base.extend<TestFixtures, { servers: TestServers }>({
   // Each worker has its own API and database and runs one test at a time, so a test may move the clock.
   servers: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
     async ({}, provide) => {
       const servers = await startTestServers();
       await provide(servers);
@@ -37,12 +36,6 @@ export const test = base.extend<TestFixtures, { servers: TestServers }>({
   ],
 
   baseURL: ({ servers }, provide) => provide(servers.previewUrl),
-
-  // A client address of its own, from the documentation range, gives each test its own rate limits.
-  extraHTTPHeaders: ({}, provide) =>
-    provide({
-      'X-Forwarded-For': `2001:db8:${randomBytes(2).toString('hex')}:${randomBytes(2).toString('hex')}::1`,
-    }),
 
   async apiRequest({ playwright, servers }, provide, testInfo) {
     const logOffset = servers.getApiLog().length;
@@ -55,7 +48,7 @@ export const test = base.extend<TestFixtures, { servers: TestServers }>({
     }
   },
 
-  api: ({ apiRequest }, provide) => provide(createTestApi(apiRequest)),
+  api: ({ apiRequest, mailbox }, provide) => provide(createTestApi(apiRequest, mailbox)),
 
   mailbox: ({ apiRequest }, provide) => provide(createMailbox(apiRequest)),
 

@@ -1,5 +1,7 @@
 import { type APIRequestContext, expect } from '@playwright/test';
 
+const CODE_PATTERN = /\b\d{4} ?\d{4}\b/;
+
 export interface Mail {
   to: string;
   subject: string;
@@ -25,5 +27,9 @@ export function createMailbox(request: APIRequestContext) {
     return (await findMatch()) as string;
   }
 
-  return { listMails, waitForMatch };
+  return {
+    listMails,
+    waitForMatch,
+    waitForCode: (recipient: string) => waitForMatch(recipient, CODE_PATTERN),
+  };
 }

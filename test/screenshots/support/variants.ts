@@ -24,33 +24,11 @@ async function applyEnglish(page: Page) {
   return () => setLanguage('de');
 }
 
-/** React Native for Web has no font scale, so the text is scaled here. As on a phone, icons and the tab bar are not. */
 async function applyLargeText(page: Page) {
-  const styleSheet = await page.evaluateHandle((scale) => {
-    const isScalable = (element: Element) =>
-      element.matches('input, textarea') ||
-      [...element.childNodes].some((node) => node instanceof Text && /[^\s\p{Private_Use}]/u.test(node.data));
-    const elements = [...document.body.querySelectorAll<HTMLElement>(':not([role="tablist"]:has(a) *)')];
-    const rules = elements.filter(isScalable).map((element, index) => {
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      element.dataset.scaledText = `${index}`;
-      return `[data-scaled-text="${index}"] {
-        font-size: calc(${fontSize} * ${scale}) !important;
-        line-height: calc(${lineHeight} * ${scale}) !important;
-      }`;
-    });
-    return document.head.appendChild(
-      Object.assign(document.createElement('style'), { textContent: rules.join('') }),
-    );
-  }, LARGE_TEXT_SCALE);
-
-  return () =>
-    styleSheet.evaluate((element) => {
-      element.remove();
-      document
-        .querySelectorAll('[data-scaled-text]')
-        .forEach((text) => text.removeAttribute('data-scaled-text'));
-    });
+  const setFontScale = (scale: number) =>
+    page.evaluate((value) => window.nahbeiPreview.setFontScale(value), scale);
+  await setFontScale(LARGE_TEXT_SCALE);
+  return () => setFontScale(1);
 }
 
 const VARIANTS: Record<string, ApplyVariant> = {
