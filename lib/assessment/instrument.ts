@@ -1,0 +1,28 @@
+import type { AssessmentModule, Condition, ConditionCode, Criterion, RuleSet } from './types';
+
+/** § 142b(1) SGB XI: the date of the application selects the rule set. Dates are `YYYY-MM-DD`. */
+export function getRuleSet(ruleSets: RuleSet[], applicationDate: string): RuleSet {
+  const ruleSet = ruleSets.find(
+    ({ validFrom, validTo }) =>
+      (!validFrom || validFrom <= applicationDate) && (!validTo || applicationDate < validTo),
+  );
+  if (!ruleSet) throw new Error(`No rule set is valid on applicationDate=${applicationDate}.`);
+  return ruleSet;
+}
+
+export function listCriteria(modules: AssessmentModule[]): Criterion[] {
+  return modules.flatMap((module) => module.criteria);
+}
+
+export function findCriterion(modules: AssessmentModule[], criterionNumber: string): Criterion | undefined {
+  return listCriteria(modules).find((criterion) => criterion.number === criterionNumber);
+}
+
+export function findCondition(module: AssessmentModule, code: ConditionCode): Condition | undefined {
+  return module.conditions.find((condition) => condition.code === code);
+}
+
+/** Returns `modules` in the order of the questionnaire, which differs from the assessor's order. */
+export function sortByPosition(modules: AssessmentModule[]): AssessmentModule[] {
+  return [...modules].sort((first, second) => first.position - second.position);
+}

@@ -1,0 +1,80 @@
+import { isHelpNeeded, isSpecialNeedPossible, isUnanswered } from './answers';
+import { sortByPosition } from './instrument';
+import { canModuleChangeLevel } from './relevance';
+import { getGroupPoints, isExact, listScoreGroups, scoreAnswers, type Score } from './scoring';
+import type { Answers, AssessmentModule, Criterion, Rules } from './types';
+
+/** One question screen. */
+export type Step =
+  | { kind: 'checklist' | 'special_need'; moduleNumber: number }
+  | { kind: 'criterion'; moduleNumber: number; criterionNumber: string };
+
+/** `decisive` postpones the questions that cannot change the care level; `all` asks them too. */
+export type QuestionScope = 'decisive' | 'all';
+
+function createStep(module: AssessmentModule, criterion: Criterion, answers: Answers): Step {
+  return module.isChecklist && !isHelpNeeded(answers.criteria[criterion.number])
+    ? { kind: 'checklist', moduleNumber: module.number }
+    : { kind: 'criterion', moduleNumber: module.number, criterionNumber: criterion.number };
+}
+
+/** Returns the step on which the answer to `criterionNumber` can be changed. */
+export function findCriterionStep(
+  modules: AssessmentModule[],
+  answers: Answers,
+  criterionNumber: string,
+): Step | undefined {
+  for (const module of modules) {
+    const criterion = module.criteria.find(({ number }) => number === criterionNumber);
+    if (criterion) return createStep(module, criterion, answers);
+  }
+  return undefined;
+}
+
+/** A step stops applying when its checklist item is unticked or its trigger answer is changed. */
+export function isStepApplicable(modules: AssessmentModule[], answers: Answers, step: Step): boolean {
+  const module = modules.find(({ number }) => number === step.moduleNumber);
+  if (!module) return false;
+  if (step.kind === 'criterion')
+    return findCriterionStep([module], answers, step.criterionNumber)?.kind === 'criterion';
+  return step.kind === 'checklist' || isSpecialNeedPossible(module, answers);
+}
+
+function listDecisiveCriteria(rules: Rules, answers: Answers, score: Score, module: AssessmentModule) {
+  if (!canModuleChangeLevel(rules.ruleSet, score, module.number)) return [];
+  const settledCriteria = listScoreGroups(rules.ruleSet, module)
+    .filter((group) => isExact(getGroupPoints(group, answers)))
+    .flatMap((group) => group.criteria);
+  return module.criteria.filter((criterion) => !settledCriteria.includes(criterion));
+}
+
+/** Returns the first open step of `module`, or `undefined` when `scope` leaves none. */
+export function findModuleStep(
+  rules: Rules,
+  answers: Answers,
+  module: AssessmentModule,
+  scope: QuestionScope,
+  score: Score = scoreAnswers(rules, answers),
+): Step | undefined {
+  const isOpen = (criterion: Criterion) => isUnanswered(criterion, answers);
+  if (module.criteria.some(isOpen)) {
+    const criteria = scope === 'all' ? module.criteria : listDecisiveCriteria(rules, answers, score, module);
+    const steps = criteria.filter(isOpen).map((criterion) => createStep(module, criterion, answers));
+    const step = steps.find(({ kind }) => kind === 'checklist') ?? steps[0];
+    if (step) return step;
+  }
+  if (isSpecialNeedPossible(module, answers) && answers.conditions.special_need === undefined) {
+    return { kind: 'special_need', moduleNumber: module.number };
+  }
+  return undefined;
+}
+
+/** Returns `undefined` when no question within `scope` is left. */
+export function findNextStep(rules: Rules, answers: Answers, scope: QuestionScope): Step | undefined {
+  const score = scoreAnswers(rules, answers);
+  for (const module of sortByPosition(rules.modules)) {
+    const step = findModuleStep(rules, answers, module, scope, score);
+    if (step) return step;
+  }
+  return undefined;
+}
