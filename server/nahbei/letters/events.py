@@ -1,7 +1,7 @@
 """What other features learn when a letter is marked as sent. `listeners.py` lists them."""
 
 from dataclasses import dataclass
-from datetime import date
+from datetime import date, datetime
 from uuid import UUID
 
 from nahbei.letters.values import LetterValues
@@ -14,6 +14,7 @@ class LetterSentEvent:
     letter_id: UUID
     letter_type: str
     sent_on: date
+    now: datetime
     values: LetterValues
     expense_ids: list[UUID]
     """From the `expenseId` of the letter's list items. The client supplies them, unverified."""

@@ -4,6 +4,7 @@ from collections.abc import Callable, Sequence
 
 from sqlmodel import Session
 
+from nahbei.applications.sent_letters import advance_timeline
 from nahbei.letters.events import LetterSentEvent
 from nahbei.profiles.changes import publish_profile_change
 from nahbei.profiles.models import CareLevel
@@ -17,4 +18,5 @@ def mark_profile_applied(session: Session, event: LetterSentEvent) -> None:
 
 LETTER_SENT_LISTENERS: Sequence[Callable[[Session, LetterSentEvent], None]] = (
     mark_profile_applied,
+    advance_timeline,
 )

@@ -116,6 +116,7 @@ def mark_letter_sent(
         letter_id=letter.id,
         letter_type=letter.letter_type,
         sent_on=sent_on,
+        now=now,
         values=letter.values,
         expense_ids=_list_expense_ids(letter),
     )

@@ -1,0 +1,90 @@
+"""Moves the timeline when one of its letters is marked as sent."""
+
+from datetime import date
+from uuid import uuid4
+
+from sqlmodel import Session
+
+from nahbei.applications.models import ApplicationKind, CareApplication, ShortLimitReason
+from nahbei.applications.service import add_application, list_applications
+from nahbei.letters.events import LetterSentEvent
+from nahbei.profiles.changes import publish_profile_change
+
+APPLICATION_KINDS = {
+    "initial_application": ApplicationKind.INITIAL,
+    "upgrade_request": ApplicationKind.UPGRADE,
+}
+
+
+def advance_timeline(session: Session, event: LetterSentEvent) -> None:
+    if kind := APPLICATION_KINDS.get(event.letter_type):
+        record_application(session, event, kind=kind)
+    elif event.letter_type in ("objection", "objection_reasons"):
+        record_objection(session, event)
+    else:
+        return
+    publish_profile_change(session, profile_id=event.profile.id)
+
+
+def get_date_value(event: LetterSentEvent, name: str) -> date | None:
+    value = event.values.get(name)
+    return date.fromisoformat(str(value)) if value else None
+
+
+def add_letter_application(
+    session: Session, event: LetterSentEvent, *, kind: ApplicationKind
+) -> CareApplication:
+    return add_application(
+        session, profile=event.profile, application_id=uuid4(), kind=kind, now=event.now
+    )
+
+
+def record_application(session: Session, event: LetterSentEvent, *, kind: ApplicationKind) -> None:
+    """Start an application, or complete the undecided one that a phone call has started."""
+    applications = list_applications(session, profile_id=event.profile.id)
+    if applications and applications[0].notice_on is None:
+        application = applications[0]
+    else:
+        application = add_letter_application(session, event, kind=kind)
+    application.sent_on = min(event.sent_on, application.sent_on or date.max)
+    application.need_started_on = (
+        get_date_value(event, "needStartedOn") or application.need_started_on
+    )
+    application.is_urgent |= event.values.get("isUrgent") is True
+    if application.short_limit_reason == ShortLimitReason.NONE:
+        reason = event.values.get("shortLimitReason") or ShortLimitReason.NONE
+        application.short_limit_reason = ShortLimitReason(str(reason))
+
+
+def record_objection(session: Session, event: LetterSentEvent) -> None:
+    """Record the objection or its reasons, and the notice too if the timeline lacks it."""
+    notice_on = get_date_value(event, "noticeOn")
+    if notice_on is None:
+        return
+    applications = list_applications(session, profile_id=event.profile.id)
+    application = find_contested_application(applications, notice_on=notice_on)
+    if application is None:
+        application = add_letter_application(session, event, kind=ApplicationKind.INITIAL)
+        application.sent_on = get_date_value(event, "appliedOn")
+    application.notice_on = application.notice_on or notice_on
+    application.is_accepted = False
+    application.objection_sent_on = (
+        application.objection_sent_on or get_date_value(event, "objectionSentOn") or event.sent_on
+    )
+    if event.letter_type == "objection_reasons":
+        application.objection_reasons_sent_on = event.sent_on
+
+
+def find_contested_application(
+    applications: list[CareApplication], *, notice_on: date
+) -> CareApplication | None:
+    """Prefer the application with that notice, then the newest unanswered one made before it."""
+    exact_matches = [row for row in applications if row.notice_on == notice_on]
+    candidates = [
+        row
+        for row in applications
+        if row.answer_on is None
+        and not row.is_accepted
+        and (row.sent_on is None or row.sent_on <= notice_on)
+    ]
+    return next(iter(exact_matches + candidates), None)
