@@ -1,0 +1,36 @@
+import { ChoiceCard } from '@/components/ui/ChoiceCard';
+import { Heading } from '@/components/ui/Heading';
+import { Stack } from '@/components/ui/Stack';
+import { useAssessmentTexts } from '@/hooks/assessment/useAssessmentTexts';
+import { useFormat } from '@/hooks/useFormat';
+import { isHelpNeeded, toggleChecklistItem } from '@/lib/assessment/answers';
+import type { AssessmentModule } from '@/lib/assessment/types';
+
+import type { QuestionProps } from './questionProps';
+
+export function ChecklistQuestion({
+  module,
+  person,
+  answers,
+  onChange,
+}: QuestionProps & { module: AssessmentModule }) {
+  const { localize } = useFormat();
+  const question = useAssessmentTexts().formatQuestion(module, person);
+  return (
+    <>
+      <Heading title={question} description={localize(module.hint)} />
+      <Stack role="group" aria-label={question} gap="sm">
+        {module.criteria.map(({ number, title, hint }) => (
+          <ChoiceCard
+            key={number}
+            role="checkbox"
+            label={localize(title)}
+            description={localize(hint)}
+            isSelected={isHelpNeeded(answers.criteria[number])}
+            onPress={() => onChange(toggleChecklistItem(answers, number))}
+          />
+        ))}
+      </Stack>
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceCard } from '@/components/ui/ChoiceCard';
+import { Section } from '@/components/ui/Section';
+import { useDraft } from '@/hooks/forms/useDraft';
+
+const ITEMS = ['companion', 'diary', 'medication', 'reports', 'aids', 'careRecords'] as const;
+
+export function VisitChecklist({ profileId }: { profileId: string }) {
+  const { t } = useTranslation();
+  const { draft: doneItems = [], saveDraft } = useDraft<string[]>(`visitChecklist/${profileId}`);
+
+  function toggleItem(item: string) {
+    void saveDraft(
+      doneItems.includes(item) ? doneItems.filter((doneItem) => doneItem !== item) : [...doneItems, item],
+    );
+  }
+
+  return (
+    <Section
+      title={t('assessment.visit.checklist.title')}
+      description={t('assessment.visit.checklist.progress', { done: doneItems.length, total: ITEMS.length })}
+      gap="sm"
+    >
+      {ITEMS.map((item) => (
+        <ChoiceCard
+          key={item}
+          role="checkbox"
+          label={t(`assessment.visit.checklist.${item}`)}
+          description={t(`assessment.visit.checklist.${item}Text`)}
+          isSelected={doneItems.includes(item)}
+          onPress={() => toggleItem(item)}
+        />
+      ))}
+    </Section>
+  );
+}

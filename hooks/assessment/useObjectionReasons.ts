@@ -1,0 +1,60 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+
+import type { Comparison } from '@/lib/assessment/comparison';
+import type { Estimate } from '@/lib/assessment/estimate';
+import { findCondition } from '@/lib/assessment/instrument';
+import type { Rules } from '@/lib/assessment/types';
+
+import { useAssessmentTexts } from './useAssessmentTexts';
+
+interface Options {
+  profileId: string;
+  rules: Rules;
+  estimate: Estimate;
+  comparison: Comparison;
+}
+
+/** Returns a function that opens the letter `objection_reasons` with every difference in the family's favour. */
+export function useObjectionReasons({ profileId, rules, estimate, comparison }: Options): () => void {
+  const navigation = useNavigation();
+  const { formatOfficialAnswer } = useAssessmentTexts();
+
+  function listSpecialNeedRows() {
+    if (!comparison.isSpecialNeedDisputed) return [];
+    return rules.modules
+      .flatMap((module) => findCondition(module, 'special_need') ?? [])
+      .map((condition) => ({
+        criterionNumber: '§ 15 Abs. 4',
+        criterionLabel: condition.officialLabel,
+        assessorRating: 'nicht anerkannt',
+        ownRating: 'liegt vor',
+        example: estimate.notes['1'] ?? '',
+      }));
+  }
+
+  return () => {
+    const { decisiveOutcome, otherDifferences, reportResult, bestOutcome } = comparison;
+    const differences = [...(decisiveOutcome?.differences ?? []), ...otherDifferences]
+      .filter(({ scoreGain }) => scoreGain > 0)
+      .map(({ criterion, reportAnswer, ownAnswer }) => ({
+        criterionNumber: criterion.number,
+        criterionLabel: criterion.officialLabel,
+        assessorRating: formatOfficialAnswer(criterion, reportAnswer),
+        ownRating: formatOfficialAnswer(criterion, ownAnswer),
+        example: estimate.notes[criterion.number] ?? '',
+      }));
+    const soughtCareLevel = comparison.isSpecialNeedDisputed
+      ? rules.ruleSet.careLevelThresholds.length
+      : bestOutcome.careLevel;
+    navigation.dispatch(CommonActions.navigate('Letter', {
+      profileId,
+      letterType: 'objection_reasons',
+      prefill: {
+        assessorPoints: reportResult.totalPoints,
+        ownPoints: bestOutcome.totalPoints,
+        soughtCareLevel: String(soughtCareLevel),
+        differences: [...listSpecialNeedRows(), ...differences],
+      },
+    }));
+  };
+}
