@@ -3,7 +3,7 @@ import { CommandError, runMain } from './commandError';
 import { startExpoCommand } from './expo';
 import { LOOPBACK_HOST } from './network';
 import { type LauncherOptions, parseLauncherOptions } from './options';
-import { waitUntilResponding } from './processes';
+import { forwardOutput, waitUntilResponding } from './processes';
 import { createMetroBundleSource } from '../previewServer/bundleSources';
 import { startPreviewServer } from '../previewServer/previewServer';
 
@@ -15,7 +15,7 @@ async function stopServices(): Promise<void> {
 
 function printSummary(options: LauncherOptions, apiUrl: string, logins: DemoLogin[]): void {
   const phoneHint = options.isOnLan
-    ? `open http://${options.publicHost}:${options.metroPort} in the development build`
+    ? `scan the QR code, or open http://${options.publicHost}:${options.metroPort} in the development build`
     : 'restart with: npm run dev -- --lan';
   const loginLines = logins.map(
     ({ name, role, email, password }) => `  ${name} (${role}): ${email} / ${password}`,
@@ -33,7 +33,7 @@ ${loginLines.join('\n')}
 `);
 }
 
-/** Starts every service and resolves when Metro ends, which handles Ctrl-C itself in a terminal. */
+/** Starts every service and resolves when Metro ends, since its menu handles Ctrl-C itself. */
 async function runServices(options: LauncherOptions): Promise<void> {
   const publicApiUrl = `http://${options.publicHost}:${options.apiPort}`;
 
@@ -45,16 +45,17 @@ async function runServices(options: LauncherOptions): Promise<void> {
   ]);
   services.push(api);
   await api.waitUntilReady();
-  api.child.stdout?.pipe(process.stdout);
-  api.child.stderr?.pipe(process.stderr);
+  forwardOutput(api);
 
   const metroUrl = `http://localhost:${options.metroPort}`;
   const metro = startExpoCommand(['start', '--port', `${options.metroPort}`], {
     variables: { EXPO_PUBLIC_API_URL: publicApiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: options.publicHost },
-    stdio: 'inherit',
+    // With the terminal, Expo shows its QR code and menu, which only a phone needs.
+    stdio: options.isOnLan ? 'inherit' : ['ignore', 'pipe', 'pipe'],
   });
   services.push(metro);
   await waitUntilResponding(metro, `${metroUrl}/status`);
+  forwardOutput(metro);
 
   const bundleSource = createMetroBundleSource(metroUrl);
   services.push(await startPreviewServer({ port: options.previewPort, apiUrl: api.url, bundleSource }));

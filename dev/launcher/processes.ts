@@ -50,6 +50,12 @@ export function startNodeScript(
   return startProcess(process.execPath, [require.resolve(modulePath), ...args], options);
 }
 
+/** Prints what `managedProcess` writes to its pipes from now on. */
+export function forwardOutput({ child }: ManagedProcess): void {
+  child.stdout?.pipe(process.stdout);
+  child.stderr?.pipe(process.stderr);
+}
+
 function createFailureError(managedProcess: ManagedProcess): CommandError {
   const output = managedProcess.getOutput().trim();
   if (output.includes('spawn poetry ENOENT')) {
