@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/types';
 import { EmailCorrectionSheet } from '@/components/account/EmailCorrectionSheet';
@@ -7,8 +8,10 @@ import { MailCodeField } from '@/components/account/MailCodeField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Heading } from '@/components/ui/Heading';
-import { ListRow } from '@/components/ui/ListRow';
+import { LinkButton } from '@/components/ui/LinkButton';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
 import { useResendVerificationCode, useVerificationForm } from '@/hooks/account/useAccountForms';
 import { useMe } from '@/hooks/account/useMe';
 import { useToast } from '@/hooks/useToast';
@@ -39,12 +42,11 @@ export function VerifyEmailScreen({ navigation }: ScreenProps<'VerifyEmail'>) {
         title={t('account.verification.heading')}
         description={t('account.verification.description')}
       />
-      <Card isCompact>
-        <ListRow
-          icon="email-outline"
-          tint="visit"
-          title={email}
-          subtitle={t('account.verification.correctAddress')}
+      <Card isCompact style={styles.address}>
+        <Text variant="row">{email}</Text>
+        <LinkButton
+          icon="pencil-outline"
+          label={t('account.verification.correctAddress')}
           onPress={() => setIsCorrecting(true)}
         />
       </Card>
@@ -53,3 +55,7 @@ export function VerifyEmailScreen({ navigation }: ScreenProps<'VerifyEmail'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  address: { paddingTop: spacing.lg },
+});

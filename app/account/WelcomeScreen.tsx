@@ -46,6 +46,11 @@ export function WelcomeScreen() {
         </Stack>
         <Stack gap="sm">
           <Button label={t('account.signUp.title')} onPress={() => navigation.navigate('SignUp')} />
+          <Button
+            label={t('account.welcome.estimate')}
+            variant="tonal"
+            onPress={() => navigation.navigate('Assessment')}
+          />
           <View>
             <Button label={t('account.signIn.title')} variant="text" onPress={openSignIn} />
             <LegalLinks />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { TabProps } from '@/app/navigation/types';
 import { VerificationNotice } from '@/components/account/VerificationNotice';
 import { HomeHero } from '@/components/home/HomeHero';
+import { HomeTiles } from '@/components/home/HomeTiles';
 import { Avatar } from '@/components/ui/Avatar';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { Touchable } from '@/components/ui/Touchable';
@@ -13,6 +14,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { getBerlinTime } from '@/lib/dates/berlin';
 import { getPartOfDay } from '@/lib/home/greeting';
+import { getCapabilities } from '@/lib/profiles/profile';
 
 export function HomeScreen({ profile }: TabProps) {
   const { t } = useTranslation();
@@ -33,6 +35,7 @@ export function HomeScreen({ profile }: TabProps) {
       }
     >
       <HomeHero profile={profile} />
+      {getCapabilities(profile).canManage && <HomeTiles profile={profile} />}
       <VerificationNotice />
     </TabScreen>
   );

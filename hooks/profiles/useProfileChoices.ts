@@ -9,10 +9,12 @@ import type {
   Relation,
   Topic,
 } from '@/services/api/generated/types.gen';
-import { zCareLevel, zInsuranceType, zTopic } from '@/services/api/generated/zod.gen';
+import { zInsuranceType, zTopic } from '@/services/api/generated/zod.gen';
+
+const CARE_LEVELS: CareLevel[] = ['none', 'applied', '1', '2', '3', '4', '5'];
 
 const RELATIONS = [
-  { value: 'parent', icon: 'human-cane', tint: 'primary' },
+  { value: 'parent', icon: 'human-cane', tint: 'note' },
   { value: 'partner', icon: 'heart-outline', tint: 'health' },
   { value: 'child', icon: 'human-male-child', tint: 'visit' },
   { value: 'self', icon: 'account-outline', tint: 'task' },
@@ -20,7 +22,7 @@ const RELATIONS = [
 ] as const;
 
 const LIVING_SITUATIONS = [
-  { value: 'home', icon: 'home-outline', tint: 'primary' },
+  { value: 'home', icon: 'home-outline', tint: 'task' },
   { value: 'facility', icon: 'office-building-outline', tint: 'visit' },
 ] as const;
 
@@ -46,7 +48,7 @@ export function useProfileChoices(): ProfileChoices {
   const getCareLevelLabel = useCareLevelLabel();
   return {
     relations: RELATIONS.map((choice) => ({ ...choice, label: t(`profiles.relations.${choice.value}`) })),
-    careLevels: zCareLevel.options.map((value) => ({ value, label: getCareLevelLabel(value) })),
+    careLevels: CARE_LEVELS.map((value) => ({ value, label: getCareLevelLabel(value) })),
     livingSituations: LIVING_SITUATIONS.map((choice) => ({
       ...choice,
       label: t(`profiles.livingSituations.${choice.value}`),
