@@ -2,4 +2,6 @@ pytest_plugins = [
     "tests.fixtures.database",
     "tests.fixtures.application",
     "tests.fixtures.family",
+    "tests.fixtures.network",
+    "tests.fixtures.production",
 ]

@@ -138,3 +138,15 @@ def test_list_profiles_query_count_is_constant(owner_client, create_profile, rec
         owner_client.get("/profiles")
 
     assert len(queries) == 3
+
+
+def test_members_list_the_profile_with_their_role(viewer_client, stranger_client):
+    assert [profile["role"] for profile in viewer_client.get("/profiles").json()] == ["viewer"]
+    assert stranger_client.get("/profiles").json() == []
+
+
+@pytest.mark.parametrize("method", ["PATCH", "DELETE"])
+def test_only_the_owner_changes_a_profile(editor_client, profile, method):
+    response = editor_client.request(method, f"/profiles/{profile.id}", json={"archived": True})
+
+    assert (response.status_code, response.json()["code"]) == (403, "role_required")
