@@ -5,6 +5,8 @@ from contextlib import contextmanager
 from typing import TypeVar
 
 from pydantic import ValidationError
+from pydantic.alias_generators import to_snake
+from pydantic_settings import SettingsError
 from sqlalchemy import Engine
 from sqlalchemy.exc import OperationalError
 from sqlmodel import Session
@@ -24,10 +26,12 @@ def load_settings(settings_class: type[SettingsType]) -> SettingsType:
         return settings_class()
     except ValidationError as error:
         faults = [
-            f"{'__'.join(map(str, detail['loc'])).upper()} {detail['msg']}".strip()
+            f"{_get_variable_name(detail['loc'])} {detail['msg']}".strip()
             for detail in error.errors()
         ]
         raise SystemExit(f"Invalid settings (see .env.example): {'; '.join(faults)}") from None
+    except SettingsError as error:
+        raise SystemExit(f"Invalid settings (see .env.example): {error}") from None
 
 
 def verify_connection(engine: Engine) -> None:
@@ -64,3 +68,7 @@ def open_content_transaction() -> Iterator[Session]:
     """Yield a session for content tables, which needs no setting but DATABASE_URL."""
     with create_session(connect_database()) as session, session.begin():
         yield session
+
+
+def _get_variable_name(location: tuple[int | str, ...]) -> str:
+    return "__".join(to_snake(str(segment)) for segment in location).upper()

@@ -54,7 +54,12 @@ def run_after_commit(session: Session, callback: AfterCommitCallback) -> None:
 def commit_session(session: Session, adapters: Adapters) -> None:
     """Commit and close `session`, then call the callbacks of `run_after_commit`."""
     with session:
-        session.commit()
+        try:
+            session.commit()
+        except Exception:
+            # Closing alone would return the connection to the pool with its transaction open.
+            session.rollback()
+            raise
     for callback in session.info.pop("after_commit_callbacks", ()):
         try:
             callback(adapters)

@@ -5,7 +5,6 @@ from contextlib import AbstractContextManager
 from uuid import UUID
 
 from redis import Redis, RedisError
-from redis.client import PubSub
 
 from nahbei.core.event_bus import EventListener, InProcessEventBus, LiveEvent
 
@@ -39,7 +38,7 @@ class RedisEventBus:
                 time.sleep(RECONNECT_DELAY_SECONDS)
 
     def _relay_until_disconnected(self) -> None:
-        with PubSub(self._redis.connection_pool, ignore_subscribe_messages=True) as subscription:
+        with self._redis.pubsub(ignore_subscribe_messages=True) as subscription:
             subscription.subscribe(self._channel)
             while True:
                 if message := subscription.get_message(timeout=POLL_TIMEOUT_SECONDS):
