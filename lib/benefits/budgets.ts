@@ -1,12 +1,18 @@
 import { findEntitlement, listEntitlements, type Entitlement } from './entitlements';
 import { getPeriodEnd } from './periods';
-import { findBenefit, findParameter, getFundAmountCents } from './rules';
+import { ALLOWANCE_CODE, findBenefit, findParameter, getFundAmountCents } from './rules';
 import type { Benefit, BenefitRules, CareFacts, Expense } from './types';
 
 /** A ceiling on the expenses of one period. Limits with the same `key` draw on the same money. */
 type Limit = { key: string; limitCents: number };
 
-export type Settlement = { expense: Expense; coveredCents: number; ownShareCents: number };
+export type Settlement = {
+  expense: Expense;
+  /** The row that was valid on the service date. */
+  benefit: Benefit | undefined;
+  coveredCents: number;
+  ownShareCents: number;
+};
 
 export type Ledger = {
   /** In order of service date. */
@@ -69,7 +75,7 @@ function findRelativeLimit(
   date: string,
 ): Limit | undefined {
   if (benefit.code !== SUBSTITUTE_CARE_CODE) return undefined;
-  const allowanceCents = findEntitlement(rules, facts, 'care_allowance', date)?.amountCents ?? 0;
+  const allowanceCents = findEntitlement(rules, facts, ALLOWANCE_CODE, date)?.amountCents ?? 0;
   const monthCount = findParameter(rules, 'relative_substitute_allowance_months', date) ?? 0;
   return { key: `${getLimitKey(benefit, date)}/relative`, limitCents: allowanceCents * monthCount };
 }
@@ -116,7 +122,8 @@ export function settleExpenses(rules: BenefitRules, facts: CareFacts, expenses: 
   const settlements = [...expenses].sort(compareExpenses).map((expense) => {
     const coveredCents = chargeExpense(rules, facts, expense, usedCentsByLimitKey);
     const ownShareCents = expense.amountCents + expense.extraExpensesCents - coveredCents;
-    return { expense, coveredCents, ownShareCents };
+    const benefit = findBenefit(rules, expense.benefitCode, expense.serviceDate);
+    return { expense, benefit, coveredCents, ownShareCents };
   });
   return { settlements, usedCentsByLimitKey };
 }

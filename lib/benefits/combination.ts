@@ -1,3 +1,8 @@
+import type { Entitlement } from './entitlements';
+import { ALLOWANCE_CODE } from './rules';
+import type { Benefit } from './types';
+
+const IN_KIND_CODE = 'home_care_in_kind';
 const FULL_BASIS_POINTS = 10_000;
 
 export type CombinationInput = {
@@ -39,4 +44,31 @@ export function calculateCombination(input: CombinationInput): Combination {
     ownShareCents: careServiceCents + everydaySupportCents - usedCents,
     usedBasisPoints,
   };
+}
+
+export type CombinationLimits = Omit<CombinationInput, 'careServiceCents' | 'everydaySupportCents'>;
+
+/** Returns null unless the person can draw both the allowance and a care service. */
+export function findCombinationLimits(entitlements: readonly Entitlement[]): CombinationLimits | null {
+  const getAmountCents = (code: string) =>
+    entitlements.find(({ benefit, eligibility }) => benefit.code === code && eligibility === 'eligible')
+      ?.amountCents ?? 0;
+  const limits = {
+    fullAllowanceCents: getAmountCents(ALLOWANCE_CODE),
+    inKindLimitCents: getAmountCents(IN_KIND_CODE),
+    conversionLimitCents: getAmountCents('in_kind_conversion'),
+  };
+  return limits.fullAllowanceCents > 0 && limits.inKindLimitCents > 0 ? limits : null;
+}
+
+export function isCombinable({ code, budgetCode }: Benefit): boolean {
+  return code === ALLOWANCE_CODE || code === IN_KIND_CODE || budgetCode === IN_KIND_CODE;
+}
+
+/** Returns the fields of the letter that switches to the split in which the service gets `serviceCents`. */
+export function getSwitchPrefill(serviceCents: number, { inKindLimitCents }: CombinationLimits) {
+  const inKindPercent = Math.round((serviceCents * 100) / inKindLimitCents);
+  if (inKindPercent <= 0) return { newBenefitType: ALLOWANCE_CODE };
+  if (inKindPercent >= 100) return { newBenefitType: IN_KIND_CODE };
+  return { newBenefitType: 'combination_benefit', inKindPercent };
 }

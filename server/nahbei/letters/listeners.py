@@ -5,6 +5,7 @@ from collections.abc import Callable, Sequence
 from sqlmodel import Session
 
 from nahbei.applications.sent_letters import advance_timeline
+from nahbei.benefits.listeners import mark_expenses_claimed
 from nahbei.letters.events import LetterSentEvent
 from nahbei.profiles.changes import publish_profile_change
 from nahbei.profiles.models import CareLevel
@@ -19,4 +20,5 @@ def mark_profile_applied(session: Session, event: LetterSentEvent) -> None:
 LETTER_SENT_LISTENERS: Sequence[Callable[[Session, LetterSentEvent], None]] = (
     mark_profile_applied,
     advance_timeline,
+    mark_expenses_claimed,
 )

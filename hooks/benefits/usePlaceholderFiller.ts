@@ -1,0 +1,28 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useToday } from '@/hooks/useToday';
+import { fillPlaceholders } from '@/lib/benefits/placeholders';
+import type { BenefitRules } from '@/lib/benefits/types';
+import { formatEuro } from '@/lib/format/formatters';
+
+import { useBenefitRules } from './useBenefitRules';
+
+const NO_RULES: BenefitRules = { benefits: [], parameters: [] };
+
+/** Returns a function that puts today's amounts and legal figures into content text. */
+export function usePlaceholderFiller(): (text: string) => string {
+  const { t } = useTranslation();
+  const { data: rules, error } = useBenefitRules();
+  const today = useToday();
+  const isLoading = rules === undefined && !error;
+  return useCallback(
+    (text) =>
+      fillPlaceholders(text, rules ?? NO_RULES, today, {
+        formatCents: formatEuro,
+        formatRange: (lowest, highest) => t('benefits.amount.range', { lowest, highest }),
+        missingText: isLoading ? '…' : t('benefits.amount.missing'),
+      }),
+    [rules, today, isLoading, t],
+  );
+}

@@ -1,0 +1,111 @@
+import { createExpense, createFacts, rules } from '@/test/benefitContent';
+import vectors from '@/test/vectors/bridging-budget.json';
+
+import { findBalance, getBudgetOverview } from './overview';
+
+function settle(facts, expenses, today = '2027-01-10') {
+  const { settlements, balances } = getBudgetOverview(rules, facts, expenses.map(createExpense), today);
+  return {
+    settlements,
+    coveredCents: settlements.map(({ coveredCents }) => coveredCents),
+    getBalance: (code) => findBalance(balances, code),
+  };
+}
+
+test.each(vectors)(
+  'bridging budget of $year at level $careLevel, case %#',
+  ({ year, careLevel, expenses, expected }) => {
+    const serviceDate = `${year}-06-01`;
+
+    const result = settle(
+      createFacts(careLevel),
+      expenses.map((expense) => ({ ...expense, serviceDate })),
+      serviceDate,
+    );
+
+    expect(result.coveredCents).toEqual(expected.coveredCents);
+    expect(result.getBalance('bridging_amount').remainingCents).toBe(expected.remainingCents);
+  },
+);
+
+test('the relief amount shows what is left until the end of the quarter', () => {
+  const balance = settle(createFacts(2), [{ amountCents: 12000 }]).getBalance('relief_amount');
+
+  expect(balance).toMatchObject({ limitCents: 39300, remainingCents: 27300, periodEnd: '2027-03-31' });
+});
+
+test('overspending is the own share', () => {
+  const { settlements } = settle(createFacts(2), [{ amountCents: 45000 }]);
+
+  expect(settlements[0]).toMatchObject({ coveredCents: 39300, ownShareCents: 5700 });
+});
+
+test('an unused relief amount does not carry over to the next quarter', () => {
+  expect(settle(createFacts(2), [{ serviceDate: '2027-04-01', amountCents: 50000 }]).coveredCents).toEqual([
+    39300,
+  ]);
+});
+
+test('the relief amount of 2026 accrues from the month of the care level', () => {
+  const facts = createFacts(2, { careLevelHistory: [{ careLevel: 2, startDate: '2026-03-15' }] });
+
+  expect(settle(facts, [{ serviceDate: '2026-12-10', amountCents: 200000 }]).coveredCents).toEqual([131000]);
+});
+
+test('an expense of 2026 leaves the budget of 2027 untouched', () => {
+  const result = settle(createFacts(2), [{ serviceDate: '2026-12-31' }]);
+
+  expect(result.getBalance('relief_amount').remainingCents).toBe(39300);
+});
+
+test('a rise from level 1 does not grant the relief amount twice in a quarter', () => {
+  const careLevelHistory = [
+    { careLevel: 1, startDate: '2026-01-01' },
+    { careLevel: 2, startDate: '2027-02-01' },
+  ];
+  const expenses = [{ benefitCode: 'relief_amount_transitional', amountCents: 30000 }];
+
+  const result = settle(createFacts(2, { careLevelHistory }), expenses, '2027-02-10');
+
+  expect(result.getBalance('relief_amount').remainingCents).toBe(9300);
+});
+
+test('each expense uses the level of its service date', () => {
+  const careLevelHistory = [
+    { careLevel: 2, startDate: '2027-01-01' },
+    { careLevel: 3, startDate: '2027-02-01' },
+  ];
+  const expenses = ['2027-02-15', '2026-12-15', '2027-01-15'].map((serviceDate) => ({
+    benefitCode: 'day_night_care',
+    serviceDate,
+    amountCents: 200000,
+  }));
+
+  expect(settle(createFacts(3, { careLevelHistory }), expenses).coveredCents).toEqual([0, 72100, 135700]);
+});
+
+describe('a close relative as substitute at level 3', () => {
+  const expense = { benefitCode: 'substitute_care', substituteKind: 'close_relative', amountCents: 140000 };
+
+  test('gets two months of the allowance', () => {
+    expect(settle(createFacts(3), [expense]).coveredCents).toEqual([119800]);
+  });
+
+  test('gets proven expenses on top, up to the cap of the level', () => {
+    const { settlements } = settle(createFacts(3), [{ ...expense, extraExpensesCents: 60000 }]);
+
+    expect(settlements[0]).toMatchObject({ coveredCents: 165000, ownShareCents: 35000 });
+  });
+
+  test('leaves the rest of the cap to others', () => {
+    const balance = settle(createFacts(3), [expense]).getBalance('substitute_care');
+
+    expect(balance).toMatchObject({ remainingCents: 45200, relativeRemainingCents: 0 });
+  });
+});
+
+test('Beihilfe halves the budget', () => {
+  const result = settle(createFacts(2, { hasBeihilfe: true }), [{ amountCents: 30000 }]);
+
+  expect(result.coveredCents).toEqual([19650]);
+});
