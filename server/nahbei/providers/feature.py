@@ -1,3 +1,5 @@
 from nahbei.core.feature import Feature
+from nahbei.providers import checklist_models  # noqa: F401
+from nahbei.providers.router import router
 
-feature = Feature()
+feature = Feature(routers=[router])

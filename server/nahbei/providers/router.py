@@ -1,0 +1,37 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from nahbei.accounts.dependencies import CurrentUser
+from nahbei.core.dependencies import DatabaseSession, Today
+from nahbei.core.schemas import Postcode
+from nahbei.providers import search, service
+from nahbei.providers.schemas import ProviderPage, ProviderPublic, ProviderSearch
+
+router = APIRouter(prefix="/providers", tags=["providers"])
+
+
+@router.get("")
+def search_providers(
+    query: Annotated[ProviderSearch, Query()],
+    user: CurrentUser,
+    session: DatabaseSession,
+    today: Today,
+) -> ProviderPage:
+    """List active providers by distance alone. An unknown postcode lists all, by name."""
+    return search.search_providers(session, search=query, today=today)
+
+
+@router.get("/{provider_id}")
+def get_provider(
+    provider_id: UUID,
+    user: CurrentUser,
+    session: DatabaseSession,
+    today: Today,
+    postcode: Postcode | None = None,
+) -> ProviderPublic:
+    """Return a provider with its offers, and its distance from `postcode`."""
+    return service.get_public_provider(
+        session, provider_id=provider_id, postcode=postcode, today=today
+    )
