@@ -54,8 +54,8 @@ def _validate_number(field: LetterItemField, value: LetterValue) -> int | float:
     if isinstance(value, bool) or not isinstance(value, int | float):
         raise FieldError("invalid")
     _require(isinstance(value, int) or field.kind is LetterFieldKind.DECIMAL, "invalid")
-    _require(value >= field.minimum, "number_too_small")
-    _require(value <= field.maximum, "number_too_large")
+    _require(value >= field.minimum, "too_small")
+    _require(value <= field.maximum, "too_large")
     return value
 
 

@@ -5,8 +5,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select
 from sqlmodel import Session, col, func
 
-from nahbei.accounts.access_tokens import AuthenticatedUser
-from nahbei.accounts.dependencies import require_health_consent
+from nahbei.accounts.errors import HealthConsentRequiredError
 from nahbei.core.clock import get_berlin_date
 from nahbei.core.errors import ConflictError, InvalidInputError, NotFoundError
 from nahbei.letters.calculations import run_calculation
@@ -33,20 +32,20 @@ EXPENSE_ID_FIELD_NAME = "expenseId"
 
 
 def list_letters(
-    session: Session, *, profile: CareProfile, user: AuthenticatedUser
+    session: Session, *, profile: CareProfile, has_health_consent: bool
 ) -> list[LetterSummary]:
     statement = (
         select(*(getattr(Letter, name) for name in LetterSummary.model_fields))
-        .where(*_get_visibility_filters(profile, user))
+        .where(*_get_visibility_filters(profile, has_health_consent))
         .order_by(col(Letter.created_at).desc(), col(Letter.id))
     )
     return [LetterSummary.model_validate(row) for row in session.execute(statement)]
 
 
 def get_letter(
-    session: Session, *, profile: CareProfile, user: AuthenticatedUser, letter_id: UUID
+    session: Session, *, profile: CareProfile, has_health_consent: bool, letter_id: UUID
 ) -> Letter:
-    filters = _get_visibility_filters(profile, user)
+    filters = _get_visibility_filters(profile, has_health_consent)
     letter = session.scalar(select(Letter).where(col(Letter.id) == letter_id, *filters))
     if letter is None:
         raise NotFoundError("letter", letter_id)
@@ -57,7 +56,7 @@ def save_letter(
     session: Session,
     *,
     profile: CareProfile,
-    user: AuthenticatedUser,
+    has_health_consent: bool,
     letter_id: UUID,
     request: LetterSave,
     now: datetime,
@@ -74,8 +73,8 @@ def save_letter(
     if not is_applicable(definition, situation, answers=values, today=today):
         raise LetterTypeNotApplicableError(definition.code)
     is_health_data = has_health_details(definition, values)
-    if is_health_data:
-        require_health_consent(user)
+    if is_health_data and not has_health_consent:
+        raise HealthConsentRequiredError
 
     remember_values(session, profile=profile, definition=definition, values=values, today=today)
     result = run_calculation(
@@ -125,10 +124,10 @@ def mark_letter_sent(
 
 
 def _get_visibility_filters(
-    profile: CareProfile, user: AuthenticatedUser
+    profile: CareProfile, has_health_consent: bool
 ) -> Sequence[ColumnElement[bool]]:
     filters = [col(Letter.profile_id) == profile.id]
-    if not user.has_health_consent:
+    if not has_health_consent:
         filters.append(col(Letter.has_health_details).is_(False))
     return filters
 

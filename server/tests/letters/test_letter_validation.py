@@ -55,7 +55,7 @@ def test_pasted_text_loses_its_invisible_characters(save_letter):
     ("changes", "expected_fields"),
     [
         ({"endDate": "2027-01-01"}, {"periods.1.endDate": "date_before_startDate"}),
-        ({"hoursPerDay": 25}, {"periods.1.hoursPerDay": "number_too_large"}),
+        ({"hoursPerDay": 25}, {"periods.1.hoursPerDay": "too_large"}),
         ({"amountCents": 12.5}, {"periods.1.amountCents": "invalid"}),
         ({"startDate": "2025-12-30"}, {"periods.1.startDate": "claim_expired"}),
         ({"startDate": "2001-12-30"}, {"periods.1.startDate": "claim_expired"}),

@@ -1,0 +1,38 @@
+import { useController } from 'react-hook-form';
+
+import { FieldFrame, type FieldTexts } from '@/components/sheets/FieldFrame';
+import { ChoiceCard } from '@/components/ui/ChoiceCard';
+import type { Choice } from '@/components/ui/ChoiceGroup';
+import { Stack } from '@/components/ui/Stack';
+import type { LetterFormControl } from '@/hooks/letters/useLetterStepForm';
+
+interface Props extends FieldTexts {
+  control: LetterFormControl;
+  name: string;
+  choices: readonly Choice<string>[];
+}
+
+/** A multiple choice whose labels are too long for the chips of `MultiChoiceField`. */
+export function CheckboxCardsField({ control, name, choices, ...texts }: Props) {
+  const { field, fieldState } = useController({ control, name });
+  const selectedValues: string[] = field.value;
+  return (
+    <FieldFrame {...texts} errorCode={fieldState.error?.message}>
+      <Stack role="group" aria-label={texts.label} gap="sm">
+        {choices.map(({ value, ...choice }) => {
+          const isSelected = selectedValues.includes(value);
+          const otherValues = selectedValues.filter((other) => other !== value);
+          return (
+            <ChoiceCard
+              key={value}
+              {...choice}
+              role="checkbox"
+              isSelected={isSelected}
+              onPress={() => field.onChange(isSelected ? otherValues : [...otherValues, value])}
+            />
+          );
+        })}
+      </Stack>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Heading } from '@/components/ui/Heading';
+import { Notice } from '@/components/ui/Notice';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { Screen } from '@/components/ui/Screen';
+import { StepScreen } from '@/components/ui/StepScreen';
+import type { LetterFlow } from '@/hooks/letters/useLetterFlow';
+import { useLetterStepForm } from '@/hooks/letters/useLetterStepForm';
+import { useLetterTexts } from '@/hooks/letters/useLetterTexts';
+import type { FlowStep } from '@/lib/letters/flow';
+import { isRuledOut, isSatisfied } from '@/lib/letters/values';
+import type { Profile } from '@/lib/profiles/profile';
+import type { LetterTypePublic } from '@/services/api/generated/types.gen';
+
+import { LetterInput } from './LetterInput';
+import { LetterListInput } from './LetterListInput';
+
+interface Props {
+  profile: Profile;
+  letterType: LetterTypePublic;
+  flow: LetterFlow;
+  flowStep: FlowStep;
+  /** Set while a finished letter is being changed. */
+  onCancelEdit?: () => void;
+}
+
+export function LetterQuestion({ profile, letterType, flow, flowStep, onCancelEdit }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const texts = useLetterTexts(profile);
+  const { control, submit, isSubmitting } = useLetterStepForm(flow, flowStep);
+  const { step, scope } = flowStep;
+  // Conditions refer only to choices, whose inputs are already canonical.
+  const choiceNames = step.fields.filter(({ kind }) => kind === 'choice' || kind === 'yes_no').map(({ name }) => name);
+  const choices: unknown[] = useWatch({ control, name: choiceNames });
+  const stepScope = { ...scope, ...Object.fromEntries(choiceNames.map((name, index) => [name, choices[index]])) };
+  const isNotApplicable = isRuledOut(letterType.requires, stepScope);
+  const finishLabel = onCancelEdit ? t('common.apply') : t('letters.create');
+
+  const screenProps = {
+    title: texts.getText(letterType.title),
+    footer: (
+      <Button
+        label={flow.isLastQuestion ? finishLabel : t('common.next')}
+        isLoading={isSubmitting}
+        isDisabled={isNotApplicable}
+        onPress={submit}
+      />
+    ),
+    children: (
+      <>
+        <Heading title={texts.getStepTitle(step)} description={texts.getHint(step.help)} />
+        {isNotApplicable && <Notice text={texts.getHint(letterType.notApplicable) ?? t('letters.notApplicable')} />}
+        {step.fields
+          .filter(({ when }) => isSatisfied(when, stepScope))
+          .map((field) =>
+            field.kind === 'list' ? (
+              <LetterListInput key={field.name} control={control} field={field} texts={texts} />
+            ) : (
+              <LetterInput key={field.name} control={control} name={field.name} field={field} texts={texts} />
+            ),
+          )}
+      </>
+    ),
+  };
+
+  if (onCancelEdit) return <Screen {...screenProps} onBack={onCancelEdit} />;
+  return (
+    <StepScreen
+      {...screenProps}
+      stepIndex={flow.stepIndex}
+      stepCount={flow.stepCount}
+      onBack={flow.goBack}
+      actions={<RoundButton icon="close" label={t('letters.continueLater')} onPress={() => navigation.goBack()} />}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '@/hooks/useFormat';
+import type { LetterValue } from '@/lib/letters/values';
+import { formatTypedValue } from '@/lib/letters/inputs';
+import { getPersonOptions, type Profile } from '@/lib/profiles/profile';
+import type { LetterItemField, LetterStep, LocalizedText } from '@/services/api/generated/types.gen';
+
+export interface LetterTexts {
+  /** Picks the language and fills `{name}`. */
+  getText: (text: LocalizedText) => string;
+  getHint: (text: LocalizedText | null) => string | undefined;
+  getStepTitle: (step: LetterStep) => string;
+  /** Sums up the answers to `fields` in one line. */
+  summarizeAnswers: (fields: readonly LetterItemField[], values: Record<string, LetterValue>) => string;
+}
+
+const SUMMARY_MAX_LENGTH = 80;
+
+export function useLetterTexts(profile: Profile): LetterTexts {
+  const { t } = useTranslation();
+  const { localize, formatEuro } = useFormat();
+  const { name, context } = getPersonOptions(profile);
+  const getText = (text: LocalizedText) => localize(text).split('{name}').join(name);
+
+  function summarizeAnswer(field: LetterItemField, value: LetterValue): string {
+    if (value === null || field.kind === 'reference') return '';
+    if (typeof value === 'boolean') return `${getText(field.label)} ${t(value ? 'common.yes' : 'common.no')}`;
+    if (field.kind === 'list') return Array.isArray(value) && value.length > 0 ? `${value.length} × ${getText(field.label)}` : '';
+    if (field.options.length > 0) {
+      const selectedOptions = field.options.filter((option) => [value].flat().includes(option.value));
+      return selectedOptions.map(({ label }) => getText(label)).join(', ');
+    }
+    if (field.kind === 'euro') return formatEuro(Number(value));
+    const characters = [...formatTypedValue(field, value)];
+    const text = characters.slice(0, SUMMARY_MAX_LENGTH).join('') + (characters.length > SUMMARY_MAX_LENGTH ? '…' : '');
+    return typeof value === 'number' ? `${getText(field.label)}: ${text}` : text;
+  }
+
+  return {
+    getText,
+    getHint: (text) => (text ? getText(text) : undefined),
+    getStepTitle: ({ title, selfTitle }) => getText(context === 'self' && selfTitle ? selfTitle : title),
+    summarizeAnswers: (fields, values) =>
+      fields
+        .map((field) => summarizeAnswer(field, values[field.name] ?? null))
+        .filter(Boolean)
+        .join(' · '),
+  };
+}
