@@ -7,7 +7,13 @@ export function LetterScreen({ route }: ScreenProps<'Letter'>) {
   return (
     <ProfileBoundary profileId={profileId}>
       {(profile) => (
-        <LetterView key={letterId ?? letterType} profile={profile} code={letterType} letterId={letterId} prefill={prefill} />
+        <LetterView
+          key={letterId ?? letterType}
+          profile={profile}
+          code={letterType}
+          letterId={letterId}
+          prefill={prefill}
+        />
       )}
     </ProfileBoundary>
   );

@@ -23,7 +23,9 @@ export function FollowUpLetters({ profileId, letterType, letter }: Props) {
   const followUps = (useLetterTypes().data ?? []).filter(
     ({ code }) =>
       !writtenTypes.includes(code) &&
-      letterType.followUps.some((followUp) => followUp.letterType === code && isSatisfied(followUp.when, letter.values)),
+      letterType.followUps.some(
+        (followUp) => followUp.letterType === code && isSatisfied(followUp.when, letter.values),
+      ),
   );
 
   if (followUps.length === 0) return null;
@@ -34,7 +36,9 @@ export function FollowUpLetters({ profileId, letterType, letter }: Props) {
           <LetterTypeRow
             key={followUp.code}
             letterType={followUp}
-            onPress={() => navigation.dispatch(StackActions.push('Letter', { profileId, letterType: followUp.code }))}
+            onPress={() =>
+              navigation.dispatch(StackActions.push('Letter', { profileId, letterType: followUp.code }))
+            }
           />
         ))}
       </List>

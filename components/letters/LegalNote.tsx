@@ -8,5 +8,10 @@ export function LegalNote({ letterType }: { letterType: LetterTypePublic }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const reviewedOn = t('common.reviewedOn', { date: formatDate(letterType.reviewedOn) });
-  return <Note icon="scale-balance" text={`${t('letters.noLegalAdvice')}\n${letterType.legalBasis} · ${reviewedOn}`} />;
+  return (
+    <Note
+      icon="scale-balance"
+      text={`${t('letters.noLegalAdvice')}\n${letterType.legalBasis} · ${reviewedOn}`}
+    />
+  );
 }

@@ -35,8 +35,18 @@ interface Props {
 /** The control for any field of a letter type, except a list. */
 export function LetterInput({ control, name, field, texts: { getText, getHint } }: Props) {
   const { t } = useTranslation();
-  const fieldProps = { control, name, label: getText(field.label), hint: getHint(field.help), isOptional: field.isOptional };
-  const choices = field.options.map(({ value, label, help }) => ({ value, label: getText(label), description: getHint(help) }));
+  const fieldProps = {
+    control,
+    name,
+    label: getText(field.label),
+    hint: getHint(field.help),
+    isOptional: field.isOptional,
+  };
+  const choices = field.options.map(({ value, label, help }) => ({
+    value,
+    label: getText(label),
+    description: getHint(help),
+  }));
 
   switch (field.kind) {
     case 'reference':
@@ -59,7 +69,13 @@ export function LetterInput({ control, name, field, texts: { getText, getHint } 
     case 'date':
       return <DateField {...fieldProps} maximumDate={field.dateRange === 'past' ? getToday() : undefined} />;
     case 'euro':
-      return <TextField {...fieldProps} kind="decimal" trailing={<Text color="onSurfaceVariant">{'€\u2003'}</Text>} />;
+      return (
+        <TextField
+          {...fieldProps}
+          kind="decimal"
+          trailing={<Text color="onSurfaceVariant">{'€\u2003'}</Text>}
+        />
+      );
     default:
       return <TextField {...fieldProps} kind={INPUT_KINDS[field.kind]} />;
   }

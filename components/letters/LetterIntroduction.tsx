@@ -40,7 +40,9 @@ export function LetterIntroduction({ profileId, letterType, facts, flow }: Props
   const readyLetter = useLetters(profileId).data?.find(
     (letter) => letter.letterType === letterType.code && letter.status === 'ready',
   );
-  const traps = letterType.traps.filter(({ when, validTo }) => isSatisfied(when, facts) && (!validTo || today < validTo));
+  const traps = letterType.traps.filter(
+    ({ when, validTo }) => isSatisfied(when, facts) && (!validTo || today < validTo),
+  );
 
   function openLetter(letterId: string) {
     navigation.dispatch(StackActions.replace('Letter', { profileId, letterType: letterType.code, letterId }));
@@ -61,7 +63,9 @@ export function LetterIntroduction({ profileId, letterType, facts, flow }: Props
       )}
       <Heading
         title={localize(letterType.summary)}
-        description={t(flow.hasSkippedSteps ? 'letters.introduction.detailsKnown' : 'letters.introduction.text')}
+        description={t(
+          flow.hasSkippedSteps ? 'letters.introduction.detailsKnown' : 'letters.introduction.text',
+        )}
       />
       <Card>
         <Row gap="md">

@@ -52,7 +52,13 @@ export function LetterListInput({ control, field, texts }: Props) {
 }
 
 /** An item that is complete from the start shows only its summary, so that a long list stays short. */
-function ListItem({ control, field, texts, index, onRemove }: Props & { index: number; onRemove?: () => void }) {
+function ListItem({
+  control,
+  field,
+  texts,
+  index,
+  onRemove,
+}: Props & { index: number; onRemove?: () => void }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const path = `${field.name}.${index}`;
@@ -93,12 +99,23 @@ function ListItem({ control, field, texts, index, onRemove }: Props & { index: n
           />
         )}
         {onRemove && (
-          <RoundButton icon="trash-can-outline" label={t('letters.removeItem.label', { title })} isPlain onPress={confirmRemove} />
+          <RoundButton
+            icon="trash-can-outline"
+            label={t('letters.removeItem.label', { title })}
+            isPlain
+            onPress={confirmRemove}
+          />
         )}
       </Row>
       {isOpen ? (
         field.fields.map((itemField) => (
-          <LetterInput key={itemField.name} control={control} name={`${path}.${itemField.name}`} field={itemField} texts={texts} />
+          <LetterInput
+            key={itemField.name}
+            control={control}
+            name={`${path}.${itemField.name}`}
+            field={itemField}
+            texts={texts}
+          />
         ))
       ) : (
         <Text color="onSurfaceVariant">{summary}</Text>

@@ -36,7 +36,11 @@ export function LetterPreview({ document, onEdit }: { document: LetterDocument; 
         {document.salutation}
       </Text>
       {blocks.map(({ style, text }, index) => (
-        <Text key={index} variant={style === 'heading' ? 'secondaryStrong' : 'secondary'} accessibilityLanguage="de">
+        <Text
+          key={index}
+          variant={style === 'heading' ? 'secondaryStrong' : 'secondary'}
+          accessibilityLanguage="de"
+        >
           {style === 'bullet' ? `• ${text}` : text}
         </Text>
       ))}
@@ -48,7 +52,11 @@ export function LetterPreview({ document, onEdit }: { document: LetterDocument; 
           </Text>
         </View>
       ) : (
-        <LinkButton label={t('letters.readAll')} trailingIcon="chevron-down" onPress={() => setIsExpanded(true)} />
+        <LinkButton
+          label={t('letters.readAll')}
+          trailingIcon="chevron-down"
+          onPress={() => setIsExpanded(true)}
+        />
       )}
     </View>
   );

@@ -35,9 +35,14 @@ export function LetterQuestion({ profile, letterType, flow, flowStep, onCancelEd
   const { control, submit, isSubmitting } = useLetterStepForm(flow, flowStep);
   const { step, scope } = flowStep;
   // Conditions refer only to choices, whose inputs are already canonical.
-  const choiceNames = step.fields.filter(({ kind }) => kind === 'choice' || kind === 'yes_no').map(({ name }) => name);
+  const choiceNames = step.fields
+    .filter(({ kind }) => kind === 'choice' || kind === 'yes_no')
+    .map(({ name }) => name);
   const choices: unknown[] = useWatch({ control, name: choiceNames });
-  const stepScope = { ...scope, ...Object.fromEntries(choiceNames.map((name, index) => [name, choices[index]])) };
+  const stepScope = {
+    ...scope,
+    ...Object.fromEntries(choiceNames.map((name, index) => [name, choices[index]])),
+  };
   const isNotApplicable = isRuledOut(letterType.requires, stepScope);
   const finishLabel = onCancelEdit ? t('common.apply') : t('letters.create');
 
@@ -54,7 +59,9 @@ export function LetterQuestion({ profile, letterType, flow, flowStep, onCancelEd
     children: (
       <>
         <Heading title={texts.getStepTitle(step)} description={texts.getHint(step.help)} />
-        {isNotApplicable && <Notice text={texts.getHint(letterType.notApplicable) ?? t('letters.notApplicable')} />}
+        {isNotApplicable && (
+          <Notice text={texts.getHint(letterType.notApplicable) ?? t('letters.notApplicable')} />
+        )}
         {step.fields
           .filter(({ when }) => isSatisfied(when, stepScope))
           .map((field) =>
@@ -75,7 +82,9 @@ export function LetterQuestion({ profile, letterType, flow, flowStep, onCancelEd
       stepIndex={flow.stepIndex}
       stepCount={flow.stepCount}
       onBack={flow.goBack}
-      actions={<RoundButton icon="close" label={t('letters.continueLater')} onPress={() => navigation.goBack()} />}
+      actions={
+        <RoundButton icon="close" label={t('letters.continueLater')} onPress={() => navigation.goBack()} />
+      }
     />
   );
 }

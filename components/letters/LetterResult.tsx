@@ -69,7 +69,10 @@ export function LetterResult({ profileId, letterType, letter, stepCount, onEdit 
         label={t(isOnTimeline ? 'letters.sent.openTimeline' : 'common.done')}
         onPress={() =>
           isOnTimeline
-            ? openTarget({ screen: 'Main', params: { screen: 'Entitlements', params: { segment: 'careLevel' } } })
+            ? openTarget({
+                screen: 'Main',
+                params: { screen: 'Entitlements', params: { segment: 'careLevel' } },
+              })
             : navigation.goBack()
         }
       />
@@ -95,7 +98,12 @@ export function LetterResult({ profileId, letterType, letter, stepCount, onEdit 
         {!sentOn && <SendingAdvice letterType={letterType} letter={letter} />}
         <FollowUpLetters profileId={profileId} letterType={letterType} letter={letter} />
         <LegalNote letterType={letterType} />
-        <Button label={t('letters.deletion.label')} variant="dangerText" isLoading={deletion.isPending} onPress={confirmDeletion} />
+        <Button
+          label={t('letters.deletion.label')}
+          variant="dangerText"
+          isLoading={deletion.isPending}
+          onPress={confirmDeletion}
+        />
         {isSendingSheetOpen && (
           <SendingSheet profileId={profileId} letter={letter} onClose={() => setIsSendingSheetOpen(false)} />
         )}

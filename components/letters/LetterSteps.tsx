@@ -15,7 +15,9 @@ export function LetterSteps({ profile, onCancelEdit, ...options }: Props) {
   const { letterType, context } = options;
 
   if (!flow.currentStep) {
-    return <LetterIntroduction profileId={profile.id} letterType={letterType} facts={context.facts} flow={flow} />;
+    return (
+      <LetterIntroduction profileId={profile.id} letterType={letterType} facts={context.facts} flow={flow} />
+    );
   }
   return (
     <LetterQuestion

@@ -33,10 +33,15 @@ export function LetterView({ profile, code, letterId, prefill = {} }: Props) {
 
   if (catalog.data && letterType) {
     const letterProps = { profile, letterType, context: catalog.data.context };
-    if (storedLetterId) return <FinishedLetter {...letterProps} letterId={storedLetterId} stepCount={saved?.stepCount} />;
+    if (storedLetterId)
+      return <FinishedLetter {...letterProps} letterId={storedLetterId} stepCount={saved?.stepCount} />;
     if (catalog.data.context.offeredTypes.includes(code)) {
       return (
-        <LetterSteps {...letterProps} prefill={prefill} onSaved={(id, stepCount) => setSaved({ letterId: id, stepCount })} />
+        <LetterSteps
+          {...letterProps}
+          prefill={prefill}
+          onSaved={(id, stepCount) => setSaved({ letterId: id, stepCount })}
+        />
       );
     }
   }
@@ -50,7 +55,9 @@ export function LetterView({ profile, code, letterId, prefill = {} }: Props) {
             <EmptyState
               icon="email-off-outline"
               title={t('letters.notApplicable')}
-              text={letterType?.notApplicable ? localize(letterType.notApplicable) : t('letters.checkProfile')}
+              text={
+                letterType?.notApplicable ? localize(letterType.notApplicable) : t('letters.checkProfile')
+              }
               action={backAction}
             />
           )}

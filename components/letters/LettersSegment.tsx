@@ -27,7 +27,9 @@ export function LettersSegment({ profile }: { profile: Profile }) {
       {({ letterTypes, context }) => (
         <>
           <QueryBoundary query={letters} skeleton={null}>
-            {(data) => <OwnLetters profileId={profile.id} letterTypes={letterTypes} drafts={drafts} letters={data} />}
+            {(data) => (
+              <OwnLetters profileId={profile.id} letterTypes={letterTypes} drafts={drafts} letters={data} />
+            )}
           </QueryBoundary>
           {groupLetterTypes(letterTypes, context, usedTypes).map(({ name, members }) => (
             <Section key={name} title={t(`letters.groups.${name}`)}>
@@ -36,7 +38,9 @@ export function LettersSegment({ profile }: { profile: Profile }) {
                   <LetterTypeRow
                     key={letterType.code}
                     letterType={letterType}
-                    onPress={() => navigation.navigate('Letter', { profileId: profile.id, letterType: letterType.code })}
+                    onPress={() =>
+                      navigation.navigate('Letter', { profileId: profile.id, letterType: letterType.code })
+                    }
                   />
                 ))}
               </List>

@@ -86,7 +86,10 @@ export function OwnLetters({ profileId, letterTypes, drafts, letters }: Props) {
               onPress={() => navigation.navigate('Letter', { profileId, letterType: code, letterId: id })}
             >
               {sentOn ? (
-                <Pill icon="check" label={t('letters.status.sent', { date: formatDate(sentOn, 'numeric') })} />
+                <Pill
+                  icon="check"
+                  label={t('letters.status.sent', { date: formatDate(sentOn, 'numeric') })}
+                />
               ) : (
                 <Pill icon="email-fast-outline" tint="task" label={t('letters.status.ready')} />
               )}

@@ -11,7 +11,13 @@ import type { LetterPublic, LetterTypePublic } from '@/services/api/generated/ty
 
 import { LETTER_ICONS } from './letterIcons';
 
-export function SendingAdvice({ letterType, letter }: { letterType: LetterTypePublic; letter: LetterPublic }) {
+export function SendingAdvice({
+  letterType,
+  letter,
+}: {
+  letterType: LetterTypePublic;
+  letter: LetterPublic;
+}) {
   const { t } = useTranslation();
   const { localize, formatDate } = useFormat();
   const today = useToday();
@@ -31,7 +37,9 @@ export function SendingAdvice({ letterType, letter }: { letterType: LetterTypePu
               icon={LETTER_ICONS[icon]}
               tint="visit"
               title={localize(title)}
-              subtitle={showsDeadline && date && !isLate ? t('letters.advice.arriveBy', { date }) : localize(text)}
+              subtitle={
+                showsDeadline && date && !isLate ? t('letters.advice.arriveBy', { date }) : localize(text)
+              }
             />
           ))}
         {document.enclosures.length > 0 && (

@@ -17,7 +17,12 @@ export function SendingSheet({ profileId, letter, onClose }: Props) {
   const { t } = useTranslation();
   const form = useSendingForm(profileId, letter.id, onClose);
   return (
-    <FormSheet title={t('letters.sending.title')} submitLabel={t('letters.sending.submit')} form={form} onClose={onClose}>
+    <FormSheet
+      title={t('letters.sending.title')}
+      submitLabel={t('letters.sending.submit')}
+      form={form}
+      onClose={onClose}
+    >
       <DateField
         control={form.control}
         name="sentOn"

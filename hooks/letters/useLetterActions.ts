@@ -3,7 +3,11 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useHealthConsent } from '@/hooks/account/useHealthConsent';
 import { useSharePdf } from '@/hooks/useSharePdf';
 import { getErrorCode } from '@/services/api/errors';
-import { getLetterOptions, listLettersOptions, listProfilesOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+import {
+  getLetterOptions,
+  listLettersOptions,
+  listProfilesOptions,
+} from '@/services/api/generated/@tanstack/react-query.gen';
 import * as api from '@/services/api/generated/sdk.gen';
 import type { LetterPublic, LetterSave, LetterSummary } from '@/services/api/generated/types.gen';
 import { matchProfileQueries } from '@/services/api/queryCache';
@@ -40,7 +44,8 @@ export function useLetterActions(profileId: string): LetterActions {
     async saveLetter(letterId, body) {
       const putLetter = () => api.saveLetter({ path: getPath(letterId), body });
       const { data } = await putLetter().catch(async (error: unknown) => {
-        if (getErrorCode(error) === 'health_consent_required' && (await requestHealthConsent())) return putLetter();
+        if (getErrorCode(error) === 'health_consent_required' && (await requestHealthConsent()))
+          return putLetter();
         throw error;
       });
       storeLetter(data);
@@ -58,7 +63,10 @@ export function useLetterActions(profileId: string): LetterActions {
     },
 
     shareLetter: (letterId, fileName) =>
-      sharePdf({ fileName, downloadPdf: (options) => api.getLetterPdf({ path: getPath(letterId), ...options }) }),
+      sharePdf({
+        fileName,
+        downloadPdf: (options) => api.getLetterPdf({ path: getPath(letterId), ...options }),
+      }),
 
     isSharing,
   };

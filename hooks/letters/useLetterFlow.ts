@@ -38,7 +38,14 @@ export interface LetterFlow {
   goBack: () => void;
 }
 
-export function useLetterFlow({ profileId, letterType, context, prefill, edit, onSaved }: LetterFlowOptions): LetterFlow {
+export function useLetterFlow({
+  profileId,
+  letterType,
+  context,
+  prefill,
+  edit,
+  onSaved,
+}: LetterFlowOptions): LetterFlow {
   const { createUuid } = useAdapters();
   const draftSubject = edit?.letterId ?? letterType.code;
   const draftKey = getDraftKey(profileId, draftSubject);
@@ -93,7 +100,9 @@ export function useLetterFlow({ profileId, letterType, context, prefill, edit, o
     await discardDraft(draftSubject);
   }
 
-  const { values, flow, askedSteps, currentStep, earlierSteps, laterSteps, stepIndex } = resolveDraft(draft.answers);
+  const { values, flow, askedSteps, currentStep, earlierSteps, laterSteps, stepIndex } = resolveDraft(
+    draft.answers,
+  );
   return {
     draftKey,
     values,

@@ -12,7 +12,10 @@ import type { LetterFlow } from './useLetterFlow';
 
 export type LetterFormControl = Control<FieldValues, unknown, LetterValues>;
 
-export function useLetterStepForm(flow: LetterFlow, { step, scope }: FlowStep): DraftForm<FieldValues, LetterValues> {
+export function useLetterStepForm(
+  flow: LetterFlow,
+  { step, scope }: FlowStep,
+): DraftForm<FieldValues, LetterValues> {
   const schema = z.custom<FieldValues>().transform((inputs, context) => {
     const { values, errors } = parseStep(step.fields, inputs, scope);
     for (const [path, message] of Object.entries(errors)) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/hooks/useFormat';
-import type { LetterValue } from '@/lib/letters/values';
 import { formatTypedValue } from '@/lib/letters/inputs';
+import type { LetterValue } from '@/lib/letters/values';
 import { getPersonOptions, type Profile } from '@/lib/profiles/profile';
 import type { LetterItemField, LetterStep, LocalizedText } from '@/services/api/generated/types.gen';
 
@@ -26,14 +26,16 @@ export function useLetterTexts(profile: Profile): LetterTexts {
   function summarizeAnswer(field: LetterItemField, value: LetterValue): string {
     if (value === null || field.kind === 'reference') return '';
     if (typeof value === 'boolean') return `${getText(field.label)} ${t(value ? 'common.yes' : 'common.no')}`;
-    if (field.kind === 'list') return Array.isArray(value) && value.length > 0 ? `${value.length} × ${getText(field.label)}` : '';
+    if (field.kind === 'list')
+      return Array.isArray(value) && value.length > 0 ? `${value.length} × ${getText(field.label)}` : '';
     if (field.options.length > 0) {
       const selectedOptions = field.options.filter((option) => [value].flat().includes(option.value));
       return selectedOptions.map(({ label }) => getText(label)).join(', ');
     }
     if (field.kind === 'euro') return formatEuro(Number(value));
     const characters = [...formatTypedValue(field, value)];
-    const text = characters.slice(0, SUMMARY_MAX_LENGTH).join('') + (characters.length > SUMMARY_MAX_LENGTH ? '…' : '');
+    const text =
+      characters.slice(0, SUMMARY_MAX_LENGTH).join('') + (characters.length > SUMMARY_MAX_LENGTH ? '…' : '');
     return typeof value === 'number' ? `${getText(field.label)}: ${text}` : text;
   }
 

@@ -15,7 +15,10 @@ export function useLetterTypes() {
 
 /** The finished and the sent letters, newest first. Only the profile's owner gets any. */
 export function useLetters(profileId: string) {
-  return useQuery({ ...listLettersOptions({ path: { profile_id: profileId } }), enabled: useIsOwner(profileId) });
+  return useQuery({
+    ...listLettersOptions({ path: { profile_id: profileId } }),
+    enabled: useIsOwner(profileId),
+  });
 }
 
 /** The letter types that fit the profile, and the answers that are already known. */

@@ -17,5 +17,7 @@ export function groupLetterTypes(
     const name = isSuggested ? 'suggested' : letterType.group;
     groups.set(name, [...(groups.get(name) ?? []), letterType]);
   }
-  return [...groups].filter(([, members]) => members.length > 0).map(([name, members]) => ({ name, members }));
+  return [...groups]
+    .filter(([, members]) => members.length > 0)
+    .map(([name, members]) => ({ name, members }));
 }

@@ -19,7 +19,9 @@ export function getDraftKey(profileId: string, subject: string): string {
 
 /** Returns the names whose value in `prefill` is new to `draft`. */
 function findChangedNames(draft: LetterDraft, prefill: LetterValues): string[] {
-  return Object.keys(prefill).filter((name) => JSON.stringify(prefill[name]) !== JSON.stringify(draft.prefill[name]));
+  return Object.keys(prefill).filter(
+    (name) => JSON.stringify(prefill[name]) !== JSON.stringify(draft.prefill[name]),
+  );
 }
 
 /** Takes over what is new in `prefill` and keeps all other answers. A change restarts the review. */
@@ -30,6 +32,8 @@ export function applyPrefill(draft: LetterDraft, prefill: LetterValues): LetterD
     ...draft,
     stepId: null,
     prefill: { ...draft.prefill, ...prefill },
-    answers: Object.fromEntries(Object.entries(draft.answers).filter(([name]) => !changedNames.includes(name))),
+    answers: Object.fromEntries(
+      Object.entries(draft.answers).filter(([name]) => !changedNames.includes(name)),
+    ),
   };
 }

@@ -1,5 +1,10 @@
 /** Decides which steps of a letter type are asked, and in which order. */
-import type { LetterContext, LetterField, LetterStep, LetterTypePublic } from '@/services/api/generated/types.gen';
+import type {
+  LetterContext,
+  LetterField,
+  LetterStep,
+  LetterTypePublic,
+} from '@/services/api/generated/types.gen';
 
 import { canBeSatisfied, isSatisfied, type LetterValues } from './values';
 
@@ -43,7 +48,9 @@ export function resolveFlow(letterType: LetterTypePublic, facts: LetterValues, v
 
 /** An optional field counts as answered once it has been left empty on purpose. */
 export function isAnswered({ fields }: FlowStep, values: LetterValues): boolean {
-  return fields.every(({ name, isOptional }) => (isOptional ? values[name] !== undefined : values[name] != null));
+  return fields.every(({ name, isOptional }) =>
+    isOptional ? values[name] !== undefined : values[name] != null,
+  );
 }
 
 /** Returns the steps without those that earlier letters or the profile have answered. */
@@ -63,7 +70,9 @@ export function getEditableValues(
   { knownValues }: LetterContext,
   letterValues: LetterValues,
 ): LetterValues {
-  const detailNames = letterType.steps.flatMap((step) => (step.skipWhenKnown ? step.fields.map(({ name }) => name) : []));
+  const detailNames = letterType.steps.flatMap((step) =>
+    step.skipWhenKnown ? step.fields.map(({ name }) => name) : [],
+  );
   const currentDetails = Object.entries(knownValues).filter(([name]) => detailNames.includes(name));
   return { ...knownValues, ...letterValues, ...Object.fromEntries(currentDetails) };
 }

@@ -19,7 +19,9 @@ function createInput(field: LetterField, value: LetterValue | undefined): unknow
   if (field.kind === 'multiple_choice') return value ?? [];
   if (field.kind !== 'list') return createScalarInput(field, value);
   const items = getItems(value);
-  return (items.length === 0 && !field.isOptional ? [{}] : items).map((item) => createItemInputs(field.fields, item));
+  return (items.length === 0 && !field.isOptional ? [{}] : items).map((item) =>
+    createItemInputs(field.fields, item),
+  );
 }
 
 function createScalarInput(field: LetterItemField, value: LetterValue = null): unknown {

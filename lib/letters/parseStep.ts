@@ -1,6 +1,13 @@
 /** Turns what was typed in one step into canonical values, by the rules of the step's definition. */
 import type { Parser, ParseResult } from '@/lib/input/parseResult';
-import { parseDate, parseEuro, parseIban, parseInsuranceNumber, parsePhone, parsePostcode } from '@/lib/input/parsers';
+import {
+  parseDate,
+  parseEuro,
+  parseIban,
+  parseInsuranceNumber,
+  parsePhone,
+  parsePostcode,
+} from '@/lib/input/parsers';
 import { createTextParser, parsePastDate } from '@/lib/input/schemas';
 import type { LetterField, LetterItemField } from '@/services/api/generated/types.gen';
 
@@ -21,11 +28,17 @@ const PARSERS: Partial<Record<LetterItemField['kind'], Parser<string | number>>>
   euro: parseEuro,
   number: (text) => (/^\d+$/.test(text.trim()) ? { value: Number(text) } : { error: 'invalid_whole_number' }),
   decimal: (text) =>
-    /^\d+([,.]\d{1,2})?$/.test(text.trim()) ? { value: Number(text.replace(',', '.')) } : { error: 'invalid_decimal' },
+    /^\d+([,.]\d{1,2})?$/.test(text.trim())
+      ? { value: Number(text.replace(',', '.')) }
+      : { error: 'invalid_decimal' },
 };
 
 /** `scope` holds the facts and the answers of earlier steps. Hidden fields are skipped. */
-export function parseStep(fields: readonly LetterField[], inputs: LetterInputs, scope: LetterValues): ParsedStep {
+export function parseStep(
+  fields: readonly LetterField[],
+  inputs: LetterInputs,
+  scope: LetterValues,
+): ParsedStep {
   const values: LetterValues = {};
   const errors: ParsedStep['errors'] = {};
 
@@ -35,7 +48,8 @@ export function parseStep(fields: readonly LetterField[], inputs: LetterInputs, 
     if (field.kind === 'list') {
       values[field.name] = (input as LetterInputs[]).map((itemInputs, index) => {
         const { item, errors: itemErrors } = parseItem(field.fields, itemInputs);
-        for (const [name, code] of Object.entries(itemErrors)) errors[`${field.name}.${index}.${name}`] = code;
+        for (const [name, code] of Object.entries(itemErrors))
+          errors[`${field.name}.${index}.${name}`] = code;
         return item;
       });
     } else if (field.kind === 'multiple_choice') {

@@ -15,12 +15,16 @@ export function isSatisfied(condition: Condition, scope: Scope): boolean {
 
 /** Like `isSatisfied`, and counts a question that is still unanswered as a match. */
 export function canBeSatisfied(condition: Condition, scope: Scope): boolean {
-  return Object.entries(condition).every(([name, accepted]) => scope[name] === undefined || accepted.includes(scope[name]));
+  return Object.entries(condition).every(
+    ([name, accepted]) => scope[name] === undefined || accepted.includes(scope[name]),
+  );
 }
 
 /** Returns whether a value that is present fails `condition`. */
 export function isRuledOut(condition: Condition, scope: Scope): boolean {
-  return Object.entries(condition).some(([name, accepted]) => scope[name] != null && !accepted.includes(scope[name]));
+  return Object.entries(condition).some(
+    ([name, accepted]) => scope[name] != null && !accepted.includes(scope[name]),
+  );
 }
 
 export function getItems(value: LetterValue | undefined): LetterItem[] {

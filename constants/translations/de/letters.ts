@@ -13,11 +13,13 @@ export const letters = {
   status: { draft: 'Entwurf', ready: 'Noch abschicken', sent: 'Abgeschickt am {{date}}' },
   noLegalAdvice: 'Nahbei informiert allgemein und füllt Vorlagen aus. Das ist keine Rechtsberatung.',
   notApplicable: 'Dieser Brief passt hier nicht',
-  checkProfile: 'Das hängt von Pflegegrad, Wohnsituation und Versicherung ab. Stimmen die Angaben im Profil noch?',
+  checkProfile:
+    'Das hängt von Pflegegrad, Wohnsituation und Versicherung ab. Stimmen die Angaben im Profil noch?',
   ownerOnly: 'Briefe schreibt die Person, die das Profil verwaltet',
   introduction: {
     text: 'Sie beantworten ein paar Fragen, wir schreiben den Brief.',
-    detailsKnown: 'Sie beantworten ein paar Fragen, wir schreiben den Brief. Was wir schon wissen, tragen wir ein.',
+    detailsKnown:
+      'Sie beantworten ein paar Fragen, wir schreiben den Brief. Was wir schon wissen, tragen wir ein.',
     traps: 'Gut zu wissen',
     privacy: 'Nur Sie sehen Ihre Briefe. Sie können jederzeit unterbrechen, Ihr Entwurf bleibt erhalten.',
   },
@@ -80,7 +82,8 @@ export const letters = {
     date_before_letter: 'An diesem Tag war der Brief noch nicht geschrieben.',
     claim_expired: 'Für diesen Zeitraum ist die Frist leider abgelaufen.',
     letter_already_sent: 'Dieser Brief ist schon abgeschickt und lässt sich nicht mehr ändern.',
-    letter_type_not_applicable: 'Dieser Brief passt nicht zu Alter, Pflegegrad, Wohnsituation oder Versicherung.',
+    letter_type_not_applicable:
+      'Dieser Brief passt nicht zu Alter, Pflegegrad, Wohnsituation oder Versicherung.',
     letter_limit_reached: 'Für weitere Briefe ist kein Platz. Bitte löschen Sie zuerst einen alten.',
   },
 };

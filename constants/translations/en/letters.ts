@@ -15,11 +15,13 @@ export const letters: typeof de = {
   status: { draft: 'Draft', ready: 'Still to send', sent: 'Sent on {{date}}' },
   noLegalAdvice: 'Nahbei gives general information and fills in templates. This is not legal advice.',
   notApplicable: 'This letter does not apply here',
-  checkProfile: 'That depends on the care level, living situation and insurance. Is the profile still up to date?',
+  checkProfile:
+    'That depends on the care level, living situation and insurance. Is the profile still up to date?',
   ownerOnly: 'Letters are written by the person who manages the profile',
   introduction: {
     text: 'You answer a few questions, and we write the letter in German.',
-    detailsKnown: 'You answer a few questions, and we write the letter in German. We fill in what we already know.',
+    detailsKnown:
+      'You answer a few questions, and we write the letter in German. We fill in what we already know.',
     traps: 'Good to know',
     privacy: 'Only you can see your letters. You can stop at any time, and your draft is kept.',
   },
@@ -81,7 +83,8 @@ export const letters: typeof de = {
     date_before_letter: 'The letter had not been written on that day.',
     claim_expired: 'Unfortunately the time limit for this period has passed.',
     letter_already_sent: 'This letter has been sent and can no longer be changed.',
-    letter_type_not_applicable: 'This letter does not fit the age, care level, living situation or insurance.',
+    letter_type_not_applicable:
+      'This letter does not fit the age, care level, living situation or insurance.',
     letter_limit_reached: 'There is no room for more letters. Please delete an old one first.',
   },
 };

@@ -31,7 +31,9 @@ LETTER_PATH = "/profiles/{profile_id}/letters/{letter_id}"
 def get_owned_letter(
     letter_id: UUID, profile: OwnedProfile, user: CurrentUser, session: DatabaseSession
 ) -> Letter:
-    return service.get_letter(session, profile=profile, has_health_consent=user.has_health_consent, letter_id=letter_id)
+    return service.get_letter(
+        session, profile=profile, has_health_consent=user.has_health_consent, letter_id=letter_id
+    )
 
 
 OwnedLetter = Annotated[Letter, Depends(get_owned_letter)]
@@ -54,7 +56,9 @@ def list_letters(
     profile: OwnedProfile, user: CurrentUser, session: DatabaseSession
 ) -> list[LetterSummary]:
     """List the letters, newest first. Those with health details need the health consent."""
-    return service.list_letters(session, profile=profile, has_health_consent=user.has_health_consent)
+    return service.list_letters(
+        session, profile=profile, has_health_consent=user.has_health_consent
+    )
 
 
 @router.get(LETTER_PATH)
@@ -73,7 +77,12 @@ def save_letter(
 ) -> LetterPublic:
     """Create or replace a letter. The app creates the id, so that a retry makes one letter."""
     letter = service.save_letter(
-        session, profile=profile, has_health_consent=user.has_health_consent, letter_id=letter_id, request=body, now=now
+        session,
+        profile=profile,
+        has_health_consent=user.has_health_consent,
+        letter_id=letter_id,
+        request=body,
+        now=now,
     )
     return LetterPublic.model_validate(letter)
 

@@ -52,7 +52,9 @@ def test_envelope_window_shows_only_the_addresses(save_letter, read_pages):
 
 def test_longest_address_still_fits_the_window(save_letter, read_pages):
     long_line = "Wortgruppe " * 9
-    response = save_letter("objection", fundName=long_line, fundStreet=long_line, fundCity=long_line)
+    response = save_letter(
+        "objection", fundName=long_line, fundStreet=long_line, fundCity=long_line
+    )
 
     window_text = " ".join(extract_window_lines(read_pages(response)[0]))
 
@@ -74,7 +76,9 @@ def test_decomposed_letters_are_composed(save_letter, read_pages):
     assert "Müller" in extract_text(pages)
 
 
-@pytest.mark.parametrize("example", ["QZ " * 667, "QZ" * 1000, "QZ\n" * 667], ids=["words", "one_word", "lines"])
+@pytest.mark.parametrize(
+    "example", ["QZ " * 667, "QZ" * 1000, "QZ\n" * 667], ids=["words", "one_word", "lines"]
+)
 def test_2000_characters_continue_on_further_pages(example, save_letter, read_pages):
     difference = {**ANSWERS["objection_reasons"]["differences"][0], "example": example}
 

@@ -7,7 +7,9 @@ from nahbei.pdf.report import render_report
 
 
 def test_table_row_taller_than_a_page_continues_under_the_repeated_header():
-    table = create_table([["Montag", "Zeile\n" * 100]], column_widths=(1, 3), header=("Tag", "Text"))
+    table = create_table(
+        [["Montag", "Zeile\n" * 100]], column_widths=(1, 3), header=("Tag", "Text")
+    )
 
     pdf = render_report(title="Bericht", subtitle="Januar", flowables=[table])
 
