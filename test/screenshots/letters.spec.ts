@@ -1,0 +1,86 @@
+import { test } from '../e2e/support/fixtures';
+import {
+  answerDetails,
+  answerFirstApplication,
+  answerStep,
+  fillFields,
+  markLetterSent,
+  openLetters,
+  pressButton,
+} from '../e2e/support/letters';
+import { goOffline } from '../e2e/support/network';
+import { signIn } from '../e2e/support/signIn';
+import { captureScreen } from './support/captureScreen';
+
+const CAPTURED_STEPS = ['signer', 'insured', 'insurance', 'fund', 'caregivers', 'urgency'];
+
+test('the first application', async ({ page, api }) => {
+  const account = await api.createAccount();
+  await api.createProfile(account, { relation: 'parent', livingSituation: 'home' });
+  await signIn(page, account);
+  await openLetters(page);
+  await page.getByText('Passt jetzt').waitFor();
+  await captureScreen(page, '01-no-letters-yet');
+  await pressButton(page, /^Erstantrag/);
+  await captureScreen(page, '02-introduction');
+  await pressButton(page, 'Brief beginnen');
+
+  async function captureStep(stepId) {
+    const index = CAPTURED_STEPS.indexOf(stepId);
+    if (index >= 0) await captureScreen(page, `0${index + 3}-${stepId}`);
+  }
+  await answerDetails(page, captureStep);
+  await answerFirstApplication(page, captureStep);
+  await page.getByText('Ihr Brief ist fertig').waitFor();
+  await captureScreen(page, '09-first-application');
+  await pressButton(page, 'Ändern');
+  await captureScreen(page, '10-answers');
+  await pressButton(page, /Auf welches Konto/);
+  await answerStep(page, /Auf welches Konto/, () => fillFields(page, { IBAN: 'DE78 0000 0000 1234 5678 90' }));
+  await captureScreen(page, '11-wrong-iban');
+  await pressButton(page, 'Zurück');
+  await pressButton(page, 'Ich habe ihn abgeschickt');
+  await captureScreen(page, '12-sending-date');
+  await pressButton(page, 'Schließen');
+  await markLetterSent(page);
+  await captureScreen(page, '13-sent');
+});
+
+test('an objection', async ({ page, api }) => {
+  const account = await api.createAccount();
+  await api.createProfile(account, { displayName: 'Mama', relation: 'parent', careLevel: '2' });
+  await signIn(page, account);
+  await openLetters(page);
+  await pressButton(page, /^Widerspruch Wenn/);
+  await pressButton(page, 'Brief beginnen');
+  await answerDetails(page, async (stepId) => {
+    if (stepId !== 'insurance') return;
+    await page.getByRole('radio', { name: /^Privat/ }).click();
+    await captureScreen(page, '14-not-for-private-insurance');
+    await page.getByRole('radio', { name: /^Gesetzlich/ }).click();
+  });
+  await answerStep(page, /welchen Bescheid/, () => fillFields(page, { 'Datum des Bescheids': '21.12.2026' }));
+  await page.getByText('Ihr Brief ist fertig').waitFor();
+  await captureScreen(page, '15-objection');
+  await goOffline(page);
+  await pressButton(page, 'PDF drucken oder teilen');
+  await page.getByText(/^Keine Verbindung/).waitFor();
+  await captureScreen(page, '16-pdf-offline');
+});
+
+test("the demo family's letters", async ({ page, api }) => {
+  await signIn(page, await api.getDemoAccount());
+  await openLetters(page);
+  await pressButton(page, /^Entlastungsbetrag/);
+  await pressButton(page, 'Brief beginnen');
+  await answerStep(page, /Welche Rechnungen/, async () => {
+    await fillFields(page, { Anbieter: 'Alltagshilfe Muster', 'Tag der Leistung': '5.1.2027', Betrag: '72,50' });
+    await page.getByRole('radio', { name: 'Unterstützung im Alltag' }).click();
+  });
+  await page.getByRole('heading', { name: /nicht reicht/ }).waitFor();
+  await pressButton(page, 'Zurück');
+  await pressButton(page, 'Rechnung hinzufügen');
+  await captureScreen(page, '17-receipts');
+  await pressButton(page, 'Später weitermachen');
+  await captureScreen(page, '18-letters');
+});
