@@ -27,7 +27,7 @@ test('a newcomer goes from sign-up to a sent first application', async ({ page }
   await answerDetails(page);
   await answerFirstApplication(page);
   // The stay in hospital is a health detail.
-  await page.getByRole('dialog').getByRole('button', { name: /einwillig|willige/i }).first().click();
+  await pressButton(page, 'Ja, ich willige ein');
 
   await expect(page.getByText('Eingang spätestens am 31. Januar')).toBeVisible();
   await expect(page.getByRole('button', { name: /^Vollmacht/ })).toBeVisible();
