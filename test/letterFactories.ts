@@ -24,5 +24,14 @@ export function createField(name: string, options: Partial<LetterField> = {}): L
 }
 
 export function createStep(id: string, fields: LetterField[], options: Partial<LetterStep> = {}): LetterStep {
-  return { id, title: { de: id, en: id }, selfTitle: null, help: null, when: {}, skipWhenKnown: false, fields, ...options };
+  return {
+    id,
+    title: { de: id, en: id },
+    selfTitle: null,
+    help: null,
+    when: {},
+    skipWhenKnown: false,
+    fields,
+    ...options,
+  };
 }

@@ -4,7 +4,9 @@ import { findStepOfField, getAskedSteps, getEditableValues, resolveFlow } from '
 
 const letterType = {
   steps: [
-    createStep('fund', [createField('fundName'), createField('fundStreet', { isOptional: true })], { skipWhenKnown: true }),
+    createStep('fund', [createField('fundName'), createField('fundStreet', { isOptional: true })], {
+      skipWhenKnown: true,
+    }),
     createStep('need', [createField('livingSituation')]),
     createStep('benefit', [createField('benefitType')], { when: { livingSituation: ['home'] } }),
     createStep('bank', [createField('iban')], { when: { benefitType: ['care_allowance'] } }),
@@ -18,7 +20,11 @@ test('a step counts while the answer that it depends on is open', () => {
 });
 
 test('a hidden answer is dropped, and hides the steps that depend on it', () => {
-  const flow = resolveFlow(letterType, {}, { livingSituation: 'facility', benefitType: 'care_allowance', iban: 'DE79' });
+  const flow = resolveFlow(
+    letterType,
+    {},
+    { livingSituation: 'facility', benefitType: 'care_allowance', iban: 'DE79' },
+  );
 
   expect(getIds(flow.steps)).toEqual(['fund', 'need']);
   expect(flow.answers).toEqual({ livingSituation: 'facility' });

@@ -62,10 +62,14 @@ test.describe('with a profile at level 2', () => {
   });
 
   test('a later letter asks nothing twice, and a remembered detail can be corrected', async ({ page }) => {
-    await answerStep(page, /welchen Bescheid/, () => fillFields(page, { 'Datum des Bescheids': '21.12.2026' }));
+    await answerStep(page, /welchen Bescheid/, () =>
+      fillFields(page, { 'Datum des Bescheids': '21.12.2026' }),
+    );
     await pressButton(page, 'Ändern');
     await pressButton(page, /An welche Pflegekasse/);
-    await answerStep(page, /An welche Pflegekasse/, () => fillFields(page, { 'Straße oder Postfach': 'Postfach 7' }));
+    await answerStep(page, /An welche Pflegekasse/, () =>
+      fillFields(page, { 'Straße oder Postfach': 'Postfach 7' }),
+    );
     await expect(page.getByText(/Pflegekasse Muster\s+Postfach 7/)).toBeVisible();
     await pressButton(page, 'Zurück');
 
@@ -77,7 +81,9 @@ test.describe('with a profile at level 2', () => {
   });
 
   test('a refused date stays in the draft, and offline steps offer a retry', async ({ page }) => {
-    await answerStep(page, /welchen Bescheid/, () => fillFields(page, { 'Datum des Bescheids': '21.12.2027' }));
+    await answerStep(page, /welchen Bescheid/, () =>
+      fillFields(page, { 'Datum des Bescheids': '21.12.2027' }),
+    );
     await expect(page.getByText('Dieses Datum liegt in der Zukunft.')).toBeVisible();
 
     await goOffline(page);
@@ -85,7 +91,9 @@ test.describe('with a profile at level 2', () => {
     await openLetters(page);
     await pressButton(page, /^Widerspruch Entwurf/);
     await expect(page.getByLabel('Datum des Bescheids')).toHaveValue('21.12.2027');
-    await answerStep(page, /welchen Bescheid/, () => fillFields(page, { 'Datum des Bescheids': '21.12.2026' }));
+    await answerStep(page, /welchen Bescheid/, () =>
+      fillFields(page, { 'Datum des Bescheids': '21.12.2026' }),
+    );
     await expect(page.getByText(/^Keine Verbindung/)).toBeVisible();
     await goOnline(page);
     await pressButton(page, 'Erneut versuchen');
@@ -102,7 +110,9 @@ test.describe('with a profile at level 2', () => {
   test('an answer that only the server refuses reopens its step', async ({ page }) => {
     await pressButton(page, 'Zurück');
     await answerStep(page, /selbst zu erreichen/, () => fillFields(page, { 'Vor- und Nachname': 'Anna 🌷' }));
-    await answerStep(page, /welchen Bescheid/, () => fillFields(page, { 'Datum des Bescheids': '21.12.2026' }));
+    await answerStep(page, /welchen Bescheid/, () =>
+      fillFields(page, { 'Datum des Bescheids': '21.12.2026' }),
+    );
 
     await expect(page.getByText(/^Ein Zeichen lässt sich nicht drucken/)).toBeVisible();
     await expect(page.getByLabel('Vor- und Nachname')).toHaveValue('Anna 🌷');

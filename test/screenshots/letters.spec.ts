@@ -1,3 +1,4 @@
+import { captureScreen } from './support/captureScreen';
 import { test } from '../e2e/support/fixtures';
 import {
   answerDetails,
@@ -10,7 +11,6 @@ import {
 } from '../e2e/support/letters';
 import { goOffline } from '../e2e/support/network';
 import { signIn } from '../e2e/support/signIn';
-import { captureScreen } from './support/captureScreen';
 
 const CAPTURED_STEPS = ['signer', 'insured', 'insurance', 'fund', 'caregivers', 'urgency'];
 
@@ -36,7 +36,9 @@ test('the first application', async ({ page, api }) => {
   await pressButton(page, 'Ändern');
   await captureScreen(page, '10-answers');
   await pressButton(page, /Auf welches Konto/);
-  await answerStep(page, /Auf welches Konto/, () => fillFields(page, { IBAN: 'DE78 0000 0000 1234 5678 90' }));
+  await answerStep(page, /Auf welches Konto/, () =>
+    fillFields(page, { IBAN: 'DE78 0000 0000 1234 5678 90' }),
+  );
   await captureScreen(page, '11-wrong-iban');
   await pressButton(page, 'Zurück');
   await pressButton(page, 'Ich habe ihn abgeschickt');
@@ -74,7 +76,11 @@ test("the demo family's letters", async ({ page, api }) => {
   await pressButton(page, /^Entlastungsbetrag/);
   await pressButton(page, 'Brief beginnen');
   await answerStep(page, /Welche Rechnungen/, async () => {
-    await fillFields(page, { Anbieter: 'Alltagshilfe Muster', 'Tag der Leistung': '5.1.2027', Betrag: '72,50' });
+    await fillFields(page, {
+      Anbieter: 'Alltagshilfe Muster',
+      'Tag der Leistung': '5.1.2027',
+      Betrag: '72,50',
+    });
     await page.getByRole('radio', { name: 'Unterstützung im Alltag' }).click();
   });
   await page.getByRole('heading', { name: /nicht reicht/ }).waitFor();

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-export const pressButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).last().click();
+export const pressButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name }).last().click();
 
 const choose = (page: Page, name: string | RegExp) => page.getByRole('radio', { name }).last().click();
 
@@ -16,7 +17,11 @@ export async function openLetters(page: Page): Promise<void> {
 }
 
 /** Waits for the question `title`, runs `answer` and presses the main button. */
-export async function answerStep(page: Page, title: string | RegExp, answer?: () => Promise<unknown>): Promise<void> {
+export async function answerStep(
+  page: Page,
+  title: string | RegExp,
+  answer?: () => Promise<unknown>,
+): Promise<void> {
   await page.getByRole('heading', { name: title }).last().waitFor();
   await answer?.();
   await pressButton(page, /^(Weiter|Brief erstellen|Übernehmen)$/);
@@ -24,7 +29,11 @@ export async function answerStep(page: Page, title: string | RegExp, answer?: ()
 
 type StepCallback = (stepId: string) => Promise<void>;
 
-async function answerSteps(page: Page, beforeSubmit: StepCallback | undefined, steps: Record<string, [title: string | RegExp, answer: () => Promise<void>]>): Promise<void> {
+async function answerSteps(
+  page: Page,
+  beforeSubmit: StepCallback | undefined,
+  steps: Record<string, [title: string | RegExp, answer: () => Promise<void>]>,
+): Promise<void> {
   for (const [stepId, [title, answer]] of Object.entries(steps)) {
     await answerStep(page, title, async () => {
       await answer();
@@ -37,10 +46,18 @@ async function answerSteps(page: Page, beforeSubmit: StepCallback | undefined, s
 export async function answerDetails(page: Page, beforeSubmit?: StepCallback): Promise<void> {
   await answerSteps(page, beforeSubmit, {
     signer: ['Wer unterschreibt?', () => choose(page, /^Ich mit Vollmacht/)],
-    insured: [/mit vollem Namen/, () => fillFields(page, { 'Vor- und Nachname': 'Erika Muster', Geburtsdatum: '2.3.1941' })],
+    insured: [
+      /mit vollem Namen/,
+      () => fillFields(page, { 'Vor- und Nachname': 'Erika Muster', Geburtsdatum: '2.3.1941' }),
+    ],
     insuredAddress: [
       /^Wo wohnt/,
-      () => fillFields(page, { 'Straße und Hausnummer': 'Lindenstraße 12', Postleitzahl: '04109', Ort: 'Leipzig' }),
+      () =>
+        fillFields(page, {
+          'Straße und Hausnummer': 'Lindenstraße 12',
+          Postleitzahl: '04109',
+          Ort: 'Leipzig',
+        }),
     ],
     insurance: [
       /versichert\?/,
@@ -82,10 +99,17 @@ export async function answerFirstApplication(page: Page, beforeSubmit?: StepCall
       'Wer hilft regelmäßig?',
       async () => {
         await pressButton(page, 'Pflegeperson hinzufügen');
-        await fillFields(page, { 'Vor- und Nachname': 'Ayşe Yılmaz', 'Stunden pro Woche': '14', 'Tage pro Woche': '5' });
+        await fillFields(page, {
+          'Vor- und Nachname': 'Ayşe Yılmaz',
+          'Stunden pro Woche': '14',
+          'Tage pro Woche': '5',
+        });
       },
     ],
-    contacts: ['Wen darf die Kasse ansprechen?', () => fillFields(page, { Hausarztpraxis: 'Dr. <b>Beispiel' })],
+    contacts: [
+      'Wen darf die Kasse ansprechen?',
+      () => fillFields(page, { Hausarztpraxis: 'Dr. <b>Beispiel' }),
+    ],
     urgency: [
       'Muss es besonders schnell gehen?',
       async () => {
