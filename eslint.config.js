@@ -10,6 +10,7 @@ const DEV_IMPORTS = {
 };
 const BARREL_IMPORTS = [
   { name: 'date-fns', message: 'Import by subpath, such as date-fns/addDays, to keep the bundle small.' },
+  { name: 'date-fns-tz/formatInTimeZone', message: 'It bundles all of date-fns. Use lib/dates/berlin.' },
   { name: 'date-fns/locale', message: 'Import one locale, such as date-fns/locale/de.' },
 ];
 

@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { ThemeProvider } from 'react-native-paper';
+import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, type Metrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
@@ -26,10 +26,10 @@ export function DeviceProviders({ adapters, safeAreaMetrics = initialWindowMetri
   return (
     <AdaptersContext value={adapters}>
       <SafeAreaProvider initialMetrics={safeAreaMetrics} style={{ backgroundColor: theme.colors.background }}>
-        <ThemeProvider theme={theme}>
+        <PaperProvider theme={theme}>
           <StatusBar style="auto" />
           {children}
-        </ThemeProvider>
+        </PaperProvider>
       </SafeAreaProvider>
     </AdaptersContext>
   );

@@ -1,5 +1,5 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type MD3Theme } from 'react-native-paper';
 
 import { type Colors, darkColors, darkTints, lightColors, lightTints, type Tints } from './colors';
 import { fontFamily } from './metrics';
@@ -7,16 +7,21 @@ import { fontFamily } from './metrics';
 export type { ColorName, TintName } from './colors';
 export { fontFamily, radius, size, spacing, type TextVariant, typography } from './metrics';
 
-export type Theme = MD3Theme & { colors: Colors; tints: Tints; navigation: NavigationTheme };
+// Importing MD3LightTheme would bundle all of Paper. PaperProvider adds the remaining defaults itself.
+export interface Theme extends Pick<MD3Theme, 'dark' | 'fonts'> {
+  colors: Colors;
+  tints: Tints;
+  navigation: NavigationTheme;
+}
 
-function createTheme(paperTheme: MD3Theme, colors: Colors, tints: Tints): Theme {
+function createTheme(isDark: boolean, colors: Colors, tints: Tints): Theme {
   return {
-    ...paperTheme,
-    colors: { ...paperTheme.colors, ...colors },
+    dark: isDark,
+    colors,
     fonts: configureFonts({ config: { fontFamily: fontFamily.regular, letterSpacing: 0 } }),
     tints,
     navigation: {
-      dark: paperTheme.dark,
+      dark: isDark,
       fonts: DefaultTheme.fonts,
       colors: {
         primary: colors.primary,
@@ -30,5 +35,5 @@ function createTheme(paperTheme: MD3Theme, colors: Colors, tints: Tints): Theme 
   };
 }
 
-export const lightTheme = createTheme(MD3LightTheme, lightColors, lightTints);
-export const darkTheme = createTheme(MD3DarkTheme, darkColors, darkTints);
+export const lightTheme = createTheme(false, lightColors, lightTints);
+export const darkTheme = createTheme(true, darkColors, darkTints);

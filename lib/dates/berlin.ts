@@ -1,17 +1,18 @@
 /** Calendar dates are ISO strings (`YYYY-MM-DD`) in Europe/Berlin, whatever the phone's time zone. */
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { lightFormat } from 'date-fns/lightFormat';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
 export const TIME_ZONE = 'Europe/Berlin';
 const DAY_MS = 86_400_000;
 
 export function getBerlinDate(instant: Date | string): string {
-  return formatInTimeZone(instant, TIME_ZONE, 'yyyy-MM-dd');
+  return lightFormat(toZonedTime(instant, TIME_ZONE), 'yyyy-MM-dd');
 }
 
 /** Returns `HH:mm`. */
 export function getBerlinTime(instant: Date | string): string {
-  return formatInTimeZone(instant, TIME_ZONE, 'HH:mm');
+  return lightFormat(toZonedTime(instant, TIME_ZONE), 'HH:mm');
 }
 
 export function getToday(): string {
