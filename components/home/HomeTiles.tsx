@@ -19,7 +19,7 @@ interface Tile {
   target: NavigationTarget;
 }
 
-function listTiles({ id: profileId }: Profile): Tile[] {
+function listTiles({ id: profileId, careLevel }: Profile): Tile[] {
   return [
     {
       name: 'estimate',
@@ -31,7 +31,10 @@ function listTiles({ id: profileId }: Profile): Tile[] {
       name: 'letter',
       icon: 'file-document-edit-outline',
       tint: 'visit',
-      target: { screen: 'Main', params: { screen: 'Entitlements', params: { segment: 'letters' } } },
+      target:
+        careLevel === 'none'
+          ? { screen: 'Letter', params: { profileId, letterType: 'initial_application' } }
+          : { screen: 'Main', params: { screen: 'Entitlements', params: { segment: 'letters' } } },
     },
   ];
 }
