@@ -1,5 +1,97 @@
-import type { Profile } from '@/lib/profiles/profile';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 
-export function BenefitsSegment(_: { profile: Profile }) {
-  return null;
+import { NotAssessedState } from '@/components/application/NotAssessedState';
+import { Pill } from '@/components/ui/Pill';
+import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { useBenefitTrackings } from '@/hooks/benefits/useBenefitTracking';
+import { useBudgets } from '@/hooks/benefits/useBudgets';
+import { useEntitlements } from '@/hooks/benefits/useEntitlements';
+import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useToday';
+import { findCombinationLimits } from '@/lib/benefits/combination';
+import type { Entitlement } from '@/lib/benefits/entitlements';
+import { selectGroup } from '@/lib/benefits/grouping';
+import { findBalance } from '@/lib/benefits/overview';
+import { getStatus } from '@/lib/benefits/tracking';
+import { getCareLevelNumber, type Profile } from '@/lib/profiles/profile';
+
+import { BenefitGroup, FurtherBenefitGroups } from './BenefitGroups';
+import type { RowDetails } from './BenefitList';
+import { InsuranceNote, ReviewNote } from './BenefitNotes';
+import { BenefitTools } from './BenefitTools';
+import { ClaimNotices } from './ClaimNotices';
+import { FeaturedBenefit } from './FeaturedBenefit';
+import { MissingFactNotice } from './MissingFactNotice';
+import { StatusPill } from './StatusPill';
+
+export function BenefitsSegment({ profile }: { profile: Profile }) {
+  const query = useEntitlements(profile);
+  return (
+    <>
+      {getCareLevelNumber(profile.careLevel) === null && <NotAssessedState profile={profile} />}
+      <QueryBoundary query={query}>
+        {(entitlements) => <BenefitOverview profile={profile} entitlements={entitlements} />}
+      </QueryBoundary>
+    </>
+  );
+}
+
+function BenefitOverview({ profile, entitlements }: { profile: Profile; entitlements: Entitlement[] }) {
+  const { t } = useTranslation();
+  const { formatEuro } = useFormat();
+  const navigation = useNavigation();
+  const today = useToday();
+  const trackings = useBenefitTrackings(profile.id) ?? [];
+  const { balances = [], claims = [], settlements = [] } = useBudgets(profile).data ?? {};
+  const profileId = profile.id;
+  const [featured] = selectGroup(entitlements, 'featured');
+  const openBenefit = (code: string) => navigation.navigate('Benefit', { code, profileId });
+
+  function getRowDetails({ benefit, eligibility }: Entitlement): RowDetails {
+    if (eligibility === 'unknown') {
+      return { pill: <Pill icon="help-circle-outline" tint="task" label={t('benefits.list.factMissing')} /> };
+    }
+    const balance = findBalance(balances, benefit.code);
+    if (balance && balance.remainingCents < balance.limitCents) {
+      return { subtitle: t('benefits.budgets.remaining', { amount: formatEuro(balance.remainingCents) }) };
+    }
+    const status = getStatus(trackings, benefit, today);
+    if (status !== 'open') return { pill: <StatusPill status={status} /> };
+    const isUnusedExtra = balance && benefit.section === 'additional' && benefit.acceptsExpenses;
+    return isUnusedExtra ? { subtitle: t('benefits.list.notUsedYet') } : {};
+  }
+
+  const listProps = { entitlements, getRowDetails, onOpen: openBenefit };
+  const combineAction = {
+    label: t('benefits.list.combine'),
+    onPress: () => navigation.navigate('Combination', { profileId }),
+  };
+
+  return (
+    <>
+      {featured?.eligibility === 'unknown' && (
+        <MissingFactNotice profile={profile} benefit={featured.benefit} fact={featured.missingFact} />
+      )}
+      {featured?.eligibility === 'eligible' && (
+        <FeaturedBenefit
+          benefit={featured.benefit}
+          amountCents={featured.amountCents ?? 0}
+          balance={findBalance(balances, featured.benefit.code)}
+          onOpen={() => openBenefit(featured.benefit.code)}
+        />
+      )}
+      <InsuranceNote profile={profile} />
+      <BenefitGroup
+        groupKey="main"
+        action={findCombinationLimits(entitlements) ? combineAction : undefined}
+        {...listProps}
+      />
+      <BenefitGroup groupKey="additional" {...listProps} />
+      <ClaimNotices profileId={profileId} claims={claims} />
+      <BenefitTools profile={profile} entitlements={entitlements} hasExpenses={settlements.length > 0} />
+      <FurtherBenefitGroups {...listProps} />
+      <ReviewNote entitlements={entitlements} />
+    </>
+  );
 }

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { Pill } from '@/components/ui/Pill';
+import { Section } from '@/components/ui/Section';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { usePlaceholderFiller } from '@/hooks/benefits/usePlaceholderFiller';
+import { useFormat } from '@/hooks/useFormat';
+import type { Benefit } from '@/lib/benefits/types';
+
+/** What a benefit is for, its conditions, the steps to get it, and what the law leaves open. */
+export function BenefitExplanation({ benefit }: { benefit: Benefit }) {
+  const { t } = useTranslation();
+  const { localize } = useFormat();
+  const fillPlaceholders = usePlaceholderFiller();
+  const getText = (text: Benefit['description']) => fillPlaceholders(localize(text));
+
+  return (
+    <>
+      <Text variant="reading">{getText(benefit.description)}</Text>
+      <Section title={t('benefits.detail.howTo')} gap="sm">
+        <Card>
+          {benefit.howTo.map((step, index) => (
+            <Row key={step.de} gap="md" style={styles.step}>
+              {benefit.howTo.length > 1 && <Pill label={String(index + 1)} />}
+              <Text style={styles.stepText}>{getText(step)}</Text>
+            </Row>
+          ))}
+        </Card>
+      </Section>
+      <Section title={t('benefits.detail.conditions')}>
+        <Text>{getText(benefit.conditions)}</Text>
+      </Section>
+      {benefit.openQuestion && (
+        <Notice
+          icon="help-circle-outline"
+          tint="neutral"
+          title={t('benefits.detail.openQuestion')}
+          text={getText(benefit.openQuestion)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ step: { alignItems: 'flex-start' }, stepText: { flex: 1 } });

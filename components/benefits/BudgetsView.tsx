@@ -1,0 +1,124 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { LinkButton } from '@/components/ui/LinkButton';
+import { List } from '@/components/ui/List';
+import { Note } from '@/components/ui/Note';
+import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Stack } from '@/components/ui/Stack';
+import { useBudgets } from '@/hooks/benefits/useBudgets';
+import type { Balance, Settlement } from '@/lib/benefits/budgets';
+import { selectRootBalances } from '@/lib/benefits/overview';
+import type { Expense } from '@/lib/benefits/types';
+import type { Profile } from '@/lib/profiles/profile';
+
+import { BalanceCard } from './BalanceCard';
+import { ClaimNotices } from './ClaimNotices';
+import { ExpenseRow } from './ExpenseRow';
+import { ExpenseSheet } from './ExpenseSheet';
+
+const EXPENSE_PAGE_SIZE = 20;
+
+export function BudgetsView({ profile }: { profile: Profile }) {
+  const { t } = useTranslation();
+  const query = useBudgets(profile);
+  const [openExpense, setOpenExpense] = useState<Partial<Expense> | null>(null);
+  const hasBudgets = Boolean(query.data?.balances.length);
+
+  return (
+    <Screen
+      title={t('benefits.budgets.title')}
+      isRefreshable
+      footer={
+        hasBudgets && (
+          <Button icon="plus" label={t('benefits.expenses.add')} onPress={() => setOpenExpense({})} />
+        )
+      }
+    >
+      <QueryBoundary query={query}>
+        {({ balances, claims, settlements }) => (
+          <>
+            <ClaimNotices profileId={profile.id} claims={claims} />
+            <Balances profileId={profile.id} balances={balances} />
+            <Expenses settlements={settlements} onOpen={setOpenExpense} />
+          </>
+        )}
+      </QueryBoundary>
+      {openExpense && (
+        <ExpenseSheet profile={profile} expense={openExpense} onClose={() => setOpenExpense(null)} />
+      )}
+    </Screen>
+  );
+}
+
+function Balances({ profileId, balances }: { profileId: string; balances: readonly Balance[] }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (balances.length === 0) return <Note text={t('benefits.budgets.none')} />;
+  return (
+    <Stack>
+      {selectRootBalances(balances).map((balance) => (
+        <BalanceCard
+          key={balance.benefit.code}
+          balance={balance}
+          parts={balances.filter((part) => part.benefit.budgetCode === balance.benefit.code)}
+          onPress={() => navigation.navigate('Benefit', { code: balance.benefit.code, profileId })}
+        />
+      ))}
+      <Note text={t('benefits.budgets.note')} />
+      <LinkButton
+        icon="file-document-edit-outline"
+        label={t('benefits.budgets.requestStatement')}
+        onPress={() => navigation.navigate('Letter', { profileId, letterType: 'benefit_statement_request' })}
+      />
+    </Stack>
+  );
+}
+
+function Expenses({
+  settlements,
+  onOpen,
+}: {
+  settlements: readonly Settlement[];
+  onOpen: (expense: Expense) => void;
+}) {
+  const { t } = useTranslation();
+  const [visibleCount, setVisibleCount] = useState(EXPENSE_PAGE_SIZE);
+  if (settlements.length === 0) {
+    return (
+      <EmptyState
+        icon="receipt-text-outline"
+        title={t('benefits.expenses.emptyTitle')}
+        text={t('benefits.expenses.emptyText')}
+      />
+    );
+  }
+  return (
+    <Section title={t('benefits.expenses.title')}>
+      <List>
+        {settlements
+          .slice(-visibleCount)
+          .reverse()
+          .map((settlement) => (
+            <ExpenseRow
+              key={settlement.expense.id}
+              settlement={settlement}
+              onPress={() => onOpen(settlement.expense)}
+            />
+          ))}
+      </List>
+      {visibleCount < settlements.length && (
+        <LinkButton
+          icon="chevron-down"
+          label={t('benefits.expenses.showOlder')}
+          onPress={() => setVisibleCount(visibleCount + EXPENSE_PAGE_SIZE)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,52 @@
+import { useQueries } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { useProfiles } from '@/hooks/profiles/useProfiles';
+import { useToday } from '@/hooks/useToday';
+import { getCareFacts } from '@/lib/benefits/facts';
+import { listBudgetReminders, listTrackingReminders } from '@/lib/benefits/reminders';
+import { getCapabilities } from '@/lib/profiles/profile';
+import type { Reminder } from '@/lib/reminders/types';
+
+import { useBenefitRules } from './useBenefitRules';
+import { getTrackingsOptions } from './useBenefitTracking';
+import { getExpensesOptions } from './useExpenses';
+
+function selectData<Data>(results: { data: Data }[]): Data[] {
+  return results.map(({ data }) => data);
+}
+
+/** The reminders of all unarchived profiles. Reading them also keeps their benefits available offline. */
+export function useBenefitReminders(): Reminder[] {
+  const allProfiles = useProfiles().data;
+  const profiles = useMemo(() => (allProfiles ?? []).filter((profile) => !profile.archived), [allProfiles]);
+  const rules = useBenefitRules().data;
+  const today = useToday();
+  const trackingLists = useQueries({
+    queries: profiles.map((profile) => getTrackingsOptions(profile.id)),
+    combine: selectData,
+  });
+  const expenseLists = useQueries({
+    queries: profiles.map((profile) => ({
+      ...getExpensesOptions(profile.id),
+      enabled: getCapabilities(profile).canManage,
+    })),
+    combine: selectData,
+  });
+
+  return useMemo(
+    () =>
+      profiles.flatMap((profile, index) => {
+        const trackings = trackingLists[index] ?? [];
+        const expenses = expenseLists[index];
+        const facts = getCareFacts(profile);
+        return [
+          ...(getCapabilities(profile).canWriteEntries ? listTrackingReminders(profile.id, trackings) : []),
+          ...(rules && expenses
+            ? listBudgetReminders(profile.id, { rules, facts, expenses, trackings }, today)
+            : []),
+        ];
+      }),
+    [profiles, trackingLists, expenseLists, rules, today],
+  );
+}
