@@ -1,0 +1,75 @@
+import { openBenefits, openNewProfileBenefits } from '../e2e/support/benefits';
+import { test } from '../e2e/support/fixtures';
+import { fillFields, pressButton } from '../e2e/support/letters';
+import { goOffline } from '../e2e/support/network';
+import { signIn } from '../e2e/support/signIn';
+import { captureScreen } from './support/captureScreen';
+
+async function captureSubscreen(page, buttonName, name) {
+  await pressButton(page, buttonName);
+  await page.getByRole('button', { name: 'Zurück' }).waitFor();
+  await captureScreen(page, name);
+  await pressButton(page, 'Zurück');
+}
+
+test('the benefits of the demo family', async ({ page, api }) => {
+  await signIn(page, await api.getDemoAccount());
+  await openBenefits(page);
+  await page.getByText('273 € übrig').waitFor();
+  await captureScreen(page, '01-overview');
+  await captureSubscreen(page, /^Entlastungsbetrag/, '02-relief-amount');
+  await captureSubscreen(page, /^Pflegegeld Bewilligt/, '03-allowance');
+  await captureSubscreen(page, /^Neu seit 2027/, '04-changes');
+  await captureSubscreen(page, /^Anderer Pflegegrad/, '05-another-level');
+  await pressButton(page, /^Gilt hier nicht/);
+  await captureSubscreen(page, /^Handschuhe/, '06-ineligible');
+  await pressButton(page, 'Kombinieren');
+  await fillFields(page, { 'Pflegedienst im Monat': '320', 'Hilfe im Alltag im Monat': '120' });
+  await captureScreen(page, '07-combination');
+});
+
+test('budgets and expenses', async ({ page, api }) => {
+  await openNewProfileBenefits(page, api, { careLevel: '3' }, [
+    { amountCents: 9600, isClaimed: true },
+    { benefitCode: 'day_night_care', providerName: 'Tagespflege am Auwald', amountCents: 62400 },
+    { benefitCode: 'substitute_care', providerName: 'Maria Muster', substituteKind: 'close_relative', amountCents: 140000 },
+  ]);
+  await captureSubscreen(page, /^Vertretung zu Hause/, '08-substitute-care');
+  await pressButton(page, /^Budgets und Ausgaben/);
+  await captureScreen(page, '09-budgets');
+  await pressButton(page, /^Maria Muster/);
+  await captureScreen(page, '10-edit-expense');
+  await pressButton(page, 'Schließen');
+  await pressButton(page, 'Ausgabe eintragen');
+  await pressButton(page, 'Speichern');
+  await page.getByRole('alert').first().waitFor();
+  await captureScreen(page, '11-new-expense-refused');
+});
+
+test('level 1 with missing facts, and no expenses', async ({ page, api }) => {
+  await openNewProfileBenefits(page, api, { careLevel: '1' });
+  await captureScreen(page, '12-missing-fact');
+  await pressButton(page, 'Datum eintragen');
+  await fillFields(page, { 'Pflegegrad seit': '01.05.2025' });
+  await captureScreen(page, '13-missing-fact-sheet');
+  await pressButton(page, 'Speichern');
+  await captureSubscreen(page, /^Budgets und Ausgaben/, '14-no-expenses');
+});
+
+test('a care home with Beihilfe, offline', async ({ page, api }) => {
+  await openNewProfileBenefits(page, api, { careLevel: '4', livingSituation: 'facility', hasBeihilfe: true });
+  await goOffline(page);
+  await captureScreen(page, '15-care-home-offline');
+});
+
+test('no care level', async ({ page, api }) => {
+  await openNewProfileBenefits(page, api, { careLevel: 'none' });
+  await captureScreen(page, '16-not-assessed');
+});
+
+test('a viewer', async ({ page, api }) => {
+  await signIn(page, await api.getDemoAccount('viewer'));
+  await openBenefits(page);
+  await captureScreen(page, '17-viewer');
+  await captureSubscreen(page, /^Hausnotruf/, '18-viewer-benefit');
+});
