@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
-import { getClaimTarget } from '@/lib/benefits/targets';
 import { useFormat } from '@/hooks/useFormat';
 import { useOpenTarget } from '@/hooks/useOpenTarget';
 import type { Claim } from '@/lib/benefits/claims';
+import { getClaimTarget } from '@/lib/benefits/targets';
 
 /** Offers the reimbursement letter for each group of unclaimed expenses. */
 export function ClaimNotices({ profileId, claims }: { profileId: string; claims: readonly Claim[] }) {

@@ -7,13 +7,13 @@ import type { IconName } from '@/components/ui/Icon';
 import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
-import { getClaimTarget, getProvidersTarget } from '@/lib/benefits/targets';
 import { useBudgets } from '@/hooks/benefits/useBudgets';
 import { useFormat } from '@/hooks/useFormat';
 import { useOpenTarget } from '@/hooks/useOpenTarget';
 import { isCombinable } from '@/lib/benefits/combination';
 import type { Entitlement } from '@/lib/benefits/entitlements';
 import { findBalance } from '@/lib/benefits/overview';
+import { getClaimTarget, getProvidersTarget } from '@/lib/benefits/targets';
 import { getCapabilities, getCareLevelNumber, type Profile } from '@/lib/profiles/profile';
 
 import { BenefitExplanation } from './BenefitExplanation';

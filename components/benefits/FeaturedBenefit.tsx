@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Touchable } from '@/components/ui/Touchable';
-import { useOpenTarget } from '@/hooks/useOpenTarget';
-import { getProvidersTarget } from '@/lib/benefits/targets';
 import { useBenefitTexts } from '@/hooks/benefits/useBenefitTexts';
 import { useFormat } from '@/hooks/useFormat';
+import { useOpenTarget } from '@/hooks/useOpenTarget';
 import type { Balance } from '@/lib/benefits/budgets';
+import { getProvidersTarget } from '@/lib/benefits/targets';
 import type { Benefit } from '@/lib/benefits/types';
 
 import { HeroAmount, HeroBalance } from './HeroAmount';

@@ -1,3 +1,5 @@
+import type { LetterValues } from '@/lib/letters/values';
+
 import { SUBSTITUTE_CARE_CODE, type Settlement } from './budgets';
 import { getPeriodEnd } from './periods';
 import { findParameter } from './rules';
@@ -52,7 +54,7 @@ export function listClaims(rules: BenefitRules, settlements: readonly Settlement
 }
 
 /** Returns the letter's fields for `claim`. Each `expenseId` is marked as claimed when the letter is sent. */
-export function getLetterPrefill({ benefit, expenses }: Claim) {
+export function getLetterPrefill({ benefit, expenses }: Claim): LetterValues {
   if (benefit.code !== SUBSTITUTE_CARE_CODE) {
     return {
       receipts: expenses.map(({ id, providerName, serviceDate, amountCents, serviceType }) => ({

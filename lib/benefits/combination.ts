@@ -1,3 +1,5 @@
+import type { LetterValues } from '@/lib/letters/values';
+
 import type { Entitlement } from './entitlements';
 import { ALLOWANCE_CODE } from './rules';
 import type { Benefit } from './types';
@@ -66,7 +68,10 @@ export function isCombinable({ code, budgetCode }: Benefit): boolean {
 }
 
 /** Returns the fields of the letter that switches to the split in which the service gets `serviceCents`. */
-export function getSwitchPrefill(serviceCents: number, { inKindLimitCents }: CombinationLimits) {
+export function getSwitchPrefill(
+  serviceCents: number,
+  { inKindLimitCents }: CombinationLimits,
+): LetterValues {
   const inKindPercent = Math.round((serviceCents * 100) / inKindLimitCents);
   if (inKindPercent <= 0) return { newBenefitType: ALLOWANCE_CODE };
   if (inKindPercent >= 100) return { newBenefitType: IN_KIND_CODE };

@@ -1,17 +1,16 @@
-import { endOfMonth } from 'date-fns/endOfMonth';
-import { endOfQuarter } from 'date-fns/endOfQuarter';
-import { endOfYear } from 'date-fns/endOfYear';
-import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
-
 import type { Benefit } from './types';
 
-const END_OF_PERIOD = { month: endOfMonth, quarter: endOfQuarter, year: endOfYear };
+const MONTH_COUNTS = { month: 1, quarter: 3, year: 12 };
 
 /** Returns the last day of the calendar period that holds `date`, or null if `period` does not recur. */
 export function getPeriodEnd(period: Benefit['period'], date: string): string | null {
   if (period === null || period === 'once' || period === 'per_measure') return null;
-  return formatISO(END_OF_PERIOD[period](parseISO(date)), { representation: 'date' });
+  const monthCount = MONTH_COUNTS[period];
+  const year = date.slice(0, 4);
+  const lastMonth = Math.ceil(Number(date.slice(5, 7)) / monthCount) * monthCount;
+  // Day 0 of the following month is the last day of `lastMonth`.
+  const lastDay = new Date(Date.UTC(Number(year), lastMonth, 0)).getUTCDate();
+  return `${year}-${String(lastMonth).padStart(2, '0')}-${lastDay}`;
 }
 
 /** `validFrom` is inclusive, `validTo` is exclusive, and a null `validTo` is open-ended. */

@@ -10,7 +10,9 @@ router = APIRouter()
 
 
 @router.put("/benefit-rates/{code}/{care_level}")
-def set_benefit_rate(code: str, care_level: int, amount_cents: int, session: DatabaseSession) -> None:
+def set_benefit_rate(
+    code: str, care_level: int, amount_cents: int, session: DatabaseSession
+) -> None:
     benefit_ids = select(Benefit.id).where(Benefit.code == code)
     session.exec(
         update(BenefitRate)

@@ -7,6 +7,7 @@ from fastapi.responses import HTMLResponse
 from fastapi.templating import Jinja2Templates
 from pydantic import AwareDatetime, BaseModel
 
+from dev import benefit_rates
 from dev.demo.family import DEMO_LOGINS, DemoLogin
 from dev.fakes import PushMessage
 from dev.stand_ins import StandIns
@@ -22,6 +23,7 @@ class ClockState(BaseModel):
 
 def create_dev_router(stand_ins: StandIns) -> APIRouter:
     router = APIRouter(prefix="/dev", include_in_schema=False)
+    router.include_router(benefit_rates.router)
 
     @router.get("/clock")
     def get_clock() -> ClockState:

@@ -22,9 +22,12 @@ test('acceptance 7: level 1 instead of 3 leaves only the benefits of level 1', a
   await expect(page.getByRole('radio', { name: 'Pflegegrad 1' })).toBeHidden();
   await page.goto('/');
   await openBenefits(page);
-  for (const group of [/^Steuer, Beruf/, /^Besondere Wohnformen/, /^Gilt hier nicht/]) await pressButton(page, group);
+  for (const group of [/^Steuer, Beruf/, /^Besondere Wohnformen/, /^Gilt hier nicht/])
+    await pressButton(page, group);
 
-  const listedBenefits = benefits.filter(({ validTo, section }) => validTo !== '2027-01-01' && section !== 'featured');
+  const listedBenefits = benefits.filter(
+    ({ validTo, section }) => validTo !== '2027-01-01' && section !== 'featured',
+  );
   for (const { name, careLevelMin } of listedBenefits) {
     await expect(page.getByText(name.de, { exact: true }), name.de).toHaveCount(careLevelMin <= 1 ? 1 : 0);
   }
@@ -33,7 +36,11 @@ test('acceptance 7: level 1 instead of 3 leaves only the benefits of level 1', a
 test('an expense becomes a reimbursement PDF and is marked as claimed', async ({ page, api }) => {
   await openNewProfileBenefits(page, api, { careLevel: '2' });
   await pressButton(page, /^Ausgabe eintragen/);
-  await fillFields(page, { 'Wer hat geholfen?': 'Alltagshilfe Müller', 'Betrag in Euro': '1e3', 'Tag der Hilfe': '7.1.2027' });
+  await fillFields(page, {
+    'Wer hat geholfen?': 'Alltagshilfe Müller',
+    'Betrag in Euro': '1e3',
+    'Tag der Hilfe': '7.1.2027',
+  });
   await pressButton(page, 'Speichern');
   await expect(page.getByRole('alert')).toContainText('Bitte geben Sie einen Betrag in Euro an');
   await fillFields(page, { 'Betrag in Euro': '120,5 €' });
@@ -68,7 +75,11 @@ test('overspending shows as the own share until the expense is deleted', async (
   await expect(getRow(page, /^Entlastungsbetrag/)).toContainText('393 € übrig');
 });
 
-test('an amount that an editor changes in the database appears in the app', async ({ page, api, apiRequest }) => {
+test('an amount that an editor changes in the database appears in the app', async ({
+  page,
+  api,
+  apiRequest,
+}) => {
   await openNewProfileBenefits(page, api, { careLevel: '5' });
   await expect(getRow(page, /^Tagespflege/)).toContainText('bis 2.085 €');
 

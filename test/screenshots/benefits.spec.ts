@@ -1,9 +1,9 @@
+import { captureScreen } from './support/captureScreen';
 import { openBenefits, openNewProfileBenefits } from '../e2e/support/benefits';
 import { test } from '../e2e/support/fixtures';
 import { fillFields, pressButton } from '../e2e/support/letters';
 import { goOffline } from '../e2e/support/network';
 import { signIn } from '../e2e/support/signIn';
-import { captureScreen } from './support/captureScreen';
 
 async function captureSubscreen(page, buttonName, name) {
   await pressButton(page, buttonName);
@@ -32,7 +32,12 @@ test('budgets and expenses', async ({ page, api }) => {
   await openNewProfileBenefits(page, api, { careLevel: '3' }, [
     { amountCents: 9600, isClaimed: true },
     { benefitCode: 'day_night_care', providerName: 'Tagespflege am Auwald', amountCents: 62400 },
-    { benefitCode: 'substitute_care', providerName: 'Maria Muster', substituteKind: 'close_relative', amountCents: 140000 },
+    {
+      benefitCode: 'substitute_care',
+      providerName: 'Maria Muster',
+      substituteKind: 'close_relative',
+      amountCents: 140000,
+    },
   ]);
   await captureSubscreen(page, /^Vertretung zu Hause/, '08-substitute-care');
   await pressButton(page, /^Budgets und Ausgaben/);

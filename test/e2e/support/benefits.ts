@@ -19,9 +19,18 @@ export async function openNewProfileBenefits(
   expenses: Partial<ExpenseValue>[] = [],
 ) {
   const account = await api.createAccount();
-  const profile = await api.createProfile(account, { relation: 'parent', livingSituation: 'home', ...fields });
+  const profile = await api.createProfile(account, {
+    relation: 'parent',
+    livingSituation: 'home',
+    ...fields,
+  });
   for (const expense of expenses) {
-    const body = { benefitCode: 'relief_amount', providerName: 'Alltagshilfe', serviceDate: '2027-01-07', ...expense };
+    const body = {
+      benefitCode: 'relief_amount',
+      providerName: 'Alltagshilfe',
+      serviceDate: '2027-01-07',
+      ...expense,
+    };
     await api.send(account, 'PUT', `/profiles/${profile.id}/expenses/${randomUUID()}`, body);
   }
   await signIn(page, account);
