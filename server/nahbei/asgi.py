@@ -1,5 +1,6 @@
-"""The production entry of the API: `uvicorn --factory nahbei.asgi:create_production_app`."""
+"""The production entry of the API: `nahbei serve`."""
 
+import uvicorn
 from fastapi import FastAPI
 
 from nahbei.core.commands import load_settings
@@ -7,6 +8,24 @@ from nahbei.main import create_app
 from nahbei.production.adapters import create_production_adapters
 from nahbei.production.logs import configure_logging
 from nahbei.production.settings import ProductionSettings
+
+# A phone sends nothing over the WebSocket but its access token.
+MAX_WEBSOCKET_MESSAGE_BYTES = 4096
+
+
+def run_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 2) -> None:
+    """Serve the API until the process is stopped."""
+    # uvicorn would restart forever a worker process that exits because of a bad setting.
+    load_settings(ProductionSettings)
+    uvicorn.run(
+        "nahbei.asgi:create_production_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=workers,
+        log_level="warning",
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
+    )
 
 
 def create_production_app() -> FastAPI:

@@ -6,6 +6,7 @@ from typing import Annotated
 
 import typer
 
+from nahbei.asgi import run_api
 from nahbei.core.clock import SystemClock, get_berlin_date
 from nahbei.core.commands import connect_database, open_content_transaction
 from nahbei.core.content import ContentError
@@ -57,6 +58,7 @@ def export_openapi(output: Path = SERVER_DIRECTORY / "openapi.json") -> None:
     output.write_text(document + "\n", encoding="utf-8")
 
 
+app.command("serve")(run_api)
 app.command("worker")(run_worker)
 
 for feature in FEATURES:

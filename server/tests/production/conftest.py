@@ -15,7 +15,7 @@ from redis import Redis
 from dev.settings import DevDatabaseSettings
 
 TIMEOUT_SECONDS = 60
-EXECUTABLE_DIRECTORY = Path(sys.executable).parent
+EXECUTABLE_PATH = Path(sys.executable).with_name("nahbei")
 
 
 class RedisSettings(DevDatabaseSettings):
@@ -28,19 +28,18 @@ class Deployment:
         self.find_free_port = find_free_port
         self.processes = []
 
-    def start_process(self, executable, *arguments):
-        command = [EXECUTABLE_DIRECTORY / executable, *arguments]
+    def start_command(self, *arguments):
+        command = [EXECUTABLE_PATH, *arguments]
         self.processes.append(subprocess.Popen(command, env=os.environ | self.environment))
         return self.processes[-1]
 
     def start_worker(self):
-        return self.start_process("nahbei", "worker")
+        return self.start_command("worker")
 
     def start_api(self, worker_count=1):
         """Start uvicorn and return a client for it once it is healthy."""
         port = self.find_free_port()
-        options = f"--port {port} --workers {worker_count} --log-level warning".split()
-        self.start_process("uvicorn", "--factory", "nahbei.asgi:create_production_app", *options)
+        self.start_command("serve", f"--port={port}", f"--workers={worker_count}")
         client = httpx2.Client(
             base_url=f"http://127.0.0.1:{port}", timeout=TIMEOUT_SECONDS, trust_env=False
         )
