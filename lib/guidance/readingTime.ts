@@ -1,0 +1,11 @@
+import type { LocalizedText } from '@/services/api/generated/types.gen';
+
+import type { Article } from './types';
+
+const WORDS_PER_MINUTE = 160;
+
+export function getReadingMinutes(article: Article, language: keyof LocalizedText): number {
+  const texts = [article.bodyMarkdown, ...article.steps.map((step) => step.text)];
+  const wordCount = texts.reduce((count, text) => count + text[language].split(/\s+/).length, 0);
+  return Math.max(1, Math.round(wordCount / WORDS_PER_MINUTE));
+}

@@ -1,0 +1,44 @@
+import { readArticles } from '@/test/articles';
+import vectors from '@/test/vectors/article-search.json';
+
+import { createSearch } from './search';
+
+const articles = readArticles();
+const searchInGerman = createSearch(articles, 'de');
+const listSlugs = (query: string) => searchInGerman(query).map((article) => article.slug);
+
+describe.each(['de', 'en'] as const)('with the app in %s', (language) => {
+  const search = createSearch(articles, language);
+
+  test.each(vectors.cases)('"$query" finds its article among the first three', ({ query, expectedSlugs }) => {
+    const firstSlugs = search(query).slice(0, 3).map((article) => article.slug);
+
+    expect(firstSlugs).toContainEqual(expect.stringMatching(`^(${expectedSlugs.join('|')})$`));
+  });
+
+  test('every title finds its own article first', () => {
+    const firstSlugs = articles.map((article) => search(article.title[language])[0]?.slug);
+
+    expect(firstSlugs).toEqual(articles.map((article) => article.slug));
+  });
+});
+
+test.each(['ruecken', 'rucken', ' RÜCKEN? ', 'ru\u0308cken'])('"%s" gives the results of "Rücken"', (query) => {
+  expect(listSlugs(query)).toEqual(listSlugs('Rücken'));
+});
+
+test('the beginning of a word finds the article', () => {
+  expect(listSlugs('inkon')[0]).toBe('incontinence');
+});
+
+test('a word that occurs only in a body is not found', () => {
+  expect(listSlugs('Franzbranntwein')).toEqual([]);
+});
+
+test.each(['', '   ', '?!', '(.*', 'Xylophon', 'meine Mutter hat'])('"%s" finds nothing', (query) => {
+  expect(listSlugs(query)).toEqual([]);
+});
+
+test('an empty library finds nothing', () => {
+  expect(createSearch([], 'de')('Sturz')).toEqual([]);
+});

@@ -1,0 +1,28 @@
+/** Words that say nothing about the subject, including the names of the person in care. */
+const STOP_WORDS = new Set(
+  splitWords(`
+    aber als am an auch auf aus bei beim bin bis da das dass dem den der des die ein eine einem einen einer er es
+    für habe haben hat ich ihm ihn ihr ihre im immer in ist kann kein keine macht man mehr mein meine meinem meinen
+    meiner mich mir mit muss nach nicht nichts noch nun nur oder schon sehr sein sich sie sind so soll tun um und
+    vom von vor wann warum was wenn wer wie will wir wird wo zu zum zur
+    mama mutter mutti papa vater vati oma opa mann frau
+    a about am an and any are at be can do does for from has have he her him his how i if in is it keeps me more my
+    no not of on or s she should t the they to we what when who why will with won you your
+    mum mom mother dad father grandma grandpa husband wife
+  `),
+);
+
+/** Splits `text` into lower-case words in which `ü`, `ue` and `u` are equal, and so are `ß` and `ss`. */
+export function splitWords(text: string): string[] {
+  const foldedText = text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f\u00ad]/g, '')
+    .replaceAll('ß', 'ss')
+    .replace(/([aou])e/g, '$1');
+  return foldedText.match(/[a-z0-9]+/g) ?? [];
+}
+
+export function removeStopWords(words: readonly string[]): string[] {
+  return words.filter((word) => !STOP_WORDS.has(word));
+}

@@ -1,0 +1,12 @@
+import type {
+  ArticleProgressPublic,
+  ArticlePublic,
+  GlossaryTermPublic,
+} from '@/services/api/generated/types.gen';
+
+export type Article = ArticlePublic;
+export type GlossaryTerm = GlossaryTermPublic;
+export type ArticleProgress = ArticleProgressPublic;
+
+/** Keyed by article id. An article that the user never touched has no entry. */
+export type ProgressByArticle = Readonly<Partial<Record<string, ArticleProgress>>>;

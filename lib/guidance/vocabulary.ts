@@ -1,0 +1,47 @@
+import Fuse from 'fuse.js';
+
+const MIN_INFIX_LENGTH = 4;
+const MIN_FUZZY_LENGTH = 5;
+const FUSE_OPTIONS = { threshold: 0.3, distance: 10, includeScore: true, isCaseSensitive: true };
+
+const SIMILARITY = { equal: 1, prefix: 0.8, compoundPart: 0.6, typingError: 0.7 };
+
+/** Maps each similar word to its similarity, from 0 to 1. */
+export type FindSimilarWords = (queryWord: string) => Map<string, number>;
+
+function getLiteralSimilarity(word: string, queryWord: string): number {
+  if (word === queryWord) return SIMILARITY.equal;
+  if (word.startsWith(queryWord)) return SIMILARITY.prefix;
+  const isInfix = queryWord.length >= MIN_INFIX_LENGTH && word.includes(queryWord);
+  const isPartOfQuery = word.length >= MIN_FUZZY_LENGTH && queryWord.includes(word);
+  return isInfix || isPartOfQuery ? SIMILARITY.compoundPart : 0;
+}
+
+/**
+ * Returns a lookup over `words` that accepts beginnings, parts of compounds and typing errors.
+ * Fuse compares only words with the same first letter, which keeps a keystroke within one frame.
+ */
+export function createVocabulary(words: readonly string[]): FindSimilarWords {
+  const fuseByInitial = new Map<string, Fuse<string>>();
+
+  function getFuse(initial: string): Fuse<string> {
+    const fuse =
+      fuseByInitial.get(initial) ?? new Fuse(words.filter((word) => word.startsWith(initial)), FUSE_OPTIONS);
+    fuseByInitial.set(initial, fuse);
+    return fuse;
+  }
+
+  return (queryWord) => {
+    const similarities = new Map<string, number>();
+    for (const word of words) {
+      const similarity = getLiteralSimilarity(word, queryWord);
+      if (similarity > 0) similarities.set(word, similarity);
+    }
+    if (queryWord.length < MIN_FUZZY_LENGTH) return similarities;
+
+    for (const { item, score = 0 } of getFuse(queryWord.charAt(0)).search(queryWord)) {
+      similarities.set(item, Math.max(similarities.get(item) ?? 0, SIMILARITY.typingError * (1 - score)));
+    }
+    return similarities;
+  };
+}
