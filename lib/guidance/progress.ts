@@ -1,9 +1,12 @@
 import type { Article, ProgressByArticle } from './types';
 
+export function isStepDone(article: Article, stepId: number, progress: ProgressByArticle): boolean {
+  return progress[article.id]?.stepsDone.includes(stepId) ?? false;
+}
+
 /** Ticks of steps that an editor has removed do not count. */
 export function countDoneSteps(article: Article, progress: ProgressByArticle): number {
-  const stepsDone = progress[article.id]?.stepsDone ?? [];
-  return article.steps.filter((step) => stepsDone.includes(step.n)).length;
+  return article.steps.filter((step) => isStepDone(article, step.n, progress)).length;
 }
 
 export function isFinished(article: Article, progress: ProgressByArticle): boolean {

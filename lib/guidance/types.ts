@@ -10,3 +10,6 @@ export type ArticleProgress = ArticleProgressPublic;
 
 /** Keyed by article id. An article that the user never touched has no entry. */
 export type ProgressByArticle = Readonly<Partial<Record<string, ArticleProgress>>>;
+
+/** A list that the user can open: one category, or the bookmarks. */
+export type ArticleCollection = Article['category'] | 'bookmarks';

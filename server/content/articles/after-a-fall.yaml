@@ -85,6 +85,9 @@ steps:
 action:
   kind: providers
   code: emergency_call
+  label:
+    de: Hausnotruf finden
+    en: Find an emergency call service
 sources:
   - label:
       de: Allgemeines Pflegewissen. Es ersetzt keinen ärztlichen Rat.

@@ -83,6 +83,9 @@ steps:
 action:
   kind: letter
   code: initial_application
+  label:
+    de: Antrag schreiben
+    en: Write the application
 sources:
   - label:
       de: §§ 14, 18, 18c, 33, 142b SGB XI

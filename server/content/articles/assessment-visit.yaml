@@ -86,6 +86,9 @@ steps:
       en: Afterwards, write down what was not discussed.
 action:
   kind: assessment
+  label:
+    de: Pflegegrad einschätzen
+    en: Estimate the care level
 sources:
   - label:
       de: §§ 14, 15, 18a, 18b, 142a SGB XI

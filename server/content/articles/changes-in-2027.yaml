@@ -87,6 +87,9 @@ steps:
 action:
   kind: letter
   code: benefit_statement_request
+  label:
+    de: Übersicht bei der Kasse anfordern
+    en: Request a statement from the fund
 sources:
   - label:
       de: §§ 15, 35b, 39, 39b, 40, 44, 45b, 142b, 144 SGB XI

@@ -79,6 +79,9 @@ steps:
 action:
   kind: benefit
   code: residential_care
+  label:
+    de: Leistung fürs Heim ansehen
+    en: See the care home benefit
 sources:
   - label:
       de: §§ 43, 43c, 84, 115 SGB XI

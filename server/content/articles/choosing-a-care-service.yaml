@@ -95,6 +95,9 @@ steps:
 action:
   kind: providers
   code: home_care
+  label:
+    de: Pflegedienst finden
+    en: Find a care service
 sources:
   - label:
       de: §§ 3, 7b, 36, 38, 82, 115, 120 SGB XI

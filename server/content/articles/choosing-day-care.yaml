@@ -83,6 +83,9 @@ steps:
 action:
   kind: providers
   code: day_care
+  label:
+    de: Tagespflege finden
+    en: Find day care
 sources:
   - label:
       de: §§ 41, 45b, 82 SGB XI

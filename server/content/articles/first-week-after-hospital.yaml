@@ -87,6 +87,9 @@ steps:
 action:
   kind: letter
   code: initial_application
+  label:
+    de: Antrag schreiben
+    en: Write the application
 sources:
   - label:
       de: Allgemeines Pflegewissen. Es ersetzt keinen ärztlichen Rat.

@@ -87,6 +87,9 @@ steps:
 action:
   kind: providers
   code: assistive_device
+  label:
+    de: Hilfsmittel in der Nähe finden
+    en: Find aids nearby
 sources:
   - label:
       de: Allgemeines Pflegewissen. Es ersetzt keinen ärztlichen Rat.

@@ -74,8 +74,8 @@ steps:
       en: Write the accusation down in one sentence.
   - n: 2
     text:
-      de: Die drei Fragen schriftlich beantworten.
-      en: Answer the three questions in writing.
+      de: Die drei Fragen weiter unten schriftlich beantworten.
+      en: Answer the three questions below in writing.
   - n: 3
     text:
       de: Notieren, was Sie heute alles getan haben.
@@ -91,6 +91,9 @@ steps:
 action:
   kind: providers
   code: counselling
+  label:
+    de: Beratung finden
+    en: Find counselling
 sources:
   - label:
       de: Allgemeines Pflegewissen. Es ersetzt keinen ärztlichen Rat.

@@ -83,6 +83,9 @@ steps:
 action:
   kind: letter
   code: employer_leave_notice
+  label:
+    de: An den Arbeitgeber schreiben
+    en: Write to your employer
 sources:
   - label:
       de: §§ 2, 3, 4, 5, 7 PflegeZG

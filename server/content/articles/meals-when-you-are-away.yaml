@@ -83,6 +83,9 @@ steps:
 action:
   kind: providers
   code: household_help
+  label:
+    de: Haushaltshilfe finden
+    en: Find household help
 sources:
   - label:
       de: Allgemeines Pflegewissen. Es ersetzt keinen ärztlichen Rat.

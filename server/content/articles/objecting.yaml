@@ -87,6 +87,9 @@ steps:
 action:
   kind: letter
   code: objection
+  label:
+    de: Widerspruch schreiben
+    en: Write the objection
 sources:
   - label:
       de: §§ 64, 66, 67, 84, 86a, 87, 88, 183 SGG

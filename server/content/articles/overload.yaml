@@ -87,6 +87,9 @@ steps:
 action:
   kind: benefit
   code: acute_home_care
+  label:
+    de: Akute Hilfe ansehen
+    en: See acute help at home
 sources:
   - label:
       de: Allgemeines Pflegewissen. Es ersetzt keinen ärztlichen Rat.

@@ -79,6 +79,9 @@ steps:
 action:
   kind: letter
   code: power_of_attorney
+  label:
+    de: Vollmacht erstellen
+    en: Create the power of attorney
 sources:
   - label:
       de: §§ 13, 37 SGB X

@@ -87,6 +87,9 @@ steps:
 action:
   kind: benefit
   code: home_adaptation
+  label:
+    de: Zuschuss zum Umbau ansehen
+    en: See the home adaptation grant
 sources:
   - label:
       de: Allgemeines Pflegewissen. Es ersetzt keinen ärztlichen Rat.

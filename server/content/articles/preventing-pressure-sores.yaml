@@ -58,8 +58,8 @@ steps:
       en: Look at the tailbone, hips and heels today.
   - n: 2
     text:
-      de: Bei jeder Rötung den Fingertest machen.
-      en: Do the finger test on any redness.
+      de: Kurz auf jede Rötung drücken. Bleibt sie rot, heute noch einer Fachkraft zeigen.
+      en: Press any redness briefly. If it stays red, show a professional today.
   - n: 3
     text:
       de: Die Fersen mit einem Kissen unter den Unterschenkeln frei legen.
@@ -75,6 +75,9 @@ steps:
 action:
   kind: letter
   code: technical_aid_application
+  label:
+    de: Hilfsmittel beantragen
+    en: Apply for an aid
 sources:
   - label:
       de: Allgemeines Pflegewissen. Es ersetzt keinen ärztlichen Rat.

@@ -83,6 +83,9 @@ steps:
 action:
   kind: benefit
   code: care_course
+  label:
+    de: Pflegekurs ansehen
+    en: See the care course
 sources:
   - label:
       de: Allgemeines Pflegewissen. Es ersetzt keinen ärztlichen Rat.

@@ -91,6 +91,9 @@ steps:
 action:
   kind: letter
   code: assessment_report_request
+  label:
+    de: Gutachten anfordern
+    en: Request the report
 sources:
   - label:
       de: §§ 15, 18c, 33, 142b SGB XI

@@ -79,6 +79,9 @@ steps:
 action:
   kind: benefit
   code: day_night_care
+  label:
+    de: Tages- und Nachtpflege ansehen
+    en: See day and night care
 sources:
   - label:
       de: Allgemeines Pflegewissen. Es ersetzt keinen ärztlichen Rat.

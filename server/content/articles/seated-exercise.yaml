@@ -74,8 +74,8 @@ steps:
       en: Put a sturdy chair against the wall.
   - n: 3
     text:
-      de: Heute mit den ersten drei Übungen beginnen.
-      en: Start today with the first three exercises.
+      de: Heute mit den ersten drei Übungen weiter unten beginnen.
+      en: Start today with the first three exercises below.
   - n: 4
     text:
       de: Gemeinsam ein Ziel wählen, für das sich das Üben lohnt.

@@ -89,6 +89,9 @@ steps:
 action:
   kind: benefit
   code: substitute_care
+  label:
+    de: Verhinderungspflege ansehen
+    en: See substitute care
 sources:
   - label:
       de: §§ 37, 39, 39b, 42, 45b SGB XI

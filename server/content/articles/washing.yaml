@@ -79,6 +79,9 @@ steps:
 action:
   kind: providers
   code: home_care
+  label:
+    de: Pflegedienst finden
+    en: Find a care service
 sources:
   - label:
       de: Allgemeines Pflegewissen. Es ersetzt keinen ärztlichen Rat.

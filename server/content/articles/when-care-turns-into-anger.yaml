@@ -83,6 +83,9 @@ steps:
 action:
   kind: providers
   code: counselling
+  label:
+    de: Beratung finden
+    en: Find counselling
 sources:
   - label:
       de: Allgemeines Pflegewissen. Es ersetzt keinen ärztlichen Rat.

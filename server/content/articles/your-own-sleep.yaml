@@ -83,6 +83,9 @@ steps:
 action:
   kind: benefit
   code: substitute_care
+  label:
+    de: Verhinderungspflege ansehen
+    en: See substitute care
 sources:
   - label:
       de: Allgemeines Pflegewissen. Es ersetzt keinen ärztlichen Rat.

@@ -1,11 +1,4 @@
-- code: emergency
-  group: emergency
-  position: 10
-  phoneNumber: '112'
-  name: { de: Notruf, en: Emergency services }
-  description:
-    de: Bei Lebensgefahr, Atemnot, Lähmung oder nach einem schweren Sturz.
-    en: For danger to life, breathlessness, paralysis or after a bad fall.
+# 112 is built into the help screen.
 - code: out_of_hours_doctor
   group: emergency
   position: 20

@@ -49,7 +49,7 @@ def upgrade() -> None:
             "action",
             sa.JSON(none_as_null=True),
             nullable=True,
-            comment="{kind, code}: the closing button.",
+            comment="{kind, code, label}: the closing button.",
         ),
         sa.Column("sources", sa.JSON(none_as_null=True), nullable=False, comment="[{label, url}]"),
         sa.Column(

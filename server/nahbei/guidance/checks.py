@@ -28,6 +28,7 @@ from nahbei.letters.models import LetterType
 
 MIN_WORD_COUNT, MAX_WORD_COUNT = 300, 600
 MIN_STEP_COUNT, MAX_STEP_COUNT = 4, 8
+EMERGENCY_LINK = "tel:112"
 SERVICE_CATEGORIES = {
     "home_care",
     "day_care",
@@ -56,6 +57,7 @@ def read_known_references(session: Session) -> KnownReferences:
     return KnownReferences(
         placeholders=list_known_placeholders(session),
         link_targets={
+            EMERGENCY_LINK,
             *(f"article:{slug}" for slug in slugs),
             *(f"glossary:{term.code}" for term in service.list_glossary_terms(session)),
             *(f"tel:{phone_number.replace(' ', '')}" for phone_number in phone_numbers),

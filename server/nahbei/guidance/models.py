@@ -50,7 +50,7 @@ class Article(TableModel, table=True):
     keywords: dict[str, str] = create_json_field("{de, en}: search terms, separated by commas.")
     body_markdown: dict[str, str] = create_json_field("{de, en}")
     steps: list[dict[str, Any]] = create_json_field("[{n, text}]. Never change or reuse an n.")
-    action: dict[str, Any] | None = create_json_field("{kind, code}: the closing button.")
+    action: dict[str, Any] | None = create_json_field("{kind, code, label}: the closing button.")
     sources: list[dict[str, Any]] = create_json_field("[{label, url}]")
     published_at: datetime | None = Field(
         sa_type=Timestamp, sa_column_kwargs={"comment": "UTC. NULL hides the article."}

@@ -27,6 +27,7 @@ class ArticleAction(ApiModel):
 
     kind: ArticleActionKind
     code: ContentCode | None = None
+    label: LocalizedText
 
 
 class ArticleStep(ApiModel):

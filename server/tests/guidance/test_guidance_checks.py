@@ -6,6 +6,7 @@ from nahbei.guidance.checks import check_guidance
 from nahbei.guidance.models import GlossaryTerm, HelpLine
 
 TODAY = date(2027, 1, 10)
+LABEL = {"de": "Weiter", "en": "Next"}
 
 
 def test_shipped_content_has_no_problems(session):
@@ -43,9 +44,9 @@ def test_fault_in_body_is_reported(session, get_article, edit_article, addition,
         ({"summary": {"de": "{{benefit:relief_amount}}", "en": "x"}}, "not filled"),
         ({"steps": [{"n": 1, "text": {"de": "a", "en": "b"}}]}, "has 1 steps"),
         ({"steps": [{"n": 1, "text": {"de": "a", "en": "b"}}] * 4}, "the same n"),
-        ({"action": {"kind": "letter", "code": "missing"}}, "unknown code 'missing'"),
-        ({"action": {"kind": "benefit"}}, "unknown code 'None'"),
-        ({"action": {"kind": "providers", "code": "missing"}}, "unknown code 'missing'"),
+        ({"action": {"kind": "letter", "code": "missing", "label": LABEL}}, "unknown code 'missing'"),
+        ({"action": {"kind": "benefit", "label": LABEL}}, "unknown code 'None'"),
+        ({"action": {"kind": "providers", "code": "missing", "label": LABEL}}, "unknown code 'missing'"),
         ({"sources": []}, "has no source"),
         ({"reviewed_on": date(2025, 1, 1)}, "is overdue"),
     ],

@@ -44,8 +44,8 @@ def test_articles_take_one_query(client, record_queries):
     assert len(queries) == 1
 
 
-def test_help_lines_are_public_and_start_with_the_emergency_number(client):
-    assert client.get("/help-lines").json()[0]["phoneNumber"] == "112"
+def test_help_lines_are_public_and_start_with_the_doctor(client):
+    assert client.get("/help-lines").json()[0]["phoneNumber"] == "116 117"
 
 
 def test_glossary_is_public(client):

@@ -1,0 +1,11 @@
+import { useArticleProgress } from '@/hooks/guidance/useArticleProgress';
+import { useArticles, useGlossaryTerms, useHelpLines } from '@/hooks/guidance/useLibrary';
+
+/** Fetches the whole library at launch, so that all of it can be read offline. */
+export function GuidanceBackground() {
+  useArticles();
+  useGlossaryTerms();
+  useHelpLines();
+  useArticleProgress();
+  return null;
+}

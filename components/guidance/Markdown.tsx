@@ -1,0 +1,126 @@
+import { Fragment, type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+import { MarkedLexer, type Token, type Tokens } from 'react-native-marked';
+
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { fontFamily, radius, spacing } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/useTheme';
+import { type ArticleLink, parseArticleLink } from '@/lib/guidance/links';
+
+type OpenLink = (link: ArticleLink) => void;
+
+interface TokenProps {
+  tokens: readonly Token[] | undefined;
+  onOpenLink: OpenLink;
+}
+
+/** Shows headings, paragraphs, lists, quotes, emphasis and links. HTML, images and all else are left out. */
+export function Markdown({ text, onOpenLink }: { text: string; onOpenLink: OpenLink }) {
+  const tokens = useMemo(() => MarkedLexer(text, { gfm: false }), [text]);
+  return tokens.length > 0 && <Blocks tokens={tokens} onOpenLink={onOpenLink} />;
+}
+
+function Blocks({ tokens = [], onOpenLink }: TokenProps) {
+  const styles = useStyles();
+
+  function renderBlock(token: Token): ReactNode {
+    switch (token.type) {
+      case 'heading':
+        return (
+          <Text role="heading" variant="section" style={styles.heading}>
+            {token.text}
+          </Text>
+        );
+      case 'paragraph':
+      case 'text':
+        return (
+          <Text variant="reading">
+            <Inlines tokens={token.tokens} onOpenLink={onOpenLink} />
+          </Text>
+        );
+      case 'blockquote':
+        return (
+          <View style={styles.callout}>
+            <Blocks tokens={token.tokens} onOpenLink={onOpenLink} />
+          </View>
+        );
+      case 'list':
+        return <ListBlock items={token.items} isOrdered={token.ordered} onOpenLink={onOpenLink} />;
+      default:
+        return null;
+    }
+  }
+
+  return (
+    <Stack>
+      {tokens.map((token, index) => (
+        <Fragment key={index}>{renderBlock(token)}</Fragment>
+      ))}
+    </Stack>
+  );
+}
+
+function ListBlock({ items, isOrdered, onOpenLink }: { items: Tokens.ListItem[]; isOrdered: boolean; onOpenLink: OpenLink }) {
+  const styles = useStyles();
+  return (
+    <Stack role="list" gap="sm">
+      {items.map((item, index) => (
+        <View key={index} role="listitem" style={styles.listItem}>
+          <Text aria-hidden={!isOrdered} variant="reading" color="primary" style={[styles.strong, styles.listMarker]}>
+            {isOrdered ? `${index + 1}.` : '•'}
+          </Text>
+          <View style={styles.listContent}>
+            <Blocks tokens={item.tokens} onOpenLink={onOpenLink} />
+          </View>
+        </View>
+      ))}
+    </Stack>
+  );
+}
+
+function Inlines({ tokens = [], onOpenLink }: TokenProps) {
+  const styles = useStyles();
+
+  function renderInline(token: Token): ReactNode {
+    switch (token.type) {
+      case 'text':
+      case 'escape':
+      case 'codespan':
+        return token.text.replaceAll('\n', ' ');
+      case 'br':
+        return '\n';
+      case 'strong':
+      case 'em':
+        return (
+          <Text variant="reading" style={styles.strong}>
+            <Inlines tokens={token.tokens} onOpenLink={onOpenLink} />
+          </Text>
+        );
+      case 'link': {
+        const link = parseArticleLink(token.href);
+        const label = <Inlines tokens={token.tokens} onOpenLink={onOpenLink} />;
+        if (!link) return label;
+        return (
+          <Text role="link" variant="reading" color="primary" style={styles.link} onPress={() => onOpenLink(link)}>
+            {label}
+          </Text>
+        );
+      }
+      default:
+        return null;
+    }
+  }
+
+  return tokens.map((token, index) => <Fragment key={index}>{renderInline(token)}</Fragment>);
+}
+
+const useStyles = createThemedStyles(({ tints }) => ({
+  heading: { marginTop: spacing.md },
+  callout: { marginVertical: spacing.xs, padding: spacing.lg, borderRadius: radius.answer, backgroundColor: tints.task.background },
+  listItem: { flexDirection: 'row', gap: spacing.sm },
+  listMarker: { minWidth: spacing.lg },
+  listContent: { flex: 1 },
+  strong: { fontFamily: fontFamily.bold },
+  link: { fontFamily: fontFamily.semiBold, textDecorationLine: 'underline' },
+}));

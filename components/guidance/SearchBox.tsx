@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { InputBox } from '@/components/sheets/InputBox';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { MAX_QUERY_LENGTH } from '@/lib/guidance/search';
+
+interface Props {
+  label: string;
+  placeholder?: string;
+  query: string;
+  onChange: (query: string) => void;
+}
+
+export function SearchBox({ label, placeholder = label, query, onChange }: Props) {
+  const { t } = useTranslation();
+  return (
+    <InputBox
+      role="searchbox"
+      icon="magnify"
+      label={label}
+      placeholder={placeholder}
+      value={query}
+      onChangeText={onChange}
+      maxLength={MAX_QUERY_LENGTH}
+      enterKeyHint="search"
+      autoCapitalize="none"
+      autoCorrect={false}
+      trailing={query !== '' && <RoundButton icon="close" label={t('guidance.search.clear')} isPlain onPress={() => onChange('')} />}
+    />
+  );
+}
