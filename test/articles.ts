@@ -1,5 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 
 import { parse } from 'yaml';
 
@@ -9,8 +9,10 @@ const ARTICLE_DIRECTORY = join(process.cwd(), 'server/content/articles');
 
 /** The shipped articles as the API returns them, with the slug as their id. */
 export function readArticles(): Article[] {
-  return readdirSync(ARTICLE_DIRECTORY).map((fileName) => {
-    const content = parse(readFileSync(join(ARTICLE_DIRECTORY, fileName), 'utf8'));
-    return { id: content.slug, action: null, ...content };
-  });
+  return readdirSync(ARTICLE_DIRECTORY).map((fileName) => readArticle(basename(fileName, '.yaml')));
+}
+
+export function readArticle(slug: string): Article {
+  const content = parse(readFileSync(join(ARTICLE_DIRECTORY, `${slug}.yaml`), 'utf8'));
+  return { id: slug, action: null, ...content };
 }

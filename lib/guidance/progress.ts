@@ -1,4 +1,4 @@
-import type { Article, ProgressByArticle } from './types';
+import type { Article, ArticleProgress, ProgressByArticle, ProgressChange } from './types';
 
 export function isStepDone(article: Article, stepId: number, progress: ProgressByArticle): boolean {
   return progress[article.id]?.stepsDone.includes(stepId) ?? false;
@@ -22,4 +22,22 @@ export function findArticleToContinue(
   return articles
     .filter((article) => countDoneSteps(article, progress) > 0 && !isFinished(article, progress))
     .sort((first, second) => getChangeTime(second) - getChangeTime(first))[0];
+}
+
+function applyChangeToRow(row: ArticleProgress, change: ProgressChange): ArticleProgress {
+  if ('bookmarked' in change) return { ...row, bookmarked: change.bookmarked };
+  const otherStepIds = row.stepsDone.filter((stepId) => stepId !== change.stepId);
+  const stepsDone = change.isDone ? [...otherStepIds, change.stepId] : otherStepIds;
+  return { ...row, stepsDone, stepsChangedAt: change.changedAt };
+}
+
+export function applyProgressChange(rows: readonly ArticleProgress[], change: ProgressChange): ArticleProgress[] {
+  const { articleId } = change;
+  const row = rows.find((candidate) => candidate.articleId === articleId);
+  const emptyRow = { articleId, stepsDone: [], bookmarked: false, stepsChangedAt: null };
+  return [...rows.filter((other) => other !== row), applyChangeToRow(row ?? emptyRow, change)];
+}
+
+export function indexProgress(rows: readonly ArticleProgress[]): ProgressByArticle {
+  return Object.fromEntries(rows.map((row) => [row.articleId, row]));
 }

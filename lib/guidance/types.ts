@@ -13,3 +13,8 @@ export type ProgressByArticle = Readonly<Partial<Record<string, ArticleProgress>
 
 /** A list that the user can open: one category, or the bookmarks. */
 export type ArticleCollection = Article['category'] | 'bookmarks';
+
+/** An absolute value, so applying it twice changes nothing. */
+export type ProgressChange =
+  | { articleId: string; stepId: number; isDone: boolean; changedAt: string }
+  | { articleId: string; bookmarked: boolean };

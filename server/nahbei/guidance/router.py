@@ -1,3 +1,6 @@
+from http import HTTPStatus
+from uuid import UUID
+
 from fastapi import APIRouter
 
 from nahbei.accounts.dependencies import CurrentUser
@@ -8,6 +11,9 @@ from nahbei.guidance.schemas import (
     ArticlePublic,
     GlossaryTermPublic,
     HelpLinePublic,
+    BookmarkUpdate,
+    StepId,
+    StepUpdate,
 )
 
 router = APIRouter(tags=["guidance"])
@@ -35,3 +41,24 @@ def list_article_progress(
 ) -> list[ArticleProgressPublic]:
     rows = progress.list_article_progress(session, user_id=user.id)
     return [ArticleProgressPublic.model_validate(row) for row in rows]
+
+
+@router.put("/article-progress/{article_id}/steps/{step_id}", status_code=HTTPStatus.NO_CONTENT)
+def set_article_step(
+    article_id: UUID,
+    step_id: StepId,
+    body: StepUpdate,
+    user: CurrentUser,
+    session: DatabaseSession,
+    now: Now,
+) -> None:
+    progress.set_step_done(
+        session, user_id=user.id, article_id=article_id, step_id=step_id, is_done=body.is_done, now=now
+    )
+
+
+@router.put("/article-progress/{article_id}/bookmark", status_code=HTTPStatus.NO_CONTENT)
+def set_article_bookmark(
+    article_id: UUID, body: BookmarkUpdate, user: CurrentUser, session: DatabaseSession
+) -> None:
+    progress.set_bookmarked(session, user_id=user.id, article_id=article_id, bookmarked=body.bookmarked)

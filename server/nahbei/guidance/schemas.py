@@ -94,3 +94,11 @@ class ArticleProgressPublic(ApiModel):
     steps_done: list[int]
     bookmarked: bool
     steps_changed_at: AwareDatetime | None
+
+
+class StepUpdate(ApiModel):
+    is_done: bool
+
+
+class BookmarkUpdate(ApiModel):
+    bookmarked: bool
