@@ -1,6 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
-
 import { parse } from 'yaml';
 
 import type { Article } from '@/lib/guidance/types';

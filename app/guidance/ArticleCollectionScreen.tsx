@@ -36,7 +36,10 @@ export function ArticleCollectionScreen({ navigation, route }: ScreenProps<'Arti
     return (
       <>
         <CollectionIllustration collection={collection} />
-        <ArticleList articles={profile ? sortByRelevance(articles, profile) : articles} hasBadges={isBookmarks} />
+        <ArticleList
+          articles={profile ? sortByRelevance(articles, profile) : articles}
+          hasBadges={isBookmarks}
+        />
       </>
     );
   }

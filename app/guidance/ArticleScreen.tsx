@@ -21,7 +21,12 @@ export function ArticleScreen({ navigation, route }: ScreenProps<'Article'>) {
   return (
     <Screen
       title={article ? t(`guidance.collections.${article.category}`) : t('guidance.article.title')}
-      actions={article && isSignedIn && <BookmarkButton article={article} isBookmarked={progress[article.id]?.bookmarked ?? false} />}
+      actions={
+        article &&
+        isSignedIn && (
+          <BookmarkButton article={article} isBookmarked={progress[article.id]?.bookmarked ?? false} />
+        )
+      }
     >
       <QueryBoundary query={articlesQuery} skeleton={<Skeleton cardHeights={[140]} />}>
         {() =>

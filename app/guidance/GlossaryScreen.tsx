@@ -27,7 +27,13 @@ export function GlossaryScreen({ route }: ScreenProps<'Glossary'>) {
       <QueryBoundary query={termsQuery}>
         {(terms) => <GlossaryList terms={terms} query={query} onSelect={selectTerm} />}
       </QueryBoundary>
-      {selectedCode && <GlossarySheet code={selectedCode} hasGlossaryLink={false} onClose={() => setSelectedCode(undefined)} />}
+      {selectedCode && (
+        <GlossarySheet
+          code={selectedCode}
+          hasGlossaryLink={false}
+          onClose={() => setSelectedCode(undefined)}
+        />
+      )}
     </Screen>
   );
 }

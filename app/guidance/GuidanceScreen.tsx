@@ -27,9 +27,20 @@ export function GuidanceScreen({ profile }: TabProps) {
     <TabScreen
       title={t('common.tabs.Guidance')}
       subtitle={t('guidance.subtitle')}
-      actions={<RoundButton icon="phone-outline" label={t('guidance.help.title')} onPress={() => navigation.navigate('Help')} />}
+      actions={
+        <RoundButton
+          icon="phone-outline"
+          label={t('guidance.help.title')}
+          onPress={() => navigation.navigate('Help')}
+        />
+      }
     >
-      <SearchBox label={t('guidance.search.label')} placeholder={t('guidance.search.placeholder')} query={query} onChange={setQuery} />
+      <SearchBox
+        label={t('guidance.search.label')}
+        placeholder={t('guidance.search.placeholder')}
+        query={query}
+        onChange={setQuery}
+      />
       <QueryBoundary query={articlesQuery} skeleton={<Skeleton cardHeights={[140, 140]} />}>
         {(articles) =>
           results ? (

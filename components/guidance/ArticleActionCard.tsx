@@ -21,7 +21,12 @@ export function ArticleActionCard({ action }: Pick<Article, 'action'>) {
       <Text role="heading" variant="section" color="onHero">
         {t('guidance.article.action')}
       </Text>
-      <Button variant="onHero" label={localize(action.label)} trailingIcon="arrow-right" onPress={() => openTarget(target)} />
+      <Button
+        variant="onHero"
+        label={localize(action.label)}
+        trailingIcon="arrow-right"
+        onPress={() => openTarget(target)}
+      />
     </HeroCard>
   );
 }

@@ -50,7 +50,13 @@ export function ArticleList({ articles, initialCount = PAGE_SIZE, hasBadges = tr
             title={localize(article.title)}
             subtitle={localize(article.summary)}
             {...(hasBadges && CATEGORY_BADGES[article.category])}
-            action={<BookmarkButton article={article} isBookmarked={progress[article.id]?.bookmarked ?? false} isPlain />}
+            action={
+              <BookmarkButton
+                article={article}
+                isBookmarked={progress[article.id]?.bookmarked ?? false}
+                isPlain
+              />
+            }
             onPress={() => navigation.navigate('Article', { slug: article.slug })}
           >
             <Row gap="xs" isWrapping style={styles.pills}>
@@ -61,7 +67,11 @@ export function ArticleList({ articles, initialCount = PAGE_SIZE, hasBadges = tr
         ))}
       </List>
       {articles.length > visibleCount && (
-        <Button variant="tonal" label={t('guidance.suggestions.more')} onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
+        <Button
+          variant="tonal"
+          label={t('guidance.suggestions.more')}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
       )}
     </View>
   );

@@ -18,7 +18,12 @@ export function ArticleSources({ article }: { article: Article }) {
     <Section title={t('guidance.article.sources')}>
       {article.sources.map(({ label, url }) =>
         url ? (
-          <LinkButton key={label.de} label={localize(label)} trailingIcon="open-in-new" onPress={() => openUrl(url)} />
+          <LinkButton
+            key={label.de}
+            label={localize(label)}
+            trailingIcon="open-in-new"
+            onPress={() => openUrl(url)}
+          />
         ) : (
           <Text key={label.de} color="onSurfaceVariant">
             {localize(label)}

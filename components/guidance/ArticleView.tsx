@@ -42,7 +42,9 @@ export function ArticleView({ article }: { article: Article }) {
       <Markdown text={details} onOpenLink={openLink} />
       <ArticleActionCard action={article.action} />
       <ArticleSources article={article} />
-      {glossaryCode && <GlossarySheet code={glossaryCode} currentSlug={article.slug} onClose={() => setGlossaryCode(null)} />}
+      {glossaryCode && (
+        <GlossarySheet code={glossaryCode} currentSlug={article.slug} onClose={() => setGlossaryCode(null)} />
+      )}
     </>
   );
 }

@@ -19,7 +19,9 @@ export function BookmarkButton({ article, isBookmarked, isPlain }: Props) {
     <RoundButton
       icon={isBookmarked ? 'bookmark' : 'bookmark-outline'}
       color={isBookmarked ? 'primary' : 'onSurfaceVariant'}
-      label={t(isBookmarked ? 'guidance.removeBookmark' : 'guidance.addBookmark', { title: localize(article.title) })}
+      label={t(isBookmarked ? 'guidance.removeBookmark' : 'guidance.addBookmark', {
+        title: localize(article.title),
+      })}
       isPlain={isPlain}
       onPress={() => setBookmarked(article.id, !isBookmarked)}
     />

@@ -32,7 +32,9 @@ export function CollectionGrid({ articles }: { articles: readonly Article[] }) {
             <View style={styles.texts}>
               <Text variant="label">{t(`guidance.collections.${collection}`)}</Text>
               <Text variant="secondary" color="onSurfaceVariant">
-                {t('guidance.articleCount', { count: filterByCollection(articles, collection, progress).length })}
+                {t('guidance.articleCount', {
+                  count: filterByCollection(articles, collection, progress).length,
+                })}
               </Text>
             </View>
           </Card>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -11,7 +12,6 @@ import { useArticleProgress } from '@/hooks/guidance/useArticleProgress';
 import { useFormat } from '@/hooks/useFormat';
 import { countDoneSteps, findArticleToContinue, isStepDone } from '@/lib/guidance/progress';
 import type { Article } from '@/lib/guidance/types';
-import { StyleSheet } from 'react-native';
 
 export function ContinueCard({ articles }: { articles: readonly Article[] }) {
   const { t } = useTranslation();

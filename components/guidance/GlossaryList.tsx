@@ -28,7 +28,9 @@ export function GlossaryList({ terms, query, onSelect }: Props) {
   const entries = useSearchResults(sortedEntries, query) ?? sortedEntries;
 
   if (entries.length === 0) {
-    return <NoMatchState title={t('guidance.glossary.noMatchTitle')} text={t('guidance.glossary.noMatchText')} />;
+    return (
+      <NoMatchState title={t('guidance.glossary.noMatchTitle')} text={t('guidance.glossary.noMatchText')} />
+    );
   }
   return (
     <List>

@@ -31,7 +31,11 @@ export function HelpLines({ group }: { group: HelpLineGroup }) {
               {localize(line.hours)}
             </Text>
           )}
-          <Text aria-label={t('guidance.help.call', { phoneNumber: line.phoneNumber })} variant="bodyStrong" color="primary">
+          <Text
+            aria-label={t('guidance.help.call', { phoneNumber: line.phoneNumber })}
+            variant="bodyStrong"
+            color="primary"
+          >
             {line.phoneNumber}
           </Text>
         </ListRow>

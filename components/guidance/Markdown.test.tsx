@@ -13,7 +13,9 @@ async function renderMarkdown(text: string) {
 }
 
 test('HTML and images are left out', async () => {
-  await renderMarkdown('<script>alert(1)</script>\n\nText <img src="https://example.org/a.png">![x](https://example.org/b.png)');
+  await renderMarkdown(
+    '<script>alert(1)</script>\n\nText <img src="https://example.org/a.png">![x](https://example.org/b.png)',
+  );
 
   expect(screen.getByText('Text')).toBeOnTheScreen();
   expect(JSON.stringify(screen.toJSON())).not.toMatch(/example\.org|alert/);
@@ -38,9 +40,12 @@ test.each([
   expect(onOpenLink).toHaveBeenCalledWith(expectedLink);
 });
 
-test.each(['javascript:alert(1)', 'http://example.org', 'file:///a', 'tel:*21*1#'])('a link to %s is plain text', async (href) => {
-  await renderMarkdown(`[Label](${href})`);
+test.each(['javascript:alert(1)', 'http://example.org', 'file:///a', 'tel:*21*1#'])(
+  'a link to %s is plain text',
+  async (href) => {
+    await renderMarkdown(`[Label](${href})`);
 
-  expect(screen.getByText('Label')).toBeOnTheScreen();
-  expect(screen.queryByRole('link')).toBeNull();
-});
+    expect(screen.getByText('Label')).toBeOnTheScreen();
+    expect(screen.queryByRole('link')).toBeNull();
+  },
+);

@@ -61,13 +61,26 @@ function Blocks({ tokens = [], onOpenLink }: TokenProps) {
   );
 }
 
-function ListBlock({ items, isOrdered, onOpenLink }: { items: Tokens.ListItem[]; isOrdered: boolean; onOpenLink: OpenLink }) {
+function ListBlock({
+  items,
+  isOrdered,
+  onOpenLink,
+}: {
+  items: Tokens.ListItem[];
+  isOrdered: boolean;
+  onOpenLink: OpenLink;
+}) {
   const styles = useStyles();
   return (
     <Stack role="list" gap="sm">
       {items.map((item, index) => (
         <View key={index} role="listitem" style={styles.listItem}>
-          <Text aria-hidden={!isOrdered} variant="reading" color="primary" style={[styles.strong, styles.listMarker]}>
+          <Text
+            aria-hidden={!isOrdered}
+            variant="reading"
+            color="primary"
+            style={[styles.strong, styles.listMarker]}
+          >
             {isOrdered ? `${index + 1}.` : '•'}
           </Text>
           <View style={styles.listContent}>
@@ -102,7 +115,13 @@ function Inlines({ tokens = [], onOpenLink }: TokenProps) {
         const label = <Inlines tokens={token.tokens} onOpenLink={onOpenLink} />;
         if (!link) return label;
         return (
-          <Text role="link" variant="reading" color="primary" style={styles.link} onPress={() => onOpenLink(link)}>
+          <Text
+            role="link"
+            variant="reading"
+            color="primary"
+            style={styles.link}
+            onPress={() => onOpenLink(link)}
+          >
             {label}
           </Text>
         );
@@ -117,7 +136,12 @@ function Inlines({ tokens = [], onOpenLink }: TokenProps) {
 
 const useStyles = createThemedStyles(({ tints }) => ({
   heading: { marginTop: spacing.md },
-  callout: { marginVertical: spacing.xs, padding: spacing.lg, borderRadius: radius.answer, backgroundColor: tints.task.background },
+  callout: {
+    marginVertical: spacing.xs,
+    padding: spacing.lg,
+    borderRadius: radius.answer,
+    backgroundColor: tints.task.background,
+  },
   listItem: { flexDirection: 'row', gap: spacing.sm },
   listMarker: { minWidth: spacing.lg },
   listContent: { flex: 1 },

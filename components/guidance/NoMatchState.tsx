@@ -12,7 +12,12 @@ export function NoMatchState({ title, text }: { title: string; text: string }) {
       icon="magnify"
       title={title}
       text={text}
-      action={{ label: t('guidance.help.title'), icon: 'phone-outline', variant: 'tonal', onPress: () => navigation.navigate('Help') }}
+      action={{
+        label: t('guidance.help.title'),
+        icon: 'phone-outline',
+        variant: 'tonal',
+        onPress: () => navigation.navigate('Help'),
+      }}
     />
   );
 }

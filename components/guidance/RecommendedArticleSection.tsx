@@ -30,7 +30,9 @@ export function RecommendedArticleSection({ profile }: { profile: Profile }) {
   function getReason(): string {
     if (topic) return t('guidance.recommendation.topic', { topic: t(`profiles.topics.${topic}`) });
     const level = getCareLevelNumber(profile.careLevel);
-    return level ? t('guidance.recommendation.careLevel', { level }) : t('guidance.recommendation.noCareLevel');
+    return level
+      ? t('guidance.recommendation.careLevel', { level })
+      : t('guidance.recommendation.noCareLevel');
   }
 
   return (
@@ -43,7 +45,10 @@ export function RecommendedArticleSection({ profile }: { profile: Profile }) {
         onPress: () => openTarget({ screen: 'Main', params: { screen: 'Guidance' } }),
       }}
     >
-      <Card onPress={() => openTarget({ screen: 'Article', params: { slug: article.slug } })} style={styles.card}>
+      <Card
+        onPress={() => openTarget({ screen: 'Article', params: { slug: article.slug } })}
+        style={styles.card}
+      >
         <CollectionIllustration collection={article.category} style={styles.illustration} />
         <Stack gap="xs" style={styles.texts}>
           <Text variant="row">{localize(article.title)}</Text>

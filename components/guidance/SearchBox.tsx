@@ -25,7 +25,11 @@ export function SearchBox({ label, placeholder = label, query, onChange }: Props
       enterKeyHint="search"
       autoCapitalize="none"
       autoCorrect={false}
-      trailing={query !== '' && <RoundButton icon="close" label={t('guidance.search.clear')} isPlain onPress={() => onChange('')} />}
+      trailing={
+        query !== '' && (
+          <RoundButton icon="close" label={t('guidance.search.clear')} isPlain onPress={() => onChange('')} />
+        )
+      }
     />
   );
 }

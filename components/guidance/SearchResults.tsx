@@ -10,7 +10,13 @@ import { NoMatchState } from './NoMatchState';
 
 const INITIAL_RESULT_COUNT = 6;
 
-export function SearchResults({ results, articles }: { results: readonly Article[]; articles: readonly Article[] }) {
+export function SearchResults({
+  results,
+  articles,
+}: {
+  results: readonly Article[];
+  articles: readonly Article[];
+}) {
   const { t } = useTranslation();
   if (results.length === 0) {
     return (

@@ -53,7 +53,9 @@ export function StepList({ article }: { article: Article }) {
           />
         ))}
       </List>
-      {isFinished(article, progress) && <Notice icon="check-circle-outline" tint="primary" text={t('guidance.article.allDone')} />}
+      {isFinished(article, progress) && (
+        <Notice icon="check-circle-outline" tint="primary" text={t('guidance.article.allDone')} />
+      )}
     </Card>
   );
 }
@@ -87,14 +89,24 @@ function StepRow({ number, text, isDone, onChange }: StepRowProps) {
       style={styles.row}
     >
       {content}
-      <Icon name={isDone ? 'checkbox-marked' : 'checkbox-blank-outline'} size={28} color={isDone ? 'primary' : 'outline'} />
+      <Icon
+        name={isDone ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        size={28}
+        color={isDone ? 'primary' : 'outline'}
+      />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: size.button, paddingVertical: spacing.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: size.button,
+    paddingVertical: spacing.md,
+  },
   number: { minWidth: spacing.md },
   text: { flex: 1 },
 });

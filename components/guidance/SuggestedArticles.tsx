@@ -39,7 +39,10 @@ export function SuggestedArticles({ articles, profile }: { articles: readonly Ar
           ))}
         </Row>
       )}
-      <ArticleList articles={sortByRelevance(articles, { careLevel: profile.careLevel, topics })} initialCount={INITIAL_ARTICLE_COUNT} />
+      <ArticleList
+        articles={sortByRelevance(articles, { careLevel: profile.careLevel, topics })}
+        initialCount={INITIAL_ARTICLE_COUNT}
+      />
     </Section>
   );
 }

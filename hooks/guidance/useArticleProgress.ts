@@ -9,7 +9,9 @@ import { listArticleProgressOptions } from '@/services/api/generated/@tanstack/r
 import { setArticleBookmark, setArticleStep } from '@/services/api/generated/sdk.gen';
 
 export function useArticleProgress(): ProgressByArticle {
-  return useQuery({ ...listArticleProgressOptions(), enabled: useIsSignedIn(), select: indexProgress }).data ?? {};
+  return (
+    useQuery({ ...listArticleProgressOptions(), enabled: useIsSignedIn(), select: indexProgress }).data ?? {}
+  );
 }
 
 interface ProgressActions {
@@ -28,14 +30,17 @@ export function useProgressActions(): ProgressActions {
     try {
       if ('bookmarked' in change) await setArticleBookmark({ path, body: change });
       else await setArticleStep({ path: { ...path, step_id: change.stepId }, body: change });
-      queryClient.setQueryData(listArticleProgressOptions().queryKey, (rows = []) => applyProgressChange(rows, change));
+      queryClient.setQueryData(listArticleProgressOptions().queryKey, (rows = []) =>
+        applyProgressChange(rows, change),
+      );
     } catch (error) {
       showError(error, () => saveChange(change));
     }
   }
 
   return {
-    setStepDone: (articleId, stepId, isDone) => void saveChange({ articleId, stepId, isDone, changedAt: new Date().toISOString() }),
+    setStepDone: (articleId, stepId, isDone) =>
+      void saveChange({ articleId, stepId, isDone, changedAt: new Date().toISOString() }),
     setBookmarked: (articleId, bookmarked) => void saveChange({ articleId, bookmarked }),
   };
 }

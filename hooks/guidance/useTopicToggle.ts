@@ -16,7 +16,9 @@ export function useTopicToggle(profile: Profile): { topics: Topic[]; toggleTopic
   const topics = saveTopics.isPending ? pendingTopics : profile.topics;
 
   function toggleTopic(topic: Topic): void {
-    void saveTopics.run(topics.includes(topic) ? topics.filter((other) => other !== topic) : [...topics, topic]);
+    void saveTopics.run(
+      topics.includes(topic) ? topics.filter((other) => other !== topic) : [...topics, topic],
+    );
   }
 
   return { topics, toggleTopic };

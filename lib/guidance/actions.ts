@@ -4,7 +4,10 @@ import { getCapabilities, type Profile } from '@/lib/profiles/profile';
 import type { Article } from './types';
 
 /** True for the first application once the profile has applied or has a care level. */
-export function isActionOutdated(action: Article['action'], { careLevel }: Pick<Profile, 'careLevel'>): boolean {
+export function isActionOutdated(
+  action: Article['action'],
+  { careLevel }: Pick<Profile, 'careLevel'>,
+): boolean {
   return action?.kind === 'letter' && action.code === 'initial_application' && careLevel !== 'none';
 }
 

@@ -1,7 +1,10 @@
 import { splitBody } from './body';
 
 test('the introduction ends at the first heading', () => {
-  expect(splitBody('Intro\n\n## One\n\n## Two')).toEqual({ introduction: 'Intro\n\n', details: '## One\n\n## Two' });
+  expect(splitBody('Intro\n\n## One\n\n## Two')).toEqual({
+    introduction: 'Intro\n\n',
+    details: '## One\n\n## Two',
+  });
 });
 
 test('a body without a heading is all introduction', () => {

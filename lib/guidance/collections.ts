@@ -1,6 +1,13 @@
 import type { Article, ArticleCollection, ProgressByArticle } from './types';
 
-export const ARTICLE_COLLECTIONS: readonly ArticleCollection[] = ['everyday', 'nutrition', 'activities', 'paperwork', 'self_care', 'bookmarks'];
+export const ARTICLE_COLLECTIONS: readonly ArticleCollection[] = [
+  'everyday',
+  'nutrition',
+  'activities',
+  'paperwork',
+  'self_care',
+  'bookmarks',
+];
 
 export function filterByCollection(
   articles: readonly Article[],

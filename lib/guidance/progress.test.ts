@@ -1,12 +1,22 @@
 import { readArticle } from '@/test/articles';
 
-import { applyProgressChange, countDoneSteps, findArticleToContinue, indexProgress, isStepDone } from './progress';
+import {
+  applyProgressChange,
+  countDoneSteps,
+  findArticleToContinue,
+  indexProgress,
+  isStepDone,
+} from './progress';
 import type { Article, ArticleProgress, ProgressChange } from './types';
 
 const washing = readArticle('washing');
 const guilt = readArticle('guilt');
 
-function createTick(article: Article, stepId: number, { isDone = true, changedAt = '2027-01-10T09:00:00Z' } = {}) {
+function createTick(
+  article: Article,
+  stepId: number,
+  { isDone = true, changedAt = '2027-01-10T09:00:00Z' } = {},
+) {
   return { articleId: article.id, stepId, isDone, changedAt };
 }
 
@@ -37,7 +47,10 @@ test('the tick of a removed step does not pass to the step in its position', () 
 });
 
 test('the article to continue is the one ticked last', () => {
-  const progress = createProgress(createTick(washing, 1), createTick(guilt, 1, { changedAt: '2027-01-10T09:00:00.5Z' }));
+  const progress = createProgress(
+    createTick(washing, 1),
+    createTick(guilt, 1, { changedAt: '2027-01-10T09:00:00.5Z' }),
+  );
 
   expect(findArticleToContinue([washing, guilt], progress)).toBe(guilt);
 });

@@ -31,7 +31,10 @@ function applyChangeToRow(row: ArticleProgress, change: ProgressChange): Article
   return { ...row, stepsDone, stepsChangedAt: change.changedAt };
 }
 
-export function applyProgressChange(rows: readonly ArticleProgress[], change: ProgressChange): ArticleProgress[] {
+export function applyProgressChange(
+  rows: readonly ArticleProgress[],
+  change: ProgressChange,
+): ArticleProgress[] {
   const { articleId } = change;
   const row = rows.find((candidate) => candidate.articleId === articleId);
   const emptyRow = { articleId, stepsDone: [], bookmarked: false, stepsChangedAt: null };

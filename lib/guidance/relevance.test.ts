@@ -45,7 +45,10 @@ test('the care level outranks a topic', () => {
   const forLevelFive = readArticle('contact-without-words');
   const forLevelOne = readArticle('staying-connected');
 
-  const sortedArticles = sortByRelevance([forLevelFive, forLevelOne], { careLevel: '1', topics: ['dementia'] });
+  const sortedArticles = sortByRelevance([forLevelFive, forLevelOne], {
+    careLevel: '1',
+    topics: ['dementia'],
+  });
 
   expect(sortedArticles).toEqual([forLevelOne, forLevelFive]);
 });

@@ -20,7 +20,8 @@ function findMatchingTopic(article: Article, { topics }: Situation): Topic | und
 function fitsCareLevel(article: Article, situation: Situation): boolean {
   const isListed = article.careLevels.includes(getCareLevelNumber(situation.careLevel) ?? 0);
   // Level 0 covers both "none" and "applied", and an applicant needs no advice on applying.
-  const isAboutApplying = isActionOutdated(article.action, situation) && !findMatchingTopic(article, situation);
+  const isAboutApplying =
+    isActionOutdated(article.action, situation) && !findMatchingTopic(article, situation);
   return isListed && !isAboutApplying;
 }
 

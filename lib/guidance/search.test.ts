@@ -11,7 +11,9 @@ describe.each(['de', 'en'] as const)('with the app in %s', (language) => {
   const search = createSearch(articles, language);
 
   test.each(vectors.cases)('"$query" finds its article among the first three', ({ query, expectedSlugs }) => {
-    const firstSlugs = search(query).slice(0, 3).map((article) => article.slug);
+    const firstSlugs = search(query)
+      .slice(0, 3)
+      .map((article) => article.slug);
 
     expect(firstSlugs).toContainEqual(expect.stringMatching(`^(${expectedSlugs.join('|')})$`));
   });
@@ -23,9 +25,12 @@ describe.each(['de', 'en'] as const)('with the app in %s', (language) => {
   });
 });
 
-test.each(['ruecken', 'rucken', ' RÜCKEN? ', 'ru\u0308cken'])('"%s" gives the results of "Rücken"', (query) => {
-  expect(listSlugs(query)).toEqual(listSlugs('Rücken'));
-});
+test.each(['ruecken', 'rucken', ' RÜCKEN? ', 'ru\u0308cken'])(
+  '"%s" gives the results of "Rücken"',
+  (query) => {
+    expect(listSlugs(query)).toEqual(listSlugs('Rücken'));
+  },
+);
 
 test('the beginning of a word finds the article', () => {
   expect(listSlugs('inkon')[0]).toBe('incontinence');

@@ -26,7 +26,11 @@ export function createVocabulary(words: readonly string[]): FindSimilarWords {
 
   function getFuse(initial: string): Fuse<string> {
     const fuse =
-      fuseByInitial.get(initial) ?? new Fuse(words.filter((word) => word.startsWith(initial)), FUSE_OPTIONS);
+      fuseByInitial.get(initial) ??
+      new Fuse(
+        words.filter((word) => word.startsWith(initial)),
+        FUSE_OPTIONS,
+      );
     fuseByInitial.set(initial, fuse);
     return fuse;
   }

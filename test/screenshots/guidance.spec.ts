@@ -1,8 +1,8 @@
+import { captureScreen } from './support/captureScreen';
 import { expect, test } from '../e2e/support/fixtures';
 import { getStep, openArticle, searchGuidance } from '../e2e/support/guidance';
 import { goOffline } from '../e2e/support/network';
 import { signIn } from '../e2e/support/signIn';
-import { captureScreen } from './support/captureScreen';
 
 test('library', async ({ page, api }) => {
   await signIn(page, await api.getDemoAccount());

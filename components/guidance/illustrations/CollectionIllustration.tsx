@@ -16,7 +16,13 @@ interface Props {
 export function CollectionIllustration({ collection, style }: Props) {
   return (
     <View aria-hidden style={[styles.frame, style]}>
-      <Svg viewBox="0 0 350 140" preserveAspectRatio="xMidYMid slice" style={StyleSheet.absoluteFill} width="100%" height="100%">
+      <Svg
+        viewBox="0 0 350 140"
+        preserveAspectRatio="xMidYMid slice"
+        style={StyleSheet.absoluteFill}
+        width="100%"
+        height="100%"
+      >
         <Rect width={350} height={140} fill={palette.sky} />
         <Circle cx={272} cy={32} r={23} fill={palette.sun} opacity={0.15} />
         <Circle cx={272} cy={32} r={14} fill={palette.sun} />

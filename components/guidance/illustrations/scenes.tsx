@@ -47,7 +47,12 @@ export const SCENES: Record<ArticleCollection, ReactElement> = {
   ),
   nutrition: (
     <G>
-      <Path d="M150 56q-7-8 0-15t0-15M170 52q-7-8 0-15t0-15M190 56q-7-8 0-15t0-15" stroke={trunk} strokeWidth={4} {...STROKE} />
+      <Path
+        d="M150 56q-7-8 0-15t0-15M170 52q-7-8 0-15t0-15M190 56q-7-8 0-15t0-15"
+        stroke={trunk}
+        strokeWidth={4}
+        {...STROKE}
+      />
       <Ellipse cx={170} cy={73} rx={40} ry={9} fill={sun} />
       <Path d="M124 73h92q0 34-28 44v7h-36v-7q-28-10-28-44" fill={ivory} />
       <Path d="M140 90h60" stroke={leaves} strokeWidth={4} strokeDasharray="1 10.8" {...STROKE} />

@@ -9,9 +9,9 @@ from nahbei.guidance import progress, service
 from nahbei.guidance.schemas import (
     ArticleProgressPublic,
     ArticlePublic,
+    BookmarkUpdate,
     GlossaryTermPublic,
     HelpLinePublic,
-    BookmarkUpdate,
     StepId,
     StepUpdate,
 )
@@ -53,7 +53,12 @@ def set_article_step(
     now: Now,
 ) -> None:
     progress.set_step_done(
-        session, user_id=user.id, article_id=article_id, step_id=step_id, is_done=body.is_done, now=now
+        session,
+        user_id=user.id,
+        article_id=article_id,
+        step_id=step_id,
+        is_done=body.is_done,
+        now=now,
     )
 
 
@@ -61,4 +66,6 @@ def set_article_step(
 def set_article_bookmark(
     article_id: UUID, body: BookmarkUpdate, user: CurrentUser, session: DatabaseSession
 ) -> None:
-    progress.set_bookmarked(session, user_id=user.id, article_id=article_id, bookmarked=body.bookmarked)
+    progress.set_bookmarked(
+        session, user_id=user.id, article_id=article_id, bookmarked=body.bookmarked
+    )
