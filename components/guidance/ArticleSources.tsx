@@ -15,7 +15,7 @@ export function ArticleSources({ article }: { article: Article }) {
   const reviewedOn = t('common.reviewedOn', { date: formatDate(article.reviewedOn) });
 
   return (
-    <Section title={t('guidance.article.sources')}>
+    <Section title={t('guidance.article.sources')} gap="sm">
       {article.sources.map(({ label, url }) =>
         url ? (
           <LinkButton

@@ -2,7 +2,6 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
 import { getStep, openArticle, searchGuidance } from './support/guidance';
-import { goOffline, goOnline } from './support/network';
 import { signIn } from './support/signIn';
 import type { TestAccount } from './support/testApi';
 

@@ -28,8 +28,8 @@ export function CollectionIllustration({ collection, style }: Props) {
         <Circle cx={272} cy={32} r={14} fill={palette.sun} />
         <Path d="M0 104Q90 74 190 98T350 88V140H0Z" fill={palette.farHill} />
         <Path d="M0 126Q120 106 230 120T350 116V140H0Z" fill={palette.nearHill} />
-        <Rect x={28} y={76} width={4} height={28} rx={2} fill={palette.trunk} />
-        <Ellipse cx={30} cy={64} rx={13} ry={20} fill={palette.leaves} />
+        <Rect x={62} y={70} width={4} height={28} rx={2} fill={palette.trunk} />
+        <Ellipse cx={64} cy={58} rx={13} ry={20} fill={palette.leaves} />
         {SCENES[collection]}
       </Svg>
     </View>

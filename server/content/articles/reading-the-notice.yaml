@@ -32,7 +32,13 @@ bodyMarkdown:
 
     ## 4. Die Punkte
 
-    Welche Schwellen gelten, hängt vom Tag des Antrags ab. Für Anträge ab 2027 beginnen die Pflegegrade 1 bis 5 bei 15, 30, 50, 70 und 90 Punkten. Für Anträge bis Ende 2026 sind es 12,5, 27, 47,5, 70 und 90, **auch wenn der Besuch erst 2027 war.**
+    Welche Schwellen gelten, hängt vom Tag des Antrags ab. Für Anträge bis Ende 2026 bleibt es bei den alten, **auch wenn der Besuch erst 2027 war.**
+
+    - Pflegegrad 1: ab 15 Punkten (bis 2026: 12,5)
+    - Pflegegrad 2: ab 30 Punkten (bis 2026: 27)
+    - Pflegegrad 3: ab 50 Punkten (bis 2026: 47,5)
+    - Pflegegrad 4: ab 70 Punkten
+    - Pflegegrad 5: ab 90 Punkten
 
     ## 5. Die einzelnen Kreuze
 
@@ -58,7 +64,13 @@ bodyMarkdown:
 
     ## 4. The points
 
-    The thresholds depend on the day of the application. For applications from 2027, care levels 1 to 5 begin at 15, 30, 50, 70 and 90 points. For applications up to the end of 2026 they are 12.5, 27, 47.5, 70 and 90, **even if the visit took place in 2027.**
+    The thresholds depend on the day of the application. Applications up to the end of 2026 keep the old ones, **even if the visit took place in 2027.**
+
+    - Level 1: from 15 points (until 2026: 12.5)
+    - Level 2: from 30 points (until 2026: 27)
+    - Level 3: from 50 points (until 2026: 47.5)
+    - Level 4: from 70 points
+    - Level 5: from 90 points
 
     ## 5. The individual ratings
 

@@ -25,18 +25,11 @@ from nahbei.guidance.schemas import (
 )
 from nahbei.legal_parameters.content import REVIEW_INTERVAL
 from nahbei.letters.models import LetterType
+from nahbei.providers.models import ProviderCategory
 
 MIN_WORD_COUNT, MAX_WORD_COUNT = 300, 600
 MIN_STEP_COUNT, MAX_STEP_COUNT = 4, 8
 EMERGENCY_LINK = "tel:112"
-SERVICE_CATEGORIES = {
-    "home_care",
-    "day_care",
-    "household_help",
-    "emergency_call",
-    "assistive_device",
-    "counselling",
-}
 
 LINK_TARGET_PATTERN = re.compile(r"\]\(([^)]*)\)")
 UNSUPPORTED_MARKUP_PATTERN = re.compile(r"</?[a-zA-Z!]|!\[|^\||^```", re.MULTILINE)
@@ -66,7 +59,7 @@ def read_known_references(session: Session) -> KnownReferences:
             ArticleActionKind.ASSESSMENT: {None},
             ArticleActionKind.LETTER: set(session.exec(select(LetterType.code))),
             ArticleActionKind.BENEFIT: {row.code for row in read_catalogue(session).benefits},
-            ArticleActionKind.PROVIDERS: {None, *SERVICE_CATEGORIES},
+            ArticleActionKind.PROVIDERS: {None, *ProviderCategory},
         },
     )
 
