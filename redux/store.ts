@@ -5,8 +5,9 @@ import type { EncryptedStorage } from '@/services/storage/encryptedStorage';
 import { activeProfileSlice, loadActiveProfile } from './activeProfileSlice';
 import { authSlice, type AuthState } from './authSlice';
 import { draftsSlice, loadDrafts } from './draftsSlice';
+import { loadReminderSettings, reminderSettingsSlice } from './reminderSettingsSlice';
 
-const rootReducer = combineSlices(authSlice, activeProfileSlice, draftsSlice);
+const rootReducer = combineSlices(authSlice, activeProfileSlice, draftsSlice, reminderSettingsSlice);
 
 interface ThunkDependencies {
   storage: EncryptedStorage;
@@ -21,6 +22,7 @@ export async function createStore(auth: AuthState, storage: EncryptedStorage) {
       auth,
       activeProfile: await loadActiveProfile(storage),
       drafts: await loadDrafts(storage),
+      reminderSettings: await loadReminderSettings(storage),
     },
     middleware: (getDefaultMiddleware) => getDefaultMiddleware({ thunk: { extraArgument } }),
     devTools: false,

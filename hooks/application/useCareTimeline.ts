@@ -6,7 +6,7 @@ export function getTimelineOptions(profileId: string) {
   return getCareTimelineOptions({ path: { profile_id: profileId } });
 }
 
-/** The profile's applications, newest first, with their deadlines. A guest has no `profileId`. */
-export function useCareTimeline(profileId: string | undefined) {
-  return useQuery({ ...getTimelineOptions(profileId ?? ''), enabled: profileId !== undefined });
+/** The profile's applications, newest first, with their deadlines. */
+export function useCareTimeline(profileId: string) {
+  return useQuery(getTimelineOptions(profileId));
 }

@@ -1,3 +1,4 @@
+import type { Profile } from '@/lib/profiles/profile';
 import type { CareApplicationPublic } from '@/services/api/generated/types.gen';
 
 export type CareApplication = CareApplicationPublic;
@@ -43,4 +44,19 @@ export function getLateArrivalDueOn({ deadlines }: CareApplication, today: strin
 export function isDecisionOverdue({ noticeOn, deadlines }: CareApplication, today: string): boolean {
   const dueOn = deadlines.decision?.dueOn;
   return !noticeOn && !!dueOn && dueOn < today;
+}
+
+/** True also while no level is decided, since there is nothing to record then. */
+export function isLevelInProfile(
+  { finalCareLevel }: CareApplication,
+  { careLevel }: Pick<Profile, 'careLevel'>,
+): boolean {
+  return finalCareLevel === null || careLevel === (finalCareLevel === 0 ? 'none' : String(finalCareLevel));
+}
+
+/** Whether the objection left after the last day on which it could have arrived in time. */
+export function isObjectionLate({ objectionSentOn, deadlines: { objection } }: CareApplication): boolean {
+  return (
+    !!objection && !!objectionSentOn && objectionSentOn > (objection.lateArrivalDueOn ?? objection.dueOn)
+  );
 }

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+
+import { CheckboxField } from '@/components/sheets/CheckboxField';
+import { ChoiceField } from '@/components/sheets/ChoiceField';
+import { FormSheet } from '@/components/sheets/FormSheet';
+import { Button } from '@/components/ui/Button';
+import { type StepSheetProps, useStepForm } from '@/hooks/application/useStepForm';
+import { applicationSchema, getDateInputs, SHORT_LIMIT_REASONS } from '@/lib/application/forms';
+import { getCareLevelNumber } from '@/lib/profiles/profile';
+
+import { KindField, PastDateField } from './StepFields';
+
+export function ApplicationSheet(props: StepSheetProps) {
+  const { t } = useTranslation();
+  const { application, profile, onClose } = props;
+  const hasCareLevel = getCareLevelNumber(profile.careLevel) !== null;
+  const form = useStepForm({
+    ...props,
+    step: 'application',
+    schema: applicationSchema,
+    defaultValues: {
+      ...getDateInputs(application, ['sentOn', 'receivedOn', 'needStartedOn']),
+      kind: application?.kind ?? (hasCareLevel ? 'upgrade' : 'initial'),
+      shortLimitReason: application?.shortLimitReason ?? 'none',
+      isUrgent: application?.isUrgent ?? false,
+    },
+  });
+  const { control } = form;
+
+  return (
+    <FormSheet title={t('application.form.application')} form={form} onClose={onClose}>
+      <PastDateField control={control} name="sentOn" label={t('application.form.sentOn')} />
+      <PastDateField
+        control={control}
+        name="receivedOn"
+        label={t('application.form.receivedOn')}
+        hint={t('application.form.receivedOnHint')}
+        isOptional
+      />
+      <PastDateField
+        control={control}
+        name="needStartedOn"
+        label={t('application.form.needStartedOn')}
+        hint={t('application.form.needStartedOnHint')}
+        isOptional
+      />
+      {hasCareLevel && <KindField control={control} name="kind" />}
+      <ChoiceField
+        control={control}
+        name="shortLimitReason"
+        label={t('application.form.shortLimitReason')}
+        choices={SHORT_LIMIT_REASONS.map((value) => ({
+          value,
+          label: t(`application.form.shortLimitReasons.${value}`),
+        }))}
+      />
+      <CheckboxField
+        control={control}
+        name="isUrgent"
+        label={t('application.form.isUrgent')}
+        description={t('application.form.isUrgentHint')}
+      />
+      {form.removal && <Button variant="dangerText" {...form.removal} />}
+    </FormSheet>
+  );
+}

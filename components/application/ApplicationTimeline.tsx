@@ -1,0 +1,103 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { PermissionNotice } from '@/components/reminders/PermissionNotice';
+import type { IconName } from '@/components/ui/Icon';
+import { List } from '@/components/ui/List';
+import { ListRow } from '@/components/ui/ListRow';
+import { Note } from '@/components/ui/Note';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { TimelineItem } from '@/components/ui/TimelineItem';
+import { useApplicationActions } from '@/hooks/application/useApplicationActions';
+import { useToday } from '@/hooks/useToday';
+import { type ActionId, getStageActions } from '@/lib/application/actions';
+import type { Step } from '@/lib/application/forms';
+import { type CareApplication, getStage, type Stage } from '@/lib/application/stage';
+import { getCapabilities, type Profile } from '@/lib/profiles/profile';
+
+import { CurrentStepCard } from './CurrentStepCard';
+import { RecordedSteps } from './RecordedSteps';
+import { StepSheet } from './StepSheet';
+
+const FOLLOWING_STEPS: Partial<Record<Stage, 'notice' | 'answer'>> = {
+  sent: 'notice',
+  visitScheduled: 'notice',
+  decided: 'answer',
+  objected: 'answer',
+};
+
+const ACTION_ICONS: Partial<Record<ActionId, IconName>> = {
+  compareReport: 'scale-balance',
+  prepareVisit: 'clipboard-check-outline',
+  recordNotice: 'email-open-outline',
+  recordObjection: 'calendar-check-outline',
+  findAdvice: 'phone-outline',
+  reopen: 'undo',
+};
+
+export function ApplicationTimeline({
+  profile,
+  application,
+}: {
+  profile: Profile;
+  application: CareApplication;
+}) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [openStep, setOpenStep] = useState<Step | null>(null);
+  const actions = useApplicationActions(profile.id, application, setOpenStep);
+  const { canManage } = getCapabilities(profile);
+  const stage = getStage(application, today);
+  const followingStep = FOLLOWING_STEPS[stage];
+  const furtherActions = getStageActions(application, today).further;
+
+  return (
+    <>
+      <View>
+        <RecordedSteps application={application} onEdit={canManage ? setOpenStep : undefined} />
+        <TimelineItem
+          {...(stage === 'closed'
+            ? { icon: 'flag-checkered', tint: 'primary' }
+            : { icon: 'clock-outline', status: 'current' })}
+          isLast={!followingStep}
+        >
+          <CurrentStepCard application={application} actions={canManage ? actions : undefined} />
+        </TimelineItem>
+        {followingStep && (
+          <TimelineItem icon="email-outline" isLast>
+            <Text variant="row" color="onSurfaceVariant">
+              {t(`application.timeline.${followingStep}`)}
+            </Text>
+          </TimelineItem>
+        )}
+      </View>
+      {!canManage && <Note icon="eye-outline" text={t('application.readOnly')} />}
+      {stage !== 'closed' && <PermissionNotice kind="deadline" />}
+      {canManage && furtherActions.length > 0 && (
+        <Section title={t('application.furtherActions')}>
+          <List>
+            {furtherActions.map((id) => (
+              <ListRow
+                key={id}
+                icon={ACTION_ICONS[id] ?? 'file-document-edit-outline'}
+                title={t(`application.actions.${id}.label`)}
+                subtitle={t(`application.actions.${id}.hint`)}
+                onPress={actions.handlers[id]}
+              />
+            ))}
+          </List>
+        </Section>
+      )}
+      {openStep && (
+        <StepSheet
+          step={openStep}
+          profile={profile}
+          application={application}
+          onClose={() => setOpenStep(null)}
+        />
+      )}
+    </>
+  );
+}

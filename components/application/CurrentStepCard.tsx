@@ -1,0 +1,109 @@
+import { useState } from 'react';
+import { Trans } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { LinkButton } from '@/components/ui/LinkButton';
+import { Pill } from '@/components/ui/Pill';
+import { Row, Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import type { ApplicationActions } from '@/hooks/application/useApplicationActions';
+import { useWording } from '@/hooks/application/useWording';
+import { useToday } from '@/hooks/useToday';
+import { getStageActions } from '@/lib/application/actions';
+import { type CurrentStep, getCurrentStep } from '@/lib/application/currentStep';
+import { describeRemainingDays } from '@/lib/application/explanations';
+import { type CareApplication, isDecisionOverdue } from '@/lib/application/stage';
+import { countDaysBetween } from '@/lib/dates/berlin';
+
+import { ExplanationSheet } from './ExplanationSheet';
+import { MissedObjectionOptions } from './MissedObjectionOptions';
+
+interface Props {
+  application: CareApplication;
+  /** Left out for members, who only read. */
+  actions?: ApplicationActions;
+}
+
+export function CurrentStepCard({ application, actions }: Props) {
+  const { t, formatNearDate } = useWording();
+  const today = useToday();
+  const [isExplaining, setIsExplaining] = useState(false);
+  const step = getCurrentStep(application, today);
+  const { variant, date, deadlineKind } = step;
+  const objectionDueOn = application.deadlines.objection?.dueOn;
+
+  return (
+    <Card>
+      <Stack gap="xs">
+        <StatusPill step={step} isOverdue={isDecisionOverdue(application, today)} />
+        <Text role="heading" variant="section">
+          {t(`application.stages.${variant}.title`)}
+        </Text>
+        <Text color="onSurfaceVariant">
+          <Trans
+            defaults={t(`application.stages.${variant}.text`, {
+              date: date && formatNearDate(date, { hasWeekday: true }),
+            })}
+            components={{ b: <Text variant="bodyStrong" /> }}
+          />
+        </Text>
+        {variant === 'objected' && objectionDueOn && today <= objectionDueOn && (
+          <Text color="onSurfaceVariant">
+            {t('application.arrivalCheck', { date: formatNearDate(objectionDueOn) })}
+          </Text>
+        )}
+      </Stack>
+      {(variant === 'objectionMissed' || variant === 'lateObjection') && <MissedObjectionOptions />}
+      <Stack gap="xs">
+        {actions &&
+          getStageActions(application, today).main.map((id, index) => (
+            <Button
+              key={id}
+              variant={index === 0 ? 'primary' : 'text'}
+              label={t(`application.actions.${id}.label`)}
+              isLoading={id === 'accept' && actions.isAccepting}
+              onPress={actions.handlers[id]}
+            />
+          ))}
+        {deadlineKind && (
+          <LinkButton
+            icon="help-circle-outline"
+            label={t('application.deadlines.why')}
+            onPress={() => setIsExplaining(true)}
+          />
+        )}
+      </Stack>
+      {isExplaining && deadlineKind && (
+        <ExplanationSheet
+          entry={{
+            kind: deadlineKind,
+            dueOn: application.deadlines[deadlineKind]?.dueOn ?? null,
+            application,
+          }}
+          onClose={() => setIsExplaining(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+function StatusPill({ step: { date, deadlineKind }, isOverdue }: { step: CurrentStep; isOverdue: boolean }) {
+  const { t } = useWording();
+  const today = useToday();
+  const count = date ? countDaysBetween(today, date) : -1;
+
+  function getLabel(): string | null {
+    if (count < 0) return isOverdue ? t('application.overdue') : null;
+    if (deadlineKind) return describeRemainingDays(count, t);
+    return count === 0 ? t('common.today') : t('application.daysAhead', { count });
+  }
+
+  const label = getLabel();
+  if (label === null) return null;
+  return (
+    <Row>
+      <Pill icon="calendar-clock-outline" tint="task" label={label} />
+    </Row>
+  );
+}

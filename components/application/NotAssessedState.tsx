@@ -1,0 +1,133 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { List } from '@/components/ui/List';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { TimelineItem } from '@/components/ui/TimelineItem';
+import { useCareTimeline } from '@/hooks/application/useCareTimeline';
+import { useUnsentLetters } from '@/hooks/application/useUnsentLetters';
+import { useWording } from '@/hooks/application/useWording';
+import { usePlaceholderFiller } from '@/hooks/benefits/usePlaceholderFiller';
+import { useOpenTarget } from '@/hooks/useOpenTarget';
+import { useToday } from '@/hooks/useToday';
+import { getApplyByDate } from '@/lib/application/applyBy';
+import { TIMELINE_TARGET } from '@/lib/application/targets';
+import { getCapabilities, type Profile } from '@/lib/profiles/profile';
+
+import { JoinSection } from './JoinSection';
+import { StatusHero } from './StatusHero';
+import { StepSheet } from './StepSheet';
+
+const PROCESS_STEPS = [
+  { key: 'apply', icon: 'file-document-edit-outline' },
+  { key: 'visit', icon: 'home-search-outline' },
+  { key: 'notice', icon: 'email-outline' },
+] as const;
+
+/** For a profile without a care level: how to apply, why the month's end matters, and what helps meanwhile. */
+export function NotAssessedState({ profile }: { profile: Profile }) {
+  const { t } = useWording();
+  const hasApplication = (useCareTimeline(profile.id).data?.applications.length ?? 0) > 0;
+  return (
+    <>
+      {profile.careLevel === 'applied' ? (
+        <AppliedHero profile={profile} hasApplication={hasApplication} />
+      ) : (
+        <ApplyHero profile={profile} />
+      )}
+      {!hasApplication && <JoinSection profile={profile} variant="first" />}
+      <Section title={t('application.unassessed.howTitle')} gap="md">
+        <View>
+          {PROCESS_STEPS.map(({ key, icon }, index) => (
+            <TimelineItem key={key} icon={icon} tint="primary" isLast={index === PROCESS_STEPS.length - 1}>
+              <Text variant="row">{t(`application.unassessed.how.${key}.title`)}</Text>
+              <Text variant="secondary" color="onSurfaceVariant">
+                {t(`application.unassessed.how.${key}.text`)}
+              </Text>
+            </TimelineItem>
+          ))}
+        </View>
+      </Section>
+      <ImmediateHelpSection />
+    </>
+  );
+}
+
+function ApplyHero({ profile }: { profile: Profile }) {
+  const { t, formatNearDate } = useWording();
+  const openTarget = useOpenTarget();
+  const today = useToday();
+  const letter = useUnsentLetters(profile.id)('initial_application');
+  const action = {
+    label: t(`application.unassessed.letterActions.${letter.status}`),
+    onPress: () => openTarget(letter.target),
+  };
+  return (
+    <StatusHero
+      label={t(
+        letter.status === 'ready' ? 'application.unassessed.prepared' : 'application.unassessed.label',
+      )}
+      title={t('application.unassessed.title', { date: formatNearDate(getApplyByDate(today)) })}
+      text={t('application.unassessed.text')}
+      action={getCapabilities(profile).canManage ? action : undefined}
+    />
+  );
+}
+
+function AppliedHero({ profile, hasApplication }: { profile: Profile; hasApplication: boolean }) {
+  const { t } = useWording();
+  const openTarget = useOpenTarget();
+  const [isRecording, setIsRecording] = useState(false);
+  const showTimeline = {
+    label: t('application.nextSteps.showTimeline'),
+    onPress: () => openTarget(TIMELINE_TARGET),
+  };
+  const recordDate = {
+    label: t('application.unassessed.pendingAction'),
+    onPress: () => setIsRecording(true),
+  };
+  return (
+    <>
+      <StatusHero
+        label={t('application.unassessed.label')}
+        title={t('application.unassessed.pendingTitle')}
+        text={t(hasApplication ? 'application.unassessed.runningText' : 'application.unassessed.pendingText')}
+        action={hasApplication ? showTimeline : getCapabilities(profile).canManage ? recordDate : undefined}
+      />
+      {isRecording && (
+        <StepSheet step="application" profile={profile} onClose={() => setIsRecording(false)} />
+      )}
+    </>
+  );
+}
+
+export function ImmediateHelpSection() {
+  const { t } = useWording();
+  const openTarget = useOpenTarget();
+  const dayCount = usePlaceholderFiller()('{{number:care_support_allowance_days}}');
+  const getTexts = (key: 'hospital' | 'leave' | 'counselling') => ({
+    title: t(`application.unassessed.help.${key}.title`, { dayCount }),
+    subtitle: t(`application.unassessed.help.${key}.text`),
+  });
+  return (
+    <Section title={t('application.unassessed.helpTitle')}>
+      <List>
+        <ListRow {...getTexts('hospital')} icon="hospital-building" tint="health" />
+        <ListRow
+          {...getTexts('leave')}
+          icon="briefcase-clock-outline"
+          tint="task"
+          onPress={() => openTarget({ screen: 'Main', params: { screen: 'Guidance' } })}
+        />
+        <ListRow
+          {...getTexts('counselling')}
+          icon="account-voice"
+          tint="visit"
+          onPress={() => openTarget({ screen: 'Main', params: { screen: 'Guidance' } })}
+        />
+      </List>
+    </Section>
+  );
+}

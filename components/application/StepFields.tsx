@@ -1,0 +1,29 @@
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceField } from '@/components/sheets/ChoiceField';
+import { DateField } from '@/components/sheets/DateField';
+import type { FieldBinding, FieldTexts } from '@/components/sheets/FieldFrame';
+import { useToday } from '@/hooks/useToday';
+import { APPLICATION_KINDS, CARE_LEVELS } from '@/lib/application/forms';
+
+type Props<Values extends FieldValues, Output> = FieldBinding<Values, Output> & FieldTexts;
+
+export function PastDateField<Values extends FieldValues, Output>(props: Props<Values, Output>) {
+  return <DateField {...props} maximumDate={useToday()} />;
+}
+
+export function CareLevelField<Values extends FieldValues, Output>(props: Props<Values, Output>) {
+  const { t } = useTranslation();
+  const choices = CARE_LEVELS.map((value) => ({
+    value,
+    label: value === 0 ? t('application.form.noCareLevel') : String(value),
+  }));
+  return <ChoiceField {...props} layout="chips" choices={choices} />;
+}
+
+export function KindField<Values extends FieldValues, Output>(props: FieldBinding<Values, Output>) {
+  const { t } = useTranslation();
+  const choices = APPLICATION_KINDS.map((value) => ({ value, label: t(`application.kinds.${value}`) }));
+  return <ChoiceField {...props} label={t('application.form.kind')} layout="chips" choices={choices} />;
+}

@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+
+import { type DraftForm, useDraftForm } from '@/hooks/forms/useDraftForm';
+import { useAction } from '@/hooks/useAction';
+import { useAdapters } from '@/hooks/useAdapters';
+import { useConfirm } from '@/hooks/useConfirm';
+import { isStepRemovable, STEP_REMOVALS, type Step } from '@/lib/application/forms';
+import type { CareApplication } from '@/lib/application/stage';
+import type { Profile } from '@/lib/profiles/profile';
+import type { CareApplicationChanges } from '@/services/api/generated/types.gen';
+
+import { useRecordLevel } from './useRecordLevel';
+import { useTimelineWrites } from './useTimelineWrites';
+
+export interface StepSheetProps {
+  profile: Profile;
+  /** Without one, saving creates an application. */
+  application?: CareApplication;
+  onClose: () => void;
+}
+
+interface Options<Input extends FieldValues, Output> extends StepSheetProps {
+  step: Step;
+  schema: z.ZodType<Output, Input>;
+  defaultValues: Input;
+}
+
+export interface StepRemoval {
+  label: string;
+  isLoading: boolean;
+  onPress: () => void;
+}
+
+/** The form that records or corrects one step of an application, and the removal of that step if possible. */
+export function useStepForm<Input extends FieldValues, Output extends CareApplicationChanges>({
+  profile,
+  application,
+  onClose,
+  step,
+  ...formOptions
+}: Options<Input, Output>): DraftForm<Input, Output> & { removal?: StepRemoval } {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const [newId] = useState(useAdapters().createUuid);
+  const applicationId = application?.id ?? newId;
+  const { saveApplication, deleteApplication } = useTimelineWrites(profile.id);
+  const recordLevel = useRecordLevel(profile);
+
+  const form = useDraftForm({
+    ...formOptions,
+    draftKey: `application/${profile.id}/${application?.id ?? 'new'}/${step}`,
+    async onSubmit(changes) {
+      const { applications } = await saveApplication(applicationId, changes);
+      onClose();
+      const latestDecided = applications.find(({ noticeOn }) => noticeOn);
+      const isDecision = step === 'notice' || step === 'answer';
+      if (isDecision && latestDecided?.id === applicationId) void recordLevel.run(latestDecided);
+    },
+  });
+
+  const action = step === 'application' ? 'delete' : 'remove';
+  const removeStep = useAction(async () => {
+    const isConfirmed = await confirm({
+      title: t(`application.form.${action}Confirmation.title`),
+      text: t(`application.form.${action}Confirmation.text`),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await (step === 'application'
+      ? deleteApplication(applicationId)
+      : saveApplication(applicationId, STEP_REMOVALS[step]));
+    form.discardDraft();
+    onClose();
+  });
+
+  if (!application || !isStepRemovable(application, step)) return form;
+  const removal = {
+    label: t(`application.form.${action}`),
+    isLoading: removeStep.isPending,
+    onPress: removeStep.run,
+  };
+  return { ...form, removal };
+}

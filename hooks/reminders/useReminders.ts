@@ -1,0 +1,8 @@
+import { useTimelineReminders } from '@/hooks/application/useTimelineReminders';
+import { useBenefitReminders } from '@/hooks/benefits/useBenefitReminders';
+import type { Reminder } from '@/lib/reminders/types';
+
+/** The reminders of all features, for all unarchived profiles. */
+export function useReminders(): Reminder[] {
+  return [...useTimelineReminders(), ...useBenefitReminders()];
+}

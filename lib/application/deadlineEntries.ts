@@ -1,0 +1,61 @@
+import type { CareTimeline } from '@/services/api/generated/types.gen';
+
+import { type CareApplication, getStage } from './stage';
+
+export type DeadlineKind = keyof CareApplication['deadlines'] | 'levelEnd';
+
+export interface DeadlineEntry {
+  kind: DeadlineKind;
+  /** Null while the fund's limit is suspended. */
+  dueOn: string | null;
+  application: CareApplication;
+}
+
+/** Lists the dates that matter at the application's stage, the most pressing first. */
+export function listApplicationEntries(application: CareApplication, today: string): DeadlineEntry[] {
+  const { deadlines, noticeOn, levelStartsOn, finalCareLevel } = application;
+  const stage = getStage(application, today);
+  const isAwaitingAssessment = stage === 'sent' || stage === 'visitScheduled';
+  const isOverdueOrSuspended = (deadlines.decision?.dueOn ?? '') < today;
+
+  const dueDates: [DeadlineKind, string | null | undefined | false][] = [
+    ['objection', (stage === 'decided' || stage === 'objectionMissed') && deadlines.objection?.dueOn],
+    ['courtAction', stage === 'answered' && deadlines.courtAction?.dueOn],
+    ['latePayment', deadlines.latePayment?.dueOn],
+    ['assessment', isAwaitingAssessment && deadlines.assessment?.dueOn],
+    ['assessorList', stage === 'sent' && deadlines.assessorList?.dueOn],
+    ['decision', !noticeOn && deadlines.decision?.dueOn],
+    [
+      'inactivityAction',
+      stage !== 'closed' && (!!noticeOn || isOverdueOrSuspended) && deadlines.inactivityAction?.dueOn,
+    ],
+    ['benefitStart', !levelStartsOn && finalCareLevel !== 0 && deadlines.benefitStart?.startsOn],
+  ];
+  return dueDates.flatMap(([kind, dueOn]) => (dueOn || dueOn === null ? [{ kind, dueOn, application }] : []));
+}
+
+/** The end of a time-limited level. A pending upgrade request does not lift it; a newer notice does. */
+export function findLevelEndEntry({ applications }: CareTimeline): DeadlineEntry | undefined {
+  const application = applications.find(({ noticeOn }) => noticeOn);
+  return application?.levelEndsOn
+    ? { kind: 'levelEnd', dueOn: application.levelEndsOn, application }
+    : undefined;
+}
+
+/**
+ * Lists the entries of the latest application, and the remedy periods that still run for earlier
+ * ones, since a new application replaces no objection.
+ */
+export function listTimelineEntries(timeline: CareTimeline, today: string): DeadlineEntry[] {
+  const levelEnd = findLevelEndEntry(timeline);
+  const entries = timeline.applications.flatMap((application, index) =>
+    listApplicationEntries(application, today).filter(
+      (entry) => index === 0 || isRunningRemedy(entry, today),
+    ),
+  );
+  return levelEnd ? [...entries, levelEnd] : entries;
+}
+
+function isRunningRemedy({ kind, dueOn }: DeadlineEntry, today: string): boolean {
+  return (kind === 'objection' || kind === 'courtAction') && dueOn !== null && today <= dueOn;
+}

@@ -1,0 +1,80 @@
+import { planNotifications } from '@/lib/reminders/planNotifications';
+import {
+  createApplication,
+  createDeadline,
+  createDecidedApplication,
+  createTimeline,
+} from '@/test/applicationFactories';
+
+import { listTimelineReminders } from './reminders';
+
+const listReminders = (timeline) =>
+  listTimelineReminders(timeline, { profileId: 'profile-1', today: '2027-01-10' });
+const listDueDates = (timeline) => listReminders(timeline).map(({ dueOn }) => dueOn);
+
+function listTriggers(timeline, options = {}) {
+  const planned = planNotifications(listReminders(timeline), {
+    now: new Date('2027-01-10T09:00:00Z'),
+    disabledKinds: [],
+    ...options,
+  });
+  return planned.map(({ triggerAt }) => triggerAt.toISOString());
+}
+
+test('a deadline notifies 14, 7 and 2 days ahead and on the day, at nine in Berlin', () => {
+  expect(listTriggers(createTimeline(createDecidedApplication()))).toEqual([
+    '2027-01-11T08:00:00.000Z',
+    '2027-01-18T08:00:00.000Z',
+    '2027-01-23T08:00:00.000Z',
+    '2027-01-25T08:00:00.000Z',
+  ]);
+});
+
+test('notifications stay at nine across the clock change', () => {
+  const timeline = createTimeline(createApplication({ visitOn: '2027-03-29' }));
+
+  expect(listTriggers(timeline).slice(-2)).toEqual(['2027-03-27T08:00:00.000Z', '2027-03-29T07:00:00.000Z']);
+});
+
+test('notifications in the past are left out', () => {
+  const now = new Date('2027-01-23T08:00:01Z');
+
+  expect(listTriggers(createTimeline(createDecidedApplication()), { now })).toHaveLength(1);
+});
+
+test('a kind that is switched off notifies nothing', () => {
+  expect(listTriggers(createTimeline(createDecidedApplication()), { disabledKinds: ['deadline'] })).toEqual(
+    [],
+  );
+});
+
+test.each([{ isAccepted: true }, { objectionSentOn: '2027-01-08' }])(
+  '%j ends the objection reminders',
+  (changes) => {
+    expect(listDueDates(createTimeline(createDecidedApplication(changes)))).toEqual([]);
+  },
+);
+
+test('a newer application keeps the objection reminder, which opens the earlier one', () => {
+  const timeline = createTimeline(createApplication({ id: 'newer' }), createDecidedApplication());
+
+  expect(listReminders(timeline)).toMatchObject([
+    { dueOn: '2027-01-25', target: { screen: 'CareApplication' } },
+  ]);
+});
+
+test('a time-limited level reminds while an upgrade request is pending', () => {
+  const limited = createDecidedApplication({ isAccepted: true, levelEndsOn: '2027-11-30' });
+
+  expect(listDueDates(createTimeline(createApplication({ id: 'newer' }), limited))).toEqual(['2027-11-30']);
+});
+
+test('the advice visit reminds without any application', () => {
+  const adviceVisit = {
+    lastVisitOn: null,
+    receivesCareAllowance: true,
+    deadline: createDeadline('2027-06-30'),
+  };
+
+  expect(listDueDates({ applications: [], adviceVisit })).toEqual(['2027-06-30']);
+});

@@ -1,0 +1,72 @@
+import {
+  createApplication,
+  createDecidedApplication,
+  createRemedyDeadline,
+} from '@/test/applicationFactories';
+
+import { getStageActions } from './actions';
+import { getCurrentStep } from './currentStep';
+import { parsePoints } from './forms';
+import { getStage } from './stage';
+
+const OBJECTED = { objectionSentOn: '2027-01-08' };
+const ANSWERED = {
+  ...OBJECTED,
+  answerOn: '2027-03-01',
+  deadlines: { courtAction: createRemedyDeadline('2027-04-05') },
+};
+
+test.each([
+  ['sent', '2027-01-10', createApplication()],
+  ['visitScheduled', '2027-01-10', createApplication({ visitOn: '2027-01-10' })],
+  ['visitDone', '2027-01-11', createApplication({ visitOn: '2027-01-10' })],
+  ['decided', '2027-01-25', createDecidedApplication()],
+  ['objectionMissed', '2027-01-26', createDecidedApplication()],
+  ['decidedPrivately', '2027-06-01', createDecidedApplication({ deadlines: { objection: null } })],
+  ['objected', '2027-01-26', createDecidedApplication(OBJECTED)],
+  ['answered', '2027-04-05', createDecidedApplication(ANSWERED)],
+  ['closed', '2027-04-06', createDecidedApplication(ANSWERED)],
+  ['closed', '2027-01-10', createDecidedApplication({ isAccepted: true })],
+])('the stage is %s on %s', (expected, today, application) => {
+  expect(getStage(application, today)).toBe(expected);
+});
+
+test('private insurance is offered no objection', () => {
+  const { main, further } = getStageActions(
+    createDecidedApplication({ deadlines: { objection: null } }),
+    '2027-01-10',
+  );
+
+  expect([...main, ...further]).not.toContain('writeObjection');
+});
+
+test('an accepted notice can be reopened', () => {
+  expect(getStageActions(createDecidedApplication({ isAccepted: true }), '2027-01-10').further).toContain(
+    'reopen',
+  );
+});
+
+test('a notice that arrived late can be contested after the safe date', () => {
+  const objection = createRemedyDeadline('2027-01-25', { lateArrivalDueOn: '2027-01-29' });
+
+  const step = getCurrentStep(createDecidedApplication({ deadlines: { objection } }), '2027-01-27');
+
+  expect(step).toMatchObject({ variant: 'lateArrival', date: '2027-01-29' });
+});
+
+test('an objection sent after the deadline is pointed out', () => {
+  const application = createDecidedApplication({ objectionSentOn: '2027-01-26' });
+
+  expect(getCurrentStep(application, '2027-01-26').variant).toBe('lateObjection');
+});
+
+test.each([
+  ['41,25', 41.25],
+  [' 41.25 Punkte', 41.25],
+  ['0', 0],
+  ['4125', undefined],
+  ['100,01', undefined],
+  ['viel', undefined],
+])('the points %j are read as %s', (text, expected) => {
+  expect(parsePoints(text).value).toBe(expected);
+});

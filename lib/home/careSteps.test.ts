@@ -1,0 +1,90 @@
+import {
+  createApplication,
+  createDeadline,
+  createDecidedApplication,
+  createTimeline,
+} from '@/test/applicationFactories';
+import { createProfile } from '@/test/factories';
+import { createGermanWording } from '@/test/wording';
+
+import { listCareSteps } from './careSteps';
+import { chooseNextStep } from './nextStep';
+
+const UNASSESSED = { profile: createProfile({ careLevel: 'none' }) };
+const DECIDED = { timeline: createTimeline(createDecidedApplication()) };
+const adviceVisit = {
+  lastVisitOn: null,
+  receivesCareAllowance: true,
+  deadline: createDeadline('2027-06-30'),
+};
+const stubLetter = (readyType) => (letterType) => ({
+  status: letterType === readyType ? 'ready' : 'none',
+  target: { screen: 'Letter' },
+});
+
+function findNextStep(facts) {
+  return chooseNextStep(
+    listCareSteps({
+      ...createGermanWording(),
+      profile: createProfile(),
+      timeline: createTimeline(),
+      today: '2027-01-10',
+      estimateStatus: 'none',
+      hasReportComparison: false,
+      getUnsentLetter: stubLetter(null),
+      ...facts,
+    }),
+  );
+}
+
+test.each([
+  ['startEstimate', UNASSESSED],
+  ['finishEstimate', { ...UNASSESSED, estimateStatus: 'unfinished' }],
+  ['writeApplication', { ...UNASSESSED, estimateStatus: 'finished' }],
+  ['writeApplication', { ...UNASSESSED, estimateStatus: 'unfinished', today: '2027-01-25' }],
+  [
+    'sendApplication',
+    { ...UNASSESSED, estimateStatus: 'finished', getUnsentLetter: stubLetter('initial_application') },
+  ],
+  ['recordApplication', { profile: createProfile({ careLevel: 'applied' }) }],
+  ['awaitVisit', { timeline: createTimeline(createApplication()) }],
+  ['prepareVisit', { timeline: createTimeline(createApplication({ visitOn: '2027-01-20' })) }],
+  ['awaitNotice', { timeline: createTimeline(createApplication({ visitOn: '2027-01-08' })) }],
+  [
+    'overdueDecision',
+    { timeline: createTimeline(createApplication({ deadlines: { decision: { dueOn: '2026-12-21' } } })) },
+  ],
+  ['compareReport', { ...DECIDED, estimateStatus: 'unfinished' }],
+  ['decideOnObjection', { ...DECIDED, hasReportComparison: true }],
+  ['decideOnObjection', { ...DECIDED, today: '2027-01-20' }],
+  [
+    'decideOnObjection',
+    { timeline: createTimeline(createApplication({ id: 'newer' }), createDecidedApplication()) },
+  ],
+  ['sendObjection', { ...DECIDED, getUnsentLetter: stubLetter('objection') }],
+  ['objectionMissed', { ...DECIDED, today: '2027-01-26' }],
+  ['giveReasons', { timeline: createTimeline(createDecidedApplication({ objectionSentOn: '2027-01-08' })) }],
+  ['adviceVisit', { timeline: { applications: [], adviceVisit }, today: '2027-05-15' }],
+  [undefined, { timeline: { applications: [], adviceVisit } }],
+])('the next step is %s (case %#)', (expectedId, facts) => {
+  expect(findNextStep(facts)?.id).toBe(expectedId);
+});
+
+test('the objection step counts the remaining days', () => {
+  expect(findNextStep(DECIDED).title).toBe('Bescheid prüfen: Noch 15 Tage für einen Widerspruch');
+});
+
+test('a member is led to the timeline instead of the owner’s screens', () => {
+  expect(findNextStep({ ...DECIDED, profile: createProfile({ role: 'viewer' }) }).target.screen).toBe('Main');
+});
+
+test('of two urgent steps the earlier one wins', () => {
+  const steps = [
+    { id: 'undated', priority: 'urgent' },
+    { id: 'later', priority: 'urgent', dueOn: '2027-01-25' },
+    { id: 'earlier', priority: 'urgent', dueOn: '2027-01-20' },
+    { id: 'notUrgent', priority: 'upcoming', dueOn: '2027-01-11' },
+  ];
+
+  expect(chooseNextStep(steps).id).toBe('earlier');
+});
