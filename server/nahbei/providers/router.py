@@ -5,7 +5,6 @@ from fastapi import APIRouter, Query
 
 from nahbei.accounts.dependencies import CurrentUser
 from nahbei.core.dependencies import DatabaseSession, Today
-from nahbei.core.schemas import Postcode
 from nahbei.providers import search, service
 from nahbei.providers.schemas import ProviderPage, ProviderPublic, ProviderSearch
 
@@ -25,13 +24,7 @@ def search_providers(
 
 @router.get("/{provider_id}")
 def get_provider(
-    provider_id: UUID,
-    user: CurrentUser,
-    session: DatabaseSession,
-    today: Today,
-    postcode: Postcode | None = None,
+    provider_id: UUID, user: CurrentUser, session: DatabaseSession, today: Today
 ) -> ProviderPublic:
-    """Return a provider with its offers, and its distance from `postcode`."""
-    return service.get_public_provider(
-        session, provider_id=provider_id, postcode=postcode, today=today
-    )
+    """Return a provider with its offers, without a distance."""
+    return service.get_public_provider(session, provider_id=provider_id, today=today)

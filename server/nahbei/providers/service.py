@@ -76,11 +76,9 @@ def list_public_providers(
     return sorted(providers, key=lambda provider: provider_ids.index(provider.id))
 
 
-def get_public_provider(
-    session: Session, *, provider_id: UUID, postcode: str | None, today: date
-) -> ProviderPublic:
+def get_public_provider(session: Session, *, provider_id: UUID, today: date) -> ProviderPublic:
     providers = list_public_providers(
-        session, provider_ids=[provider_id], postcode=postcode, today=today
+        session, provider_ids=[provider_id], postcode=None, today=today
     )
     if not providers:
         raise NotFoundError("provider", provider_id)
