@@ -16,6 +16,7 @@ export function createField(name: string, options: Partial<LetterField> = {}): L
     notAfter: null,
     when: {},
     isRemembered: false,
+    isAskedAgainIfEmpty: false,
     isHealthData: false,
     fields: [],
     addLabel: null,

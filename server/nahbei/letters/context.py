@@ -35,10 +35,10 @@ class Situation:
             **({"signer": "insured"} if is_own_profile else {}),
         }
 
-    def _get_application_stage(self) -> str | None:
+    def _get_application_stage(self) -> str:
         application = self.application
         if application is None:
-            return "awaiting_decision" if self.profile.care_level is CareLevel.APPLIED else None
+            return "awaiting_decision" if self.profile.care_level is CareLevel.APPLIED else "none"
         if application.notice_on is None:
             return "awaiting_decision"
         if application.is_accepted or application.answer_on:
@@ -63,10 +63,7 @@ def build_letter_context(session: Session, *, profile: CareProfile, today: date)
     ]
     return LetterContext(
         facts=situation.facts,
-        known_values={
-            **get_remembered_values(session, profile=profile),
-            **_get_application_values(situation.application),
-        },
+        known_values=_get_known_values(session, situation),
         offered_types=[definition.code for definition in offered],
         suggested_types=[
             definition.code
@@ -96,6 +93,15 @@ def is_applicable(
             for period in situation.care_level_history
         )
     return True
+
+
+def _get_known_values(session: Session, situation: Situation) -> LetterValues:
+    remembered = get_remembered_values(session, profile=situation.profile)
+    values = {**remembered, **_get_application_values(situation.application)}
+    # A reference belongs to the notice with which it was entered.
+    if values.get("noticeOn") != remembered.get("noticeOn"):
+        values.pop("noticeReference", None)
+    return values
 
 
 def _get_application_values(application: CareApplication | None) -> LetterValues:

@@ -52,5 +52,9 @@ def remember_values(
     details = session.get(LetterDetails, profile.id) or LetterDetails(
         profile_id=profile.id, values={}
     )
-    details.values = {**details.values, **remembered}
+    merged = {**details.values, **remembered}
+    for field in definition.get_fields():
+        if field.is_asked_again_if_empty and not merged.get(field.name):
+            merged.pop(field.name, None)
+    details.values = merged
     session.add(details)

@@ -78,6 +78,8 @@ class LetterField(LetterItemField):
     when: Condition = Field(default_factory=dict)
     is_remembered: bool = False
     """The answer is the default in the profile's later letters."""
+    is_asked_again_if_empty: bool = False
+    """An empty answer is not remembered, so the next letter asks once more."""
     is_health_data: bool = False
     fields: list[LetterItemField] = Field(default_factory=list)
     """The fields of each item of a list."""

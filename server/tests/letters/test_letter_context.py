@@ -12,6 +12,7 @@ import pytest
         ("initial_application", {}, True),
         ("initial_application", {"care_level": "2"}, False),
         ("upgrade_request", {"care_level": "5"}, False),
+        ("overdue_decision_reminder", {}, False),
         ("objection", {}, True),
         ("objection", {"insurance_type": "private"}, False),
         ("substitute_care_claim", {"care_level": "1"}, False),
@@ -75,3 +76,24 @@ def test_recorded_notice_fills_in_and_suggests_the_objection(owner_client, get_c
     assert context["knownValues"]["noticeOn"] == "2026-12-21"
     assert "objection" in context["suggestedTypes"]
     assert "overdue_decision_reminder" not in context["offeredTypes"]
+
+
+def test_empty_iban_is_asked_again(save_letter, get_context, profile):
+    save_letter("initial_application", iban=None)
+
+    assert "iban" not in get_context(profile)["knownValues"]
+
+
+@pytest.mark.parametrize(
+    ("notice_on", "expected_reference"), [("2026-12-21", "PV-4711"), ("2027-01-08", None)]
+)
+def test_reference_is_reused_only_for_the_same_notice(
+    notice_on, expected_reference, save_letter, owner_client, get_context, profile
+):
+    save_letter("objection")
+    owner_client.patch(
+        f"/profiles/{profile.id}/care-applications/{uuid4()}",
+        json={"noticeOn": notice_on, "decidedCareLevel": 2},
+    )
+
+    assert get_context(profile)["knownValues"].get("noticeReference") == expected_reference

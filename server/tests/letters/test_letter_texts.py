@@ -1,8 +1,12 @@
 """The wording of every letter type, as the API returns it."""
 
+from uuid import uuid4
+
 import pytest
 
 from nahbei.letters.content import read_definitions
+
+CARE_LEVELS = {"initial_application": "none", "overdue_decision_reminder": "applied"}
 
 EXPECTED_PASSAGES = {
     "initial_application": [
@@ -99,7 +103,7 @@ def get_text(response):
 
 @pytest.mark.parametrize("letter_type", [definition.code for definition in read_definitions()])
 def test_letter_contains_its_passages(letter_type, save_letter, create_profile):
-    profile = create_profile(care_level="none" if letter_type == "initial_application" else "2")
+    profile = create_profile(care_level=CARE_LEVELS.get(letter_type, "2"))
 
     text = get_text(save_letter(letter_type, profile=profile))
 
@@ -153,20 +157,30 @@ def test_template_syntax_in_an_answer_stays_text(save_letter):
     assert "Hausarztpraxis: {{ 7 * 7 }} {% raw %}" in get_text(response)
 
 
-def test_reminder_claims_no_payment_during_the_suspension(save_letter):
-    text = get_text(save_letter("overdue_decision_reminder", receivedOn="2026-11-30"))
+@pytest.fixture
+def write_reminder(save_letter, create_profile, owner_client):
+    """Returns the reminder's text for a profile whose application arrived on `received_on`."""
+
+    def write(received_on, *, is_urgent=False, **profile_fields):
+        profile = create_profile(**profile_fields)
+        path = f"/profiles/{profile.id}/care-applications/{uuid4()}"
+        owner_client.patch(path, json={"sentOn": received_on})
+        changes = {"receivedOn": received_on, "isUrgent": is_urgent}
+        return get_text(save_letter("overdue_decision_reminder", profile=profile, **changes))
+
+    return write
+
+
+def test_reminder_claims_no_payment_during_the_suspension(write_reminder):
+    text = write_reminder("2026-11-30")
 
     assert "Bitte um Auskunft zum Stand" in text
     assert "€" not in text
 
 
-def test_urgent_reminder_claims_the_payment_during_the_suspension(save_letter):
-    response = save_letter("overdue_decision_reminder", receivedOn="2026-11-30", isUrgent=True)
-
-    assert "für 1 begonnene Woche 70,00 €" in get_text(response)
+def test_urgent_reminder_claims_the_payment_during_the_suspension(write_reminder):
+    assert "für 1 begonnene Woche 70,00 €" in write_reminder("2026-11-30", is_urgent=True)
 
 
-def test_reminder_claims_no_payment_for_a_home_resident_with_level_2(save_letter, create_profile):
-    profile = create_profile(care_level="2", living_situation="facility")
-
-    assert "€" not in get_text(save_letter("overdue_decision_reminder", profile=profile))
+def test_reminder_claims_no_payment_for_a_home_resident_with_level_2(write_reminder):
+    assert "€" not in write_reminder("2026-11-02", care_level="2", living_situation="facility")

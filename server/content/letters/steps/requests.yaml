@@ -10,6 +10,7 @@
     - name: iban
       kind: iban
       isOptional: true
+      isAskedAgainIfEmpty: true
       label: { de: IBAN, en: IBAN }
       help: { de: Steht auf der Bankkarte und auf dem Kontoauszug, en: On the bank card and on the bank statement }
     - name: accountHolder
@@ -27,6 +28,7 @@
       kind: date
       dateRange: past
       notBefore: birthDate
+      isRemembered: true
       label: { de: Datum des Bescheids, en: Date of the notice }
       help:
         de: Steht oben rechts auf dem Bescheid. Gemeint ist nicht der Tag, an dem er ankam.

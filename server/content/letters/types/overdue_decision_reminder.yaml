@@ -9,8 +9,8 @@ title: { de: Nach dem Stand fragen, en: Ask about the decision }
 summary: { de: Wenn die Entscheidung auf sich warten lässt, en: When the decision is slow to come }
 requires: { applicationStage: [awaiting_decision] }
 notApplicable:
-  de: Dieser Brief passt nur, solange ein Antrag auf die Entscheidung wartet.
-  en: This letter fits only while an application is waiting for its decision.
+  de: Dieser Brief passt nur, solange ein Antrag auf die Entscheidung wartet. Tragen Sie den Antrag zuerst unter „Pflegegrad“ ein.
+  en: This letter fits only while an application is waiting for its decision. Record the application under “Care level” first.
 suggestedWhen: { applicationStage: [awaiting_decision] }
 calculation: decision_delay
 
