@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 
 import type { Comparison } from '@/lib/assessment/comparison';
 import type { Estimate } from '@/lib/assessment/estimate';
@@ -46,7 +46,7 @@ export function useObjectionReasons({ profileId, rules, estimate, comparison }: 
     const soughtCareLevel = comparison.isSpecialNeedDisputed
       ? rules.ruleSet.careLevelThresholds.length
       : bestOutcome.careLevel;
-    navigation.dispatch(CommonActions.navigate('Letter', {
+    navigation.navigate('Letter', {
       profileId,
       letterType: 'objection_reasons',
       prefill: {
@@ -55,6 +55,6 @@ export function useObjectionReasons({ profileId, rules, estimate, comparison }: 
         soughtCareLevel: String(soughtCareLevel),
         differences: [...listSpecialNeedRows(), ...differences],
       },
-    }));
+    });
   };
 }

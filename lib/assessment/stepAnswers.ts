@@ -47,12 +47,12 @@ export function answerStepAsUnknown(step: ResolvedStep, answers: Answers): Answe
   ) {
     return setCondition(answers, criterion.condition, 'unknown');
   }
-  return setAnswer(answers, criterion.number, module.isChecklist ? 'unknown_frequency' : 'unknown');
+  return setAnswer(answers, criterion.number, module.checklist ? 'unknown_frequency' : 'unknown');
 }
 
 /** "No help needed here" is offered on a module's first question, while it would overwrite no stated need. */
 export function canSkipModule(step: ResolvedStep, answers: Answers): boolean {
-  if (step.kind !== 'criterion' || step.module.isChecklist) return false;
+  if (step.kind !== 'criterion' || step.module.checklist) return false;
   const [firstCriterion, ...otherCriteria] = step.module.criteria;
   return step.criterion === firstCriterion && otherCriteria.every(({ number }) => !answers.criteria[number]);
 }

@@ -38,7 +38,7 @@ test('the short questionnaire always gives the level of all 64 answers', () => {
 });
 
 test('postponing never widens the range of levels that unknown answers give', () => {
-  const choiceNumbers = listCriteria(rules.modules.filter((module) => !module.isChecklist)).map(
+  const choiceNumbers = listCriteria(rules.modules.filter((module) => !module.checklist)).map(
     ({ number }) => number,
   );
 

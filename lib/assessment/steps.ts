@@ -13,7 +13,7 @@ export type Step =
 export type QuestionScope = 'decisive' | 'all';
 
 function createStep(module: AssessmentModule, criterion: Criterion, answers: Answers): Step {
-  return module.isChecklist && !isHelpNeeded(answers.criteria[criterion.number])
+  return module.checklist && !isHelpNeeded(answers.criteria[criterion.number])
     ? { kind: 'checklist', moduleNumber: module.number }
     : { kind: 'criterion', moduleNumber: module.number, criterionNumber: criterion.number };
 }

@@ -18,13 +18,14 @@ import { useFormat } from '@/hooks/useFormat';
 import { compareWithReport, type Difference, type Report } from '@/lib/assessment/comparison';
 import type { Estimate } from '@/lib/assessment/estimate';
 import type { Rules } from '@/lib/assessment/types';
+import type { Profile } from '@/lib/profiles/profile';
 
 import { ExampleNote } from '../ExampleNote';
 import { DifferenceRow } from './DifferenceRow';
 import { ResultCards } from './ResultCards';
 
 interface Props {
-  profileId: string;
+  profile: Profile;
   rules: Rules;
   estimate: Estimate;
   report: Report;
@@ -33,7 +34,7 @@ interface Props {
   onEdit: () => void;
 }
 
-export function ComparisonResult({ profileId, rules, estimate, report, notices, onSaveNote, onEdit }: Props) {
+export function ComparisonResult({ profile, rules, estimate, report, notices, onSaveNote, onEdit }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { localize, formatNumber } = useFormat();
@@ -41,7 +42,9 @@ export function ComparisonResult({ profileId, rules, estimate, report, notices, 
   const [isExpanded, setIsExpanded] = useState(false);
   const comparison = compareWithReport(rules, estimate.answers, report);
   const { decisiveOutcome, bestOutcome, otherDifferences, isSpecialNeedDisputed } = comparison;
-  const openObjectionReasons = useObjectionReasons({ profileId, rules, estimate, comparison });
+  const openObjectionReasons = useObjectionReasons({ profileId: profile.id, rules, estimate, comparison });
+  const hasGrounds = decisiveOutcome !== null || isSpecialNeedDisputed;
+  const isPrivatelyInsured = profile.insuranceType === 'private';
 
   function describeFinding(): { title: string; description: string } {
     if (decisiveOutcome) {
@@ -73,7 +76,7 @@ export function ComparisonResult({ profileId, rules, estimate, report, notices, 
             title={localize(title)}
             text={estimate.notes[number]}
             addLabel={t('assessment.example.addShort')}
-            draftKey={getExampleDraftKey(profileId, estimate.id, number)}
+            draftKey={getExampleDraftKey(profile.id, estimate.id, number)}
             onSave={(text) => onSaveNote(number, text)}
           />
         )}
@@ -85,7 +88,7 @@ export function ComparisonResult({ profileId, rules, estimate, report, notices, 
     <Screen
       title={t('assessment.comparison.title')}
       footer={
-        decisiveOutcome || isSpecialNeedDisputed ? (
+        hasGrounds && !isPrivatelyInsured ? (
           <Button
             label={t('assessment.comparison.result.writeReasons')}
             trailingIcon="arrow-right"
@@ -120,6 +123,9 @@ export function ComparisonResult({ profileId, rules, estimate, report, notices, 
       </Section>
       {decisiveOutcome && otherDifferences.some(({ scoreGain }) => scoreGain < 0) && (
         <Notice text={t('assessment.comparison.result.reportHigher')} />
+      )}
+      {hasGrounds && isPrivatelyInsured && (
+        <Notice tint="visit" text={t('assessment.comparison.result.privateInsurance')} />
       )}
       <Note
         icon="scale-balance"

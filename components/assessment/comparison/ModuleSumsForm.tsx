@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { GlossaryLink } from '@/components/guidance/GlossaryLink';
 import { TextField } from '@/components/sheets/TextField';
 import { Button } from '@/components/ui/Button';
 import { Heading } from '@/components/ui/Heading';
@@ -70,10 +71,11 @@ export function ModuleSumsForm({ profileId, rules, draftKey, moduleSums, onSubmi
           />
         );
       })}
+      <GlossaryLink code="weighted_points" />
       <LinkButton
         icon="email-outline"
         label={t('assessment.comparison.sums.noReport')}
-        onPress={() => navigation.navigate('Main', { screen: 'Entitlements', params: { segment: 'letters' } })}
+        onPress={() => navigation.navigate('Letter', { profileId, letterType: 'assessment_report_request' })}
       />
     </Screen>
   );

@@ -112,7 +112,7 @@ export function ReportComparison({ instrument, profile, application }: Props) {
 
   return (
     <ComparisonResult
-      profileId={profile.id}
+      profile={profile}
       rules={rules}
       estimate={estimate}
       report={report}

@@ -29,11 +29,14 @@ export function SumsMismatchNotice({ ruleSet, moduleSums, decision, onEdit }: Pr
     reportLevel: formatLevel(careLevel),
     noticeLevel: formatLevel(noticeLevel),
   });
+  const advice = t(
+    `assessment.comparison.mismatch.${careLevel > noticeLevel ? 'objectionAdvice' : 'advice'}`,
+  );
   return (
     <Notice
       icon="alert-outline"
       title={t('assessment.comparison.mismatch.title')}
-      text={`${finding} ${t('assessment.comparison.mismatch.advice')}`}
+      text={`${finding} ${advice}`}
       action={{ label: t('assessment.comparison.mismatch.action'), onPress: onEdit }}
     />
   );

@@ -15,7 +15,8 @@ export function ChecklistQuestion({
   onChange,
 }: QuestionProps & { module: AssessmentModule }) {
   const { localize } = useFormat();
-  const question = useAssessmentTexts().formatQuestion(module, person);
+  const { formatQuestion } = useAssessmentTexts();
+  const question = module.checklist ? formatQuestion(module.checklist, person) : localize(module.title);
   return (
     <>
       <Heading title={question} description={localize(module.hint)} />

@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { Heading } from '@/components/ui/Heading';
 import { Note } from '@/components/ui/Note';
@@ -19,6 +21,7 @@ interface Props extends QuestionProps {
 
 export function CriterionQuestion({ module, criterion, ...questionProps }: Props) {
   const { person, answers, onChange } = questionProps;
+  const { t } = useTranslation();
   const { localize } = useFormat();
   const question = useAssessmentTexts().formatQuestion(criterion, person);
   const hint = localize(criterion.hint);
@@ -37,7 +40,10 @@ export function CriterionQuestion({ module, criterion, ...questionProps }: Props
             )
           }
         />
-        <Note icon="lightbulb-on-outline" text={localize(criterion.example)} />
+        <Note
+          icon="lightbulb-on-outline"
+          text={`${localize(criterion.example)} ${t('assessment.frequency.hint')}`}
+        />
       </>
     );
   }
@@ -51,7 +57,7 @@ export function CriterionQuestion({ module, criterion, ...questionProps }: Props
     <ChoiceGroup
       label={question}
       // Ticking the item on the checklist has already ruled out the first option.
-      choices={module.isChecklist ? choices.slice(1) : choices}
+      choices={module.checklist ? choices.slice(1) : choices}
       value={typeof answer === 'number' ? answer : null}
       onChange={(optionIndex) => onChange(setAnswer(answers, criterion.number, optionIndex))}
     />

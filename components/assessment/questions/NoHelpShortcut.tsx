@@ -1,28 +1,44 @@
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/ui/Notice';
-import { useAssessmentTexts } from '@/hooks/assessment/useAssessmentTexts';
+import { Icon } from '@/components/ui/Icon';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { radius, spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
-import type { AssessmentModule, Person } from '@/lib/assessment/types';
+import { createThemedStyles } from '@/hooks/useTheme';
+import type { AssessmentModule } from '@/lib/assessment/types';
 
-interface Props {
-  module: AssessmentModule;
-  person: Person;
-  onPress: () => void;
-}
-
-/** Says what a module covers, and offers to answer all of it with "no help needed". */
-export function NoHelpShortcut({ module, person, onPress }: Props) {
+/** Says what a module covers, and answers all of it with "no help needed". */
+export function NoHelpShortcut({ module, onPress }: { module: AssessmentModule; onPress: () => void }) {
   const { t } = useTranslation();
   const { localize } = useFormat();
-  const { formatQuestion } = useAssessmentTexts();
+  const styles = useStyles();
   return (
-    <Notice
-      icon="fast-forward-outline"
-      tint="primary"
-      title={formatQuestion(module, person)}
-      text={localize(module.hint)}
-      action={{ label: t('assessment.question.noHelpNeeded'), onPress }}
-    />
+    <Touchable onPress={() => onPress()} style={styles.shortcut}>
+      <Stack gap="xs" style={styles.texts}>
+        <Text variant="bodyStrong" color="primary">
+          {t('assessment.question.noHelpNeeded')}
+        </Text>
+        <Text variant="secondary" color="onSurfaceVariant">
+          {localize(module.hint)}
+        </Text>
+      </Stack>
+      <Icon name="chevron-double-right" color="primary" />
+    </Touchable>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  shortcut: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.answer,
+    borderWidth: 1,
+    borderColor: colors.primary,
+  },
+  texts: { flex: 1 },
+}));

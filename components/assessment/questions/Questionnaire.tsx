@@ -95,7 +95,6 @@ export function Questionnaire({
       {canSkipModule(step, answers) && (
         <NoHelpShortcut
           module={module}
-          person={person}
           onPress={() => advance(setNoHelpNeeded(answers, module), skipModule)}
         />
       )}

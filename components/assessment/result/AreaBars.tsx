@@ -28,7 +28,9 @@ export function AreaBars({ rules, score }: { rules: Rules; score: Score }) {
                 {module ? localize(module.title) : t('assessment.result.cognitionAndBehavior')}
               </Text>
               <Text variant="secondary" color="onSurfaceVariant">
-                {t('assessment.result.areaPoints', { points: formatRange(points), max: maxPoints })}
+                {points.max - points.min === maxPoints
+                  ? t('assessment.result.areaOpen')
+                  : t('assessment.result.areaPoints', { points: formatRange(points), max: maxPoints })}
               </Text>
             </Row>
             <ProgressBar fraction={points.min / maxPoints} />

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CareLevelBenefitsRow } from '@/components/benefits/CareLevelBenefitsRow';
 import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
@@ -83,6 +84,9 @@ export function EstimateResult({ profile, rules, estimate, editor }: Props) {
       )}
       <AreaBars rules={rules} score={score} />
       <List>
+        {score.careLevel.min > 0 && (
+          <CareLevelBenefitsRow careLevel={score.careLevel.min} profileId={profile?.id} />
+        )}
         <ListRow
           icon="format-list-checks"
           tint="visit"

@@ -34,13 +34,13 @@ export function ResultAction({ profile, careLevel }: { profile: Profile | undefi
     if (officialLevel === null) {
       return [
         t('assessment.result.apply'),
-        { screen: 'Main', params: { screen: 'Entitlements', params: { segment: 'letters' } } },
+        { screen: 'Letter', params: { profileId, letterType: 'initial_application' } },
       ];
     }
     return careLevel.min > officialLevel
       ? [
           t('assessment.result.upgrade'),
-          { screen: 'Main', params: { screen: 'Entitlements', params: { segment: 'letters' } } },
+          { screen: 'Letter', params: { profileId, letterType: 'upgrade_request' } },
         ]
       : [t('common.done'), { screen: 'Main' }];
   }

@@ -4,9 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ChoiceGroup, type Choice } from '@/components/ui/ChoiceGroup';
-import { Heading } from '@/components/ui/Heading';
-import { List } from '@/components/ui/List';
-import { ListRow } from '@/components/ui/ListRow';
 import { Note } from '@/components/ui/Note';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -18,6 +15,7 @@ import { inferSubject, type Subject } from '@/lib/assessment/subject';
 import type { RuleSet } from '@/lib/assessment/types';
 import type { Profile } from '@/lib/profiles/profile';
 
+import { IntroductionHero } from './IntroductionHero';
 import { RuleSetChoice } from './RuleSetChoice';
 
 interface Props {
@@ -50,7 +48,7 @@ export function Introduction({ profile, ruleSets, onStart }: Props) {
       title={t('assessment.title')}
       footer={
         subject === 'young_child' ? (
-          <Button label={t('assessment.intro.childAction')} onPress={() => navigation.goBack()} />
+          <Button label={t('assessment.intro.childAction')} onPress={() => navigation.navigate('Help')} />
         ) : (
           <Button
             label={t('assessment.intro.start')}
@@ -60,7 +58,7 @@ export function Introduction({ profile, ruleSets, onStart }: Props) {
         )
       }
     >
-      <Heading title={t('assessment.intro.title')} description={t('assessment.intro.description')} />
+      <IntroductionHero />
       {knownSubject === null && (
         <Section title={t('assessment.intro.subject')} gap="sm">
           <ChoiceGroup
@@ -82,19 +80,6 @@ export function Introduction({ profile, ruleSets, onStart }: Props) {
       ) : (
         <>
           <RuleSetChoice ruleSets={ruleSets} value={ruleSet} onChange={setChosenRuleSet} />
-          <List>
-            <ListRow
-              icon="clock-fast"
-              title={t('assessment.intro.duration')}
-              subtitle={t('assessment.intro.durationText')}
-            />
-            <ListRow
-              icon="help-circle-outline"
-              tint="visit"
-              title={t('assessment.intro.unknown')}
-              subtitle={t('assessment.intro.unknownText')}
-            />
-          </List>
           <Note
             icon="shield-lock-outline"
             text={t(profile ? 'assessment.intro.profilePrivacy' : 'assessment.intro.guestPrivacy')}

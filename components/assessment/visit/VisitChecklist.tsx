@@ -2,13 +2,18 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { Section } from '@/components/ui/Section';
+import { useOpenApplication } from '@/hooks/assessment/useOpenApplication';
 import { useDraft } from '@/hooks/forms/useDraft';
 
 const ITEMS = ['companion', 'diary', 'medication', 'reports', 'aids', 'careRecords'] as const;
 
 export function VisitChecklist({ profileId }: { profileId: string }) {
   const { t } = useTranslation();
-  const { draft: doneItems = [], saveDraft } = useDraft<string[]>(`visitChecklist/${profileId}`);
+  // Each application has its own visit, so a later one starts with an empty list.
+  const applicationId = useOpenApplication(profileId)?.id ?? 'none';
+  const { draft: doneItems = [], saveDraft } = useDraft<string[]>(
+    `visitChecklist/${profileId}/${applicationId}`,
+  );
 
   function toggleItem(item: string) {
     void saveDraft(

@@ -16,6 +16,8 @@ export const reportComparison = {
     level: 'Sie ergeben {{points}} Punkte: {{reportLevel}}. Im Bescheid steht: {{noticeLevel}}.',
     points: 'Sie ergeben {{points}} Punkte, im Bescheid stehen {{noticePoints}}.',
     advice: 'Bitte prüfen Sie die Zahlen. Stimmen sie, fragen Sie die Pflegekasse, wie sie gerechnet hat.',
+    objectionAdvice:
+      'Bitte prüfen Sie die Zahlen. Stimmen sie, ist der Bescheid wohl zu niedrig: Wenden Sie sich innerhalb der Frist schriftlich an die Pflegekasse.',
     action: 'Summen prüfen',
   },
   module: {
@@ -40,7 +42,7 @@ export const reportComparison = {
       'Selbst wenn überall Ihre höhere Bewertung gilt, sind es {{points}} Punkte. Das reicht für keinen höheren Pflegegrad.',
     noDifferences: 'Wir finden keine Unterschiede',
     noDifferencesText:
-      'Aus Ihren Antworten ergibt sich kein Grund für einen Widerspruch. Wird später mehr Hilfe nötig, können Sie eine Höherstufung beantragen.',
+      'Nach Ihren Eingaben bewertet das Gutachten die Fragen wie Sie. Wird später mehr Hilfe nötig, können Sie eine Höherstufung beantragen.',
     specialNeedTitle: 'Besondere Bedarfskonstellation',
     specialNeedText:
       'Nach Ihren Angaben sind beide Arme und beide Beine nicht zu gebrauchen. Dann ist Pflegegrad 5 auch mit weniger Punkten möglich.',
@@ -49,6 +51,8 @@ export const reportComparison = {
     others_one: 'Ein weiterer Unterschied',
     others_other: '{{count}} weitere Unterschiede',
     change: 'Laut Gutachten: {{report}}. Ihre Antwort: {{own}}.',
+    privateInsurance:
+      'Bei einer privaten Versicherung gibt es keinen förmlichen Widerspruch. Bitten Sie schriftlich um eine neue Prüfung, und nennen Sie diese Fragen.',
     edit: 'Eingaben ändern',
     writeReasons: 'Begründung schreiben',
   },

@@ -15,7 +15,7 @@ export const visitPreparation = {
     diary: 'Ein bis zwei Wochen Tagebuch',
     diaryText: 'Wobei war Hilfe nötig, auch nachts?',
     medication: 'Medikamentenplan',
-    medicationText: 'Den aktuellen Plan druckt die Hausarztpraxis aus',
+    medicationText: 'Gibt es in der Hausarztpraxis',
     reports: 'Arzt- und Klinikberichte',
     reportsText: 'Besonders der letzte Entlassungsbrief',
     aids: 'Hilfsmittel',

@@ -1,6 +1,6 @@
+import type { assessment as de } from '../de/assessment';
 import { reportComparison } from './reportComparison';
 import { visitPreparation } from './visitPreparation';
-import type { assessment as de } from '../de/assessment';
 
 export const assessment: typeof de = {
   errors: {
@@ -22,18 +22,16 @@ export const assessment: typeof de = {
   intro: {
     title: 'Which care level can you expect?',
     description: 'The same questions as at the assessment, in plain words.',
-    duration: 'Only what is needed',
-    durationText: 'Usually about 30 questions. You can pause at any time.',
-    unknown: '"I don\'t know" is always fine',
-    unknownText: 'The result is then a range.',
+    duration: 'About 30 questions',
+    pause: 'Pause any time',
     guestPrivacy: 'Without an account your answers stay on this phone.',
     profilePrivacy: 'Only you see the answers, not your care circle.',
-    subject: 'Who is this about?',
+    subject: 'Who are you answering for?',
     subjectOther: 'Someone aged {{age}} or over',
-    subjectSelf: 'Me',
+    subjectSelf: 'Myself',
     subjectChild: 'A child under {{age}}',
     applicationDate: 'When was the application made?',
-    applicationDateHint: 'The date decides which points table applies.',
+    applicationDateHint: 'It decides the points table.',
     currentRules: 'Not yet, or since {{date}}',
     earlierRules: 'Up to {{date}}',
     start: 'Start',
@@ -64,7 +62,7 @@ export const assessment: typeof de = {
     unknown: "I don't know",
     noneApplies: 'None of these',
     previous: 'Previous question',
-    noHelpNeeded: 'No help needed here',
+    noHelpNeeded: 'No help needed in this whole area',
   },
   frequency: {
     perDay: 'Per day',
@@ -73,6 +71,7 @@ export const assessment: typeof de = {
     perDayCount: '{{times}} × a day',
     perWeekCount: '{{times}} × a week',
     perMonthCount: '{{times}} × a month',
+    hint: 'Count each instance of help in one line only.',
     none: 'Not needed, or without help',
   },
   answer: {
@@ -91,7 +90,8 @@ export const assessment: typeof de = {
     title: 'Your estimate',
     expected: 'Expected',
     nextLevel: 'Care level {{level}} starts at {{threshold}}.',
-    specialNeed: 'Because of the special need constellation, whatever the points.',
+    specialNeed:
+      'Without the use of arms and legs the points do not matter ("besondere Bedarfskonstellation").',
     rulesFrom: 'Under the rules for applications from {{date}}.',
     rulesUntil: 'Under the rules for applications up to {{date}}.',
     fundDecides: 'The care fund makes the decision.',
@@ -99,8 +99,9 @@ export const assessment: typeof de = {
       'Source: {{source}}. As of {{date}}. The need for help must be expected to last at least six months.',
     breakdown: 'How this adds up',
     cognitionAndBehavior: 'Thinking and behaviour',
+    areaOpen: 'Still open',
     areaPoints: '{{points}} of {{max}}',
-    protectedTitle: 'Care level {{level}} stays in place',
+    protectedTitle: 'Care level {{level}} still applies',
     protectedText:
       'This estimate does not change the notice. Nor can the 2027 tables alone take away a level that was granted earlier.',
     noLevelText: 'Your answers do not yet reach a care level. You can still apply, and it costs nothing.',

@@ -17,6 +17,8 @@ export const reportComparison: typeof de = {
     level: 'They give {{points}} points: {{reportLevel}}. The notice says: {{noticeLevel}}.',
     points: 'They give {{points}} points, but the notice says {{noticePoints}}.',
     advice: 'Please check the figures. If they are right, ask the care fund how it calculated.',
+    objectionAdvice:
+      'Please check the figures. If they are right, the notice is probably too low: write to the care fund before the deadline.',
     action: 'Check the sums',
   },
   module: {
@@ -41,7 +43,7 @@ export const reportComparison: typeof de = {
       'Even if your higher rating applies everywhere, that makes {{points}} points, which is not enough for a higher level.',
     noDifferences: 'We found no differences',
     noDifferencesText:
-      'Your answers give no reason to object. If more help is needed later, you can request a higher level.',
+      'By your entries the report rates the questions as you do. If more help is needed later, you can request a higher level.',
     specialNeedTitle: 'Special need constellation',
     specialNeedText:
       'You said that neither arms nor legs can be used. Care level 5 is then possible with fewer points.',
@@ -50,6 +52,8 @@ export const reportComparison: typeof de = {
     others_one: 'One more difference',
     others_other: '{{count}} more differences',
     change: 'In the report: {{report}}. Your answer: {{own}}.',
+    privateInsurance:
+      'Private insurance has no formal objection. Ask in writing for a review, and name these questions.',
     edit: 'Change your entries',
     writeReasons: 'Write the reasons',
   },

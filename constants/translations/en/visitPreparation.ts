@@ -17,7 +17,7 @@ export const visitPreparation: typeof de = {
     diary: 'A diary of one or two weeks',
     diaryText: 'Where was help needed, at night too?',
     medication: 'Medication plan',
-    medicationText: 'The GP can print the current plan',
+    medicationText: 'The GP can print it',
     reports: "Doctors' and hospital reports",
     reportsText: 'Above all the latest discharge letter',
     aids: 'Aids',

@@ -73,10 +73,13 @@ class RuleSetPublic(ApiModel):
     frequency_scales: list[FrequencyScale]
 
 
-class QuestionTexts(ApiModel):
-    official_label: str
+class AssessmentQuestion(ApiModel):
     question: LocalizedText = Field(description="`{name}` stands for the person in need of care.")
     self_question: LocalizedText
+
+
+class QuestionTexts(AssessmentQuestion):
+    official_label: str
     hint: LocalizedText
 
 
@@ -124,11 +127,13 @@ class AssessmentCondition(QuestionTexts):
     )
 
 
-class AssessmentModulePublic(QuestionTexts):
+class AssessmentModulePublic(ApiModel):
     number: ModuleNumber
     position: ModuleNumber = Field(description="The module's position in the questionnaire.")
+    official_label: str
     title: LocalizedText
-    is_checklist: bool
+    hint: LocalizedText
+    checklist: AssessmentQuestion | None = Field(description="Set if it is asked as a checklist.")
     conditions: list[AssessmentCondition]
     criteria: list[Criterion]
 

@@ -2,15 +2,13 @@ number: 1
 position: 1
 officialLabel: Mobilität
 title: {de: Beweglichkeit, en: Mobility}
-question: {de: 'Braucht {name} Hilfe beim Bewegen?', en: 'Does {name} need help moving around?'}
-selfQuestion: {de: 'Brauchen Sie Hilfe beim Bewegen?', en: 'Do you need help moving around?'}
 hint: {de: 'Umdrehen im Bett, Sitzen, Aufstehen, Gehen in der Wohnung und Treppen.', en: 'Turning in bed, sitting, getting up, walking indoors and stairs.'}
-isChecklist: false
+checklist: null
 conditions:
   - code: special_need
     officialLabel: Besondere Bedarfskonstellation
-    question: {de: 'Kann {name} weder Arme noch Beine gebrauchen?', en: 'Has {name} lost the use of both arms and both legs?'}
-    selfQuestion: {de: 'Können Sie weder Arme noch Beine gebrauchen?', en: 'Have you lost the use of both arms and both legs?'}
+    question: {de: 'Hat {name} den Gebrauch beider Arme und Beine verloren?', en: 'Has {name} lost the use of both arms and both legs?'}
+    selfQuestion: {de: 'Haben Sie den Gebrauch beider Arme und Beine verloren?', en: 'Have you lost the use of both arms and both legs?'}
     hint: {de: Dieser seltene Fall wird besonders berücksichtigt., en: This rare case gets special consideration.}
     yesExample: {de: 'Greifen, Stehen und Gehen sind auch mit Hilfsmitteln unmöglich', en: 'Grasping, standing and walking are impossible, even with aids'}
     noExample: {de: Mindestens ein Arm oder ein Bein ist noch zu gebrauchen, en: At least one arm or leg can still be used}
@@ -20,9 +18,9 @@ criteria:
     kind: choice
     officialLabel: Positionswechsel im Bett
     title: {de: Umdrehen im Bett, en: Turning in bed}
-    question: {de: 'Wie kommt {name} beim Umdrehen und Aufrichten im Bett zurecht?', en: 'How does {name} manage turning over and sitting up in bed?'}
-    selfQuestion: {de: 'Wie kommen Sie beim Umdrehen und Aufrichten im Bett zurecht?', en: 'How do you manage turning over and sitting up in bed?'}
-    hint: {de: 'Es geht um Drehen und Aufrichten, noch nicht ums Aufstehen.', en: 'This is about turning and sitting up, not yet getting out of bed.'}
+    question: {de: 'Wie gut kann {name} sich im Bett umdrehen?', en: 'How well can {name} turn over in bed?'}
+    selfQuestion: {de: 'Wie gut können Sie sich im Bett umdrehen?', en: 'How well can you turn over in bed?'}
+    hint: {de: Das Aufrichten gehört dazu., en: Sitting up is part of it.}
     options:
       - points: 0
         officialLabel: selbständig

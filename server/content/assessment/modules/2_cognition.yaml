@@ -2,10 +2,8 @@ number: 2
 position: 6
 officialLabel: Kognitive und kommunikative Fähigkeiten
 title: {de: Denken und Sprechen, en: Thinking and talking}
-question: {de: 'Hat {name} Schwierigkeiten beim Denken oder Verstehen?', en: 'Does {name} have trouble thinking or understanding?'}
-selfQuestion: {de: 'Haben Sie Schwierigkeiten beim Denken oder Verstehen?', en: 'Do you have trouble thinking or understanding?'}
 hint: {de: 'Erinnern, sich zurechtfinden, entscheiden, Gefahren erkennen, verstehen und sich mitteilen.', en: 'Remembering, finding the way, deciding, spotting danger, understanding and communicating.'}
-isChecklist: false
+checklist: null
 conditions: []
 criteria:
   - number: '2.1'

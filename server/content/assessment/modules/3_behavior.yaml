@@ -2,10 +2,10 @@ number: 3
 position: 3
 officialLabel: Verhaltensweisen und psychische Problemlagen
 title: {de: Verhalten und Stimmung, en: Behaviour and mood}
-question: {de: 'Was davon erlebt oder zeigt {name}?', en: 'Which of these does {name} experience?'}
-selfQuestion: {de: 'Was davon kennen Sie von sich?', en: 'Which of these do you experience?'}
 hint: {de: 'Wählen Sie, was mindestens alle zwei Wochen vorkommt und wobei jemand helfen muss.', en: Choose what happens at least every two weeks and needs someone's help.}
-isChecklist: true
+checklist:
+  question: {de: 'Was davon erlebt oder zeigt {name}?', en: 'Which of these does {name} experience?'}
+  selfQuestion: {de: 'Was davon kennen Sie von sich?', en: 'Which of these do you experience?'}
 conditions: []
 criteria:
   - number: '3.1'

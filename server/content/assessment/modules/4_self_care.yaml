@@ -2,10 +2,8 @@ number: 4
 position: 4
 officialLabel: Selbstversorgung
 title: {de: Selbstversorgung, en: Self-care}
-question: {de: 'Braucht {name} Hilfe bei Körperpflege oder Essen?', en: 'Does {name} need help with personal care or eating?'}
-selfQuestion: {de: 'Brauchen Sie Hilfe bei Körperpflege oder Essen?', en: 'Do you need help with personal care or eating?'}
 hint: {de: 'Waschen, Duschen, Anziehen, Essen, Trinken, Toilette, Inkontinenz und Sonde.', en: 'Washing, showering, dressing, eating, drinking, the toilet, incontinence and tube feeding.'}
-isChecklist: false
+checklist: null
 conditions:
   - code: urinary_incontinence
     officialLabel: Überwiegende oder vollständige Harninkontinenz oder künstliche Harnableitung
@@ -28,8 +26,8 @@ criteria:
     kind: choice
     officialLabel: Waschen des vorderen Oberkörpers
     title: {de: Oberkörper waschen, en: Washing the upper body}
-    question: {de: 'Wie kommt {name} beim Waschen des Oberkörpers zurecht?', en: 'How does {name} manage washing the upper body?'}
-    selfQuestion: {de: 'Wie kommen Sie beim Waschen des Oberkörpers zurecht?', en: 'How do you manage washing the upper body?'}
+    question: {de: 'Wie gut kann {name} den Oberkörper waschen?', en: 'How does {name} manage washing the upper body?'}
+    selfQuestion: {de: 'Wie gut können Sie den Oberkörper waschen?', en: 'How do you manage washing the upper body?'}
     hint: {de: 'Gesicht, Hände, Arme, Achseln und Brust.', en: 'Face, hands, arms, armpits and chest.'}
     options:
       - points: 0

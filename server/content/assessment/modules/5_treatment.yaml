@@ -2,10 +2,10 @@ number: 5
 position: 2
 officialLabel: Bewältigung von und selbständiger Umgang mit krankheits- oder therapiebedingten Anforderungen und Belastungen
 title: {de: Umgang mit Krankheit, en: Managing illness}
-question: {de: 'Wobei braucht {name} Hilfe?', en: 'What does {name} need help with?'}
-selfQuestion: {de: 'Wobei brauchen Sie Hilfe?', en: 'What do you need help with?'}
 hint: {de: 'Wählen Sie, was ärztlich angeordnet ist, mindestens sechs Monate dauert und nicht allein geht.', en: 'Choose what a doctor has ordered, lasts at least six months and needs someone''s help.'}
-isChecklist: true
+checklist:
+  question: {de: 'Wobei braucht {name} Hilfe?', en: 'What does {name} need help with?'}
+  selfQuestion: {de: 'Wobei brauchen Sie Hilfe?', en: 'What do you need help with?'}
 conditions: []
 criteria:
   - number: '5.1'

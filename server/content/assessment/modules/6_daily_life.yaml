@@ -2,10 +2,8 @@ number: 6
 position: 5
 officialLabel: Gestaltung des Alltagslebens und sozialer Kontakte
 title: {de: Alltag und Kontakte, en: Daily life and contacts}
-question: {de: 'Braucht {name} Hilfe, um den Alltag zu gestalten?', en: 'Does {name} need help organising daily life?'}
-selfQuestion: {de: 'Brauchen Sie Hilfe, um den Alltag zu gestalten?', en: 'Do you need help organising daily life?'}
 hint: {de: 'Den Tag einteilen, schlafen, sich beschäftigen, planen und Kontakte halten.', en: 'Structuring the day, sleeping, keeping occupied, planning and staying in touch.'}
-isChecklist: false
+checklist: null
 conditions: []
 criteria:
   - number: '6.1'
