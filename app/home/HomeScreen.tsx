@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { TabProps } from '@/app/navigation/types';
 import { VerificationNotice } from '@/components/account/VerificationNotice';
+import { RecommendedArticleSection } from '@/components/guidance/RecommendedArticleSection';
 import { HomeHero } from '@/components/home/HomeHero';
 import { HomeTiles } from '@/components/home/HomeTiles';
 import { Avatar } from '@/components/ui/Avatar';
@@ -12,8 +13,6 @@ import { size } from '@/constants/theme';
 import { useMe } from '@/hooks/account/useMe';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
-import { getBerlinTime } from '@/lib/dates/berlin';
-import { getPartOfDay } from '@/lib/home/greeting';
 import { getCapabilities } from '@/lib/profiles/profile';
 
 export function HomeScreen({ profile }: TabProps) {
@@ -25,7 +24,7 @@ export function HomeScreen({ profile }: TabProps) {
 
   return (
     <TabScreen
-      title={t(`home.greeting.${getPartOfDay(getBerlinTime(new Date()))}`, { name: userName })}
+      title={t('home.greeting', { name: userName })}
       titleVariant="section"
       subtitle={formatDate(today, 'weekdayDayMonth')}
       leading={
@@ -37,6 +36,7 @@ export function HomeScreen({ profile }: TabProps) {
       <HomeHero profile={profile} />
       {getCapabilities(profile).canManage && <HomeTiles profile={profile} />}
       <VerificationNotice />
+      <RecommendedArticleSection profile={profile} />
     </TabScreen>
   );
 }

@@ -43,6 +43,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             onPress={() => navigation.navigate('Profiles')}
           />
           <ListRow
+            icon="bell-outline"
+            tint="task"
+            title={t('application.reminders.title')}
+            subtitle={t('settings.notificationsDescription')}
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
+          <ListRow
             icon="translate"
             tint="visit"
             title={t('settings.language')}
@@ -53,6 +60,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       </Section>
       <Section title={t('settings.about')}>
         <List>
+          <ListRow
+            icon="phone-outline"
+            tint="health"
+            title={t('guidance.help.title')}
+            onPress={() => navigation.navigate('Help')}
+          />
           {LEGAL_PAGES.map((page) => (
             <ListRow
               key={page}

@@ -36,6 +36,12 @@ function listTiles({ id: profileId, careLevel }: Profile): Tile[] {
           ? { screen: 'Letter', params: { profileId, letterType: 'initial_application' } }
           : { screen: 'Main', params: { screen: 'Entitlements', params: { segment: 'letters' } } },
     },
+    {
+      name: 'providers',
+      icon: 'hand-heart-outline',
+      tint: 'health',
+      target: { screen: 'Main', params: { screen: 'Providers' } },
+    },
   ];
 }
 

@@ -1,9 +1,5 @@
 export const home = {
-  greeting: {
-    morning: 'Guten Morgen, {{name}}',
-    day: 'Guten Tag, {{name}}',
-    evening: 'Guten Abend, {{name}}',
-  },
+  greeting: 'Guten Tag, {{name}}',
   nextStep: 'Ihr nächster Schritt',
   tiles: {
     estimate: 'Pflegegrad einschätzen',

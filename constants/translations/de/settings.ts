@@ -1,14 +1,13 @@
 export const settings = {
   title: 'Einstellungen',
   editName: 'Namen ändern',
-  notifications: 'Erinnerungen',
-  notificationsDescription: 'Fristen, Termine und Mitteilungen',
+  notificationsDescription: 'Erinnerungen an Fristen und Termine',
   app: 'Konto und App',
   privacy: 'Ihre Daten',
   privacyDescription: 'Einwilligungen, Export, Konto löschen',
   language: 'Sprache',
   languageNote: 'Briefe an die Pflegekasse sind immer auf Deutsch.',
-  about: 'Über Nahbei',
+  about: 'Hilfe und Rechtliches',
   signOut: 'Abmelden',
   signOutTitle: 'Von diesem Handy abmelden?',
   signOutText:

@@ -3,14 +3,13 @@ import type { settings as de } from '../de/settings';
 export const settings: typeof de = {
   title: 'Settings',
   editName: 'Change name',
-  notifications: 'Reminders',
-  notificationsDescription: 'Deadlines, appointments and messages',
+  notificationsDescription: 'Reminders of deadlines and appointments',
   app: 'Account and app',
   privacy: 'Your data',
   privacyDescription: 'Consents, export, delete account',
   language: 'Language',
   languageNote: 'Letters to the care fund are always in German.',
-  about: 'About Nahbei',
+  about: 'Help and legal',
   signOut: 'Sign out',
   signOutTitle: 'Sign out of this phone?',
   signOutText:
