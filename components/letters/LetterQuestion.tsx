@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { GlossaryLink } from '@/components/guidance/GlossaryLink';
 import { Button } from '@/components/ui/Button';
 import { Heading } from '@/components/ui/Heading';
 import { Notice } from '@/components/ui/Notice';
@@ -71,6 +72,7 @@ export function LetterQuestion({ profile, letterType, flow, flowStep, onCancelEd
               <LetterInput key={field.name} control={control} name={field.name} field={field} texts={texts} />
             ),
           )}
+        {step.glossaryCode && <GlossaryLink code={step.glossaryCode} />}
       </>
     ),
   };

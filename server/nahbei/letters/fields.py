@@ -92,6 +92,8 @@ class LetterStep(ApiModel):
     self_title: LocalizedText | None = None
     """Replaces `title` when the profile is the user's own."""
     help: LocalizedText | None = None
+    glossary_code: str | None = None
+    """A term of the glossary that the step offers to explain."""
     when: Condition = Field(default_factory=dict)
     skip_when_known: bool = False
     """All answers are remembered, and the app leaves the step out once it has them."""

@@ -20,15 +20,10 @@ TEXT_WIDTH = PAGE_WIDTH - LEFT_MARGIN - RIGHT_MARGIN
 NUMBERED_PAGE_ID = "numbered"
 
 
-def create_frame(*, left: float, top: float, width: float, height: float) -> Frame:
-    """Return a frame without padding. `top` is measured from the upper edge of the page."""
-    return Frame(left, PAGE_HEIGHT - top - height, width, height, 0, 0, 0, 0)
-
-
 def create_text_frame(*, top: float = TOP_MARGIN) -> Frame:
-    """Return the frame from `top` down to the bottom margin."""
+    """Return the frame from `top`, measured from the page's upper edge, to the bottom margin."""
     height = PAGE_HEIGHT - top - BOTTOM_MARGIN
-    return create_frame(left=LEFT_MARGIN, top=top, width=TEXT_WIDTH, height=height)
+    return Frame(LEFT_MARGIN, BOTTOM_MARGIN, TEXT_WIDTH, height, 0, 0, 0, 0)
 
 
 def _draw_page_number(canvas: Canvas, document: BaseDocTemplate) -> None:

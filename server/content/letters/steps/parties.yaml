@@ -62,6 +62,7 @@
       help: { de: Für Rückfragen der Pflegekasse, en: In case the care fund has questions }
 
 - id: insurance
+  glossaryCode: civil_service_aid
   skipWhenKnown: true
   title: { de: "Wie ist {name} versichert?", en: "How is {name} insured?" }
   selfTitle: { de: Wie sind Sie versichert?, en: How are you insured? }
@@ -98,6 +99,7 @@
         en: This state aid is mainly for civil servants, also in retirement, and their families.
 
 - id: fund
+  glossaryCode: care_fund
   skipWhenKnown: true
   title: { de: An welche Pflegekasse geht der Brief?, en: Which care fund is the letter for? }
   help:

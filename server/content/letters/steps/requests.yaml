@@ -22,6 +22,7 @@
         en: Fill this in only if it is not the insured person's
 
 - id: notice
+  glossaryCode: decision_notice
   title: { de: Um welchen Bescheid geht es?, en: Which notice is this about? }
   fields:
     - name: noticeOn

@@ -19,6 +19,7 @@ traps:
 
 steps:
   - id: assignee
+    glossaryCode: assignment
     title: { de: Wer soll direkt abrechnen?, en: Who should bill directly? }
     help: { de: Die Angaben stehen in der Abtretungserklärung des Anbieters., en: The details are in the provider's assignment form. }
     fields:

@@ -49,6 +49,7 @@ steps:
               - { value: day_night_care, label: { de: Tages- oder Nachtpflege, en: Day or night care } }
               - { value: short_term_care, label: { de: Kurzzeitpflege, en: Short-term care } }
   - id: conversion
+    glossaryCode: in_kind_conversion
     when: { careLevel: ["2", "3", "4", "5"] }
     title: { de: "Und wenn der Betrag nicht reicht?", en: And if the amount is not enough? }
     help:
