@@ -1,8 +1,8 @@
+import { captureScreen } from './support/captureScreen';
 import { test } from '../e2e/support/fixtures';
 import { goOffline } from '../e2e/support/network';
 import { signIn } from '../e2e/support/signIn';
 import { createEmailAddress } from '../e2e/support/testApi';
-import { captureScreen } from './support/captureScreen';
 
 const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
 
