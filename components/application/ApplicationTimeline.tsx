@@ -28,6 +28,8 @@ const FOLLOWING_STEPS: Partial<Record<Stage, 'notice' | 'answer'>> = {
   objected: 'answer',
 };
 
+const STAGES_WITHOUT_REMINDERS: Stage[] = ['decidedPrivately', 'objectionMissed', 'closed'];
+
 const ACTION_ICONS: Partial<Record<ActionId, IconName>> = {
   compareReport: 'scale-balance',
   prepareVisit: 'clipboard-check-outline',
@@ -74,7 +76,7 @@ export function ApplicationTimeline({
         )}
       </View>
       {!canManage && <Note icon="eye-outline" text={t('application.readOnly')} />}
-      {stage !== 'closed' && <PermissionNotice kind="deadline" />}
+      {!STAGES_WITHOUT_REMINDERS.includes(stage) && <PermissionNotice kind="deadline" />}
       {canManage && furtherActions.length > 0 && (
         <Section title={t('application.furtherActions')}>
           <List>

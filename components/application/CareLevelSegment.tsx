@@ -1,4 +1,5 @@
 import { EstimatesSection } from '@/components/assessment/EstimatesSection';
+import { GlossaryLink } from '@/components/guidance/GlossaryLink';
 import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
 import { Note } from '@/components/ui/Note';
@@ -63,6 +64,7 @@ function CareLevelOverview({ profile, timeline }: { profile: Profile; timeline: 
       {latest?.noticeOn && <JoinSection profile={profile} variant="further" />}
       {earlier.length > 0 && <EarlierApplications profileId={profile.id} applications={earlier} />}
       <Stack gap="xs">
+        <GlossaryLink code={latest?.noticeOn ? 'objection' : 'care_fund'} />
         <Note icon="scale-balance" text={t('application.disclaimer')} />
       </Stack>
     </>

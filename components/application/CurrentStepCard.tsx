@@ -13,7 +13,7 @@ import { useToday } from '@/hooks/useToday';
 import { getStageActions } from '@/lib/application/actions';
 import { type CurrentStep, getCurrentStep } from '@/lib/application/currentStep';
 import { describeRemainingDays } from '@/lib/application/explanations';
-import { type CareApplication, isDecisionOverdue } from '@/lib/application/stage';
+import type { CareApplication } from '@/lib/application/stage';
 import { countDaysBetween } from '@/lib/dates/berlin';
 
 import { ExplanationSheet } from './ExplanationSheet';
@@ -36,7 +36,7 @@ export function CurrentStepCard({ application, actions }: Props) {
   return (
     <Card>
       <Stack gap="xs">
-        <StatusPill step={step} isOverdue={isDecisionOverdue(application, today)} />
+        <StatusPill step={step} />
         <Text role="heading" variant="section">
           {t(`application.stages.${variant}.title`)}
         </Text>
@@ -53,19 +53,6 @@ export function CurrentStepCard({ application, actions }: Props) {
             {t('application.arrivalCheck', { date: formatNearDate(objectionDueOn) })}
           </Text>
         )}
-      </Stack>
-      {(variant === 'objectionMissed' || variant === 'lateObjection') && <MissedObjectionOptions />}
-      <Stack gap="xs">
-        {actions &&
-          getStageActions(application, today).main.map((id, index) => (
-            <Button
-              key={id}
-              variant={index === 0 ? 'primary' : 'text'}
-              label={t(`application.actions.${id}.label`)}
-              isLoading={id === 'accept' && actions.isAccepting}
-              onPress={actions.handlers[id]}
-            />
-          ))}
         {deadlineKind && (
           <LinkButton
             icon="help-circle-outline"
@@ -74,6 +61,20 @@ export function CurrentStepCard({ application, actions }: Props) {
           />
         )}
       </Stack>
+      {(variant === 'objectionMissed' || variant === 'lateObjection') && <MissedObjectionOptions />}
+      {actions && (
+        <Stack gap="xs">
+          {getStageActions(application, today).main.map((id, index) => (
+            <Button
+              key={id}
+              variant={index === 0 ? 'primary' : 'text'}
+              label={t(`application.actions.${id}.label`)}
+              isLoading={id === 'accept' && actions.isAccepting}
+              onPress={actions.handlers[id]}
+            />
+          ))}
+        </Stack>
+      )}
       {isExplaining && deadlineKind && (
         <ExplanationSheet
           entry={{
@@ -88,13 +89,13 @@ export function CurrentStepCard({ application, actions }: Props) {
   );
 }
 
-function StatusPill({ step: { date, deadlineKind }, isOverdue }: { step: CurrentStep; isOverdue: boolean }) {
+function StatusPill({ step: { variant, date, deadlineKind } }: { step: CurrentStep }) {
   const { t } = useWording();
   const today = useToday();
   const count = date ? countDaysBetween(today, date) : -1;
 
   function getLabel(): string | null {
-    if (count < 0) return isOverdue ? t('application.overdue') : null;
+    if (count < 0) return variant === 'overdue' ? t('application.overdue') : null;
     if (deadlineKind) return describeRemainingDays(count, t);
     return count === 0 ? t('common.today') : t('application.daysAhead', { count });
   }

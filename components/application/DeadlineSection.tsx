@@ -30,7 +30,7 @@ export function DeadlineSection({ entries, lastRow }: { entries: DeadlineEntry[]
 
   if (entries.length === 0 && !lastRow) return null;
   return (
-    <Section title={t('application.deadlines.title')} description={t('application.deadlines.hint')}>
+    <Section title={t('application.deadlines.title')}>
       <List>
         {entries.map((entry) => (
           <ListRow

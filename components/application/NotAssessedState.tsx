@@ -119,13 +119,13 @@ export function ImmediateHelpSection() {
           {...getTexts('leave')}
           icon="briefcase-clock-outline"
           tint="task"
-          onPress={() => openTarget({ screen: 'Main', params: { screen: 'Guidance' } })}
+          onPress={() => openTarget({ screen: 'Article', params: { slug: 'leave-from-work' } })}
         />
         <ListRow
           {...getTexts('counselling')}
           icon="account-voice"
           tint="visit"
-          onPress={() => openTarget({ screen: 'Main', params: { screen: 'Guidance' } })}
+          onPress={() => openTarget({ screen: 'Help' })}
         />
       </List>
     </Section>

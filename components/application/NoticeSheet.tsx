@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GlossaryLink } from '@/components/guidance/GlossaryLink';
 import { CheckboxField } from '@/components/sheets/CheckboxField';
 import { DateField } from '@/components/sheets/DateField';
 import { FormSheet } from '@/components/sheets/FormSheet';
@@ -82,12 +83,15 @@ export function NoticeSheet(props: StepSheetProps) {
             isOptional
           />
           {profile.insuranceType !== 'private' && (
-            <CheckboxField
-              control={control}
-              name="hasRemedyInstruction"
-              label={t('application.form.hasRemedyInstruction')}
-              description={t('application.form.hasRemedyInstructionHint')}
-            />
+            <>
+              <CheckboxField
+                control={control}
+                name="hasRemedyInstruction"
+                label={t('application.form.hasRemedyInstruction')}
+                description={t('application.form.hasRemedyInstructionHint')}
+              />
+              <GlossaryLink code="remedy_instruction" />
+            </>
           )}
         </>
       ) : (

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { TimelineItem } from '@/components/ui/TimelineItem';
 import { Touchable } from '@/components/ui/Touchable';
@@ -30,12 +31,17 @@ export function RecordedSteps({ application, onEdit }: Props) {
   return useRecordedSteps(application).map(({ step, title, details }) => {
     const summary = details.filter(Boolean).join(' · ');
     const texts = (
-      <View style={styles.texts}>
-        <Text variant="row">{title}</Text>
+      <>
+        <Row>
+          <Text variant="row" style={styles.title}>
+            {title}
+          </Text>
+          {onEdit && <Icon name="pencil-outline" size={size.smallIcon} color="onSurfaceVariant" />}
+        </Row>
         <Text variant="secondary" color="onSurfaceVariant">
           {summary}
         </Text>
-      </View>
+      </>
     );
     return (
       <TimelineItem key={step} status="done">
@@ -46,7 +52,6 @@ export function RecordedSteps({ application, onEdit }: Props) {
             style={styles.row}
           >
             {texts}
-            <Icon name="pencil-outline" size={size.smallIcon} color="onSurfaceVariant" />
           </Touchable>
         ) : (
           <View style={styles.row}>{texts}</View>
@@ -120,6 +125,6 @@ function useRecordedSteps(application: CareApplication): RecordedStep[] {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm, minHeight: size.touchTarget, marginBottom: -spacing.xs },
-  texts: { flex: 1, gap: 2 },
+  row: { gap: 2, minHeight: size.touchTarget, marginBottom: -spacing.xs },
+  title: { flex: 1 },
 });

@@ -51,7 +51,7 @@ export function useApplicationActions(
       reapply: openLetter('initial_application'),
       prepareVisit: () => openTarget({ screen: 'VisitPreparation', params: { profileId } }),
       compareReport: () => openTarget({ screen: 'ReportComparison', params: { profileId, applicationId } }),
-      findAdvice: () => openTarget({ screen: 'Main', params: { screen: 'Guidance' } }),
+      findAdvice: () => openTarget({ screen: 'Help' }),
       showBenefits: () => openTarget(BENEFITS_TARGET),
       accept: accept.run,
       reopen: reopen.run,

@@ -31,7 +31,9 @@ export function getStageActions(application: CareApplication, today: string): St
 
   switch (getStage(application, today)) {
     case 'sent':
-      return { main: ['recordVisit', 'prepareVisit'], further: ['recordNotice', 'remindFund'] };
+      return isDecisionOverdue(application, today)
+        ? { main: ['remindFund', 'recordVisit'], further: ['recordNotice', 'prepareVisit'] }
+        : { main: ['recordVisit', 'prepareVisit'], further: ['recordNotice', 'remindFund'] };
     case 'visitScheduled':
       return { main: ['prepareVisit', 'changeVisit'], further: ['recordNotice', ...claimPayment] };
     case 'visitDone':

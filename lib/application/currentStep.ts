@@ -1,11 +1,18 @@
-import { type CareApplication, getLateArrivalDueOn, getStage, isObjectionLate, type Stage } from './stage';
+import {
+  type CareApplication,
+  getLateArrivalDueOn,
+  getStage,
+  isDecisionOverdue,
+  isObjectionLate,
+  type Stage,
+} from './stage';
 
 export interface CurrentStep {
   /** Selects the title and text. */
-  variant: Stage | 'lateArrival' | 'lateObjection' | 'reasonsSent' | 'refused';
+  variant: Stage | 'overdue' | 'lateArrival' | 'lateObjection' | 'reasonsSent' | 'refused';
   date?: string | null;
   /** The deadline that `date` comes from. */
-  deadlineKind?: 'objection' | 'courtAction';
+  deadlineKind?: 'decision' | 'objection' | 'courtAction';
 }
 
 /** Describes what the timeline's card says at the application's stage. */
@@ -15,6 +22,8 @@ export function getCurrentStep(application: CareApplication, today: string): Cur
   const lateArrivalDueOn = getLateArrivalDueOn(application, today);
 
   if (stage === 'visitScheduled') return { variant: stage, date: application.visitOn };
+  if (isDecisionOverdue(application, today))
+    return { variant: 'overdue', date: application.deadlines.decision?.dueOn, deadlineKind: 'decision' };
   if (stage === 'objectionMissed' && lateArrivalDueOn)
     return { ...objection, variant: 'lateArrival', date: lateArrivalDueOn };
   if (stage === 'decided' || stage === 'objectionMissed') return { ...objection, variant: stage };

@@ -16,7 +16,8 @@ export function listApplicationEntries(application: CareApplication, today: stri
   const { deadlines, noticeOn, levelStartsOn, finalCareLevel } = application;
   const stage = getStage(application, today);
   const isAwaitingAssessment = stage === 'sent' || stage === 'visitScheduled';
-  const isOverdueOrSuspended = (deadlines.decision?.dueOn ?? '') < today;
+  // A suspended decision has no due date, so the fund's longest remaining limit marks a long wait.
+  const isWaitLong = (deadlines.decision?.dueOn ?? deadlines.assessorList?.dueOn ?? today) < today;
 
   const dueDates: [DeadlineKind, string | null | undefined | false][] = [
     ['objection', (stage === 'decided' || stage === 'objectionMissed') && deadlines.objection?.dueOn],
@@ -27,7 +28,7 @@ export function listApplicationEntries(application: CareApplication, today: stri
     ['decision', !noticeOn && deadlines.decision?.dueOn],
     [
       'inactivityAction',
-      stage !== 'closed' && (!!noticeOn || isOverdueOrSuspended) && deadlines.inactivityAction?.dueOn,
+      stage !== 'closed' && (!!noticeOn || isWaitLong) && deadlines.inactivityAction?.dueOn,
     ],
     ['benefitStart', !levelStartsOn && finalCareLevel !== 0 && deadlines.benefitStart?.startsOn],
   ];

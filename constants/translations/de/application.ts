@@ -139,6 +139,10 @@ export const application = {
       title: 'Warten auf den Bescheid',
       text: 'Tragen Sie den Bescheid gleich ein, wenn er kommt. Heben Sie auch den Umschlag auf.',
     },
+    overdue: {
+      title: 'Die Entscheidung ist fällig',
+      text: 'Die Frist der Kasse endete am <b>{{date}}</b>. Fragen Sie schriftlich nach, woran es liegt.',
+    },
     decided: {
       title: 'Passt der Bescheid?',
       text: 'Ein Widerspruch muss bis <b>{{date}}</b> bei der Kasse sein. Die Begründung darf später folgen.',
@@ -189,7 +193,7 @@ export const application = {
     },
     reinstatement: {
       title: 'Ohne Schuld verpasst?',
-      text: 'Holen Sie den Widerspruch binnen {{monthCount}} Monat nach, sobald Sie wieder können. Nennen Sie den Grund und bitten Sie um Wiedereinsetzung.',
+      text: 'Sobald Sie wieder können, haben Sie {{monthCount}} Monat für den Widerspruch. Nennen Sie den Grund und bitten Sie um Wiedereinsetzung.',
     },
     notice: {
       title: 'Kam der Brief spät, oder fehlt die Belehrung?',
@@ -306,7 +310,7 @@ export const application = {
     noticeOn: 'Datum des Bescheids',
     noticeOnHint: 'Es steht oben auf dem Brief der Kasse.',
     careLevel: 'Welcher Pflegegrad steht darin?',
-    noCareLevel: 'Keiner',
+    noCareLevel: 'Keiner, abgelehnt',
     decidedPoints: 'Gesamtpunkte im Gutachten',
     hasRemedyInstruction: 'Der Bescheid erklärt den Widerspruch',
     hasRemedyInstructionHint:

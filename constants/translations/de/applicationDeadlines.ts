@@ -1,6 +1,5 @@
 export const deadlines = {
   title: 'Fristen und Daten',
-  hint: 'Tippen Sie auf eine Zeile, um zu sehen, wie wir rechnen.',
   why: 'Warum dieses Datum?',
   suspended: 'Zurzeit ohne feste Frist',
   workingDays:
@@ -87,7 +86,7 @@ export const deadlines = {
   },
   adviceVisit: {
     title: 'Beratungsbesuch',
-    date: 'Bei Pflegegeld Pflicht bis {{date}}',
+    date: 'Bis {{date}}, bei Pflegegeld',
     optional: 'Für Sie freiwillig',
     why: 'Wer Pflegegeld bekommt, muss sich einmal im Halbjahr beraten lassen. Das nächste offene Halbjahr endet am {{date}}. Sonst kann die Kasse das Pflegegeld kürzen.',
     how: 'Der Besuch ist kostenlos. Vereinbaren Sie ihn mit einem Pflegedienst oder einer anerkannten Beratungsstelle. Bei Kombinationsleistung fragen Sie die Kasse, ob er Pflicht ist.',

@@ -137,6 +137,10 @@ export const application: typeof de = {
       title: 'Waiting for the notice',
       text: 'Record the notice as soon as it arrives. Keep the envelope too.',
     },
+    overdue: {
+      title: 'The decision is due',
+      text: 'The fund’s limit ended on <b>{{date}}</b>. Ask in writing what is holding it up.',
+    },
     decided: {
       title: 'Is the notice right?',
       text: 'An objection must reach the fund by <b>{{date}}</b>. The reasons can follow later.',
@@ -304,7 +308,7 @@ export const application: typeof de = {
     noticeOn: 'Date of the notice',
     noticeOnHint: 'It is at the top of the fund’s letter.',
     careLevel: 'Which care level does it give?',
-    noCareLevel: 'None',
+    noCareLevel: 'None, refused',
     decidedPoints: 'Total points in the report',
     hasRemedyInstruction: 'The notice explains how to object',
     hasRemedyInstructionHint:

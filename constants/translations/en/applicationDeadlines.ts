@@ -2,7 +2,6 @@ import type { deadlines as de } from '../de/applicationDeadlines';
 
 export const deadlines: typeof de = {
   title: 'Deadlines and dates',
-  hint: 'Tap a row to see how we count.',
   why: 'Why this date?',
   suspended: 'No fixed deadline at present',
   workingDays:
@@ -87,7 +86,7 @@ export const deadlines: typeof de = {
   },
   adviceVisit: {
     title: 'Advice visit',
-    date: 'Compulsory with care allowance, by {{date}}',
+    date: 'By {{date}}, with care allowance',
     optional: 'Optional for you',
     why: 'Anyone who gets the care allowance (Pflegegeld) must have an advice visit once every half-year. The next open half-year ends on {{date}}. Otherwise the fund can cut the allowance.',
     how: 'The visit is free. Arrange it with a care service or a recognised advice centre. With the combination benefit, ask the fund whether it is compulsory.',
