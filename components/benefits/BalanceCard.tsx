@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -6,6 +7,7 @@ import { Row, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import type { Balance } from '@/lib/benefits/budgets';
+import { ALLOWANCE_CODE } from '@/lib/benefits/rules';
 
 interface Props {
   balance: Balance;
@@ -21,7 +23,7 @@ export function BalanceCard({ balance, parts, onPress }: Props) {
   return (
     <Card onPress={onPress}>
       <Stack gap="sm">
-        <Row isWrapping style={{ justifyContent: 'space-between' }}>
+        <Row isWrapping style={styles.header}>
           <Text variant="row">{localize(balance.benefit.name)}</Text>
           <Text variant="button" color="primary">
             {t('benefits.budgets.remaining', { amount: formatEuro(balance.remainingCents) })}
@@ -35,6 +37,9 @@ export function BalanceCard({ balance, parts, onPress }: Props) {
           })}
         </Text>
       </Stack>
+      {balance.benefit.reducedCode === ALLOWANCE_CODE && (
+        <Text variant="secondaryStrong">{t('benefits.budgets.reducesAllowance')}</Text>
+      )}
       {cappedParts.map(({ benefit, remainingCents, relativeRemainingCents }) => (
         <Stack key={benefit.code} gap="xs">
           <Text variant="secondaryStrong">
@@ -50,3 +55,5 @@ export function BalanceCard({ balance, parts, onPress }: Props) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ header: { justifyContent: 'space-between' } });

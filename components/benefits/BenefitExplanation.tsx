@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { GlossaryLink } from '@/components/guidance/GlossaryLink';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
@@ -20,7 +21,10 @@ export function BenefitExplanation({ benefit }: { benefit: Benefit }) {
 
   return (
     <>
-      <Text variant="reading">{getText(benefit.description)}</Text>
+      <View>
+        <Text variant="reading">{getText(benefit.description)}</Text>
+        <GlossaryLink code={benefit.code} />
+      </View>
       <Section title={t('benefits.detail.howTo')} gap="sm">
         <Card>
           {benefit.howTo.map((step, index) => (

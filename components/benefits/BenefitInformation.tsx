@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { Heading } from '@/components/ui/Heading';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useBenefitTexts } from '@/hooks/benefits/useBenefitTexts';
@@ -35,14 +36,13 @@ export function BenefitInformation({ benefit, entitlements, profile, careLevel, 
 
   return (
     <Screen title={localize(benefit.name)} isRefreshable>
-      <BenefitHero
-        benefit={benefit}
-        amountCents={isObtainable ? entitlement.amountCents : null}
-        careLevel={careLevel}
-      />
-      {!entitlement && <Notice text={levelText} />}
-      {entitlement?.eligibility === 'ineligible' && (
-        <Notice text={getReasonText(benefit, entitlement.reason)} />
+      {isObtainable ? (
+        <BenefitHero benefit={benefit} amountCents={entitlement.amountCents} careLevel={careLevel} />
+      ) : (
+        <>
+          <Heading title={benefit.officialName} />
+          <Notice text={entitlement ? getReasonText(benefit, entitlement.reason) : levelText} />
+        </>
       )}
       {entitlement?.eligibility === 'unknown' && profile && (
         <MissingFactNotice profile={profile} benefit={benefit} fact={entitlement.missingFact} />

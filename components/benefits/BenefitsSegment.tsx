@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { NotAssessedState } from '@/components/application/NotAssessedState';
 import { Pill } from '@/components/ui/Pill';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { useBenefitTrackings } from '@/hooks/benefits/useBenefitTracking';
@@ -28,6 +29,7 @@ export function BenefitsSegment({ profile }: { profile: Profile }) {
   const query = useEntitlements(profile);
   return (
     <>
+      {getCareLevelNumber(profile.careLevel) === null && <NotAssessedState profile={profile} />}
       <QueryBoundary query={query}>
         {(entitlements) => <BenefitOverview profile={profile} entitlements={entitlements} />}
       </QueryBoundary>

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { size, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { formatEuroInput } from '@/lib/benefits/expenseForm';
+import { formatEuro } from '@/lib/format/formatters';
 import { parseEuro } from '@/lib/input/parsers';
 
 const STEP_CENTS = 100;
@@ -30,6 +31,7 @@ export function CostSlider({ label, hint, maximumCents, text, onChangeText }: Pr
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { value = 0, error } = parseCost(text);
+  const sliderCents = Math.min(value, maximumCents);
   return (
     <FieldFrame label={label} hint={hint} errorCode={error}>
       <InputBox
@@ -43,9 +45,13 @@ export function CostSlider({ label, hint, maximumCents, text, onChangeText }: Pr
       />
       <Slider
         aria-label={t('benefits.combination.slider', { label })}
+        aria-valuemin={0}
+        aria-valuemax={maximumCents}
+        aria-valuenow={sliderCents}
+        aria-valuetext={formatEuro(value)}
         maximumValue={maximumCents}
         step={STEP_CENTS}
-        value={Math.min(value, maximumCents)}
+        value={sliderCents}
         onValueChange={(cents) => onChangeText(formatEuroInput(Math.round(cents)))}
         minimumTrackTintColor={colors.primary}
         maximumTrackTintColor={colors.outline}

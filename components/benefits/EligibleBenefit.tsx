@@ -50,10 +50,13 @@ export function EligibleBenefit({ profile, entitlement, entitlements, onOpen }: 
 
   function openLetter(type: string): void {
     const claim = ownClaims.find((candidate) => candidate.letterType === type);
+    const usedBudgetCents = findBalance(balances, benefit.budgetCode)?.usedCents;
+    const prefill =
+      type === 'short_term_care_application' && usedBudgetCents ? { usedBudgetCents } : undefined;
     openTarget(
       claim
         ? getClaimTarget(profileId, claim)
-        : { screen: 'Letter', params: { profileId, letterType: type } },
+        : { screen: 'Letter', params: { profileId, letterType: type, prefill } },
     );
   }
 

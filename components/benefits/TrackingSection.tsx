@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PermissionNotice } from '@/components/reminders/PermissionNotice';
 import { Picker } from '@/components/sheets/Picker';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { LinkButton } from '@/components/ui/LinkButton';
@@ -83,6 +84,7 @@ export function TrackingSection({ profile, benefit }: { profile: Profile; benefi
           onPress={() => setIsPickerOpen(true)}
         />
       )}
+      {remindAt && <PermissionNotice kind="benefit" />}
       {isPickerOpen && (
         <Picker
           mode="date"

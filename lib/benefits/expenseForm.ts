@@ -82,12 +82,11 @@ export function getExpenseFormValues(expense: Partial<Expense>): ExpenseFormInpu
   };
 }
 
-/** Lists the benefits that take an expense on `date`, the featured one first. */
+/** Lists the benefits that take an expense on `date`. */
 export function listExpenseBenefits(rules: BenefitRules, facts: CareFacts, date: string): Benefit[] {
   return listEntitlements(rules, facts, date)
     .filter(({ benefit, eligibility }) => benefit.acceptsExpenses && eligibility !== 'ineligible')
-    .map(({ benefit }) => benefit)
-    .sort((left, right) => Number(right.section === 'featured') - Number(left.section === 'featured'));
+    .map(({ benefit }) => benefit);
 }
 
 /** Returns the latest expense of each recent provider of `benefitCode`. `expenses` is oldest first. */

@@ -11,7 +11,8 @@ export function getCareFacts(profile: Profile | undefined): CareFacts {
     })),
     livingSituation: profile?.livingSituation ?? 'home',
     birthDate: profile?.birthDate ?? null,
-    hasBeihilfe: profile?.hasBeihilfe ?? false,
+    // § 28(2) SGB XI covers members of a fund. A private insurer's share depends on the policy.
+    hasBeihilfe: (profile?.hasBeihilfe ?? false) && profile?.insuranceType !== 'private',
   };
 }
 

@@ -139,3 +139,22 @@ test('a member sees the amounts and no expenses', async ({ page, api }) => {
   await expect(getRow(page, /^Entlastungsbetrag/)).toContainText('bis 393 €');
   await expect(getRow(page, /Ausgabe/)).toHaveCount(0);
 });
+
+test('the slider sets the cost of the care service', async ({ page, api }) => {
+  await signIn(page, await api.getDemoAccount());
+  await openBenefits(page);
+  await pressButton(page, 'Kombinieren');
+
+  await page.getByRole('slider', { name: /^Pflegedienst/ }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Pflegedienst im Monat' })).toHaveValue(/^(39|40)\d$/);
+});
+
+test('money that is about to lapse is the next step on Home', async ({ page, api, clock }) => {
+  await clock.setNow('2027-03-25T09:00:00Z');
+  await openNewProfileBenefits(page, api, { careLevel: '2' }, [{ amountCents: 12000, isClaimed: true }]);
+
+  await page.getByRole('tab', { name: 'Start' }).click();
+
+  await expect(page.getByText('Entlastungsbetrag: 273 € verfallen nach dem 31. März')).toBeVisible();
+});

@@ -34,7 +34,8 @@ export const benefits = {
     count_other: '{{count}} Leistungen',
     noTotal: 'Manche Leistungen teilen sich einen Topf. Die Beträge lassen sich darum nicht zusammenzählen.',
     beihilfe: 'Sie sehen den Anteil der Pflegekasse. Den Rest beantragen Sie bei der Beihilfestelle.',
-    privateInsurance: 'Privat versichert zahlen Sie Rechnungen zuerst selbst und reichen sie dann ein.',
+    privateInsurance:
+      'Privat versichert zahlen Sie Rechnungen zuerst selbst und reichen sie dann ein. Mit Beihilfe zahlt die Beihilfestelle einen Teil der Beträge.',
   },
   ineligible: {
     home: 'Nur bei Pflege zu Hause',
@@ -54,7 +55,7 @@ export const benefits = {
     careLevelStartDate: {
       question: 'Seit wann hat {{name}} den Pflegegrad?',
       question_self: 'Seit wann haben Sie den Pflegegrad?',
-      reason: 'Davon hängt ab, ob es „{{benefit}}“ noch gibt. Das Datum steht im Bescheid.',
+      reason: 'Davon hängt ab, ob die Leistung „{{benefit}}“ noch gilt. Das Datum steht im Bescheid.',
       label: 'Pflegegrad seit',
     },
     enter: 'Datum eintragen',
@@ -108,6 +109,7 @@ export const benefits = {
     limit: 'von {{amount}}, nutzbar bis {{date}}',
     percent: '{{percent}} %',
     cap: '{{name}}: noch {{amount}}',
+    reducesAllowance: 'Was Sie hier nutzen, mindert das Pflegegeld.',
     relativeCap: 'Davon für nahe Verwandte und Mitbewohner: {{amount}}',
     note: 'Gerechnet mit den Ausgaben, die Sie eingetragen haben. Den genauen Stand kennt die Pflegekasse.',
     requestStatement: 'Stand bei der Kasse erfragen',

@@ -36,7 +36,8 @@ export const benefits: typeof de = {
     count_other: '{{count}} benefits',
     noTotal: 'Some benefits share one budget, so the amounts cannot be added up.',
     beihilfe: 'You see the care fund’s share. Claim the rest from the Beihilfe office.',
-    privateInsurance: 'With private insurance you pay invoices yourself first, then send them in.',
+    privateInsurance:
+      'With private insurance you pay invoices yourself first, then send them in. With Beihilfe, that office pays part of the amounts.',
   },
   ineligible: {
     home: 'Only for care at home',
@@ -110,6 +111,7 @@ export const benefits: typeof de = {
     limit: 'of {{amount}}, use by {{date}}',
     percent: '{{percent}}%',
     cap: '{{name}}: {{amount}} left',
+    reducesAllowance: 'What you use here lowers the care allowance.',
     relativeCap: 'Of that, for close relatives and household members: {{amount}}',
     note: 'Based on the expenses that you have entered. The care fund knows the exact balance.',
     requestStatement: 'Ask the fund for the balance',

@@ -36,8 +36,8 @@
       care_level_min: 2
       amount_cents: 39300
       change_note:
-        de: Es gibt jetzt {{benefit:relief_amount}} im Quartal statt eines Monatsbetrags. Ansparen sieht das Gesetz nicht mehr vor. Nutzen Sie das Geld also bis zum Ende des Quartals.
-        en: You now get {{benefit:relief_amount}} a quarter instead of a monthly amount. The law no longer provides for saving it up, so use it by the end of the quarter.
+        de: Es gibt jetzt {{benefit:relief_amount}} im Quartal statt eines Monatsbetrags. Ansparen sieht das Gesetz nicht mehr vor. Nutzen Sie das Geld also bis zum Ende des Quartals. Ob ein Rest aus 2026 noch gilt, fragen Sie am besten Ihre Kasse.
+        en: You now get {{benefit:relief_amount}} a quarter instead of a monthly amount. The law no longer provides for saving it up, so use it by the end of the quarter. Ask your fund whether money left from 2026 still counts.
       open_question:
         de: Ob ein Rest aus 2026 noch genutzt werden darf, ist offen. Wir rechnen ihn nicht mit. Offen ist auch, ob ein angebrochenes Quartal gekürzt wird. Fragen Sie Ihre Pflegekasse am besten jetzt schriftlich.
         en: It is not settled whether money left from 2026 can still be used, so we do not count it. Nor is it settled whether a part quarter is reduced. It is best to ask your care fund in writing now.
