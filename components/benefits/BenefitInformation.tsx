@@ -41,7 +41,13 @@ export function BenefitInformation({ benefit, entitlements, profile, careLevel, 
       ) : (
         <>
           <Heading title={benefit.officialName} />
-          <Notice text={entitlement ? getReasonText(benefit, entitlement.reason) : levelText} />
+          <Notice
+            text={
+              entitlement?.eligibility === 'ineligible'
+                ? getReasonText(benefit, entitlement.reason)
+                : levelText
+            }
+          />
         </>
       )}
       {entitlement?.eligibility === 'unknown' && profile && (

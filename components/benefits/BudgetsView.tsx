@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PermissionNotice } from '@/components/reminders/PermissionNotice';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LinkButton } from '@/components/ui/LinkButton';
@@ -70,6 +71,7 @@ function Balances({ profileId, balances }: { profileId: string; balances: readon
           onPress={() => navigation.navigate('Benefit', { code: balance.benefit.code, profileId })}
         />
       ))}
+      <PermissionNotice kind="benefit" />
       <Note text={t('benefits.budgets.note')} />
       <LinkButton
         icon="file-document-edit-outline"

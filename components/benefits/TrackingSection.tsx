@@ -84,7 +84,7 @@ export function TrackingSection({ profile, benefit }: { profile: Profile; benefi
           onPress={() => setIsPickerOpen(true)}
         />
       )}
-      {remindAt && <PermissionNotice kind="benefit" />}
+      {(remindAt !== null || benefit.section === 'featured') && <PermissionNotice kind="benefit" />}
       {isPickerOpen && (
         <Picker
           mode="date"

@@ -101,6 +101,7 @@ test('a status and a reminder are kept, and stay readable offline', async ({ pag
   await expect(page.getByRole('radio', { name: 'Beantragt' })).toBeChecked();
   await pressButton(page, 'Daran erinnern');
   await pickDateTime(page, '2027-02-03');
+  await pressButton(page, 'Erinnerungen erlauben');
   await expect.poll(async () => JSON.stringify(await getPendingReminders(page))).toContain('2027-02-03');
   await pressButton(page, 'Zurück');
 
