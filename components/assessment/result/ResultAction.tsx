@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { useIsSignedIn } from '@/hooks/account/useAuthState';
 import { useOpenApplication } from '@/hooks/assessment/useOpenApplication';
 import { useOpenTarget } from '@/hooks/useOpenTarget';
+import { TIMELINE_TARGET } from '@/lib/application/targets';
 import type { Range } from '@/lib/assessment/types';
 import type { NavigationTarget } from '@/lib/navigation/target';
 import { getCareLevelNumber, type Profile } from '@/lib/profiles/profile';
@@ -26,7 +27,7 @@ export function ResultAction({ profile, careLevel }: { profile: Profile | undefi
       const params = { profileId, applicationId: application.id };
       return [t('assessment.comparison.title'), { screen: 'ReportComparison', params }];
     }
-    if (application?.stage === 'visitDone') return [t('common.done'), { screen: 'Main' }];
+    if (application?.stage === 'visitDone') return [t('common.done'), TIMELINE_TARGET];
     if (application || profile.careLevel === 'applied') {
       return [t('assessment.visit.title'), { screen: 'VisitPreparation', params: { profileId } }];
     }
@@ -42,7 +43,7 @@ export function ResultAction({ profile, careLevel }: { profile: Profile | undefi
           t('assessment.result.upgrade'),
           { screen: 'Letter', params: { profileId, letterType: 'upgrade_request' } },
         ]
-      : [t('common.done'), { screen: 'Main' }];
+      : [t('common.done'), TIMELINE_TARGET];
   }
 
   const [label, target] = chooseAction();

@@ -1,0 +1,138 @@
+import {
+  answerQuestion,
+  answerShortQuestionnaire,
+  enterModuleSums,
+  enterReportAnswer,
+  FAMILY_ANSWERS,
+  saveDecidedApplication,
+  saveEstimate,
+} from './support/assessment';
+import { openTimeline } from './support/careApplication';
+import { downloadPdfText } from './support/downloads';
+import { expect, test } from './support/fixtures';
+import { answerDetails, answerStep, pressButton } from './support/letters';
+import { goOffline, goOnline } from './support/network';
+import { signIn } from './support/signIn';
+import { completeOnboarding, signUp } from './support/signUp';
+
+const EXAMPLE = 'Ich wasche Rücken, Beine und Haare.';
+
+async function listEstimates(api, account) {
+  const [profile] = await api.send(account, 'GET', '/profiles');
+  return (await api.send(account, 'GET', `/profiles/${profile.id}/assessments`)).estimates;
+}
+
+test("a guest's estimate works offline, survives a restart and moves into a new account", async ({
+  page,
+  api,
+}) => {
+  await page.goto('/');
+  await pressButton(page, 'Pflegegrad ohne Konto einschätzen');
+  await pressButton(page, 'Los geht’s');
+  await goOffline(page);
+  await page.reload();
+  await pressButton(page, 'Pflegegrad ohne Konto einschätzen');
+  await pressButton(page, 'Weitermachen');
+  await expect(page.getByRole('heading', { name: /Wie gut kann die Person sich im Bett/ })).toBeVisible();
+  await answerShortQuestionnaire(page);
+  await expect(page.getByRole('heading', { name: 'Pflegegrad 2' })).toBeVisible();
+
+  await goOnline(page);
+  await pressButton(page, 'Zurück');
+  const account = await signUp(page);
+  await completeOnboarding(page);
+  await pressButton(page, 'Pflegegrad einschätzen');
+  await pressButton(page, 'Antworten übernehmen');
+
+  await expect(page.getByRole('button', { name: 'Antrag vorbereiten' })).toBeVisible();
+  await expect.poll(() => listEstimates(api, account)).toHaveLength(1);
+});
+
+test('without the health consent the answers stay on the phone until it is given', async ({ page, api }) => {
+  const account = await api.createAccount({ healthConsent: false });
+  await api.createProfile(account, { relation: 'self' });
+  await signIn(page, account);
+  await pressButton(page, 'Pflegegrad einschätzen');
+  await pressButton(page, 'Los geht’s');
+  await expect(page.getByRole('heading', { name: /Wie gut können Sie sich im Bett/ })).toBeVisible();
+  for (const button of [
+    'keine Hilfe nötig',
+    'Nichts davon',
+    'Nichts davon',
+    ...Array(3).fill('keine Hilfe nötig'),
+  ]) {
+    await pressButton(page, button);
+  }
+  await expect(page.getByText('Nur auf diesem Handy gespeichert')).toBeVisible();
+
+  await pressButton(page, 'Einwilligung geben');
+  await pressButton(page, 'Ja, ich willige ein');
+
+  await expect.poll(() => listEstimates(api, account)).toHaveLength(1);
+});
+
+test('the preparation sheet asks for missing answers and prints the examples', async ({ page, api }) => {
+  const account = await api.createAccount();
+  const profile = await api.createProfile(account, { careLevel: 'applied' });
+  const { '2.11': _, ...criteria } = FAMILY_ANSWERS.criteria;
+  await saveEstimate(api, account, profile.id, { answers: { ...FAMILY_ANSWERS, criteria } });
+  await signIn(page, account);
+  await openTimeline(page);
+  await pressButton(page, /45 Punkte/);
+  await pressButton(page, 'Besuch vorbereiten');
+
+  await pressButton(page, 'Noch eine Frage beantworten');
+  await pressButton(page, 'Beispiel aus dem Alltag notieren');
+  await page.getByLabel('Was passiert an einem normalen Tag?').fill('Am Kaffeetisch schweigt sie.');
+  await pressButton(page, 'Speichern');
+  await answerQuestion(page, /^Meistens/);
+  const text = await downloadPdfText(page, () => pressButton(page, 'Blatt drucken oder teilen'));
+
+  expect(text).toContain(
+    '2.11 Beteiligen an einem Gespräch Fähigkeit größtenteils vorhanden Am Kaffeetisch schweigt sie.',
+  );
+});
+
+test('the comparison finds the decisive differences and carries them into the letter', async ({
+  page,
+  api,
+}) => {
+  const account = await api.createAccount();
+  const profile = await api.createProfile(account, { careLevel: '2', insuranceType: 'statutory' });
+  await saveEstimate(api, account, profile.id);
+  await saveDecidedApplication(api, account, profile.id);
+  await signIn(page, account);
+  await openTimeline(page);
+  await pressButton(page, /45 Punkte/);
+  await pressButton(page, 'Gutachten vergleichen');
+
+  await enterModuleSums(page, [6, 6, 3, 19, 1, 4]);
+  await expect(page.getByText('Die Summen passen nicht zum Bescheid')).toBeVisible();
+  await pressButton(page, 'Summen prüfen');
+  await enterModuleSums(page, [4, 6, 3, 17, 1, 1]);
+  await enterReportAnswer(page, '1.4', 'selbständig');
+  await pressButton(page, 'Weiter');
+  await enterReportAnswer(page, '4.4', 'selbständig');
+  await pressButton(page, 'Weiter');
+  for (const number of ['6.1', '6.2', '6.4']) await enterReportAnswer(page, number, 'selbständig');
+  await pressButton(page, 'Weiter');
+
+  await expect(
+    page.getByText('Gilt hier Ihre Sicht, sind es 51,25 Punkte. Für Pflegegrad 3 genügen 47,5.'),
+  ).toBeVisible();
+  await pressButton(page, 'Beispiel ergänzen: Duschen und Baden');
+  await page.getByLabel('Was passiert an einem normalen Tag?').fill(EXAMPLE);
+  await pressButton(page, 'Speichern');
+  await expect(page.getByText(EXAMPLE)).toBeVisible();
+  await pressButton(page, 'Begründung schreiben');
+  await pressButton(page, 'Brief beginnen');
+  await answerDetails(page);
+  for (const title of [/Bescheid/, /schon widersprochen/, /vom Alltag ab/, /für richtig/, /legen Sie bei/])
+    await answerStep(page, title);
+  const text = await downloadPdfText(page, () => pressButton(page, 'PDF drucken oder teilen'));
+
+  expect(text).toMatch(
+    /4\.4 Duschen und Baden.*selbständig.*überwiegend unselbständig.*Ich wasche Rücken.*1\.4 Fortbewegen/,
+  );
+  expect(text).toContain('57,5 statt 41,25 Gesamtpunkte');
+});
