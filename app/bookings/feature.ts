@@ -1,5 +1,9 @@
 import type { AppFeature } from '@/app/navigation/types';
 
-export type BookingsParamList = Record<never, never>;
+export type BookingsParamList = {
+  BookingForm: { profileId: string; providerId: string; offerId?: string };
+  Bookings: undefined;
+  Booking: { bookingId: string };
+};
 
-export const bookingsFeature: AppFeature<keyof BookingsParamList> = { routes: {} };
+export const bookingsFeature: AppFeature = { routes: {} };
