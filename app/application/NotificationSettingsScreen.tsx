@@ -6,8 +6,7 @@ import { Note } from '@/components/ui/Note';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useMe } from '@/hooks/account/useMe';
-import { useSetPushEnabled } from '@/hooks/reminders/usePush';
+import { useIsPushActive, useSetPushEnabled } from '@/hooks/reminders/usePush';
 import { useReminderSettings } from '@/hooks/reminders/useReminderSettings';
 import { REMINDER_KINDS } from '@/lib/reminders/types';
 
@@ -21,7 +20,7 @@ const BADGES = {
 export function NotificationSettingsScreen() {
   const { t } = useTranslation();
   const { disabledKinds, setKindEnabled } = useReminderSettings();
-  const isPushEnabled = useMe().data?.pushEnabled ?? false;
+  const isPushEnabled = useIsPushActive();
   const setPushEnabled = useSetPushEnabled();
 
   return (

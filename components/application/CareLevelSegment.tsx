@@ -14,6 +14,7 @@ import { useUnsentLetters } from '@/hooks/application/useUnsentLetters';
 import { useWording } from '@/hooks/application/useWording';
 import { useOpenTarget } from '@/hooks/useOpenTarget';
 import { useToday } from '@/hooks/useToday';
+import { MAX_CARE_LEVEL } from '@/lib/application/actions';
 import { listTimelineEntries } from '@/lib/application/deadlineEntries';
 import { type CareApplication, getStage, isLevelInProfile } from '@/lib/application/stage';
 import { getCapabilities, getCareLevelNumber, type Profile } from '@/lib/profiles/profile';
@@ -25,8 +26,6 @@ import { DeadlineSection } from './DeadlineSection';
 import { JoinSection } from './JoinSection';
 import { ImmediateHelpSection, NotAssessedState } from './NotAssessedState';
 import { StatusHero } from './StatusHero';
-
-const MAX_CARE_LEVEL = 5;
 
 export function CareLevelSegment({ profile }: { profile: Profile }) {
   return (

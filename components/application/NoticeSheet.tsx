@@ -21,7 +21,7 @@ export function NoticeSheet(props: StepSheetProps) {
   const { formatNumber } = useFormat();
   const { application, profile, onClose } = props;
   const points = application?.decidedPoints ?? null;
-  const hasEarlierLevel = profile.careLevelHistory.length > 0;
+  const mayBeUpgrade = application ? application.kind === 'upgrade' : profile.careLevelHistory.length > 0;
   const form = useStepForm({
     ...props,
     step: 'notice',
@@ -47,14 +47,14 @@ export function NoticeSheet(props: StepSheetProps) {
         label={t('application.form.noticeOn')}
         hint={t('application.form.noticeOnHint')}
       />
-      <CareLevelField control={control} name="decidedCareLevel" label={t('application.form.careLevel')} />
+      <CareLevelField control={control} name="decidedCareLevel" label={t('application.form.careLevel')} hint={mayBeUpgrade ? t('application.form.careLevelHint') : undefined} />
       <PastDateField
         control={control}
         name="sentOn"
         label={t('application.form.sentOn')}
         hint={t('application.form.sentOnHint')}
       />
-      {!application && hasEarlierLevel && <KindField control={control} name="kind" />}
+      {!application && mayBeUpgrade && <KindField control={control} name="kind" />}
       <TextField
         control={control}
         name="decidedPoints"

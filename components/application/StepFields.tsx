@@ -17,7 +17,7 @@ export function CareLevelField<Values extends FieldValues, Output>(props: Props<
   const { t } = useTranslation();
   const choices = CARE_LEVELS.map((value) => ({
     value,
-    label: value === 0 ? t('application.form.noCareLevel') : String(value),
+    label: value === 0 ? t('application.noCareLevel') : String(value),
   }));
   return <ChoiceField {...props} layout="chips" choices={choices} />;
 }

@@ -18,17 +18,22 @@ async function registerPushToken(notifications: Notifications): Promise<boolean>
   return pushToken !== null;
 }
 
+/** `pushEnabled` is on for a new account, but takes effect only with this phone's permission. */
+export function useIsPushActive(): boolean {
+  const { status } = useNotificationPermission();
+  return useMe().data?.pushEnabled === true && status === 'granted';
+}
+
 /** Registers the token at each launch, because it can change and ends with its sign-in. */
 export function usePushRegistration(): void {
   const { notifications } = useAdapters();
-  const isPushEnabled = useMe().data?.pushEnabled === true;
-  const { status } = useNotificationPermission();
+  const isPushActive = useIsPushActive();
   // A query repeats a failed registration when the connection returns.
   useQuery({
     ...TRANSIENT_QUERY,
     queryKey: ['pushRegistration'],
     queryFn: () => registerPushToken(notifications),
-    enabled: isPushEnabled && status === 'granted',
+    enabled: isPushActive,
     staleTime: Infinity,
   });
 }

@@ -1,5 +1,7 @@
 import { canReopen, type CareApplication, getLateArrivalDueOn, getStage, isDecisionOverdue } from './stage';
 
+export const MAX_CARE_LEVEL = 5;
+
 export type ActionId =
   | 'recordVisit'
   | 'changeVisit'
@@ -26,7 +28,7 @@ export interface StageActions {
 }
 
 export function getStageActions(application: CareApplication, today: string): StageActions {
-  const applyAgain = application.finalCareLevel === 0 ? 'reapply' : 'requestUpgrade';
+  const applyAgain = listNewApplicationActions(application.finalCareLevel);
   const claimPayment: ActionId[] = application.deadlines.latePayment ? ['remindFund'] : [];
 
   switch (getStage(application, today)) {
@@ -50,7 +52,7 @@ export function getStageActions(application: CareApplication, today: string): St
     case 'objectionMissed':
       return getLateArrivalDueOn(application, today)
         ? { main: ['writeObjection', 'accept'], further: ['compareReport', 'recordObjection'] }
-        : { main: [applyAgain, 'accept'], further: ['recordObjection', 'findAdvice', 'compareReport'] };
+        : { main: [...applyAgain, 'accept'], further: ['recordObjection', 'findAdvice', 'compareReport'] };
     case 'objected':
       return application.objectionReasonsSentOn
         ? { main: ['recordAnswer'], further: ['prepareVisit'] }
@@ -59,16 +61,17 @@ export function getStageActions(application: CareApplication, today: string): St
             further: ['writeReasons', 'requestReport', 'prepareVisit'],
           };
     case 'answered':
-      return { main: ['findAdvice', 'accept'], further: [applyAgain] };
-    case 'closed':
-      return {
-        main: [application.finalCareLevel === 0 ? 'reapply' : 'showBenefits'],
-        further: [
-          ...(application.finalCareLevel === 0 || application.finalCareLevel === 5
-            ? []
-            : (['requestUpgrade'] as const)),
-          ...(canReopen(application, today) ? (['reopen'] as const) : []),
-        ],
-      };
+      return { main: ['findAdvice', 'accept'], further: applyAgain };
+    case 'closed': {
+      const reopen: ActionId[] = canReopen(application, today) ? ['reopen'] : [];
+      return application.finalCareLevel === 0
+        ? { main: applyAgain, further: reopen }
+        : { main: ['showBenefits'], further: [...applyAgain, ...reopen] };
+    }
   }
+}
+
+function listNewApplicationActions(careLevel: number | null): ActionId[] {
+  if (careLevel === 0) return ['reapply'];
+  return careLevel === MAX_CARE_LEVEL ? [] : ['requestUpgrade'];
 }
