@@ -47,7 +47,12 @@ export function NoticeSheet(props: StepSheetProps) {
         label={t('application.form.noticeOn')}
         hint={t('application.form.noticeOnHint')}
       />
-      <CareLevelField control={control} name="decidedCareLevel" label={t('application.form.careLevel')} hint={mayBeUpgrade ? t('application.form.careLevelHint') : undefined} />
+      <CareLevelField
+        control={control}
+        name="decidedCareLevel"
+        label={t('application.form.careLevel')}
+        hint={mayBeUpgrade ? t('application.form.careLevelHint') : undefined}
+      />
       <PastDateField
         control={control}
         name="sentOn"

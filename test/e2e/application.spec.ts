@@ -3,13 +3,23 @@ import { DECEMBER_NOTICE, openTimeline, startOnTimeline } from './support/careAp
 import { getPendingReminders, tapNotification } from './support/device';
 import { downloadPdfText } from './support/downloads';
 import { expect, test } from './support/fixtures';
-import { answerDetails, answerFirstApplication, answerStep, fillFields, markLetterSent, pressButton } from './support/letters';
+import {
+  answerDetails,
+  answerFirstApplication,
+  answerStep,
+  fillFields,
+  markLetterSent,
+  pressButton,
+} from './support/letters';
 import { goOffline, goOnline } from './support/network';
 import { signIn } from './support/signIn';
 import { completeOnboarding, signUp } from './support/signUp';
 
 /** 55 points and level 3 under the rules of 2027. */
-const DAUGHTER_ANSWERS = { ...FAMILY_ANSWERS, criteria: { ...FAMILY_ANSWERS.criteria, '4.7': 2, '4.8': 2, '4.9': 2 } };
+const DAUGHTER_ANSWERS = {
+  ...FAMILY_ANSWERS,
+  criteria: { ...FAMILY_ANSWERS.criteria, '4.7': 2, '4.8': 2, '4.9': 2 },
+};
 
 const openHome = (page) => page.getByRole('tab', { name: 'Start' }).click();
 
@@ -20,10 +30,16 @@ async function saveSheet(page, texts) {
 
 async function listReminderDates(page, idSuffix) {
   const reminders = await getPendingReminders(page);
-  return reminders.filter(({ id }) => id.includes(idSuffix)).map(({ triggerAt }) => triggerAt.toISOString().slice(0, 10));
+  return reminders
+    .filter(({ id }) => id.includes(idSuffix))
+    .map(({ triggerAt }) => triggerAt.toISOString().slice(0, 10));
 }
 
-test('a daughter applies, prepares the visit, gets level 2 and objects in time', async ({ page, api, clock }) => {
+test('a daughter applies, prepares the visit, gets level 2 and objects in time', async ({
+  page,
+  api,
+  clock,
+}) => {
   test.slow();
   async function returnOn(date) {
     await clock.setNow(`${date}T09:00:00Z`);
@@ -44,8 +60,12 @@ test('a daughter applies, prepares the visit, gets level 2 and objects in time',
     await markLetterSent(page);
     await pressButton(page, 'Zurück');
 
-    await expect(page.getByRole('button', { name: /Beginn der Leistungen.*ab 1\.\sJanuar 2027/ })).toBeVisible();
-    await expect(page.getByRole('button', { name: /Schnelle Begutachtung.*15\.\sJanuar 2027/ })).toBeVisible();
+    await expect(
+      page.getByRole('button', { name: /Beginn der Leistungen.*ab 1\.\sJanuar 2027/ }),
+    ).toBeVisible();
+    await expect(
+      page.getByRole('button', { name: /Schnelle Begutachtung.*15\.\sJanuar 2027/ }),
+    ).toBeVisible();
     await expect(page.getByText('Zurzeit ohne feste Frist')).toBeVisible();
   });
 
@@ -55,7 +75,10 @@ test('a daughter applies, prepares the visit, gets level 2 and objects in time',
     await saveSheet(page, { 'Tag des Besuchs': '14.1.2027' });
     await expect(page.getByText('In 4 Tagen')).toBeVisible();
     const [profile] = await api.send(account, 'GET', '/profiles');
-    await saveEstimate(api, account, profile.id, { answers: DAUGHTER_ANSWERS, notes: { '4.8': 'Ich reiche ihr fast jeden Bissen.' } });
+    await saveEstimate(api, account, profile.id, {
+      answers: DAUGHTER_ANSWERS,
+      notes: { '4.8': 'Ich reiche ihr fast jeden Bissen.' },
+    });
 
     await returnOn('2027-01-12');
     await pressButton(page, 'Besuch vorbereiten');
@@ -74,7 +97,9 @@ test('a daughter applies, prepares the visit, gets level 2 and objects in time',
 
     await expect(page.getByText('Mama · Pflegegrad 2')).toBeVisible();
     await expect(page.getByText(/muss bis Montag, 1\.\sMärz bei der Kasse sein/)).toBeVisible();
-    await expect.poll(() => listReminderDates(page, ':objection')).toEqual(['2027-02-15', '2027-02-22', '2027-02-27', '2027-03-01']);
+    await expect
+      .poll(() => listReminderDates(page, ':objection'))
+      .toEqual(['2027-02-15', '2027-02-22', '2027-02-27', '2027-03-01']);
   });
 
   await test.step('compare the report', async () => {
@@ -107,7 +132,13 @@ test('a daughter applies, prepares the visit, gets level 2 and objects in time',
     await pressButton(page, 'Widerspruch begründen');
     await pressButton(page, 'Begründung schreiben');
     await pressButton(page, 'Brief beginnen');
-    for (const title of [/Bescheid/, /schon widersprochen/, /vom Alltag ab/, /für richtig/, /legen Sie bei/]) {
+    for (const title of [
+      /Bescheid/,
+      /schon widersprochen/,
+      /vom Alltag ab/,
+      /für richtig/,
+      /legen Sie bei/,
+    ]) {
       await answerStep(page, title);
     }
     const reasons = await downloadPdfText(page, () => pressButton(page, 'PDF drucken oder teilen'));
@@ -139,7 +170,9 @@ test('a family joins with a notice from December 2026', async ({ page, api }) =>
   const [profile] = await api.send(account, 'GET', '/profiles');
   expect(profile.careLevelHistory).toEqual([{ careLevel: '2', startDate: '2026-11-16' }]);
   await pressButton(page, 'Warum dieses Datum?');
-  await expect(page.getByRole('dialog')).toContainText(/Eingang bis 25\.\sJanuar 2027.*am 25\.\sDezember 2026/);
+  await expect(page.getByRole('dialog')).toContainText(
+    /Eingang bis 25\.\sJanuar 2027.*am 25\.\sDezember 2026/,
+  );
   await pressButton(page, 'Schließen');
   await openHome(page);
   await expect(page.getByText('Bescheid prüfen: Noch 15 Tage für einen Widerspruch')).toBeVisible();
@@ -160,14 +193,21 @@ test('offline the timeline stays readable, and a correction waits for a retry', 
   await pressButton(page, 'Erneut versuchen');
 
   await expect(page.getByText('Noch 30 Tage', { exact: true })).toBeVisible();
-  await expect.poll(() => listReminderDates(page, ':objection')).toEqual(['2027-01-26', '2027-02-02', '2027-02-07', '2027-02-09']);
+  await expect
+    .poll(() => listReminderDates(page, ':objection'))
+    .toEqual(['2027-01-26', '2027-02-02', '2027-02-07', '2027-02-09']);
 });
 
 test('a reminder names nobody, opens its profile and can be switched off', async ({ page, api }) => {
   const account = await api.createAccount();
   await api.createProfile(account, { displayName: 'Papa' });
   const profile = await api.createProfile(account, { displayName: 'Mama', careLevel: '2' });
-  await api.send(account, 'PATCH', `/profiles/${profile.id}/care-applications/${profile.id}`, DECEMBER_NOTICE);
+  await api.send(
+    account,
+    'PATCH',
+    `/profiles/${profile.id}/care-applications/${profile.id}`,
+    DECEMBER_NOTICE,
+  );
   await signIn(page, account);
   await pressButton(page, 'Einstellungen');
   await pressButton(page, /^Mitteilungen/);
@@ -176,7 +216,9 @@ test('a reminder names nobody, opens its profile and can be switched off', async
   expect((await registration).ok()).toBe(true);
 
   const [reminder] = await getPendingReminders(page);
-  expect(`${reminder.title} ${reminder.body}`).toBe('Eine Frist läuft ab Noch 14 Tage. Tippen Sie hier, um mehr zu sehen.');
+  expect(`${reminder.title} ${reminder.body}`).toBe(
+    'Eine Frist läuft ab Noch 14 Tage. Tippen Sie hier, um mehr zu sehen.',
+  );
   await page.getByRole('switch', { name: /^Fristen/ }).click();
   await expect.poll(() => listReminderDates(page, ':objection')).toEqual([]);
 

@@ -1,10 +1,9 @@
 import { captureScreen } from './support/captureScreen';
 import { DECEMBER_NOTICE, openTimeline, startOnTimeline } from '../e2e/support/careApplication';
 import { test } from '../e2e/support/fixtures';
+import { pressButton } from '../e2e/support/letters';
 import { goOffline } from '../e2e/support/network';
 import { signIn } from '../e2e/support/signIn';
-
-const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
 
 const OLD_NOTICE = {
   sentOn: '2026-08-03',

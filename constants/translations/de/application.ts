@@ -3,342 +3,348 @@ import { nextSteps } from './applicationNextSteps';
 import { reminders } from './applicationReminders';
 
 export const application = {
-errors: {
-date_before_application: "Dieser Tag liegt vor dem Antrag. Bitte prüfen Sie beide Daten.",
-date_before_receipt: "Dieser Tag liegt vor dem Eingang des Antrags. Bitte prüfen Sie beide Daten.",
-date_before_notice: "Dieser Tag liegt vor dem Bescheid. Bitte prüfen Sie beide Daten.",
-date_before_level_start: "Dieser Tag liegt vor dem Beginn des Pflegegrads. Bitte prüfen Sie beide Daten.",
-date_before_objection: "Dieser Tag liegt vor dem Widerspruch. Bitte prüfen Sie beide Daten.",
-date_after_receipt: "Dieser Tag liegt nach dem Eingang des Antrags. Bitte prüfen Sie beide Daten.",
-date_after_visit: "Dieser Tag liegt nach der Begutachtung. Bitte prüfen Sie beide Daten.",
-date_after_notice: "Dieser Tag liegt nach dem Bescheid. Bitte prüfen Sie beide Daten.",
-date_after_notice_receipt: "Dieser Tag liegt nach der Ankunft des Bescheids. Bitte prüfen Sie beide Daten.",
-date_after_level_end: "Dieser Tag liegt nach dem Ende des Pflegegrads. Bitte prüfen Sie beide Daten.",
-date_after_objection: "Dieser Tag liegt nach dem Widerspruch. Bitte prüfen Sie beide Daten.",
-date_after_objection_reasons: "Dieser Tag liegt nach der Begründung. Bitte prüfen Sie beide Daten.",
-date_after_answer: "Dieser Tag liegt nach der Antwort der Kasse. Bitte prüfen Sie beide Daten.",
-date_before_deadline_rules: "Für so lange zurückliegende Daten rechnen wir keine Fristen. Stimmt das Jahr?",
-date_too_far_ahead: "Dieser Tag liegt zu weit in der Zukunft. Stimmt das Jahr?",
-invalid_total_points: "Bitte geben Sie eine Zahl von 0 bis 100 an, etwa 41,25.",
-application_limit_reached: "Mehr Anträge passen nicht in ein Profil. Bitte löschen Sie einen alten.",
-},
-remainingDays_one: "Noch 1 Tag",
-remainingDays_other: "Noch {{count}} Tage",
-lastDay: "Nur noch heute",
-daysAhead_one: "Morgen",
-daysAhead_other: "In {{count}} Tagen",
-noCareLevel: "Kein Pflegegrad",
-source: "{{legalBasis}} · Stand: {{date}}",
-disclaimer: "Nahbei informiert allgemein und ersetzt keine Rechtsberatung.",
-readOnly: "Sie können hier mitlesen. Einträge macht, wer das Profil angelegt hat.",
-furtherActions: "Das können Sie auch tun",
-earlierApplications: "Frühere Anträge",
-deletedApplication: "Diesen Antrag gibt es nicht mehr",
-kinds: {
-initial: "Erster Antrag",
-upgrade: "Antrag auf Höherstufung",
-},
-unassessed: {
-label: "Noch kein Pflegegrad",
-title: "Beantragen Sie ihn bis {{date}}",
-text: "Die Kasse zahlt erst ab dem Antrag. War schon vor diesem Monat Hilfe nötig, zählt der ganze Monat, in dem er ankommt.",
-letterActions: {
-none: "Antrag schreiben",
-draft: "Antrag fertigstellen",
-ready: "Antrag abschicken",
-},
-prepared: "Antrag vorbereitet",
-pendingTitle: "Der Antrag ist gestellt",
-pendingText: "Mit dem Datum des Antrags rechnen wir alle Fristen für Sie aus und sagen, was als Nächstes kommt.",
-pendingAction: "Datum eintragen",
-runningText: "Sobald der Bescheid da ist, sehen Sie hier alle Leistungen. Gezahlt wird rückwirkend ab dem Antrag.",
-howTitle: "So kommen Sie zum Pflegegrad",
-how: {
-apply: {
-title: "Antrag stellen",
-text: "Bei der Pflegekasse, sie gehört zur Krankenkasse. Ein kurzer Brief genügt, Unterlagen dürfen folgen.",
-},
-visit: {
-title: "Begutachtung",
-text: "Eine Fachkraft kommt vorbei und fragt nach dem Alltag. Wir bereiten Sie darauf vor.",
-},
-notice: {
-title: "Bescheid",
-text: "Die Kasse teilt den Pflegegrad mit. Wir helfen beim Prüfen.",
-},
-},
-helpTitle: "Das hilft schon jetzt",
-help: {
-hospital: {
-title: "Sozialdienst im Krankenhaus",
-text: "Fragen Sie vor der Entlassung danach. Im Krankenhaus kann die Begutachtung viel schneller gehen.",
-},
-leave: {
-title: "Bis zu {{dayCount}} Arbeitstage frei",
-text: "Für berufstätige Angehörige im akuten Fall, auch ohne Pflegegrad. Die Kasse kann den Lohn großteils ersetzen.",
-},
-counselling: {
-title: "Kostenlose Pflegeberatung",
-text: "Bei der Kasse oder im Pflegestützpunkt, auf Wunsch zu Hause.",
-},
-},
-},
-join: {
-title: "Sie sind schon weiter?",
-application: {
-label: "Der Antrag ist schon gestellt",
-hint: "Auch per Telefon oder über das Krankenhaus",
-},
-notice: {
-label: "Ich habe schon einen Bescheid",
-hint: "Wir rechnen aus, wie viel Zeit Ihnen bleibt",
-},
-newTitle: "Neuer Antrag",
-knownTitle: "Fristen im Blick behalten",
-newApplication: {
-label: "Neuen Antrag eintragen",
-hint: "Wenn Sie ihn ohne Nahbei gestellt haben",
-},
-newNotice: {
-label: "Neuen Bescheid eintragen",
-hint: "Etwa nach einer weiteren Begutachtung",
-},
-levelLabel: "Im Profil eingetragen",
-levelText: "Ist mehr Hilfe nötig geworden? Dann kann ein höherer Pflegegrad in Frage kommen. Schätzen Sie ihn am besten vorher ein.",
-},
-timeline: {
-initial: "Antrag gestellt",
-upgrade: "Höherstufung beantragt",
-ruleSet: "Es gelten die Regeln von {{year}}",
-noDate: "Datum nicht eingetragen",
-visit: "Begutachtung",
-notice: "Bescheid",
-noticeWithLevel: "Bescheid: {{level}}",
-dated: "vom {{date}}",
-points: "{{points}} Punkte",
-objection: "Widerspruch eingelegt",
-reasons: "begründet am {{date}}",
-answer: "Antwort der Pflegekasse",
-answerWithLevel: "Antwort: {{level}}",
-},
-stages: {
-sent: {
-title: "Warten auf den Termin",
-text: "Die Gutachterin oder der Gutachter meldet sich bei Ihnen. Notieren Sie bis dahin, wobei im Alltag Hilfe nötig ist.",
-},
-visitScheduled: {
-title: "Die Begutachtung steht an",
-text: "Der Besuch ist am <b>{{date}}</b>. Wer pflegt, sollte dabei sein.",
-},
-visitDone: {
-title: "Warten auf den Bescheid",
-text: "Tragen Sie den Bescheid gleich ein, wenn er kommt. Heben Sie auch den Umschlag auf.",
-},
-overdue: {
-title: "Die Entscheidung ist fällig",
-text: "Die Frist der Kasse endete am <b>{{date}}</b>. Fragen Sie schriftlich nach, woran es liegt.",
-},
-decided: {
-title: "Passt der Bescheid?",
-text: "Ein Widerspruch muss bis <b>{{date}}</b> bei der Kasse sein. Die Begründung darf später folgen.",
-},
-decidedPrivately: {
-title: "Passt die Entscheidung?",
-text: "Bei einer privaten Versicherung gibt es keinen förmlichen Widerspruch. Schreiben Sie ihr bald, was nicht stimmt, und bitten Sie um ein zweites Gutachten. Bleibt es beim Streit, entscheidet das Sozialgericht.",
-},
-objectionMissed: {
-title: "Die Frist ist vorbei",
-text: "Sie endete am <b>{{date}}</b>. Wenn der Bescheid nicht passt, bleiben Ihnen diese Wege:",
-},
-lateArrival: {
-title: "Ein Widerspruch kann noch gehen",
-text: "Die sichere Frist ist vorbei. Weil der Bescheid spät ankam, kann sie bis <b>{{date}}</b> laufen. Nennen Sie der Kasse den Tag der Ankunft.",
-},
-lateObjection: {
-title: "Der Widerspruch kam vielleicht zu spät",
-text: "Die Frist endete am <b>{{date}}</b>. Fragen Sie die Kasse, ob sie ihn annimmt. Wenn nicht, bleiben diese Wege:",
-},
-objected: {
-title: "Jetzt fehlt die Begründung",
-text: "Vergleichen Sie das Gutachten mit Ihrem Alltag. Aus den Unterschieden wird die Begründung. Setzt die Kasse dafür eine Frist, halten Sie sie ein.",
-},
-reasonsSent: {
-title: "Warten auf die Antwort",
-text: "Die Kasse prüft den Widerspruch. Es kann sein, dass noch einmal jemand zur Begutachtung kommt.",
-},
-answered: {
-title: "Passt die Antwort?",
-text: "Gegen einen Widerspruchsbescheid können Sie bis <b>{{date}}</b> beim Sozialgericht klagen, ohne Gerichtskosten. Lassen Sie sich vorher beraten.",
-},
-closed: {
-title: "Geschafft",
-text: "Dieser Antrag ist abgeschlossen. Wird mehr Hilfe nötig, können Sie jederzeit einen neuen stellen.",
-},
-refused: {
-title: "Diesmal kein Pflegegrad",
-text: "Wird mehr Hilfe nötig, können Sie jederzeit einen neuen Antrag stellen.",
-},
-},
-overdue: "Die Kasse ist spät dran",
-arrivalCheck: "Der Widerspruch muss bis {{date}} ankommen. Lassen Sie sich den Eingang bestätigen.",
-missedOptions: {
-review: {
-title: "Überprüfung beantragen",
-text: "War der Bescheid falsch, zahlt die Kasse bis zu {{yearCount}} Jahre nach. Bitten Sie sie schriftlich um Überprüfung nach § 44 SGB X.",
-},
-reinstatement: {
-title: "Ohne Schuld verpasst?",
-text: "Sobald Sie wieder können, haben Sie {{monthCount}} Monat für den Widerspruch. Nennen Sie den Grund und bitten Sie um Wiedereinsetzung.",
-},
-notice: {
-title: "Kam der Brief spät, oder fehlt die Belehrung?",
-text: "Dann läuft die Frist länger. Ergänzen Sie das oben beim Bescheid.",
-},
-application: {
-title: "Neuen Antrag stellen",
-text: "Das geht jederzeit. Begutachtet wird dann nach den heutigen Regeln.",
-},
-},
-insurance: {
-private: {
-title: "Privat versichert",
-text: "Den Antrag stellen Sie bei Ihrer privaten Pflegeversicherung. Begutachtet wird nach demselben Maßstab.",
-},
-beihilfe: {
-title: "Beihilfe nicht vergessen",
-text: "Die Versicherung zahlt nur ihren Anteil. Beantragen Sie den Rest bei der Beihilfestelle und legen Sie die Entscheidung bei. Deren Fristen rechnen wir nicht aus; fragen Sie dort nach.",
-},
-},
-actions: {
-recordVisit: {
-label: "Termin eintragen",
-hint: "Wir erinnern Sie daran",
-},
-changeVisit: {
-label: "Termin ändern",
-hint: "Wenn er verschoben wurde",
-},
-prepareVisit: {
-label: "Besuch vorbereiten",
-hint: "Checkliste und Merkblatt für die Begutachtung",
-},
-recordNotice: {
-label: "Bescheid eintragen",
-hint: "Wenn der Brief der Kasse da ist",
-},
-remindFund: {
-label: "Bei der Kasse nachhaken",
-hint: "Ein Brief, wenn es dauert oder eilt",
-},
-compareReport: {
-label: "Gutachten vergleichen",
-hint: "Sehen, auf welche Fragen es ankommt",
-},
-requestReport: {
-label: "Gutachten anfordern",
-hint: "Falls es nicht beim Bescheid lag",
-},
-writeObjection: {
-label: "Widerspruch schreiben",
-hint: "Die Begründung darf später folgen",
-},
-recordObjection: {
-label: "Ich habe schon widersprochen",
-hint: "Datum eintragen",
-},
-writeReasons: {
-label: "Begründung selbst schreiben",
-hint: "Ohne Vergleich, in Ihren Worten",
-},
-recordAnswer: {
-label: "Antwort eintragen",
-hint: "Wenn die Kasse entschieden hat",
-},
-requestUpgrade: {
-label: "Höherstufung beantragen",
-hint: "Wenn mehr Hilfe nötig geworden ist",
-},
-reapply: {
-label: "Neuen Antrag schreiben",
-hint: "Wenn mehr Hilfe nötig geworden ist",
-},
-findAdvice: {
-label: "Beratung finden",
-hint: "Kostenlose Stellen, die weiterhelfen",
-},
-showBenefits: {
-label: "Leistungen ansehen",
-hint: "Was Ihnen jetzt zusteht",
-},
-accept: {
-label: "Bescheid passt",
-hint: "Wir erinnern dann nicht mehr an die Frist",
-},
-reopen: {
-label: "Doch nicht einverstanden",
-hint: "Zeigt, was noch möglich ist",
-},
-},
-accepted: "Gut. Wir erinnern nicht mehr an diese Frist.",
-undo: "Rückgängig",
-form: {
-application: "Antrag",
-kind: "Art des Antrags",
-sentOn: "Antrag gestellt am",
-sentOnHint: "Steht meist im ersten Satz des Bescheids.",
-receivedOn: "Eingang bei der Kasse",
-receivedOnHint: "Falls die Kasse ihn bestätigt hat. Ab diesem Tag zählen die Fristen.",
-needStartedOn: "Hilfe nötig seit",
-needStartedOnHint: "Ein ungefährer Tag genügt.",
-shortLimitReason: "Traf beim Antrag etwas davon zu?",
-shortLimitReasons: {
-none: "Nichts davon",
-hospital: "Im Krankenhaus oder in der Reha, und die weitere Pflege hängt davon ab",
-palliative_care: "Im Hospiz oder palliativ versorgt",
-care_leave: "Pflegezeit angekündigt oder Familienpflegezeit vereinbart",
-},
-isUrgent: "Die Entscheidung ist besonders dringend",
-isUrgentHint: "Nur ankreuzen, wenn Sie das der Kasse mitgeteilt haben.",
-visit: "Begutachtung",
-visitOn: "Tag des Besuchs",
-notice: "Bescheid",
-noticeOn: "Datum des Bescheids",
-noticeOnHint: "Es steht oben auf dem Brief der Kasse.",
-careLevel: "Welcher Pflegegrad steht darin?",
-careLevelHint: "Wurde eine Höherstufung abgelehnt, wählen Sie den bisherigen.",
-decidedPoints: "Gesamtpunkte im Gutachten",
-hasRemedyInstruction: "Der Bescheid erklärt den Widerspruch",
-hasRemedyInstructionHint: "Diese „Rechtsbehelfsbelehrung“ steht meist am Ende. Im Zweifel lassen Sie den Haken stehen.",
-moreDetails: "Weitere Angaben, etwa eine Befristung",
-noticeReceivedOn: "Bei Ihnen angekommen am",
-levelStartsOn: "Pflegegrad gilt ab",
-levelEndsOn: "Befristet bis",
-objection: "Widerspruch",
-objectionSentOn: "Widerspruch abgeschickt am",
-objectionReasonsSentOn: "Begründung abgeschickt am",
-answer: "Antwort der Pflegekasse",
-answerOn: "Datum der Antwort",
-answeredCareLevel: "Welcher Pflegegrad gilt danach?",
-remove: "Eintrag entfernen",
-removeConfirmation: {
-title: "Eintrag entfernen?",
-text: "Die Fristen und Erinnerungen dazu entfallen. Der Pflegegrad im Profil bleibt, wie er ist.",
-},
-delete: "Antrag aus dem Verlauf löschen",
-deleteConfirmation: {
-title: "Antrag löschen?",
-text: "Alle seine Daten und Erinnerungen werden in Nahbei gelöscht. Bei der Kasse läuft der Antrag weiter.",
-},
-},
-levelConfirmation: {
-title: "„{{level}}“ ins Profil übernehmen?",
-text: "Leistungen und Tipps richten sich dann danach. Ihr Recht auf einen Widerspruch bleibt davon unberührt.",
-confirm: "Ja, übernehmen",
-mismatch: "Im Profil steht noch ein anderer Pflegegrad als in diesem Bescheid.",
-mismatchAction: "Ins Profil übernehmen",
-cancel: "Profil nicht ändern",
-},
-deadlines,
-nextSteps,
-reminders,
+  errors: {
+    date_before_application: 'Dieser Tag liegt vor dem Antrag. Bitte prüfen Sie beide Daten.',
+    date_before_receipt: 'Dieser Tag liegt vor dem Eingang des Antrags. Bitte prüfen Sie beide Daten.',
+    date_before_notice: 'Dieser Tag liegt vor dem Bescheid. Bitte prüfen Sie beide Daten.',
+    date_before_level_start: 'Dieser Tag liegt vor dem Beginn des Pflegegrads. Bitte prüfen Sie beide Daten.',
+    date_before_objection: 'Dieser Tag liegt vor dem Widerspruch. Bitte prüfen Sie beide Daten.',
+    date_after_receipt: 'Dieser Tag liegt nach dem Eingang des Antrags. Bitte prüfen Sie beide Daten.',
+    date_after_visit: 'Dieser Tag liegt nach der Begutachtung. Bitte prüfen Sie beide Daten.',
+    date_after_notice: 'Dieser Tag liegt nach dem Bescheid. Bitte prüfen Sie beide Daten.',
+    date_after_notice_receipt:
+      'Dieser Tag liegt nach der Ankunft des Bescheids. Bitte prüfen Sie beide Daten.',
+    date_after_level_end: 'Dieser Tag liegt nach dem Ende des Pflegegrads. Bitte prüfen Sie beide Daten.',
+    date_after_objection: 'Dieser Tag liegt nach dem Widerspruch. Bitte prüfen Sie beide Daten.',
+    date_after_objection_reasons: 'Dieser Tag liegt nach der Begründung. Bitte prüfen Sie beide Daten.',
+    date_after_answer: 'Dieser Tag liegt nach der Antwort der Kasse. Bitte prüfen Sie beide Daten.',
+    date_before_deadline_rules:
+      'Für so lange zurückliegende Daten rechnen wir keine Fristen. Stimmt das Jahr?',
+    date_too_far_ahead: 'Dieser Tag liegt zu weit in der Zukunft. Stimmt das Jahr?',
+    invalid_total_points: 'Bitte geben Sie eine Zahl von 0 bis 100 an, etwa 41,25.',
+    application_limit_reached: 'Mehr Anträge passen nicht in ein Profil. Bitte löschen Sie einen alten.',
+  },
+  remainingDays_one: 'Noch 1 Tag',
+  remainingDays_other: 'Noch {{count}} Tage',
+  lastDay: 'Nur noch heute',
+  daysAhead_one: 'Morgen',
+  daysAhead_other: 'In {{count}} Tagen',
+  noCareLevel: 'Kein Pflegegrad',
+  source: '{{legalBasis}} · Stand: {{date}}',
+  disclaimer: 'Nahbei informiert allgemein und ersetzt keine Rechtsberatung.',
+  readOnly: 'Sie können hier mitlesen. Einträge macht, wer das Profil angelegt hat.',
+  furtherActions: 'Das können Sie auch tun',
+  earlierApplications: 'Frühere Anträge',
+  deletedApplication: 'Diesen Antrag gibt es nicht mehr',
+  kinds: {
+    initial: 'Erster Antrag',
+    upgrade: 'Antrag auf Höherstufung',
+  },
+  unassessed: {
+    label: 'Noch kein Pflegegrad',
+    title: 'Beantragen Sie ihn bis {{date}}',
+    text: 'Die Kasse zahlt erst ab dem Antrag. War schon vor diesem Monat Hilfe nötig, zählt der ganze Monat, in dem er ankommt.',
+    letterActions: {
+      none: 'Antrag schreiben',
+      draft: 'Antrag fertigstellen',
+      ready: 'Antrag abschicken',
+    },
+    prepared: 'Antrag vorbereitet',
+    pendingTitle: 'Der Antrag ist gestellt',
+    pendingText:
+      'Mit dem Datum des Antrags rechnen wir alle Fristen für Sie aus und sagen, was als Nächstes kommt.',
+    pendingAction: 'Datum eintragen',
+    runningText:
+      'Sobald der Bescheid da ist, sehen Sie hier alle Leistungen. Gezahlt wird rückwirkend ab dem Antrag.',
+    howTitle: 'So kommen Sie zum Pflegegrad',
+    how: {
+      apply: {
+        title: 'Antrag stellen',
+        text: 'Bei der Pflegekasse, sie gehört zur Krankenkasse. Ein kurzer Brief genügt, Unterlagen dürfen folgen.',
+      },
+      visit: {
+        title: 'Begutachtung',
+        text: 'Eine Fachkraft kommt vorbei und fragt nach dem Alltag. Wir bereiten Sie darauf vor.',
+      },
+      notice: {
+        title: 'Bescheid',
+        text: 'Die Kasse teilt den Pflegegrad mit. Wir helfen beim Prüfen.',
+      },
+    },
+    helpTitle: 'Das hilft schon jetzt',
+    help: {
+      hospital: {
+        title: 'Sozialdienst im Krankenhaus',
+        text: 'Fragen Sie vor der Entlassung danach. Im Krankenhaus kann die Begutachtung viel schneller gehen.',
+      },
+      leave: {
+        title: 'Bis zu {{dayCount}} Arbeitstage frei',
+        text: 'Für berufstätige Angehörige im akuten Fall, auch ohne Pflegegrad. Die Kasse kann den Lohn großteils ersetzen.',
+      },
+      counselling: {
+        title: 'Kostenlose Pflegeberatung',
+        text: 'Bei der Kasse oder im Pflegestützpunkt, auf Wunsch zu Hause.',
+      },
+    },
+  },
+  join: {
+    title: 'Sie sind schon weiter?',
+    application: {
+      label: 'Der Antrag ist schon gestellt',
+      hint: 'Auch per Telefon oder über das Krankenhaus',
+    },
+    notice: {
+      label: 'Ich habe schon einen Bescheid',
+      hint: 'Wir rechnen aus, wie viel Zeit Ihnen bleibt',
+    },
+    newTitle: 'Neuer Antrag',
+    knownTitle: 'Fristen im Blick behalten',
+    newApplication: {
+      label: 'Neuen Antrag eintragen',
+      hint: 'Wenn Sie ihn ohne Nahbei gestellt haben',
+    },
+    newNotice: {
+      label: 'Neuen Bescheid eintragen',
+      hint: 'Etwa nach einer weiteren Begutachtung',
+    },
+    levelLabel: 'Im Profil eingetragen',
+    levelText:
+      'Ist mehr Hilfe nötig geworden? Dann kann ein höherer Pflegegrad in Frage kommen. Schätzen Sie ihn am besten vorher ein.',
+  },
+  timeline: {
+    initial: 'Antrag gestellt',
+    upgrade: 'Höherstufung beantragt',
+    ruleSet: 'Es gelten die Regeln von {{year}}',
+    noDate: 'Datum nicht eingetragen',
+    visit: 'Begutachtung',
+    notice: 'Bescheid',
+    noticeWithLevel: 'Bescheid: {{level}}',
+    dated: 'vom {{date}}',
+    points: '{{points}} Punkte',
+    objection: 'Widerspruch eingelegt',
+    reasons: 'begründet am {{date}}',
+    answer: 'Antwort der Pflegekasse',
+    answerWithLevel: 'Antwort: {{level}}',
+  },
+  stages: {
+    sent: {
+      title: 'Warten auf den Termin',
+      text: 'Die Gutachterin oder der Gutachter meldet sich bei Ihnen. Notieren Sie bis dahin, wobei im Alltag Hilfe nötig ist.',
+    },
+    visitScheduled: {
+      title: 'Die Begutachtung steht an',
+      text: 'Der Besuch ist am <b>{{date}}</b>. Wer pflegt, sollte dabei sein.',
+    },
+    visitDone: {
+      title: 'Warten auf den Bescheid',
+      text: 'Tragen Sie den Bescheid gleich ein, wenn er kommt. Heben Sie auch den Umschlag auf.',
+    },
+    overdue: {
+      title: 'Die Entscheidung ist fällig',
+      text: 'Die Frist der Kasse endete am <b>{{date}}</b>. Fragen Sie schriftlich nach, woran es liegt.',
+    },
+    decided: {
+      title: 'Passt der Bescheid?',
+      text: 'Ein Widerspruch muss bis <b>{{date}}</b> bei der Kasse sein. Die Begründung darf später folgen.',
+    },
+    decidedPrivately: {
+      title: 'Passt die Entscheidung?',
+      text: 'Bei einer privaten Versicherung gibt es keinen förmlichen Widerspruch. Schreiben Sie ihr bald, was nicht stimmt, und bitten Sie um ein zweites Gutachten. Bleibt es beim Streit, entscheidet das Sozialgericht.',
+    },
+    objectionMissed: {
+      title: 'Die Frist ist vorbei',
+      text: 'Sie endete am <b>{{date}}</b>. Wenn der Bescheid nicht passt, bleiben Ihnen diese Wege:',
+    },
+    lateArrival: {
+      title: 'Ein Widerspruch kann noch gehen',
+      text: 'Die sichere Frist ist vorbei. Weil der Bescheid spät ankam, kann sie bis <b>{{date}}</b> laufen. Nennen Sie der Kasse den Tag der Ankunft.',
+    },
+    lateObjection: {
+      title: 'Der Widerspruch kam vielleicht zu spät',
+      text: 'Die Frist endete am <b>{{date}}</b>. Fragen Sie die Kasse, ob sie ihn annimmt. Wenn nicht, bleiben diese Wege:',
+    },
+    objected: {
+      title: 'Jetzt fehlt die Begründung',
+      text: 'Vergleichen Sie das Gutachten mit Ihrem Alltag. Aus den Unterschieden wird die Begründung. Setzt die Kasse dafür eine Frist, halten Sie sie ein.',
+    },
+    reasonsSent: {
+      title: 'Warten auf die Antwort',
+      text: 'Die Kasse prüft den Widerspruch. Es kann sein, dass noch einmal jemand zur Begutachtung kommt.',
+    },
+    answered: {
+      title: 'Passt die Antwort?',
+      text: 'Gegen einen Widerspruchsbescheid können Sie bis <b>{{date}}</b> beim Sozialgericht klagen, ohne Gerichtskosten. Lassen Sie sich vorher beraten.',
+    },
+    closed: {
+      title: 'Geschafft',
+      text: 'Dieser Antrag ist abgeschlossen. Wird mehr Hilfe nötig, können Sie jederzeit einen neuen stellen.',
+    },
+    refused: {
+      title: 'Diesmal kein Pflegegrad',
+      text: 'Wird mehr Hilfe nötig, können Sie jederzeit einen neuen Antrag stellen.',
+    },
+  },
+  overdue: 'Die Kasse ist spät dran',
+  arrivalCheck: 'Der Widerspruch muss bis {{date}} ankommen. Lassen Sie sich den Eingang bestätigen.',
+  missedOptions: {
+    review: {
+      title: 'Überprüfung beantragen',
+      text: 'War der Bescheid falsch, zahlt die Kasse bis zu {{yearCount}} Jahre nach. Bitten Sie sie schriftlich um Überprüfung nach § 44 SGB X.',
+    },
+    reinstatement: {
+      title: 'Ohne Schuld verpasst?',
+      text: 'Sobald Sie wieder können, haben Sie {{monthCount}} Monat für den Widerspruch. Nennen Sie den Grund und bitten Sie um Wiedereinsetzung.',
+    },
+    notice: {
+      title: 'Kam der Brief spät, oder fehlt die Belehrung?',
+      text: 'Dann läuft die Frist länger. Ergänzen Sie das oben beim Bescheid.',
+    },
+    application: {
+      title: 'Neuen Antrag stellen',
+      text: 'Das geht jederzeit. Begutachtet wird dann nach den heutigen Regeln.',
+    },
+  },
+  insurance: {
+    private: {
+      title: 'Privat versichert',
+      text: 'Den Antrag stellen Sie bei Ihrer privaten Pflegeversicherung. Begutachtet wird nach demselben Maßstab.',
+    },
+    beihilfe: {
+      title: 'Beihilfe nicht vergessen',
+      text: 'Die Versicherung zahlt nur ihren Anteil. Beantragen Sie den Rest bei der Beihilfestelle und legen Sie die Entscheidung bei. Deren Fristen rechnen wir nicht aus; fragen Sie dort nach.',
+    },
+  },
+  actions: {
+    recordVisit: {
+      label: 'Termin eintragen',
+      hint: 'Wir erinnern Sie daran',
+    },
+    changeVisit: {
+      label: 'Termin ändern',
+      hint: 'Wenn er verschoben wurde',
+    },
+    prepareVisit: {
+      label: 'Besuch vorbereiten',
+      hint: 'Checkliste und Merkblatt für die Begutachtung',
+    },
+    recordNotice: {
+      label: 'Bescheid eintragen',
+      hint: 'Wenn der Brief der Kasse da ist',
+    },
+    remindFund: {
+      label: 'Bei der Kasse nachhaken',
+      hint: 'Ein Brief, wenn es dauert oder eilt',
+    },
+    compareReport: {
+      label: 'Gutachten vergleichen',
+      hint: 'Sehen, auf welche Fragen es ankommt',
+    },
+    requestReport: {
+      label: 'Gutachten anfordern',
+      hint: 'Falls es nicht beim Bescheid lag',
+    },
+    writeObjection: {
+      label: 'Widerspruch schreiben',
+      hint: 'Die Begründung darf später folgen',
+    },
+    recordObjection: {
+      label: 'Ich habe schon widersprochen',
+      hint: 'Datum eintragen',
+    },
+    writeReasons: {
+      label: 'Begründung selbst schreiben',
+      hint: 'Ohne Vergleich, in Ihren Worten',
+    },
+    recordAnswer: {
+      label: 'Antwort eintragen',
+      hint: 'Wenn die Kasse entschieden hat',
+    },
+    requestUpgrade: {
+      label: 'Höherstufung beantragen',
+      hint: 'Wenn mehr Hilfe nötig geworden ist',
+    },
+    reapply: {
+      label: 'Neuen Antrag schreiben',
+      hint: 'Wenn mehr Hilfe nötig geworden ist',
+    },
+    findAdvice: {
+      label: 'Beratung finden',
+      hint: 'Kostenlose Stellen, die weiterhelfen',
+    },
+    showBenefits: {
+      label: 'Leistungen ansehen',
+      hint: 'Was Ihnen jetzt zusteht',
+    },
+    accept: {
+      label: 'Bescheid passt',
+      hint: 'Wir erinnern dann nicht mehr an die Frist',
+    },
+    reopen: {
+      label: 'Doch nicht einverstanden',
+      hint: 'Zeigt, was noch möglich ist',
+    },
+  },
+  accepted: 'Gut. Wir erinnern nicht mehr an diese Frist.',
+  undo: 'Rückgängig',
+  form: {
+    application: 'Antrag',
+    kind: 'Art des Antrags',
+    sentOn: 'Antrag gestellt am',
+    sentOnHint: 'Steht meist im ersten Satz des Bescheids.',
+    receivedOn: 'Eingang bei der Kasse',
+    receivedOnHint: 'Falls die Kasse ihn bestätigt hat. Ab diesem Tag zählen die Fristen.',
+    needStartedOn: 'Hilfe nötig seit',
+    needStartedOnHint: 'Ein ungefährer Tag genügt.',
+    shortLimitReason: 'Traf beim Antrag etwas davon zu?',
+    shortLimitReasons: {
+      none: 'Nichts davon',
+      hospital: 'Im Krankenhaus oder in der Reha, und die weitere Pflege hängt davon ab',
+      palliative_care: 'Im Hospiz oder palliativ versorgt',
+      care_leave: 'Pflegezeit angekündigt oder Familienpflegezeit vereinbart',
+    },
+    isUrgent: 'Die Entscheidung ist besonders dringend',
+    isUrgentHint: 'Nur ankreuzen, wenn Sie das der Kasse mitgeteilt haben.',
+    visit: 'Begutachtung',
+    visitOn: 'Tag des Besuchs',
+    notice: 'Bescheid',
+    noticeOn: 'Datum des Bescheids',
+    noticeOnHint: 'Es steht oben auf dem Brief der Kasse.',
+    careLevel: 'Welcher Pflegegrad steht darin?',
+    careLevelHint: 'Wurde eine Höherstufung abgelehnt, wählen Sie den bisherigen.',
+    decidedPoints: 'Gesamtpunkte im Gutachten',
+    hasRemedyInstruction: 'Der Bescheid erklärt den Widerspruch',
+    hasRemedyInstructionHint:
+      'Diese „Rechtsbehelfsbelehrung“ steht meist am Ende. Im Zweifel lassen Sie den Haken stehen.',
+    moreDetails: 'Weitere Angaben, etwa eine Befristung',
+    noticeReceivedOn: 'Bei Ihnen angekommen am',
+    levelStartsOn: 'Pflegegrad gilt ab',
+    levelEndsOn: 'Befristet bis',
+    objection: 'Widerspruch',
+    objectionSentOn: 'Widerspruch abgeschickt am',
+    objectionReasonsSentOn: 'Begründung abgeschickt am',
+    answer: 'Antwort der Pflegekasse',
+    answerOn: 'Datum der Antwort',
+    answeredCareLevel: 'Welcher Pflegegrad gilt danach?',
+    remove: 'Eintrag entfernen',
+    removeConfirmation: {
+      title: 'Eintrag entfernen?',
+      text: 'Die Fristen und Erinnerungen dazu entfallen. Der Pflegegrad im Profil bleibt, wie er ist.',
+    },
+    delete: 'Antrag aus dem Verlauf löschen',
+    deleteConfirmation: {
+      title: 'Antrag löschen?',
+      text: 'Alle seine Daten und Erinnerungen werden in Nahbei gelöscht. Bei der Kasse läuft der Antrag weiter.',
+    },
+  },
+  levelConfirmation: {
+    title: '„{{level}}“ ins Profil übernehmen?',
+    text: 'Leistungen und Tipps richten sich dann danach. Ihr Recht auf einen Widerspruch bleibt davon unberührt.',
+    confirm: 'Ja, übernehmen',
+    mismatch: 'Im Profil steht noch ein anderer Pflegegrad als in diesem Bescheid.',
+    mismatchAction: 'Ins Profil übernehmen',
+    cancel: 'Profil nicht ändern',
+  },
+  deadlines,
+  nextSteps,
+  reminders,
 };

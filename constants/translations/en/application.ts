@@ -4,342 +4,345 @@ import { reminders } from './applicationReminders';
 import type { application as de } from '../de/application';
 
 export const application: typeof de = {
-errors: {
-date_before_application: "This day is before the application. Please check both dates.",
-date_before_receipt: "This day is before the receipt of the application. Please check both dates.",
-date_before_notice: "This day is before the notice. Please check both dates.",
-date_before_level_start: "This day is before the start of the care level. Please check both dates.",
-date_before_objection: "This day is before the objection. Please check both dates.",
-date_after_receipt: "This day is after the receipt of the application. Please check both dates.",
-date_after_visit: "This day is after the assessment visit. Please check both dates.",
-date_after_notice: "This day is after the notice. Please check both dates.",
-date_after_notice_receipt: "This day is after the arrival of the notice. Please check both dates.",
-date_after_level_end: "This day is after the end of the care level. Please check both dates.",
-date_after_objection: "This day is after the objection. Please check both dates.",
-date_after_objection_reasons: "This day is after the reasons. Please check both dates.",
-date_after_answer: "This day is after the fund’s answer. Please check both dates.",
-date_before_deadline_rules: "We do not calculate deadlines that far back. Is the year right?",
-date_too_far_ahead: "This day is too far in the future. Is the year right?",
-invalid_total_points: "Please enter a number from 0 to 100, such as 41.25.",
-application_limit_reached: "A profile cannot hold more applications. Please delete an old one.",
-},
-remainingDays_one: "1 day left",
-remainingDays_other: "{{count}} days left",
-lastDay: "Only today left",
-daysAhead_one: "Tomorrow",
-daysAhead_other: "In {{count}} days",
-noCareLevel: "No care level",
-source: "{{legalBasis}} · As of {{date}}",
-disclaimer: "Nahbei gives general information, not legal advice.",
-readOnly: "You can read along here. The person who created the profile makes the entries.",
-furtherActions: "You can also",
-earlierApplications: "Earlier applications",
-deletedApplication: "This application no longer exists",
-kinds: {
-initial: "First application",
-upgrade: "Upgrade request",
-},
-unassessed: {
-label: "Not yet assessed",
-title: "Apply by {{date}}",
-text: "The fund only pays from the application. If help was needed before this month, the whole month in which it arrives counts.",
-letterActions: {
-none: "Write the application",
-draft: "Finish the application",
-ready: "Send the application",
-},
-prepared: "Application prepared",
-pendingTitle: "The application has been made",
-pendingText: "With the date of the application we work out every deadline and tell you what comes next.",
-pendingAction: "Enter the date",
-runningText: "Once the notice arrives you will see all benefits here. They are paid back to the application.",
-howTitle: "How to get a care level",
-how: {
-apply: {
-title: "Apply",
-text: "To the care fund (Pflegekasse), which is part of the health insurer. A short letter is enough; documents can follow.",
-},
-visit: {
-title: "Assessment visit",
-text: "An assessor visits and asks about everyday life. We help you prepare.",
-},
-notice: {
-title: "Notice",
-text: "The fund tells you the care level. We help you check it.",
-},
-},
-helpTitle: "What helps right now",
-help: {
-hospital: {
-title: "The hospital’s social service",
-text: "Ask for it before discharge. In hospital the assessment can be much faster.",
-},
-leave: {
-title: "Up to {{dayCount}} working days off",
-text: "For working relatives in an acute situation, even without a care level. The fund can replace most of the pay.",
-},
-counselling: {
-title: "Free care counselling",
-text: "From the fund or a care support centre (Pflegestützpunkt), at home if you wish.",
-},
-},
-},
-join: {
-title: "Already further along?",
-application: {
-label: "We have already applied",
-hint: "Also by phone or through the hospital",
-},
-notice: {
-label: "I already have a notice",
-hint: "We work out how much time you have",
-},
-newTitle: "New application",
-knownTitle: "Keep track of deadlines",
-newApplication: {
-label: "Record a new application",
-hint: "If you made it without Nahbei",
-},
-newNotice: {
-label: "Record a new notice",
-hint: "For instance after another assessment",
-},
-levelLabel: "Recorded in the profile",
-levelText: "Has more help become necessary? Then a higher level may be possible. It is best to estimate it first.",
-},
-timeline: {
-initial: "Application made",
-upgrade: "Upgrade requested",
-ruleSet: "The rules of {{year}} apply",
-noDate: "No date recorded",
-visit: "Assessment visit",
-notice: "Notice",
-noticeWithLevel: "Notice: {{level}}",
-dated: "dated {{date}}",
-points: "{{points}} points",
-objection: "Objection made",
-reasons: "reasons sent on {{date}}",
-answer: "The care fund’s answer",
-answerWithLevel: "Answer: {{level}}",
-},
-stages: {
-sent: {
-title: "Waiting for the appointment",
-text: "The assessor will contact you. Until then, note down where help is needed in everyday life.",
-},
-visitScheduled: {
-title: "The assessment visit is coming up",
-text: "The visit is on <b>{{date}}</b>. The caregiver should be there.",
-},
-visitDone: {
-title: "Waiting for the notice",
-text: "Record the notice as soon as it arrives. Keep the envelope too.",
-},
-overdue: {
-title: "The decision is due",
-text: "The fund’s limit ended on <b>{{date}}</b>. Ask in writing what is holding it up.",
-},
-decided: {
-title: "Is the notice right?",
-text: "An objection must reach the fund by <b>{{date}}</b>. The reasons can follow later.",
-},
-decidedPrivately: {
-title: "Is the decision right?",
-text: "With a private insurer there is no formal objection. Write to it soon about what is wrong and ask for a second assessment. If you still disagree, the social court decides.",
-},
-objectionMissed: {
-title: "The deadline has passed",
-text: "It ended on <b>{{date}}</b>. If the notice is wrong, you still have these options:",
-},
-lateArrival: {
-title: "You may still be able to object",
-text: "The safe deadline has passed. Because the notice arrived late, it may run until <b>{{date}}</b>. Tell the fund the day it arrived.",
-},
-lateObjection: {
-title: "The objection may have been late",
-text: "The deadline was <b>{{date}}</b>. Ask the fund whether it accepts the objection. If not, you have these options:",
-},
-objected: {
-title: "Now it needs its reasons",
-text: "Compare the report with your everyday life. The differences become your reasons. If the fund sets a date for them, keep to it.",
-},
-reasonsSent: {
-title: "Waiting for the answer",
-text: "The fund is reviewing the objection. There may be another assessment visit.",
-},
-answered: {
-title: "Is the answer right?",
-text: "You can challenge the decision on your objection at the social court until <b>{{date}}</b>, with no court fees. Get advice first.",
-},
-closed: {
-title: "All done",
-text: "This application is complete. If more help becomes necessary, you can apply again at any time.",
-},
-refused: {
-title: "No care level this time",
-text: "If more help becomes necessary, you can apply again at any time.",
-},
-},
-overdue: "The fund is late",
-arrivalCheck: "The objection must arrive by {{date}}. Have its receipt confirmed.",
-missedOptions: {
-review: {
-title: "Ask for a review",
-text: "If the notice was wrong, the fund pays back up to {{yearCount}} years. Ask it in writing for a review under § 44 SGB X.",
-},
-reinstatement: {
-title: "Missed through no fault of yours?",
-text: "Object within {{monthCount}} month of being able to again. Give the reason and ask for reinstatement (Wiedereinsetzung).",
-},
-notice: {
-title: "Did the letter come late, or lack the instruction?",
-text: "Then the period is longer. Add this to the notice above.",
-},
-application: {
-title: "Apply again",
-text: "You can do so at any time. The assessment then follows today’s rules.",
-},
-},
-insurance: {
-private: {
-title: "Privately insured",
-text: "You apply to your private care insurer. The assessment uses the same standard.",
-},
-beihilfe: {
-title: "Remember the Beihilfe",
-text: "The insurer pays only its share. Claim the rest from the Beihilfe office and enclose the decision. We do not calculate its deadlines; ask there.",
-},
-},
-actions: {
-recordVisit: {
-label: "Enter the appointment",
-hint: "We will remind you of it",
-},
-changeVisit: {
-label: "Change the appointment",
-hint: "If it has been moved",
-},
-prepareVisit: {
-label: "Prepare for the visit",
-hint: "A checklist and a sheet for the assessment",
-},
-recordNotice: {
-label: "Record the notice",
-hint: "Once the fund’s letter has arrived",
-},
-remindFund: {
-label: "Chase the fund",
-hint: "A letter for when it drags on or is urgent",
-},
-compareReport: {
-label: "Compare the report",
-hint: "See which questions matter",
-},
-requestReport: {
-label: "Request the report",
-hint: "If it did not come with the notice",
-},
-writeObjection: {
-label: "Write an objection",
-hint: "The reasons can follow later",
-},
-recordObjection: {
-label: "I have already objected",
-hint: "Enter the date",
-},
-writeReasons: {
-label: "Write the reasons yourself",
-hint: "Without the comparison, in your own words",
-},
-recordAnswer: {
-label: "Record the answer",
-hint: "Once the fund has decided",
-},
-requestUpgrade: {
-label: "Request a higher level",
-hint: "If more help has become necessary",
-},
-reapply: {
-label: "Write a new application",
-hint: "If more help has become necessary",
-},
-findAdvice: {
-label: "Find advice",
-hint: "Free services that can help",
-},
-showBenefits: {
-label: "View benefits",
-hint: "What you are now entitled to",
-},
-accept: {
-label: "The notice is right",
-hint: "We will stop reminding you of the deadline",
-},
-reopen: {
-label: "I disagree after all",
-hint: "Shows what is still possible",
-},
-},
-accepted: "Good. We will not remind you of this deadline again.",
-undo: "Undo",
-form: {
-application: "Application",
-kind: "Kind of application",
-sentOn: "Applied on",
-sentOnHint: "Usually in the first sentence of the notice.",
-receivedOn: "Received by the fund",
-receivedOnHint: "If the fund has confirmed it. Deadlines count from this day.",
-needStartedOn: "Help needed since",
-needStartedOnHint: "An approximate day is enough.",
-shortLimitReason: "Did any of this apply when you applied?",
-shortLimitReasons: {
-none: "None of these",
-hospital: "In hospital or rehabilitation, and further care depends on it",
-palliative_care: "In a hospice or in palliative care",
-care_leave: "Care leave announced or family care leave agreed",
-},
-isUrgent: "The decision is particularly urgent",
-isUrgentHint: "Tick this only if you have told the fund.",
-visit: "Assessment visit",
-visitOn: "Day of the visit",
-notice: "Notice",
-noticeOn: "Date of the notice",
-noticeOnHint: "It is at the top of the fund’s letter.",
-careLevel: "Which care level does it give?",
-careLevelHint: "If an upgrade was refused, choose the level you already have.",
-decidedPoints: "Total points in the report",
-hasRemedyInstruction: "The notice explains how to object",
-hasRemedyInstructionHint: "This “Rechtsbehelfsbelehrung” is usually at the end. If in doubt, leave the tick.",
-moreDetails: "More details, such as a time limit",
-noticeReceivedOn: "Reached you on",
-levelStartsOn: "Care level applies from",
-levelEndsOn: "Limited until",
-objection: "Objection",
-objectionSentOn: "Objection sent on",
-objectionReasonsSentOn: "Reasons sent on",
-answer: "The care fund’s answer",
-answerOn: "Date of the answer",
-answeredCareLevel: "Which care level applies after it?",
-remove: "Remove this entry",
-removeConfirmation: {
-title: "Remove this entry?",
-text: "Its deadlines and reminders go too. The care level in the profile stays as it is.",
-},
-delete: "Delete the application from the timeline",
-deleteConfirmation: {
-title: "Delete the application?",
-text: "All its dates and reminders are deleted in Nahbei. The application continues at the fund.",
-},
-},
-levelConfirmation: {
-title: "Put “{{level}}” in the profile?",
-text: "Benefits and tips will then follow it. This does not affect your right to object.",
-confirm: "Yes, update it",
-mismatch: "The profile still shows a different care level from this notice.",
-mismatchAction: "Update the profile",
-cancel: "Leave the profile",
-},
-deadlines,
-nextSteps,
-reminders,
+  errors: {
+    date_before_application: 'This day is before the application. Please check both dates.',
+    date_before_receipt: 'This day is before the receipt of the application. Please check both dates.',
+    date_before_notice: 'This day is before the notice. Please check both dates.',
+    date_before_level_start: 'This day is before the start of the care level. Please check both dates.',
+    date_before_objection: 'This day is before the objection. Please check both dates.',
+    date_after_receipt: 'This day is after the receipt of the application. Please check both dates.',
+    date_after_visit: 'This day is after the assessment visit. Please check both dates.',
+    date_after_notice: 'This day is after the notice. Please check both dates.',
+    date_after_notice_receipt: 'This day is after the arrival of the notice. Please check both dates.',
+    date_after_level_end: 'This day is after the end of the care level. Please check both dates.',
+    date_after_objection: 'This day is after the objection. Please check both dates.',
+    date_after_objection_reasons: 'This day is after the reasons. Please check both dates.',
+    date_after_answer: 'This day is after the fund’s answer. Please check both dates.',
+    date_before_deadline_rules: 'We do not calculate deadlines that far back. Is the year right?',
+    date_too_far_ahead: 'This day is too far in the future. Is the year right?',
+    invalid_total_points: 'Please enter a number from 0 to 100, such as 41.25.',
+    application_limit_reached: 'A profile cannot hold more applications. Please delete an old one.',
+  },
+  remainingDays_one: '1 day left',
+  remainingDays_other: '{{count}} days left',
+  lastDay: 'Only today left',
+  daysAhead_one: 'Tomorrow',
+  daysAhead_other: 'In {{count}} days',
+  noCareLevel: 'No care level',
+  source: '{{legalBasis}} · As of {{date}}',
+  disclaimer: 'Nahbei gives general information, not legal advice.',
+  readOnly: 'You can read along here. The person who created the profile makes the entries.',
+  furtherActions: 'You can also',
+  earlierApplications: 'Earlier applications',
+  deletedApplication: 'This application no longer exists',
+  kinds: {
+    initial: 'First application',
+    upgrade: 'Upgrade request',
+  },
+  unassessed: {
+    label: 'Not yet assessed',
+    title: 'Apply by {{date}}',
+    text: 'The fund only pays from the application. If help was needed before this month, the whole month in which it arrives counts.',
+    letterActions: {
+      none: 'Write the application',
+      draft: 'Finish the application',
+      ready: 'Send the application',
+    },
+    prepared: 'Application prepared',
+    pendingTitle: 'The application has been made',
+    pendingText: 'With the date of the application we work out every deadline and tell you what comes next.',
+    pendingAction: 'Enter the date',
+    runningText:
+      'Once the notice arrives you will see all benefits here. They are paid back to the application.',
+    howTitle: 'How to get a care level',
+    how: {
+      apply: {
+        title: 'Apply',
+        text: 'To the care fund (Pflegekasse), which is part of the health insurer. A short letter is enough; documents can follow.',
+      },
+      visit: {
+        title: 'Assessment visit',
+        text: 'An assessor visits and asks about everyday life. We help you prepare.',
+      },
+      notice: {
+        title: 'Notice',
+        text: 'The fund tells you the care level. We help you check it.',
+      },
+    },
+    helpTitle: 'What helps right now',
+    help: {
+      hospital: {
+        title: 'The hospital’s social service',
+        text: 'Ask for it before discharge. In hospital the assessment can be much faster.',
+      },
+      leave: {
+        title: 'Up to {{dayCount}} working days off',
+        text: 'For working relatives in an acute situation, even without a care level. The fund can replace most of the pay.',
+      },
+      counselling: {
+        title: 'Free care counselling',
+        text: 'From the fund or a care support centre (Pflegestützpunkt), at home if you wish.',
+      },
+    },
+  },
+  join: {
+    title: 'Already further along?',
+    application: {
+      label: 'We have already applied',
+      hint: 'Also by phone or through the hospital',
+    },
+    notice: {
+      label: 'I already have a notice',
+      hint: 'We work out how much time you have',
+    },
+    newTitle: 'New application',
+    knownTitle: 'Keep track of deadlines',
+    newApplication: {
+      label: 'Record a new application',
+      hint: 'If you made it without Nahbei',
+    },
+    newNotice: {
+      label: 'Record a new notice',
+      hint: 'For instance after another assessment',
+    },
+    levelLabel: 'Recorded in the profile',
+    levelText:
+      'Has more help become necessary? Then a higher level may be possible. It is best to estimate it first.',
+  },
+  timeline: {
+    initial: 'Application made',
+    upgrade: 'Upgrade requested',
+    ruleSet: 'The rules of {{year}} apply',
+    noDate: 'No date recorded',
+    visit: 'Assessment visit',
+    notice: 'Notice',
+    noticeWithLevel: 'Notice: {{level}}',
+    dated: 'dated {{date}}',
+    points: '{{points}} points',
+    objection: 'Objection made',
+    reasons: 'reasons sent on {{date}}',
+    answer: 'The care fund’s answer',
+    answerWithLevel: 'Answer: {{level}}',
+  },
+  stages: {
+    sent: {
+      title: 'Waiting for the appointment',
+      text: 'The assessor will contact you. Until then, note down where help is needed in everyday life.',
+    },
+    visitScheduled: {
+      title: 'The assessment visit is coming up',
+      text: 'The visit is on <b>{{date}}</b>. The caregiver should be there.',
+    },
+    visitDone: {
+      title: 'Waiting for the notice',
+      text: 'Record the notice as soon as it arrives. Keep the envelope too.',
+    },
+    overdue: {
+      title: 'The decision is due',
+      text: 'The fund’s limit ended on <b>{{date}}</b>. Ask in writing what is holding it up.',
+    },
+    decided: {
+      title: 'Is the notice right?',
+      text: 'An objection must reach the fund by <b>{{date}}</b>. The reasons can follow later.',
+    },
+    decidedPrivately: {
+      title: 'Is the decision right?',
+      text: 'With a private insurer there is no formal objection. Write to it soon about what is wrong and ask for a second assessment. If you still disagree, the social court decides.',
+    },
+    objectionMissed: {
+      title: 'The deadline has passed',
+      text: 'It ended on <b>{{date}}</b>. If the notice is wrong, you still have these options:',
+    },
+    lateArrival: {
+      title: 'You may still be able to object',
+      text: 'The safe deadline has passed. Because the notice arrived late, it may run until <b>{{date}}</b>. Tell the fund the day it arrived.',
+    },
+    lateObjection: {
+      title: 'The objection may have been late',
+      text: 'The deadline was <b>{{date}}</b>. Ask the fund whether it accepts the objection. If not, you have these options:',
+    },
+    objected: {
+      title: 'Now it needs its reasons',
+      text: 'Compare the report with your everyday life. The differences become your reasons. If the fund sets a date for them, keep to it.',
+    },
+    reasonsSent: {
+      title: 'Waiting for the answer',
+      text: 'The fund is reviewing the objection. There may be another assessment visit.',
+    },
+    answered: {
+      title: 'Is the answer right?',
+      text: 'You can challenge the decision on your objection at the social court until <b>{{date}}</b>, with no court fees. Get advice first.',
+    },
+    closed: {
+      title: 'All done',
+      text: 'This application is complete. If more help becomes necessary, you can apply again at any time.',
+    },
+    refused: {
+      title: 'No care level this time',
+      text: 'If more help becomes necessary, you can apply again at any time.',
+    },
+  },
+  overdue: 'The fund is late',
+  arrivalCheck: 'The objection must arrive by {{date}}. Have its receipt confirmed.',
+  missedOptions: {
+    review: {
+      title: 'Ask for a review',
+      text: 'If the notice was wrong, the fund pays back up to {{yearCount}} years. Ask it in writing for a review under § 44 SGB X.',
+    },
+    reinstatement: {
+      title: 'Missed through no fault of yours?',
+      text: 'Object within {{monthCount}} month of being able to again. Give the reason and ask for reinstatement (Wiedereinsetzung).',
+    },
+    notice: {
+      title: 'Did the letter come late, or lack the instruction?',
+      text: 'Then the period is longer. Add this to the notice above.',
+    },
+    application: {
+      title: 'Apply again',
+      text: 'You can do so at any time. The assessment then follows today’s rules.',
+    },
+  },
+  insurance: {
+    private: {
+      title: 'Privately insured',
+      text: 'You apply to your private care insurer. The assessment uses the same standard.',
+    },
+    beihilfe: {
+      title: 'Remember the Beihilfe',
+      text: 'The insurer pays only its share. Claim the rest from the Beihilfe office and enclose the decision. We do not calculate its deadlines; ask there.',
+    },
+  },
+  actions: {
+    recordVisit: {
+      label: 'Enter the appointment',
+      hint: 'We will remind you of it',
+    },
+    changeVisit: {
+      label: 'Change the appointment',
+      hint: 'If it has been moved',
+    },
+    prepareVisit: {
+      label: 'Prepare for the visit',
+      hint: 'A checklist and a sheet for the assessment',
+    },
+    recordNotice: {
+      label: 'Record the notice',
+      hint: 'Once the fund’s letter has arrived',
+    },
+    remindFund: {
+      label: 'Chase the fund',
+      hint: 'A letter for when it drags on or is urgent',
+    },
+    compareReport: {
+      label: 'Compare the report',
+      hint: 'See which questions matter',
+    },
+    requestReport: {
+      label: 'Request the report',
+      hint: 'If it did not come with the notice',
+    },
+    writeObjection: {
+      label: 'Write an objection',
+      hint: 'The reasons can follow later',
+    },
+    recordObjection: {
+      label: 'I have already objected',
+      hint: 'Enter the date',
+    },
+    writeReasons: {
+      label: 'Write the reasons yourself',
+      hint: 'Without the comparison, in your own words',
+    },
+    recordAnswer: {
+      label: 'Record the answer',
+      hint: 'Once the fund has decided',
+    },
+    requestUpgrade: {
+      label: 'Request a higher level',
+      hint: 'If more help has become necessary',
+    },
+    reapply: {
+      label: 'Write a new application',
+      hint: 'If more help has become necessary',
+    },
+    findAdvice: {
+      label: 'Find advice',
+      hint: 'Free services that can help',
+    },
+    showBenefits: {
+      label: 'View benefits',
+      hint: 'What you are now entitled to',
+    },
+    accept: {
+      label: 'The notice is right',
+      hint: 'We will stop reminding you of the deadline',
+    },
+    reopen: {
+      label: 'I disagree after all',
+      hint: 'Shows what is still possible',
+    },
+  },
+  accepted: 'Good. We will not remind you of this deadline again.',
+  undo: 'Undo',
+  form: {
+    application: 'Application',
+    kind: 'Kind of application',
+    sentOn: 'Applied on',
+    sentOnHint: 'Usually in the first sentence of the notice.',
+    receivedOn: 'Received by the fund',
+    receivedOnHint: 'If the fund has confirmed it. Deadlines count from this day.',
+    needStartedOn: 'Help needed since',
+    needStartedOnHint: 'An approximate day is enough.',
+    shortLimitReason: 'Did any of this apply when you applied?',
+    shortLimitReasons: {
+      none: 'None of these',
+      hospital: 'In hospital or rehabilitation, and further care depends on it',
+      palliative_care: 'In a hospice or in palliative care',
+      care_leave: 'Care leave announced or family care leave agreed',
+    },
+    isUrgent: 'The decision is particularly urgent',
+    isUrgentHint: 'Tick this only if you have told the fund.',
+    visit: 'Assessment visit',
+    visitOn: 'Day of the visit',
+    notice: 'Notice',
+    noticeOn: 'Date of the notice',
+    noticeOnHint: 'It is at the top of the fund’s letter.',
+    careLevel: 'Which care level does it give?',
+    careLevelHint: 'If an upgrade was refused, choose the level you already have.',
+    decidedPoints: 'Total points in the report',
+    hasRemedyInstruction: 'The notice explains how to object',
+    hasRemedyInstructionHint:
+      'This “Rechtsbehelfsbelehrung” is usually at the end. If in doubt, leave the tick.',
+    moreDetails: 'More details, such as a time limit',
+    noticeReceivedOn: 'Reached you on',
+    levelStartsOn: 'Care level applies from',
+    levelEndsOn: 'Limited until',
+    objection: 'Objection',
+    objectionSentOn: 'Objection sent on',
+    objectionReasonsSentOn: 'Reasons sent on',
+    answer: 'The care fund’s answer',
+    answerOn: 'Date of the answer',
+    answeredCareLevel: 'Which care level applies after it?',
+    remove: 'Remove this entry',
+    removeConfirmation: {
+      title: 'Remove this entry?',
+      text: 'Its deadlines and reminders go too. The care level in the profile stays as it is.',
+    },
+    delete: 'Delete the application from the timeline',
+    deleteConfirmation: {
+      title: 'Delete the application?',
+      text: 'All its dates and reminders are deleted in Nahbei. The application continues at the fund.',
+    },
+  },
+  levelConfirmation: {
+    title: 'Put “{{level}}” in the profile?',
+    text: 'Benefits and tips will then follow it. This does not affect your right to object.',
+    confirm: 'Yes, update it',
+    mismatch: 'The profile still shows a different care level from this notice.',
+    mismatchAction: 'Update the profile',
+    cancel: 'Leave the profile',
+  },
+  deadlines,
+  nextSteps,
+  reminders,
 };

@@ -1,92 +1,92 @@
 import type { nextSteps as de } from '../de/applicationNextSteps';
 
 export const nextSteps: typeof de = {
-showTimeline: "View the timeline",
-unavailable: "Your deadlines could not be loaded just now",
-idle: {
-title: "Nothing is urgent. Are you using everything you are entitled to?",
-action: "View benefits",
-},
-steps: {
-startEstimate: {
-title: "Find out which care level is likely",
-action: "Start the estimate",
-},
-finishEstimate: {
-title: "Your estimate is not finished yet",
-action: "Continue",
-},
-writeApplication: {
-title: "Apply for a care level, ideally by {{date}}",
-action: "Apply now",
-},
-finishApplication: {
-title: "You have started your application. Send it soon.",
-action: "Finish the application",
-},
-sendApplication: {
-title: "Send the application: it should arrive by {{date}}",
-action: "Open the application",
-},
-recordApplication: {
-title: "When did you apply? We will work out the deadlines.",
-action: "Enter the date",
-},
-awaitVisit: {
-title: "The application is under way. The assessment comes next.",
-action: "Open the timeline",
-},
-prepareVisit: {
-title: "The assessment visit is on {{date}}",
-action: "Prepare for the visit",
-},
-awaitNotice: {
-title: "Has the notice arrived? It starts a deadline.",
-action: "Open the timeline",
-},
-overdueDecision: {
-title: "The care fund should have decided by now",
-action: "See what you can do",
-},
-compareReport: {
-title: "Check the notice: {{remaining}} to object",
-action: "Compare the report",
-},
-decideOnObjection: {
-title: "Is the notice right? {{remaining}} to object",
-action: "Decide now",
-},
-sendObjection: {
-title: "Send the objection: it must arrive by {{date}}",
-action: "Open the objection",
-},
-checkPrivateDecision: {
-title: "Is the insurer’s decision right?",
-action: "Check the decision",
-},
-objectionMissed: {
-title: "The time to object has passed. You still have options.",
-action: "See the options",
-},
-giveReasons: {
-title: "The objection is on its way. Now it needs its reasons.",
-action: "Give your reasons",
-},
-awaitAnswer: {
-title: "You have given your reasons. It is the fund’s turn now.",
-action: "Open the timeline",
-},
-courtAction: {
-title: "Check the answer: {{remaining}} to go to court",
-action: "See the options",
-},
-levelEnd: {
-title: "The care level is limited until {{date}}",
-action: "See what you can do",
-},
-adviceVisit: {
-title: "The advice visit is due by {{date}}",
-action: "Learn more",
-},
-},
+  showTimeline: 'View the timeline',
+  unavailable: 'Your deadlines could not be loaded just now',
+  idle: {
+    title: 'Nothing is urgent. Are you using everything you are entitled to?',
+    action: 'View benefits',
+  },
+  steps: {
+    startEstimate: {
+      title: 'Find out which care level is likely',
+      action: 'Start the estimate',
+    },
+    finishEstimate: {
+      title: 'Your estimate is not finished yet',
+      action: 'Continue',
+    },
+    writeApplication: {
+      title: 'Apply for a care level, ideally by {{date}}',
+      action: 'Apply now',
+    },
+    finishApplication: {
+      title: 'You have started your application. Send it soon.',
+      action: 'Finish the application',
+    },
+    sendApplication: {
+      title: 'Send the application: it should arrive by {{date}}',
+      action: 'Open the application',
+    },
+    recordApplication: {
+      title: 'When did you apply? We will work out the deadlines.',
+      action: 'Enter the date',
+    },
+    awaitVisit: {
+      title: 'The application is under way. The assessment comes next.',
+      action: 'Open the timeline',
+    },
+    prepareVisit: {
+      title: 'The assessment visit is on {{date}}',
+      action: 'Prepare for the visit',
+    },
+    awaitNotice: {
+      title: 'Has the notice arrived? It starts a deadline.',
+      action: 'Open the timeline',
+    },
+    overdueDecision: {
+      title: 'The care fund should have decided by now',
+      action: 'See what you can do',
+    },
+    compareReport: {
+      title: 'Check the notice: {{remaining}} to object',
+      action: 'Compare the report',
+    },
+    decideOnObjection: {
+      title: 'Is the notice right? {{remaining}} to object',
+      action: 'Decide now',
+    },
+    sendObjection: {
+      title: 'Send the objection: it must arrive by {{date}}',
+      action: 'Open the objection',
+    },
+    checkPrivateDecision: {
+      title: 'Is the insurer’s decision right?',
+      action: 'Check the decision',
+    },
+    objectionMissed: {
+      title: 'The time to object has passed. You still have options.',
+      action: 'See the options',
+    },
+    giveReasons: {
+      title: 'The objection is on its way. Now it needs its reasons.',
+      action: 'Give your reasons',
+    },
+    awaitAnswer: {
+      title: 'You have given your reasons. It is the fund’s turn now.',
+      action: 'Open the timeline',
+    },
+    courtAction: {
+      title: 'Check the answer: {{remaining}} to go to court',
+      action: 'See the options',
+    },
+    levelEnd: {
+      title: 'The care level is limited until {{date}}',
+      action: 'See what you can do',
+    },
+    adviceVisit: {
+      title: 'The advice visit is due by {{date}}',
+      action: 'Learn more',
+    },
+  },
 };
