@@ -1,4 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
+import { NavigationRouteContext, useNavigation } from '@react-navigation/native';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -27,6 +28,8 @@ export function GlossarySheet({ code, onClose, currentSlug, hasGlossaryLink = tr
   const fillPlaceholders = usePlaceholderFiller();
   const term = useGlossaryTerm(code);
   const article = useArticles().data?.find(({ slug }) => slug === term?.articleSlug && slug !== currentSlug);
+  // Inside another sheet there is no route, and a new screen would open behind that sheet.
+  const canNavigate = use(NavigationRouteContext) !== undefined;
   if (!term) return null;
 
   const reviewedOn = t('common.reviewedOn', { date: formatDate(term.reviewedOn) });
@@ -35,7 +38,7 @@ export function GlossarySheet({ code, onClose, currentSlug, hasGlossaryLink = tr
       <Text variant="reading">{fillPlaceholders(localize(term.definition))}</Text>
       <Note icon="scale-balance" text={term.legalBasis ? `${term.legalBasis} · ${reviewedOn}` : reviewedOn} />
       <View>
-        {article && (
+        {canNavigate && article && (
           <LinkButton
             icon="book-open-page-variant-outline"
             label={t('guidance.glossary.readMore', { title: localize(article.title) })}
@@ -45,7 +48,7 @@ export function GlossarySheet({ code, onClose, currentSlug, hasGlossaryLink = tr
             }}
           />
         )}
-        {hasGlossaryLink && (
+        {canNavigate && hasGlossaryLink && (
           <LinkButton
             icon="book-alphabet"
             label={t('guidance.glossary.all')}

@@ -1,11 +1,13 @@
+import { usePlaceholderFiller } from '@/hooks/benefits/usePlaceholderFiller';
 import { useArticleProgress } from '@/hooks/guidance/useArticleProgress';
 import { useArticles, useGlossaryTerms, useHelpLines } from '@/hooks/guidance/useLibrary';
 
-/** Fetches the whole library at launch, so that all of it can be read offline. */
+/** Fetches the whole library and its amounts at launch, so that all of it can be read offline. */
 export function GuidanceBackground() {
   useArticles();
   useGlossaryTerms();
   useHelpLines();
   useArticleProgress();
+  usePlaceholderFiller();
   return null;
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { InputBox } from '@/components/sheets/InputBox';
 import { RoundButton } from '@/components/ui/RoundButton';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { MAX_QUERY_LENGTH } from '@/lib/guidance/search';
 
 interface Props {
@@ -13,12 +14,13 @@ interface Props {
 
 export function SearchBox({ label, placeholder = label, query, onChange }: Props) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <InputBox
       role="searchbox"
       icon="magnify"
       label={label}
-      placeholder={placeholder}
+      placeholder={isLargeText ? t('guidance.search.shortPlaceholder') : placeholder}
       value={query}
       onChangeText={onChange}
       maxLength={MAX_QUERY_LENGTH}

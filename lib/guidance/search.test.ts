@@ -47,3 +47,17 @@ test.each(['', '   ', '?!', '(.*', 'Xylophon', 'meine Mutter hat'])('"%s" finds 
 test('an empty library finds nothing', () => {
   expect(createSearch([], 'de')('Sturz')).toEqual([]);
 });
+
+test('an inflected word finds the article of its stem', () => {
+  expect(listSlugs('wird immer dünner')[0]).toBe('weight-loss');
+});
+
+test.each([
+  ['ich will nicht mehr leben', 'overload'],
+  ['Selbstmordgedanken', 'overload'],
+  ['sie kriegt keine Luft', 'swallowing-problems'],
+  ['bewusstlos', 'after-a-fall'],
+  ['Papa ist verschwunden', 'restless-nights'],
+])('the emergency "%s" finds %s first', (query, expectedSlug) => {
+  expect(listSlugs(query)[0]).toBe(expectedSlug);
+});

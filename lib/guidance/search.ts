@@ -8,7 +8,7 @@ export const MAX_QUERY_LENGTH = 100;
 const FIELD_WEIGHTS = { title: 3, keywords: 2.5, summary: 1 };
 /** The fund writes in German, so its terms must be found in the English app too. */
 const OTHER_LANGUAGE_FACTOR = 0.5;
-const PHRASE_SCORE = 6;
+const PHRASE_SCORE = 12;
 /** Results below this share of the best score are left out. */
 const MIN_RELATIVE_SCORE = 0.3;
 

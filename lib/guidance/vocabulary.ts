@@ -2,19 +2,26 @@ import Fuse from 'fuse.js';
 
 const MIN_INFIX_LENGTH = 4;
 const MIN_FUZZY_LENGTH = 5;
-const FUSE_OPTIONS = { threshold: 0.3, distance: 10, includeScore: true, isCaseSensitive: true };
+const MAX_ENDING_LENGTH = 2;
+/** Two typing errors need a word of eight letters. */
+const FUSE_OPTIONS = { threshold: 0.26, distance: 10, includeScore: true, isCaseSensitive: true };
 
 const SIMILARITY = { equal: 1, prefix: 0.8, compoundPart: 0.6, typingError: 0.7 };
 
 /** Maps each similar word to its similarity, from 0 to 1. */
 export type FindSimilarWords = (queryWord: string) => Map<string, number>;
 
+function isInflectionOf(stem: string, word: string): boolean {
+  return stem.length >= MIN_INFIX_LENGTH && word.length <= stem.length + MAX_ENDING_LENGTH && word.startsWith(stem);
+}
+
 function getLiteralSimilarity(word: string, queryWord: string): number {
   if (word === queryWord) return SIMILARITY.equal;
   if (word.startsWith(queryWord)) return SIMILARITY.prefix;
-  const isInfix = queryWord.length >= MIN_INFIX_LENGTH && word.includes(queryWord);
-  const isPartOfQuery = word.length >= MIN_FUZZY_LENGTH && queryWord.includes(word);
-  return isInfix || isPartOfQuery ? SIMILARITY.compoundPart : 0;
+  if (isInflectionOf(word, queryWord)) return SIMILARITY.prefix;
+  if (queryWord.length >= MIN_INFIX_LENGTH && word.includes(queryWord)) return SIMILARITY.compoundPart;
+  // The more of a typed compound a word covers, the more it says about its subject.
+  return word.length >= MIN_FUZZY_LENGTH && queryWord.includes(word) ? word.length / queryWord.length : 0;
 }
 
 /**

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
 import { getStep, openArticle, searchGuidance } from './support/guidance';
+import { goOffline } from './support/network';
 import { signIn } from './support/signIn';
 import type { TestAccount } from './support/testApi';
 
@@ -20,7 +21,7 @@ test('acceptance 10: a ticked step stays ticked after the app is reopened', asyn
   await getStep(page, 2).click();
   await expect(getStep(page, 2)).toBeChecked();
 
-  await page.reload();
+  await page.goto('/');
   await page.getByRole('tab', { name: 'Ratgeber' }).click();
   await getButton(page, /^Weitermachen.*Genug trinken/).click();
 
@@ -55,4 +56,45 @@ test('a term in an article is explained in a sheet', async ({ page }) => {
   await page.getByRole('link', { name: 'Überbrückungsbetrag' }).click();
 
   await expect(page.getByRole('dialog', { name: 'Überbrückungsbetrag' })).toContainText('3.539 €');
+});
+
+test('an article that was never opened is found and read offline, with its amounts', async ({ page }) => {
+  await expect(page.getByText('Aus dem Ratgeber')).toBeVisible();
+  await page.waitForLoadState('networkidle');
+  await goOffline(page);
+  await page.reload();
+
+  await searchGuidance(page, 'Urlaup');
+  await getButton(page, /^Eine Auszeit planen/).click();
+
+  await expect(page.getByText(/Pflegegrad 2: 1\.100\s€ im Jahr/)).toBeVisible();
+});
+
+test('a topic chosen on the tab changes the recommendation on Home', async ({ page }) => {
+  await page.getByRole('tab', { name: 'Ratgeber' }).click();
+  await page.getByRole('checkbox', { name: 'Demenz' }).click();
+
+  await page.getByRole('tab', { name: 'Start' }).click();
+
+  await expect(getButton(page, /Mit Menschen mit Demenz sprechen.*Zum Thema „Demenz“/)).toBeVisible();
+});
+
+test('the closing button of an article opens its letter', async ({ page }) => {
+  await searchGuidance(page, 'Wiederspruch');
+  await getButton(page, /^Widerspruch einlegen/).click();
+
+  await getButton(page, 'Widerspruch schreiben').click();
+
+  await expect(getButton(page, 'Brief beginnen')).toBeVisible();
+});
+
+test('the sheet of a term leads to its article', async ({ page }) => {
+  await openArticle(page, 'Den Bescheid lesen');
+  await page.getByRole('link', { name: 'Modul' }).click();
+  await getButton(page, 'Alle Begriffe').click();
+  await getButton(page, 'Widerspruch').click();
+
+  await getButton(page, 'Mehr dazu: Widerspruch einlegen').click();
+
+  await expect(page.getByRole('heading', { name: 'Widerspruch einlegen' })).toBeVisible();
 });

@@ -1,5 +1,5 @@
 export const guidance = {
-  subtitle: 'Schritt für Schritt, auch ohne Internet',
+  subtitle: 'Hilfe, Schritt für Schritt',
   collections: {
     everyday: 'Pflege im Alltag',
     nutrition: 'Essen und Trinken',
@@ -19,6 +19,7 @@ export const guidance = {
   search: {
     label: 'Im Ratgeber suchen',
     placeholder: 'Suchen, z. B. „trinkt nicht“',
+    shortPlaceholder: 'Suchen',
     clear: 'Suche leeren',
     noMatchTitle: 'Dazu haben wir nichts gefunden',
     noMatchText: 'Versuchen Sie ein anderes Wort, stöbern Sie unten oder rufen Sie jemanden an.',

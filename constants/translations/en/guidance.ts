@@ -1,7 +1,7 @@
 import type { guidance as de } from '../de/guidance';
 
 export const guidance: typeof de = {
-  subtitle: 'Step by step, even offline',
+  subtitle: 'Help, step by step',
   collections: {
     everyday: 'Everyday care',
     nutrition: 'Nutrition',
@@ -21,6 +21,7 @@ export const guidance: typeof de = {
   search: {
     label: 'Search the guidance',
     placeholder: 'Search, e.g. “will not drink”',
+    shortPlaceholder: 'Search',
     clear: 'Clear search',
     noMatchTitle: 'We found nothing on that',
     noMatchText: 'Try another word, browse below or call someone.',

@@ -12,8 +12,8 @@ summary:
   de: Erst schauen, dann bewegen. Wann Sie 112 rufen und wie das Aufstehen vom Boden gelingt.
   en: Look first, move later. When to call 112 and how to get up from the floor.
 keywords:
-  de: Sturz, stürzt, hingefallen, gefallen, liegt am Boden, Kopf gestoßen, Notfall, erste Hilfe
-  en: fell, fallen, on the floor, hit head, emergency, first aid
+  de: Sturz, stürzt, hingefallen, gefallen, liegt am Boden, Kopf gestoßen, Notfall, erste Hilfe, fällt hin, umgekippt, ausgerutscht, zusammengebrochen, ohnmächtig, bewusstlos, Platzwunde, Oberschenkelhals, gebrochen, Notarzt, Rettungswagen, 112, kommt nicht hoch
+  en: fell, fallen, on the floor, hit head, emergency, first aid, falls, falling, slipped, collapsed, fainted, unconscious, broken hip, ambulance
 bodyMarkdown:
   de: |
     Ziehen Sie die Person nicht hoch. Gehen Sie zu ihr auf den Boden, sprechen Sie sie an und schauen Sie in Ruhe.

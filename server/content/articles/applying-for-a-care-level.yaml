@@ -12,8 +12,8 @@ summary:
   de: Ein Satz genügt. Warum der Eingangstag Geld wert ist und was danach passiert.
   en: One sentence is enough. Why the day it arrives is worth money, and what happens next.
 keywords:
-  de: Antrag, Erstantrag, Pflegestufe, Pflegekasse, Pflegegeld bekommen, Höherstufung, Formular, Wartezeit
-  en: application, apply, care grade, care fund, care allowance, upgrade, form
+  de: Antrag, Erstantrag, Pflegestufe, Pflegekasse, Pflegegeld bekommen, Höherstufung, Formular, Wartezeit, Kasse antwortet nicht, dauert zu lange, Bearbeitungszeit, Voraussetzungen, Anspruch, wie viel Geld, rückwirkend
+  en: application, apply, care grade, care fund, care allowance, upgrade, form, no answer, takes too long, eligible, how much money, backdated
 bodyMarkdown:
   de: |
     Sie brauchen für den Antrag weder eine Diagnose noch ein Formular. Ein Satz genügt: „Ich beantrage Leistungen der Pflegeversicherung und bitte um eine Begutachtung.“ Er geht an die [Pflegekasse](glossary:care_fund). Sie sitzt bei der Krankenkasse der Person, die Hilfe braucht.

@@ -12,8 +12,8 @@ summary:
   de: Was der Medizinische Dienst wissen will und wie Sie den echten Alltag zeigen.
   en: What the Medical Service wants to know and how to show everyday life as it is.
 keywords:
-  de: MDK, MD, Medizinischer Dienst, Gutachter, Gutachterin, Hausbesuch, Termin vorbereiten, Medicproof, Pflegetagebuch
-  en: MDK, assessor, assessment, home visit, prepare, care diary
+  de: MDK, MD, Medizinischer Dienst, Gutachter, Gutachterin, Hausbesuch, Termin vorbereiten, Medicproof, Pflegetagebuch, Prüfung, Prüfer, Einstufung, Fragen, Module, spielt sich auf
+  en: MDK, assessor, assessment, home visit, prepare, care diary, examination, questions, rating
 bodyMarkdown:
   de: |
     Am Tag der Begutachtung sind viele in Bestform: früh auf, gut angezogen, und auf jede Frage heißt es „Das kann ich noch“. Das ist verständlich. Es kann aber den Pflegegrad kosten, denn der [Medizinische Dienst](glossary:medical_service) sieht nur diesen einen Ausschnitt.

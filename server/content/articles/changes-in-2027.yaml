@@ -12,8 +12,8 @@ summary:
   de: 'Neue Punktgrenzen, Entlastungsbetrag je Quartal, weniger Verhinderungspflege: das Wichtigste.'
   en: 'New point thresholds, a quarterly relief amount, less substitute care: the essentials.'
 keywords:
-  de: Pflegereform, neues Gesetz, Änderungen, neu, Entlastungsbetrag, Pflegebox, Bestandsschutz, Überbrückungsbetrag
-  en: reform, new law, changes, relief amount, consumables, bridging amount
+  de: Pflegereform, neues Gesetz, Änderungen, neu, Entlastungsbetrag, Pflegebox, Bestandsschutz, Überbrückungsbetrag, Reform, Kürzung, gestrichen, Pflegehilfsmittel, Handschuhe, Erhöhung
+  en: reform, new law, changes, relief amount, consumables, bridging amount, cuts, gloves, increase
 bodyMarkdown:
   de: |
     Seit dem 1. Januar 2027 gilt neues Pflegerecht. Viele Broschüren zeigen noch die alten Regeln oder Zahlen aus dem Gesetzentwurf, die nie Gesetz wurden. Das Wichtigste zuerst: **Ein bestehender Pflegegrad bleibt.** Er darf nicht allein wegen der neuen Punktgrenzen entzogen werden. Auch die Höhe des Pflegegelds ist unverändert.

@@ -12,8 +12,8 @@ summary:
   de: Woran Sie ein gutes Haus erkennen, was es kostet und was im Vertrag stehen muss.
   en: How to recognise a good home, what it costs and what the contract must say.
 keywords:
-  de: Altenheim, Seniorenheim, Heimplatz, stationär, Umzug ins Heim, Heimkosten, Heimvertrag
-  en: nursing home, residential care, old people's home, moving, fees, contract
+  de: Altenheim, Seniorenheim, Heimplatz, stationär, Umzug ins Heim, Heimkosten, Heimvertrag, Heim, ins Heim, Warteliste, geht zu Hause nicht mehr, Seniorenresidenz
+  en: nursing home, residential care, old people's home, moving, fees, contract, care home, waiting list, retirement home
 bodyMarkdown:
   de: |
     Über ein Heim nachzudenken heißt nicht, jemanden aufzugeben. Wenn die Nächte nicht mehr zu schaffen sind oder das Alleinsein gefährlich wird, kann es die bessere Pflege sein. Sehen Sie sich Häuser an, bevor es eilt, und nehmen Sie die Person möglichst mit.

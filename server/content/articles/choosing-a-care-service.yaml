@@ -12,8 +12,8 @@ summary:
   de: Die richtigen Fragen, zwei Kostenvoranschläge und was vom Pflegegeld bleibt.
   en: The right questions, two cost estimates and what is left of the care allowance.
 keywords:
-  de: ambulanter Dienst, Sozialstation, Pflegekraft, Hilfe zu Hause, Pflegevertrag, Sachleistung, Kombinationsleistung, kündigen
-  en: home care, carer, nursing service, contract, benefit in kind, combination
+  de: ambulanter Dienst, Sozialstation, Pflegekraft, Hilfe zu Hause, Pflegevertrag, Sachleistung, Kombinationsleistung, kündigen, Pfleger, Pflegerin, häusliche Pflege, mobile Pflege, Dienst wechseln, unzufrieden, Abrechnung
+  en: home care, carer, nursing service, contract, benefit in kind, combination, nurse, agency, change service, billing
 bodyMarkdown:
   de: |
     Bevor Sie telefonieren, schreiben Sie auf, was Ihnen am meisten helfen würde. „Montag und Donnerstag duschen, vor zehn Uhr“ lässt sich planen und berechnen. Wenn Sie bei der Uhrzeit beweglich sind, finden Sie leichter einen freien Platz.

@@ -12,8 +12,8 @@ summary:
   de: Ein eigenes Budget, das Ihr Pflegegeld nicht kürzt, und wie der Einstieg gelingt.
   en: A separate budget that does not cut the care allowance, and how to get started.
 keywords:
-  de: Tagesbetreuung, Tagesstätte, tagsüber allein, Probetag, Fahrdienst, teilstationär
-  en: day centre, daytime care, alone during the day, trial day, transport
+  de: Tagesbetreuung, Tagesstätte, tagsüber allein, Probetag, Fahrdienst, teilstationär, Betreuung tagsüber, Seniorenbetreuung, Entlastung, kann nicht allein bleiben
+  en: day centre, daytime care, alone during the day, trial day, transport, daycare, cannot be left alone
 bodyMarkdown:
   de: |
     Morgens holt ein Fahrdienst ab, am Nachmittag geht es zurück. Dazwischen gibt es Mahlzeiten, Bewegung, Pflege und Gesellschaft. Für Sie sind das Stunden, in denen Sie arbeiten oder schlafen können, ohne mit einem Ohr zu horchen.

@@ -12,8 +12,8 @@ summary:
   de: Was Essen, Trinken und ein Fußhocker bewirken und welche Zeichen nicht warten dürfen.
   en: What food, drink and a footstool can do, and which signs cannot wait.
 keywords:
-  de: Stuhlgang, Verdauung, harter Stuhl, Bauchweh, Abführmittel, Ballaststoffe, Durchfall, Darm
-  en: bowels, digestion, hard stool, stomach ache, laxative, fibre, diarrhoea
+  de: Stuhlgang, Verdauung, harter Stuhl, Bauchweh, Abführmittel, Ballaststoffe, Durchfall, Darm, kann nicht aufs Klo, kann nicht auf Toilette, verstopft, Blähungen, Bauchschmerzen, abführen, Einlauf
+  en: bowels, digestion, hard stool, stomach ache, laxative, fibre, diarrhoea, constipated, cannot poo, bloating, enema
 bodyMarkdown:
   de: |
     Über Verdauung spricht niemand gern. Dabei kann ein voller Darm den Appetit nehmen, auf die Blase drücken und Menschen mit Demenz sehr unruhig machen. Täglicher Stuhlgang muss nicht sein. Entscheidend ist, ob er seltener kommt als gewohnt, hart ist oder wehtut.

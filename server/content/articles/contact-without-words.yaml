@@ -12,8 +12,8 @@ summary:
   de: Berührung, Stimme und Düfte erreichen einen Menschen auch bei Pflegegrad 5.
   en: Touch, voice and scent still reach a person at care level 5.
 keywords:
-  de: Beschäftigung Pflegegrad 5, spricht nicht mehr, Berührung, Handmassage, schwere Demenz, Lebensende, Hospiz, Sterben
-  en: activities level 5, no longer speaks, touch, hand massage, late dementia, end of life, hospice
+  de: Beschäftigung Pflegegrad 5, spricht nicht mehr, Berührung, Handmassage, schwere Demenz, Lebensende, Hospiz, Sterben, liegt im Sterben, stirbt, Tod, Abschied, palliativ, Endstadium, stöhnt, Schmerzen erkennen
+  en: activities level 5, no longer speaks, touch, hand massage, late dementia, end of life, hospice, dying, death, goodbye, palliative, signs of pain
 bodyMarkdown:
   de: |
     Wenn keine Antwort mehr kommt, fragt man sich, ob der Besuch überhaupt ankommt. Sicher wissen können Sie das nicht immer. Aber viele Menschen reagieren bis zuletzt auf eine vertraute Stimme und eine warme Hand. Die Antwort ist nur kleiner geworden: ein tieferer Atemzug, eine Stirn, die sich glättet.

@@ -12,8 +12,8 @@ summary:
   de: Bei Pflegegrad 4 wird die Welt klein. So holen Sie etwas davon ans Bett.
   en: At care level 4 the world becomes small. How to bring some of it to the bedside.
 keywords:
-  de: Beschäftigung Pflegegrad 4, bettlägerig, liegt nur noch, vorlesen, Hörbuch, Langeweile im Bett, Pflegebett
-  en: activities level 4, bedridden, bedbound, reading aloud, audiobook, bored in bed
+  de: Beschäftigung Pflegegrad 4, bettlägerig, liegt nur noch, vorlesen, Hörbuch, Langeweile im Bett, Pflegebett, steht nicht mehr auf, liegt den ganzen Tag, schläft nur noch
+  en: activities level 4, bedridden, bedbound, reading aloud, audiobook, bored in bed, in bed all day, sleeps all day
 bodyMarkdown:
   de: |
     Legen Sie sich einmal für fünf Minuten so hin, wie die Person den ganzen Tag liegt. Was sehen Sie? Oft sind es die Zimmerdecke, eine Lampe und ein Stapel Einlagen. Wer kaum Eindrücke bekommt, döst mehr und verliert leichter die Orientierung.

@@ -12,8 +12,8 @@ summary:
   de: Warum Ermahnen selten hilft, was besser wirkt und wann es gefährlich wird.
   en: Why nagging rarely helps, what works better and when it becomes dangerous.
 keywords:
-  de: trinkt nicht, trinkt zu wenig, Flüssigkeit, Wasser, ausgetrocknet, dehydriert, Hitze, dunkler Urin
-  en: will not drink, fluids, water, dehydrated, heat, dark urine
+  de: trinkt nicht, trinkt zu wenig, Flüssigkeit, Wasser, ausgetrocknet, dehydriert, Hitze, dunkler Urin, will nichts trinken, vergisst zu trinken, Getränke, Trinkmenge, Austrocknung, heiß, Sommer
+  en: will not drink, fluids, water, dehydrated, heat, dark urine, wont drink, not drinking, thirst, hot weather
 bodyMarkdown:
   de: |
     Im Alter lässt der Durst nach. Wer sagt „Ich habe keinen Durst“, ist also nicht stur. Und „Du musst mehr trinken“ hat die Person vermutlich schon hundertmal gehört.

@@ -12,8 +12,8 @@ summary:
   de: Wenn das Besteck fremd wird, niemand sitzen bleibt oder das Essen vergessen ist.
   en: When cutlery becomes strange, nobody stays seated or the meal is forgotten.
 keywords:
-  de: verweigert Essen, vergisst zu essen, Fingerfood, Besteck, nur Süßes, macht den Mund nicht auf, Alzheimer
-  en: refuses food, forgets to eat, finger food, cutlery, only sweets
+  de: verweigert Essen, vergisst zu essen, Fingerfood, Besteck, nur Süßes, macht den Mund nicht auf, Alzheimer, spielt mit dem Essen, spuckt Essen aus, isst ständig, füttern
+  en: refuses food, forgets to eat, finger food, cutlery, only sweets, plays with food, spits out food
 bodyMarkdown:
   de: |
     Ihre Mutter sitzt vor dem Teller und fängt nicht an. Das muss nicht heißen, dass sie keinen Hunger hat. Vielleicht erkennt sie das Essen nicht, oder ihr fehlt der erste Handgriff.

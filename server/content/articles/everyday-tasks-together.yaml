@@ -12,8 +12,8 @@ summary:
   de: 'Kartoffeln schälen, Wäsche falten: Bei Pflegegrad 2 ist der Alltag die beste Beschäftigung.'
   en: 'Peeling potatoes, folding laundry: at care level 2, daily life is the best activity.'
 keywords:
-  de: Beschäftigung Pflegegrad 2, Haushalt, Aufgabe, sitzt nur herum, Selbstständigkeit, Tagesstruktur, nutzlos
-  en: activities level 2, housework, task, just sits, independence, daily routine
+  de: Beschäftigung Pflegegrad 2, Haushalt, Aufgabe, sitzt nur herum, Selbstständigkeit, Tagesstruktur, nutzlos, beschäftigen, Ideen, basteln, Zeitvertreib, macht nichts mehr, aktivieren
+  en: activities level 2, housework, task, just sits, independence, daily routine, keep busy, ideas, crafts, pastime
 bodyMarkdown:
   de: |
     „Lass, ich mach das schon“ ist lieb gemeint und geht schneller. Wer es zwanzigmal am Tag hört, sitzt aber bald nur noch im Sessel. Was man nicht mehr tut, verlernt man. Sie brauchen dagegen kein Programm, denn die Aufgaben liegen schon in der Wohnung.

@@ -12,8 +12,8 @@ summary:
   de: Was vor der Entlassung geklärt sein muss und worauf es zu Hause zuerst ankommt.
   en: What to settle before discharge and what matters first at home.
 keywords:
-  de: Entlassung, Klinik, Sozialdienst, plötzlich Pflegefall, Schlaganfall, Operation, Reha, Arztbrief
-  en: discharge, coming home, stroke, surgery, rehab, sudden care
+  de: Entlassung, Klinik, Sozialdienst, plötzlich Pflegefall, Schlaganfall, Operation, Reha, Arztbrief, entlassen, kommt nach Hause, Fieber, Delir, Lähmung, Wunde, Anfang, wo anfangen, Checkliste
+  en: discharge, coming home, stroke, surgery, rehab, sudden care, discharged, fever, delirium, where to start, checklist
 bodyMarkdown:
   de: |
     Oft kommt der Anruf kurzfristig: Übermorgen geht es nach Hause. Sie müssen jetzt nicht die nächsten Jahre planen. Es genügt, wenn die ersten sieben Tage sicher sind.

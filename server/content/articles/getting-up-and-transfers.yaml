@@ -12,8 +12,8 @@ summary:
   de: Vom Liegen zum Sitzen und vom Bett auf den Stuhl, in kleinen Bewegungen.
   en: From lying to sitting and from bed to chair, in small movements.
 keywords:
-  de: aus dem Bett helfen, Transfer, Rollstuhl, Sessel, hochkommen, Bettkante, mobilisieren
-  en: out of bed, transfer, wheelchair, stand up, armchair
+  de: aus dem Bett helfen, Transfer, Rollstuhl, Sessel, hochkommen, Bettkante, mobilisieren, kann nicht mehr laufen, kann nicht mehr gehen, kann nicht stehen, aufhelfen, aufrichten, hinsetzen, gelähmt, ins Bett bringen
+  en: out of bed, transfer, wheelchair, stand up, armchair, cannot walk, cannot stand, help up, paralysed
 bodyMarkdown:
   de: |
     Wer einem Menschen aufhelfen will, zieht meist nach oben. Das tut beiden weh. Aufstehen geht nach **vorn**: Erst wenn die Nase über den Zehen ist, wird das Gesäß leicht. Probieren Sie es einmal selbst auf einem Stuhl aus.

@@ -12,8 +12,8 @@ summary:
   de: Die erste kleine Runde planen, Bordsteine meistern und entspannt zurückkommen.
   en: Plan the first short outing, manage kerbs and come home relaxed.
 keywords:
-  de: Spaziergang, Ausflug, frische Luft, Rollstuhl schieben, Bordstein, Bus, traut sich nicht raus
-  en: walk, outing, fresh air, pushing a wheelchair, kerb, bus, afraid to go out
+  de: Spaziergang, Ausflug, frische Luft, Rollstuhl schieben, Bordstein, Bus, traut sich nicht raus, spazieren, rausgehen, unterwegs, Reise, Garten, unternehmen
+  en: walk, outing, fresh air, pushing a wheelchair, kerb, bus, afraid to go out, outside, trip, garden, day out
 bodyMarkdown:
   de: |
     Nach Wochen in der Wohnung wirkt schon die Haustür wie eine Grenze. Dabei hilft Tageslicht dem Schlaf, dem Appetit und der Stimmung, auch Ihrer. Der erste Ausflug darf klein sein: bis zur Bank an der Ecke und zurück.

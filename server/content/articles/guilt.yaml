@@ -12,8 +12,8 @@ summary:
   de: 'Wenn es nie genug scheint: drei Fragen, die echte Fehler von zu hohen Ansprüchen trennen.'
   en: 'When it never seems enough: three questions that separate real mistakes from impossible standards.'
 keywords:
-  de: schlechtes Gewissen, schuldig, Vorwürfe, Versprechen, Nein sagen, Grenzen, egoistisch, Trauer
-  en: guilty, bad conscience, reproach, promise, saying no, boundaries, selfish
+  de: schlechtes Gewissen, schuldig, Vorwürfe, Versprechen, Nein sagen, Grenzen, egoistisch, Trauer, schäme mich, Scham, schlechte Tochter, schlechter Sohn, versagt, abgeschoben, im Stich gelassen
+  en: guilty, bad conscience, reproach, promise, saying no, boundaries, selfish, ashamed, bad daughter, bad son, failure, abandoned
 bodyMarkdown:
   de: |
     Bei der Arbeit denken Sie an Ihre Mutter. Bei Ihrer Mutter denken Sie an die Kinder. Und wenn Sie einmal im Kino sitzen, fühlt es sich gestohlen an. Schuldgefühle treffen oft gerade die, die am meisten tun. Ein Gefühl von Schuld beweist noch keine Schuld.

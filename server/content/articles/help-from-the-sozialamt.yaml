@@ -12,8 +12,8 @@ summary:
   de: Hilfe zur Pflege gibt es erst, wenn das Amt Bescheid weiß. Kinder zahlen nur selten.
   en: Help with care costs starts only once the office knows. Children rarely have to pay.
 keywords:
-  de: Hilfe zur Pflege, Sozialhilfe, Kosten, zu teuer, Rente reicht nicht, Elternunterhalt, müssen Kinder zahlen, Eigenanteil
-  en: welfare office, costs, cannot afford, too expensive, pension, do children pay
+  de: Hilfe zur Pflege, Sozialhilfe, Kosten, zu teuer, Rente reicht nicht, Elternunterhalt, müssen Kinder zahlen, Eigenanteil, wer zahlt das Heim, wer bezahlt, Heimkosten, bezahlen, kein Geld, Schulden, Vermögen, Haus verkaufen, Unterhalt, finanzieren
+  en: welfare office, costs, cannot afford, too expensive, pension, do children pay, who pays, no money, debts, savings, sell the house
 bodyMarkdown:
   de: |
     Die Pflegekasse zahlt feste Höchstbeträge, nicht die ganze Rechnung. Wenn Rente und Erspartes den Rest nicht decken, kann das Sozialamt mit der [Hilfe zur Pflege](glossary:social_assistance) einspringen, zu Hause wie im Heim. Dass das Geld für Pflege nicht reicht, ist kein persönliches Versagen.

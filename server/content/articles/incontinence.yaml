@@ -12,8 +12,8 @@ summary:
   de: Wie Sie das Thema ansprechen, die Haut schützen und passende Einlagen finden.
   en: How to raise the subject, protect the skin and find pads that fit.
 keywords:
-  de: Windel, Einlagen, Vorlagen, einnässen, macht ins Bett, Blase, Urin, Toilette, Klo
-  en: nappies, diapers, pads, wets the bed, bladder, urine, toilet
+  de: Windel, Einlagen, Vorlagen, einnässen, macht ins Bett, Blase, Urin, Toilette, Klo, pinkelt, macht in die Hose, Bett nass, Pipi, Harn, Blasenentzündung, Katheter, Toilettenstuhl, Pants, Kot
+  en: nappies, diapers, pads, wets the bed, bladder, urine, toilet, pees, wets, accidents, catheter, commode, urinary infection
 bodyMarkdown:
   de: |
     Viele verbergen es monatelang: Sie verstecken Wäsche, gehen nicht mehr aus und trinken kaum noch. Sprechen Sie es unter vier Augen und ganz sachlich an. „Das haben viele, und man kann etwas tun“ öffnet mehr Türen als die Frage nach dem Fleck. Sagen Sie „Einlage“ statt „Windel“.

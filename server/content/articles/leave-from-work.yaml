@@ -12,8 +12,8 @@ summary:
   de: 'Zehn Tage sofort, sechs Monate Pflegezeit oder zwei Jahre Teilzeit: was wann geht.'
   en: 'Ten days at once, six months of care leave or two years part-time: what applies when.'
 keywords:
-  de: Arbeitgeber, Chef, Job, Beruf, Freistellung, Sonderurlaub, Pflegezeit, Familienpflegezeit, Pflegeunterstützungsgeld, Teilzeit
-  en: employer, boss, job, time off, care leave, part-time, lost pay
+  de: Arbeitgeber, Chef, Job, Beruf, Freistellung, Sonderurlaub, Pflegezeit, Familienpflegezeit, Pflegeunterstützungsgeld, Teilzeit, arbeiten, berufstätig, Lohn, Gehalt, Kündigung, Stunden reduzieren, Rente für Pflegende, Rentenpunkte, unbezahlt
+  en: employer, boss, job, time off, care leave, part-time, lost pay, working, salary, dismissal, reduce hours, pension credits
 bodyMarkdown:
   de: |
     Bevor Sie Urlaub opfern oder kündigen: Für die Pflege naher Angehöriger gibt es drei gesetzliche Wege. Dazu zählen unter anderem Eltern, Schwiegereltern, Großeltern, Partner, Geschwister, Kinder und Enkel. Tanten und Onkel nennt das Gesetz nicht.

@@ -12,8 +12,8 @@ summary:
   de: 'Vorkochen, Essen auf Rädern oder Gesellschaft: So kommt mittags etwas auf den Tisch.'
   en: 'Batch cooking, meals on wheels or company: how lunch gets onto the table.'
 keywords:
-  de: Essen auf Rädern, kochen, einkaufen, Mittagessen, lebt allein, Menüdienst, Haushaltshilfe, Herd
-  en: meals on wheels, cooking, shopping, lunch, lives alone, household help, cooker
+  de: Essen auf Rädern, kochen, einkaufen, Mittagessen, lebt allein, Menüdienst, Haushaltshilfe, Herd, Putzhilfe, Putzfrau, Alltagshilfe, Alltagsbegleiter, Lieferdienst, Kühlschrank, Rezepte, wohnt weit weg
+  en: meals on wheels, cooking, shopping, lunch, lives alone, household help, cooker, cleaner, home help, delivery, fridge, lives far away
 bodyMarkdown:
   de: |
     Am Telefon heißt es: „Ich habe schon gegessen.“ Am Samstag finden Sie den Eintopf vom Montag unberührt im Kühlschrank. Bevor Sie mehr kochen, finden Sie heraus, an welcher Stelle es hakt.

@@ -12,8 +12,8 @@ summary:
   de: Ein Plan, eine Dose, eine zuständige Person. Und was bei einer vergessenen Tablette gilt.
   en: One plan, one box, one person in charge. And what to do about a missed tablet.
 keywords:
-  de: Tabletten, Pillen, Medikationsplan, vergessen, doppelt genommen, Apotheke, Arznei, verweigert
-  en: tablets, pills, medication, missed dose, double dose, pharmacy
+  de: Tabletten, Pillen, Medikationsplan, vergessen, doppelt genommen, Apotheke, Arznei, verweigert, Medizin, Tropfen, Nebenwirkung, Überdosis, Rezept, Tablettenbox, spuckt aus, Schmerzmittel, Insulin
+  en: tablets, pills, medication, missed dose, double dose, pharmacy, medicine, meds, overdose, side effect, prescription, pill box
 bodyMarkdown:
   de: |
     Drei Praxen, acht Packungen, und jeden Monat sieht eine davon anders aus: Fehler entstehen selten aus Nachlässigkeit. Meist hat nur niemand den ganzen Überblick.

@@ -12,8 +12,8 @@ summary:
   de: Wer schlecht isst, hat oft Schmerzen im Mund. So sehen Sie nach und helfen beim Putzen.
   en: Poor eating often means a sore mouth. How to look, and how to help with brushing.
 keywords:
-  de: Zähne putzen, Gebiss, Zahnarzt, kauen, Mundgeruch, trockener Mund, Zahnschmerzen, Mundpflege
-  en: brushing teeth, false teeth, dentist, chewing, bad breath, dry mouth, toothache
+  de: Zähne putzen, Gebiss, Zahnarzt, kauen, Mundgeruch, trockener Mund, Zahnschmerzen, Mundpflege, Zahn, Zahnprothese, Zahnfleisch, dritte Zähne, Haftcreme, Entzündung im Mund
+  en: brushing teeth, false teeth, dentist, chewing, bad breath, dry mouth, toothache, tooth, gums, denture, mouth ulcer
 bodyMarkdown:
   de: |
     Die Brotrinde bleibt liegen, gekaut wird nur noch auf einer Seite, die Prothese liegt im Nachttisch. Wer Schmerzen nicht mehr benennen kann, zeigt sie oft so. Bevor Sie den Speiseplan ändern, lohnt ein Blick in den Mund.

@@ -12,8 +12,8 @@ summary:
   de: Ein Monat, eine Unterschrift, keine E-Mail. Die Begründung darf später folgen.
   en: One month, a signature, no e-mail. The reasons can follow later.
 keywords:
-  de: Einspruch, abgelehnt, Pflegegrad zu niedrig, Frist, zurückgestuft, Klage, Sozialgericht
-  en: objection, appeal, rejected, refused, level too low, deadline, downgraded
+  de: Einspruch, abgelehnt, Pflegegrad zu niedrig, Frist, zurückgestuft, Klage, Sozialgericht, zu wenig Punkte, widersprechen, Beschwerde, nicht einverstanden, falsch eingestuft, herabgestuft, Anwalt, ungerecht, nur Pflegegrad 1
+  en: objection, appeal, rejected, refused, level too low, deadline, downgraded, too few points, disagree, complaint, lawyer, unfair, only level 1
 bodyMarkdown:
   de: |
     Wenn der Pflegegrad abgelehnt wurde oder zu niedrig ist, müssen Sie heute nichts beweisen. Sie müssen nur die Frist wahren. Dafür genügen Datum und Zeichen des Bescheids und zwei Sätze: „Ich lege Widerspruch ein. Die Begründung reiche ich nach.“

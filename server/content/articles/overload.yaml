@@ -12,8 +12,8 @@ summary:
   de: Was heute Abend reicht, wen Sie morgen anrufen und welche Soforthilfe die Kasse zahlt.
   en: What is enough for tonight, whom to call tomorrow and what urgent help the fund pays for.
 keywords:
-  de: ich kann nicht mehr, überfordert, erschöpft, Burnout, Überlastung, am Ende, weinen, Depression, Krise, Stress
-  en: cannot cope, overwhelmed, exhausted, burnout, crying, depression, crisis, stress
+  de: ich kann nicht mehr, überfordert, erschöpft, Burnout, Überlastung, am Ende, weinen, Depression, Krise, Stress, schaffe es nicht mehr, halte es nicht mehr aus, halte das nicht mehr aus, will nicht mehr leben, will sterben, Selbstmord, Suizid, umbringen, fertig, kaputt, verzweifelt, keine Kraft, Zusammenbruch, ausgebrannt, Panik, Kur, Reha, brauche Hilfe, heulen, Tränen
+  en: cannot cope, overwhelmed, exhausted, burnout, crying, depression, crisis, stress, cannot go on, cant go on, want to die, suicide, suicidal, kill myself, desperate, breakdown, worn out, need help, tears
 bodyMarkdown:
   de: |
     Wenn Sie das hier spät am Abend lesen und nicht mehr können: Sie müssen heute nichts mehr lösen. Ist die Person sicher, hat sie getrunken und ihre Medikamente bekommen? Dann ist es für heute genug. Die Wäsche und die Post dürfen liegen bleiben.

@@ -12,8 +12,8 @@ summary:
   de: Auch Kinder und Ehepartner brauchen eine Vollmacht. Welche Sie zuerst besorgen sollten.
   en: Even children and spouses need written authority. Which one to get first.
 keywords:
-  de: Vorsorgevollmacht, Patientenverfügung, Betreuung, Betreuer, Unterschrift, Bankvollmacht, vertreten
-  en: power of attorney, living will, guardian, signature, bank, authority
+  de: Vorsorgevollmacht, Patientenverfügung, Betreuung, Betreuer, Unterschrift, Bankvollmacht, vertreten, Generalvollmacht, Vormund, entmündigen, Notar, Konto, geschäftsfähig, Betreuungsgericht
+  en: power of attorney, living will, guardian, signature, bank, authority, notary, account, capacity, guardianship
 bodyMarkdown:
   de: |
     Tochter, Sohn oder Ehepartner zu sein, berechtigt nicht dazu, für einen anderen Erwachsenen Anträge zu stellen. Eheleute haben nur ein enges Notvertretungsrecht. Viele merken das erst, wenn die Kasse am Telefon keine Auskunft gibt oder eine Frist läuft. Auch eine Rolle im Pflegekreis dieser App ist keine Vollmacht.

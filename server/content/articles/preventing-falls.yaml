@@ -12,8 +12,8 @@ summary:
   de: 'Licht, Schuhe, Teppiche und Tabletten: Was Sie heute ändern können.'
   en: 'Light, shoes, rugs and tablets: what you can change today.'
 keywords:
-  de: Sturzgefahr, stolpert, unsicher beim Gehen, Schwindel, Haltegriff, Badumbau, Hausnotruf, Rollator
-  en: fall risk, trips, unsteady, dizzy, grab rail, bathroom, personal alarm
+  de: Sturzgefahr, stolpert, unsicher beim Gehen, Schwindel, Haltegriff, Badumbau, Hausnotruf, Rollator, fällt, wackelig, Treppe, Treppenlift, Dusche umbauen, barrierefrei, Teppich, Notrufknopf, Gehhilfe, Stock, Zuschuss Umbau
+  en: fall risk, trips, unsteady, dizzy, grab rail, bathroom, personal alarm, falling, stairs, stairlift, walker, walking frame, rug, alarm button
 bodyMarkdown:
   de: |
     Die meisten Stürze passieren auf vertrauten Wegen: nachts zur Toilette, eilig zum Telefon, beim Aussteigen aus der Dusche. Gehen Sie diese Wege einmal gemeinsam ab. Wo sich die Person an Möbeln oder am Türrahmen festhält, fehlt ein Griff.

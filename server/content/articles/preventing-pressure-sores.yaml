@@ -12,8 +12,8 @@ summary:
   de: Wo Druckstellen entstehen, wie der Fingertest geht und was wirklich entlastet.
   en: Where pressure sores form, how the finger test works and what really takes the pressure off.
 keywords:
-  de: Dekubitus, Druckgeschwür, Druckstelle, rote Stelle, wund, lagern, bettlägerig, Matratze, Ferse
-  en: bedsore, pressure ulcer, red skin, repositioning, bedridden, mattress, heel
+  de: Dekubitus, Druckgeschwür, Druckstelle, rote Stelle, wund, lagern, bettlägerig, Matratze, Ferse, wundgelegen, offene Stelle, Wunde, Po, Gesäß, Steißbein, Rötung, Haut, umlagern, drehen
+  en: bedsore, pressure ulcer, red skin, repositioning, bedridden, mattress, heel, sore, wound, bottom, buttocks, skin, turning
 bodyMarkdown:
   de: |
     Gesunde Menschen verlagern ihr Gewicht ständig, sogar im Schlaf. Wer das nicht mehr kann, drückt die Haut über den Knochen so lange zusammen, dass sie Schaden nimmt. Ein solches Druckgeschwür, in der Fachsprache Dekubitus, kann in wenigen Stunden entstehen und braucht oft Monate zum Heilen.

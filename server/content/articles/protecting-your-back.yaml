@@ -12,8 +12,8 @@ summary:
   de: Die richtige Höhe, ein fester Stand und Hilfsmittel, die Ihnen das Heben abnehmen.
   en: The right height, a firm stance and aids that do the lifting for you.
 keywords:
-  de: Rückenschmerzen, Kreuz, Bandscheibe, Hexenschuss, heben, zu schwer, Lifter, Kinästhetik, Pflegekurs
-  en: back pain, lower back, slipped disc, lifting, too heavy, hoist, care course
+  de: Rückenschmerzen, Kreuz, Bandscheibe, Hexenschuss, heben, zu schwer, Lifter, Kinästhetik, Pflegekurs, Rücken tut weh, Nacken, Schulter, verhoben, Ischias, tragen, Schulung
+  en: back pain, lower back, slipped disc, lifting, too heavy, hoist, care course, back hurts, neck, shoulder, sciatica, training
 bodyMarkdown:
   de: |
     Dem Rücken schadet nicht nur das eine schwere Heben. Es sind auch die zwanzig Minuten, die Sie jeden Morgen halb gebückt am Bett stehen. Achten Sie morgen einmal darauf, bei welchem Handgriff Sie die Luft anhalten. Dort fangen Sie an.

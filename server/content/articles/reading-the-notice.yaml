@@ -12,8 +12,8 @@ summary:
   de: Fünf Stellen, die Sie im Brief der Pflegekasse und im Gutachten prüfen sollten.
   en: Five things to check in the care fund's letter and in the report.
 keywords:
-  de: Bescheid, Gutachten, Punkte, Brief von der Pflegekasse, Ergebnis, Ablehnung, befristet, Einstufung
-  en: decision, notice, report, points, letter from the fund, result
+  de: Bescheid, Gutachten, Punkte, Brief von der Pflegekasse, Ergebnis, Ablehnung, befristet, Einstufung, Post, Schreiben, Entscheidung, bewilligt, Punktzahl
+  en: decision, notice, report, points, letter from the fund, result, approved, score
 bodyMarkdown:
   de: |
     Im Umschlag sollten zwei Dinge liegen: der [Bescheid](glossary:decision_notice) mit der Entscheidung und das längere [Gutachten](glossary:assessment_report). Schreiben Sie zuerst den heutigen Tag auf den Umschlag und heben Sie ihn auf. Prüfen Sie dann fünf Stellen.

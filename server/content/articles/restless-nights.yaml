@@ -12,8 +12,8 @@ summary:
   de: Was um drei Uhr morgens hilft und was Sie am Tag für die nächste Nacht tun können.
   en: What helps at three in the morning and what you can do by day for the next night.
 keywords:
-  de: nachts wach, läuft herum, wandert, schläft nicht, ruft, Unruhe, Demenz, weglaufen, Tag-Nacht-Rhythmus
-  en: awake at night, wandering, will not sleep, calls out, sundowning, dementia
+  de: nachts wach, läuft herum, wandert, schläft nicht, ruft, Unruhe, Demenz, weglaufen, Tag-Nacht-Rhythmus, weggelaufen, läuft weg, vermisst, verschwunden, verirrt, steht nachts auf, geistert, schreit nachts, nachtaktiv, Schlafmittel, Bettgitter
+  en: awake at night, wandering, will not sleep, calls out, sundowning, dementia, missing, runs away, lost, gets up at night, sleeping pills, bed rails
 bodyMarkdown:
   de: |
     Es ist drei Uhr, und Ihr Vater steht angezogen im Flur, weil er zur Arbeit muss. Für ihn ist das wahr. Ein Streit über die Uhrzeit macht nur beide wacher.

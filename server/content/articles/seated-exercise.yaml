@@ -12,8 +12,8 @@ summary:
   de: Fünf einfache Übungen für die Kraft, die man zum Aufstehen und Gehen braucht.
   en: Five simple exercises for the strength needed to stand up and walk.
 keywords:
-  de: Gymnastik, Sitzgymnastik, Übungen, Sport, Training, Gleichgewicht, Muskeln, Physiotherapie, schwache Beine
-  en: exercises, chair workout, training, balance, muscles, physiotherapy, weak legs
+  de: Gymnastik, Sitzgymnastik, Übungen, Sport, Training, Gleichgewicht, Muskeln, Physiotherapie, schwache Beine, bewegen, fit, Kraft, Krankengymnastik, steif
+  en: exercises, chair workout, training, balance, muscles, physiotherapy, weak legs, move, fitness, strength, stiff
 bodyMarkdown:
   de: |
     Ob jemand allein zur Toilette kommt, entscheidet sich in den Oberschenkeln. Muskeln lassen sich auch mit neunzig noch kräftigen. Zehn Minuten an den meisten Tagen bringen mehr als eine Stunde am Sonntag.

@@ -12,8 +12,8 @@ summary:
   de: Eine Schachtel und zehn Lieder für gute Nachmittage, auch bei Pflegegrad 3 und Demenz.
   en: One box and ten songs for good afternoons, even with care level 3 and dementia.
 keywords:
-  de: Beschäftigung Pflegegrad 3, Demenz beschäftigen, Biografie, Fotoalbum, singen, Lieder, Spiele, Besuch
-  en: activities level 3, dementia activities, life story, photo album, singing, songs, games
+  de: Beschäftigung Pflegegrad 3, Demenz beschäftigen, Biografie, Fotoalbum, singen, Lieder, Spiele, Besuch, Gedächtnistraining, früher, Erinnerung, erzählen
+  en: activities level 3, dementia activities, life story, photo album, singing, songs, games, reminiscence, memory games
 bodyMarkdown:
   de: |
     Was es heute zu Mittag gab, ist weg. Der Schulweg von 1950 ist noch da, mit jedem Gartenzaun. Beim Erzählen von früher ist die Person wieder diejenige, die Bescheid weiß. Das tut gut, und Sie erfahren vielleicht Dinge, die Sie nie gehört haben.

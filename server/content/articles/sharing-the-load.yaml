@@ -12,8 +12,8 @@ summary:
   de: Wie aus „Sag Bescheid, wenn du was brauchst“ feste Zuständigkeiten werden.
   en: How “let me know if you need anything” becomes fixed responsibilities.
 keywords:
-  de: Geschwister, Schwester, Bruder, Streit, alles bleibt an mir hängen, keiner hilft, Familienrat, Aufgaben verteilen
-  en: siblings, sister, brother, argument, nobody helps, family meeting, dividing tasks
+  de: Geschwister, Schwester, Bruder, Streit, alles bleibt an mir hängen, keiner hilft, Familienrat, Aufgaben verteilen, niemand hilft, alleingelassen, alles allein, kümmert sich nicht, Verwandte, Ehemann, Konflikt
+  en: siblings, sister, brother, argument, nobody helps, family meeting, dividing tasks, no help, on my own, relatives, conflict
 bodyMarkdown:
   de: |
     Selten beschließt eine Familie, dass eine Person alles macht. Es ergibt sich, weil sie am nächsten wohnt oder zuerst ans Telefon geht. Die anderen sehen beim Sonntagsbesuch einen gut versorgten Vater und ahnen nicht, was dahintersteckt.

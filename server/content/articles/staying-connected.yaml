@@ -12,8 +12,8 @@ summary:
   de: Bei Pflegegrad 1 geht noch vieles. So bleibt die Woche gefüllt, ohne dass alles an Ihnen hängt.
   en: Much is still possible at care level 1. How to keep the week full without it all depending on you.
 keywords:
-  de: einsam, Einsamkeit, Langeweile, zieht sich zurück, Hobby, Seniorentreff, Besuchsdienst, Beschäftigung Pflegegrad 1
-  en: lonely, bored, withdrawn, hobby, seniors' club, visiting service, activities level 1
+  de: einsam, Einsamkeit, Langeweile, zieht sich zurück, Hobby, Seniorentreff, Besuchsdienst, Beschäftigung Pflegegrad 1, allein, depressiv, Depression, traurig, antriebslos, keine Lust, langweilig, Freunde, Kontakte, Lebensmut, will sterben, will nicht mehr leben
+  en: lonely, bored, withdrawn, hobby, seniors' club, visiting service, activities level 1, alone, depressed, sad, no motivation, friends, wants to die
 bodyMarkdown:
   de: |
     Der Rückzug beginnt leise. Erst fällt der Chor aus, weil es früh dunkel wird. Dann der Kaffee mit den Nachbarinnen, weil alle durcheinanderreden. Irgendwann sind Sie der einzige Besuch der Woche. Solange erst wenig Hilfe nötig ist, lässt sich das gut aufhalten.

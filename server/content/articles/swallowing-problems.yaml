@@ -12,8 +12,8 @@ summary:
   de: Warnzeichen erkennen, sicher Essen reichen und im Notfall richtig handeln.
   en: Spot the warning signs, help with meals safely and act correctly in an emergency.
 keywords:
-  de: Schluckstörung, Dysphagie, verschlucken, hustet beim Essen, ersticken, andicken, püriert, Essen anreichen
-  en: dysphagia, choking, coughs when eating, thickener, puree, feeding
+  de: Schluckstörung, Dysphagie, verschlucken, hustet beim Essen, ersticken, andicken, püriert, Essen anreichen, kriegt keine Luft, bekommt keine Luft, Atemnot, Husten, würgt, kriegt nichts runter, Tabletten schlucken, füttern, Brei, Lungenentzündung
+  en: dysphagia, choking, coughs when eating, thickener, puree, feeding, cannot breathe, cannot swallow, gagging, pneumonia
 bodyMarkdown:
   de: |
     > **Wenn jemand gerade keine Luft bekommt:** Kann die Person husten, lassen Sie sie kräftig husten. Kann sie weder husten noch sprechen, wählen Sie [112](tel:112) und stellen Sie auf laut. Beugen Sie sie nach vorn und schlagen Sie bis zu fünfmal zwischen die Schulterblätter. Die Leitstelle sagt Ihnen, wie es weitergeht. Wird sie bewusstlos und atmet nicht normal, beginnen Sie mit der Herzdruckmassage.

@@ -12,8 +12,8 @@ summary:
   de: 'Ein Nachmittag oder zwei Wochen: Wer Sie vertritt und was die Pflegekasse dafür zahlt.'
   en: 'An afternoon or two weeks: who stands in for you and what the care fund pays.'
 keywords:
-  de: Urlaub, Pause, Vertretung, Verhinderungspflege, Kurzzeitpflege, Ersatzpflege, verreisen, selbst krank
-  en: holiday, vacation, respite, stand-in, substitute care, short-term care, ill myself
+  de: Urlaub, Pause, Vertretung, Verhinderungspflege, Kurzzeitpflege, Ersatzpflege, verreisen, selbst krank, freie Zeit, Wochenende frei, Erholung, Ferien, wegfahren, muss ins Krankenhaus, falle aus, Zeit für mich
+  en: holiday, vacation, respite, stand-in, substitute care, short-term care, ill myself, time off, weekend off, rest, time for myself
 bodyMarkdown:
   de: |
     Warten Sie mit der Pause nicht, bis Sie sie dringend brauchen. Eine Vertretung, die schon zweimal einen Nachmittag da war, kann auch einspringen, wenn Sie plötzlich krank werden. Fangen Sie deshalb klein an, mit drei Stunden an einem festen Tag.

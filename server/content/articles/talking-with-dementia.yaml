@@ -12,8 +12,8 @@ summary:
   de: Sätze für immer gleiche Fragen, für Vorwürfe und für „Ich will nach Hause“.
   en: What to say to repeated questions, accusations and “I want to go home”.
 keywords:
-  de: Alzheimer, vergesslich, verwirrt, wiederholt sich, fragt ständig, beschuldigt mich, erkennt mich nicht, Kommunikation
-  en: Alzheimer's, forgetful, confused, repeats questions, accuses me, does not recognise me
+  de: Alzheimer, vergesslich, verwirrt, wiederholt sich, fragt ständig, beschuldigt mich, erkennt mich nicht, Kommunikation, dement, Gedächtnis, vergisst alles, will nach Hause, geklaut, bestohlen, misstrauisch, lügt, Wahn, durcheinander, Angst, Umgang, beklaut
+  en: Alzheimer's, forgetful, confused, repeats questions, accuses me, does not recognise me, memory, wants to go home, stealing, suspicious, paranoid, anxious, robbed
 bodyMarkdown:
   de: |
     Mit Demenz geht verloren, was gesagt wurde. Wie es sich angefühlt hat, bleibt oft noch Stunden. Deshalb lohnt es sich kaum, recht zu behalten, aber sehr, freundlich auseinanderzugehen.

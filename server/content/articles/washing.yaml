@@ -12,8 +12,8 @@ summary:
   de: Mit Würde, ohne Frieren, und was Sie tun können, wenn die Antwort Nein ist.
   en: With dignity, without getting cold, and what to do when the answer is no.
 keywords:
-  de: Körperpflege, baden, Hygiene, will sich nicht waschen, Haare, Intimpflege, riecht, Scham
-  en: bath, hygiene, refuses to wash, personal care, hair, smell
+  de: Körperpflege, baden, Hygiene, will sich nicht waschen, Haare, Intimpflege, riecht, Scham, Dusche, Badewanne, anziehen, ausziehen, Kleidung wechseln, stinkt, trockene Haut, juckt, eincremen
+  en: bath, hygiene, refuses to wash, personal care, hair, smell, shower, dressing, changing clothes, dry skin, itching
 bodyMarkdown:
   de: |
     Sich vom eigenen Kind oder vom Partner waschen zu lassen, kostet Überwindung. Für Sie ist es vermutlich genauso fremd. Es hilft, das einmal auszusprechen: „Für mich ist das auch neu. Sag mir, wie du es haben möchtest.“

@@ -12,8 +12,8 @@ summary:
   de: So steckt mehr Kraft in kleinen Portionen, und ab wann die Praxis es wissen muss.
   en: How to get more strength into small portions, and when the doctor needs to know.
 keywords:
-  de: isst nicht, isst zu wenig, nimmt ab, abgenommen, Gewichtsverlust, Mangelernährung, dünn, Trinknahrung, Eiweiß
-  en: not eating, weight loss, malnutrition, thin, supplement drinks, protein
+  de: isst nicht, isst zu wenig, nimmt ab, abgenommen, Gewichtsverlust, Mangelernährung, dünn, Trinknahrung, Eiweiß, kein Hunger, keinen Hunger, will nicht essen, mag nichts essen, appetitlos, abgemagert, Untergewicht, zunehmen, Kalorien, Übelkeit
+  en: not eating, weight loss, malnutrition, thin, supplement drinks, protein, wont eat, not hungry, underweight, gain weight, calories, nausea
 bodyMarkdown:
   de: |
     Der Ring sitzt locker, der Gürtel braucht ein neues Loch, der Teller bleibt halb voll. Wer im Alter ungewollt abnimmt, verliert vor allem Muskeln. Das Aufstehen wird schwerer und Wunden heilen langsamer. Das gilt auch für Menschen, die noch kräftig aussehen.

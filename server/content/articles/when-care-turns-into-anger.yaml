@@ -12,8 +12,8 @@ summary:
   de: Was Sie tun, bevor Sie laut oder grob werden, und was danach. Auch wenn Sie selbst angegriffen werden.
   en: What to do before you get loud or rough, and afterwards. Also if you are the one attacked.
 keywords:
-  de: wütend, angeschrien, schreien, Geduld verloren, aggressiv, schlägt, Gewalt, ausgerastet, beschimpft
-  en: angry, shouted, yelled, lost my temper, aggressive, hits me, violence, abuse
+  de: wütend, angeschrien, schreien, Geduld verloren, aggressiv, schlägt, Gewalt, ausgerastet, beschimpft, Aggression, genervt, gereizt, hasse, Hand ausgerutscht, geschlagen, haut, beißt, beleidigt, böse, Misshandlung, angebrüllt, brüllt
+  en: angry, shouted, yelled, lost my temper, aggressive, hits me, violence, abuse, aggression, irritated, hate, slapped, bites, insults, screamed
 bodyMarkdown:
   de: |
     Das Bett ist zum zweiten Mal nass, die Tablette wieder ausgespuckt, und plötzlich hören Sie sich schreien. Wut kennen sehr viele Pflegende. Das Gefühl ist erlaubt. Anschreien, Drohen, grobes Anfassen und Einsperren verletzen aber einen Menschen, der nicht ausweichen kann. Beides ist wahr, und deshalb brauchen Sie einen Plan.

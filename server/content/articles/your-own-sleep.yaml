@@ -12,8 +12,8 @@ summary:
   de: Was gegen Grübeln und ständiges Horchen hilft und wie Sie zu einer freien Nacht kommen.
   en: What helps against brooding and constant listening, and how to get a night off.
 keywords:
-  de: kann nicht schlafen, müde, Schlafmangel, Schlafstörung, grübeln, wach liegen, einschlafen
-  en: cannot sleep, tired, insomnia, lack of sleep, lying awake, worrying
+  de: kann nicht schlafen, müde, Schlafmangel, Schlafstörung, grübeln, wach liegen, einschlafen, übermüdet, durchschlafen, schlaflos, ich schlafe schlecht, Albträume
+  en: cannot sleep, tired, insomnia, lack of sleep, lying awake, worrying, sleepless, sleep deprived
 bodyMarkdown:
   de: |
     Wer pflegt, schläft oft mit einem offenen Ohr. Selbst in ruhigen Nächten bleibt der Körper in Bereitschaft. Nach einigen Wochen wird man dünnhäutig und vergesslich. Das ist Schlafmangel und kein Charakterfehler. Was hilft, hängt davon ab, was Sie wach hält.
