@@ -12,7 +12,9 @@ const SIMILARITY = { equal: 1, prefix: 0.8, compoundPart: 0.6, typingError: 0.7 
 export type FindSimilarWords = (queryWord: string) => Map<string, number>;
 
 function isInflectionOf(stem: string, word: string): boolean {
-  return stem.length >= MIN_INFIX_LENGTH && word.length <= stem.length + MAX_ENDING_LENGTH && word.startsWith(stem);
+  return (
+    stem.length >= MIN_INFIX_LENGTH && word.length <= stem.length + MAX_ENDING_LENGTH && word.startsWith(stem)
+  );
 }
 
 function getLiteralSimilarity(word: string, queryWord: string): number {
