@@ -27,6 +27,8 @@ export interface ButtonProps {
   trailingIcon?: IconName;
   isLoading?: boolean;
   isDisabled?: boolean;
+  /** For screen readers, when `label` is ambiguous without its surroundings. */
+  accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -38,13 +40,14 @@ export function Button({
   trailingIcon,
   isLoading = false,
   isDisabled = false,
+  accessibilityLabel,
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
   const { background, foreground } = isDisabled ? DISABLED_COLORS : VARIANTS[variant];
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibilityLabel ?? label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
