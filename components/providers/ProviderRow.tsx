@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconBadge } from '@/components/ui/IconBadge';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { size, spacing } from '@/constants/theme';
+import { useProviderTexts } from '@/hooks/providers/useProviderTexts';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import type { Profile } from '@/lib/profiles/profile';
+import type { Funding } from '@/lib/providers/funding';
+import { estimateOwnShare } from '@/lib/providers/ownShare';
+import type { OfferSummary, ProviderSummary } from '@/lib/providers/types';
+
+import { CATEGORY_BADGES } from './categoryBadges';
+import { ProviderPills } from './ProviderPills';
+import { ShortlistButton } from './ShortlistButton';
+
+const MAX_SPECIALITY_COUNT = 2;
+
+interface Props {
+  profile: Profile;
+  provider: ProviderSummary;
+  funding: Funding | undefined;
+  /** Names the category in the subtitle, for a list of several categories. */
+  showsCategory?: boolean;
+}
+
+export function ProviderRow({ profile, provider, funding, showsCategory }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+  const { getDistanceText } = useProviderTexts();
+  const { id: providerId, distanceMeters, specialities } = provider;
+  const [offer] = provider.offers;
+  const category = offer?.category ?? provider.categories[0];
+  const details = [
+    distanceMeters === null ? provider.city : getDistanceText(distanceMeters),
+    ...(showsCategory && category ? [t(`providers.categories.${category}`)] : []),
+    ...specialities.map((speciality) => t(`providers.specialities.${speciality}`)),
+  ].slice(0, 1 + MAX_SPECIALITY_COUNT);
+
+  return (
+    <View>
+      <Touchable
+        onPress={() => navigation.navigate('Provider', { profileId: profile.id, providerId, distanceMeters })}
+        style={styles.row}
+      >
+        {category && !isLargeText && <IconBadge {...CATEGORY_BADGES[category]} />}
+        <Stack gap="xs" style={styles.texts}>
+          <View style={styles.titles}>
+            <Text variant="row">{provider.name}</Text>
+            <Text variant="secondary" color="onSurfaceVariant">
+              {details.join(' · ')}
+            </Text>
+          </View>
+          <ProviderPills provider={provider} />
+          {offer ? (
+            <CostLine offer={offer} funding={funding} />
+          ) : (
+            <Text color="onSurfaceVariant">{t('providers.detail.retiredTitle')}</Text>
+          )}
+        </Stack>
+      </Touchable>
+      <View style={styles.bookmark}>
+        <ShortlistButton profile={profile} provider={provider} isPlain />
+      </View>
+    </View>
+  );
+}
+
+function CostLine({ offer, funding }: { offer: OfferSummary; funding: Funding | undefined }) {
+  const { t } = useTranslation();
+  const { getPriceText, getUnitAmountText } = useProviderTexts();
+  const estimate = funding && estimateOwnShare(offer, 1, funding);
+
+  if (estimate?.coveredCents) {
+    const amount = getUnitAmountText(estimate.ownShareCents, offer.unit);
+    return (
+      <Text>
+        {t('providers.ownShare.rowLabel')}{' '}
+        <Text variant="bodyStrong">{t('providers.ownShare.about', { amount })}</Text>
+      </Text>
+    );
+  }
+  return (
+    <Text>
+      <Text variant="bodyStrong">{getPriceText(offer)}</Text>
+      {offer.priceCents && estimate?.relief?.availableCents ? t('providers.ownShare.rowRelief') : null}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
+  texts: { flex: 1 },
+  titles: { paddingRight: size.touchTarget - spacing.md },
+  bookmark: { position: 'absolute', top: 0, right: -spacing.md },
+});

@@ -1,0 +1,12 @@
+import type { IconName } from '@/components/ui/Icon';
+import type { TintName } from '@/constants/theme';
+import type { ProviderCategory } from '@/lib/providers/types';
+
+export const CATEGORY_BADGES: Record<ProviderCategory, { icon: IconName; tint: TintName }> = {
+  day_care: { icon: 'white-balance-sunny', tint: 'task' },
+  home_care: { icon: 'hand-heart-outline', tint: 'visit' },
+  household_help: { icon: 'basket-outline', tint: 'note' },
+  emergency_call: { icon: 'bell-ring-outline', tint: 'health' },
+  assistive_device: { icon: 'human-walker', tint: 'mood' },
+  counselling: { icon: 'forum-outline', tint: 'primary' },
+};

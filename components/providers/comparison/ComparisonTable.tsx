@@ -1,0 +1,150 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { LinkButton } from '@/components/ui/LinkButton';
+import { List } from '@/components/ui/List';
+import { Columns } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { size, spacing } from '@/constants/theme';
+import { useChecklistSummary } from '@/hooks/providers/useChecklist';
+import { useProviderTexts } from '@/hooks/providers/useProviderTexts';
+import { useFormat } from '@/hooks/useFormat';
+import type { Profile } from '@/lib/profiles/profile';
+import type { ComparisonColumn } from '@/lib/providers/comparison';
+import { listLegalStatuses } from '@/lib/providers/legalStatus';
+import type { OwnShare } from '@/lib/providers/ownShare';
+import type { OfferUnit } from '@/lib/providers/types';
+
+import { ComparisonRow, FactCell } from './ComparisonRow';
+
+type Column = ComparisonColumn & { estimate: OwnShare };
+
+interface Props {
+  profile: Profile;
+  columns: readonly Column[];
+  /** Null if the offers have different units. Each amount then names its own. */
+  sharedUnit: OfferUnit | null;
+  quantity: number;
+}
+
+export function ComparisonTable({ profile, columns, sharedUnit, quantity }: Props) {
+  const { t } = useTranslation();
+  const { formatEuro, formatDate } = useFormat();
+  const { getUnitAmountText, getAvailabilityText, getDistanceText } = useProviderTexts();
+  const specialities = [...new Set(columns.flatMap(({ provider }) => provider.specialities))];
+  const highestShareCents = Math.max(...columns.map(({ estimate }) => estimate.ownShareCents));
+  const formatAmount = (cents: number, { offer }: Column) =>
+    sharedUnit ? formatEuro(cents) : getUnitAmountText(cents, offer.unit);
+  const renderFlag = (isMet: boolean, unmetText: string) => (
+    <FactCell isMet={isMet} text={isMet ? t('common.yes') : unmetText} />
+  );
+
+  return (
+    <Card isCompact>
+      <List>
+        <Columns gap="md">
+          {columns.map((column) => (
+            <ColumnHeader key={column.provider.id} profile={profile} {...column} />
+          ))}
+        </Columns>
+        <ComparisonRow label={t(`providers.totalLabels.${sharedUnit ?? 'once'}`, { quantity })} columns={columns}>
+          {(column) => <Text variant="bodyStrong">{formatAmount(column.estimate.totalCents, column)}</Text>}
+        </ComparisonRow>
+        <ComparisonRow label={t('providers.ownShare.covered')} columns={columns}>
+          {(column) => <Text variant="bodyStrong">{formatAmount(column.estimate.coveredCents, column)}</Text>}
+        </ComparisonRow>
+        <ComparisonRow label={t('providers.ownShare.estimated')} columns={columns}>
+          {(column) => (
+            <Text
+              variant="headline"
+              color={sharedUnit && column.estimate.ownShareCents < highestShareCents ? 'primary' : 'onSurface'}
+            >
+              {formatAmount(column.estimate.ownShareCents, column)}
+            </Text>
+          )}
+        </ComparisonRow>
+        <ComparisonRow label={t('providers.comparison.availability')} columns={columns}>
+          {({ provider }) => (
+            <>
+              <FactCell isMet={provider.availability === 'available'} text={getAvailabilityText(provider)} />
+              {provider.availability !== 'unknown' && provider.availabilityReportedOn !== null && (
+                <Text variant="secondary" color="onSurfaceVariant">
+                  {t('common.reviewedOn', { date: formatDate(provider.availabilityReportedOn, 'dayMonth') })}
+                </Text>
+              )}
+            </>
+          )}
+        </ComparisonRow>
+        <ComparisonRow label={t('providers.checklist.questions')} columns={columns}>
+          {(column) => <ChecklistCell profile={profile} {...column} />}
+        </ComparisonRow>
+        <ComparisonRow label={t('providers.comparison.location')} columns={columns}>
+          {({ provider: { distanceMeters, city } }) => (
+            <Text variant="bodyStrong">{distanceMeters === null ? city : getDistanceText(distanceMeters)}</Text>
+          )}
+        </ComparisonRow>
+        {specialities.map((speciality) => (
+          <ComparisonRow key={speciality} label={t(`providers.specialities.${speciality}`)} columns={columns}>
+            {({ provider }) =>
+              renderFlag(provider.specialities.includes(speciality), t('providers.comparison.notStated'))
+            }
+          </ComparisonRow>
+        ))}
+        <ComparisonRow label={t('providers.comparison.recognised')} columns={columns}>
+          {({ provider }) => renderFlag(listLegalStatuses(provider).length > 0, t('common.no'))}
+        </ComparisonRow>
+        <ComparisonRow label={t('providers.certified')} columns={columns}>
+          {({ provider }) => renderFlag(provider.certified, t('common.no'))}
+        </ComparisonRow>
+      </List>
+    </Card>
+  );
+}
+
+function ColumnHeader({ profile, provider, offer }: ComparisonColumn & { profile: Profile }) {
+  const navigation = useNavigation();
+  const { id: providerId, distanceMeters } = provider;
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('Provider', { profileId: profile.id, providerId, distanceMeters })}
+      style={styles.header}
+    >
+      <Text variant="button">{provider.name}</Text>
+      <Text variant="secondary" color="onSurfaceVariant">
+        {offer.title}
+      </Text>
+    </Touchable>
+  );
+}
+
+function ChecklistCell({ profile, provider, offer: { category } }: ComparisonColumn & { profile: Profile }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const providerId = provider.id;
+  const { checkedCount, questionCount, note } = useChecklistSummary({ profile, providerId, category });
+  const label =
+    checkedCount > 0
+      ? t('providers.checklist.progress', { checkedCount, questionCount })
+      : t('providers.checklist.open');
+  return (
+    <>
+      <LinkButton
+        label={label}
+        accessibilityLabel={`${label}: ${provider.name}`}
+        onPress={() => navigation.navigate('ProviderChecklist', { profileId: profile.id, providerId, category })}
+      />
+      {note ? (
+        <Text variant="secondary" numberOfLines={3}>
+          {note}
+        </Text>
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: size.touchTarget, paddingTop: spacing.lg, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,90 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { LinkButton } from '@/components/ui/LinkButton';
+import { Divider } from '@/components/ui/List';
+import { ListRow } from '@/components/ui/ListRow';
+import { Note } from '@/components/ui/Note';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useBenefitTexts } from '@/hooks/benefits/useBenefitTexts';
+import { useFunding } from '@/hooks/providers/useFunding';
+import { useNoClaimText } from '@/hooks/providers/useOwnShareNotes';
+import { useOpenTarget } from '@/hooks/useOpenTarget';
+import { findBenefit } from '@/lib/benefits/rules';
+import { getBenefitTarget } from '@/lib/benefits/targets';
+import type { Profile } from '@/lib/profiles/profile';
+import { findFundingSource } from '@/lib/providers/funding';
+import { HELP_KINDS, type HelpKind, type Recommendation } from '@/lib/providers/helpFinder';
+
+import { CATEGORY_BADGES } from '../categoryBadges';
+
+interface Props extends Recommendation {
+  profile: Profile;
+  isFirst: boolean;
+}
+
+export function RecommendationCard({ profile, kind, needs, isFirst }: Props) {
+  const { t } = useTranslation();
+  const openTarget = useOpenTarget();
+  const { category, benefitCodes } = HELP_KINDS[kind];
+  // Not every care service stands in for relatives.
+  const params = { category, benefitCode: kind === 'substitute' ? benefitCodes[0] : undefined };
+
+  return (
+    <Card>
+      <ListRow
+        {...CATEGORY_BADGES[category]}
+        title={t(`providers.finder.kinds.${kind}.title`)}
+        subtitle={t(`providers.finder.kinds.${kind}.term`)}
+      />
+      <Text>{t(`providers.finder.kinds.${kind}.text`)}</Text>
+      {needs.map((need) => (
+        <Note key={need} icon="check-circle-outline" text={t(`providers.finder.reasons.${need}`)} />
+      ))}
+      <Payer profile={profile} kind={kind} />
+      <Button
+        variant={isFirst ? 'primary' : 'tonal'}
+        label={t(`providers.finder.kinds.${kind}.action`)}
+        onPress={() => openTarget({ screen: 'Main', params: { screen: 'Providers', params } })}
+      />
+    </Card>
+  );
+}
+
+function Payer({ profile, kind }: { profile: Profile; kind: HelpKind }) {
+  const { t } = useTranslation();
+  const openTarget = useOpenTarget();
+  const { getAmountText, getPeriodText } = useBenefitTexts();
+  const getNoClaimText = useNoClaimText(profile);
+  const funding = useFunding(profile).data;
+  if (!funding) return null;
+
+  const { benefitCodes } = HELP_KINDS[kind];
+  const source = findFundingSource({ ...funding, balances: null }, benefitCodes);
+  const benefit = source?.benefit ?? findBenefit(funding.rules, benefitCodes[0], funding.today);
+  if (!benefit) return null;
+
+  let text = getNoClaimText(benefit);
+  if (benefit.paymentMode === 'free_service') text = t('providers.finder.freeService');
+  else if (source?.availableCents === null) text = t('providers.finder.paidOnApproval');
+  else if (source) {
+    const amount = getAmountText(benefit, source.availableCents);
+    text = t('providers.finder.paidAmount', { amount, period: getPeriodText(benefit) });
+  }
+
+  return (
+    <>
+      <Divider />
+      <Stack gap="xs">
+        <Text variant="bodyStrong">{text}</Text>
+        <LinkButton
+          label={benefit.officialName}
+          trailingIcon="chevron-right"
+          onPress={() => openTarget(getBenefitTarget(profile.id, benefit.code))}
+        />
+      </Stack>
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+
+import { HelpLines } from '@/components/guidance/HelpLines';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Icon } from '@/components/ui/Icon';
+import { List } from '@/components/ui/List';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import type { SearchState } from '@/hooks/providers/useSearchState';
+import { useExternalLinks } from '@/hooks/useExternalLinks';
+import { findWiderRadiusKm, hasNarrowingFilters } from '@/lib/providers/search';
+
+const PUBLIC_DIRECTORIES = [
+  { code: 'vdek', url: 'https://www.pflegelotse.de' },
+  { code: 'aok', url: 'https://www.aok-pflegenavigator.de' },
+  { code: 'zqp', url: 'https://www.zqp.de/beratung-pflege/' },
+] as const;
+
+export function NoResults({ state, isPostcodeKnown }: { state: SearchState; isPostcodeKnown: boolean }) {
+  const { t } = useTranslation();
+  const { openUrl } = useExternalLinks();
+  const radiusKm = isPostcodeKnown ? findWiderRadiusKm(state.search.radiusKm) : undefined;
+
+  return (
+    <>
+      <EmptyState
+        icon="map-search-outline"
+        title={t('providers.empty.title')}
+        text={t('providers.empty.text')}
+        action={
+          radiusKm
+            ? { label: t('providers.empty.widen', { radiusKm }), onPress: () => state.updateFilters({ radiusKm }) }
+            : undefined
+        }
+      />
+      {hasNarrowingFilters(state.search) && (
+        <Button variant="tonal" label={t('providers.empty.clearFilters')} onPress={state.clearNarrowingFilters} />
+      )}
+      <Section title={t('providers.empty.directories')}>
+        <List>
+          {PUBLIC_DIRECTORIES.map(({ code, url }) => (
+            <ListRow
+              key={code}
+              icon="web"
+              tint="visit"
+              title={t(`providers.directories.${code}.name`)}
+              subtitle={t(`providers.directories.${code}.description`)}
+              value={<Icon name="open-in-new" size={20} color="outline" />}
+              onPress={() => openUrl(url)}
+            />
+          ))}
+        </List>
+      </Section>
+      <Section title={t('providers.empty.helpLines')}>
+        <HelpLines group="advice" />
+      </Section>
+    </>
+  );
+}

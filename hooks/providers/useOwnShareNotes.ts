@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+
+import type { IconName } from '@/components/ui/Icon';
+import { useFormat } from '@/hooks/useFormat';
+import type { Benefit } from '@/lib/benefits/types';
+import { getCareLevelNumber, type Profile } from '@/lib/profiles/profile';
+import type { Funding, FundingSource } from '@/lib/providers/funding';
+import type { OwnShare } from '@/lib/providers/ownShare';
+
+interface OwnShareNote {
+  icon: IconName;
+  text: string;
+}
+
+/** Returns a function that says why the profile has no claim to a benefit. */
+export function useNoClaimText(profile: Profile): (benefit: Benefit) => string {
+  const { t } = useTranslation();
+  return ({ careLevelMin: level }) =>
+    (getCareLevelNumber(profile.careLevel) ?? 0) < level
+      ? t('providers.ownShare.needsCareLevel', { level })
+      : t('providers.ownShare.noClaim');
+}
+
+/** Returns a function that lists where an estimate's figures come from, and the ways to lower them. */
+export function useOwnShareNotes(profile: Profile, funding: Funding): (estimate: OwnShare) => OwnShareNote[] {
+  const { t } = useTranslation();
+  const { formatEuro } = useFormat();
+  const getNoClaimText = useNoClaimText(profile);
+
+  function describeSource({ benefit, availableCents }: FundingSource): string {
+    const { period, officialName } = benefit;
+    if (availableCents === null || period === null || period === 'once' || period === 'per_measure') {
+      return t('providers.ownShare.onApproval', { benefit: officialName });
+    }
+    return t('providers.ownShare.source', {
+      benefit: officialName,
+      amount: formatEuro(availableCents),
+      period: t(`providers.ownShare.periods.${period}`),
+    });
+  }
+
+  function listTips({ relief, conversion }: OwnShare): (string | false)[] {
+    const getOptions = ({ availableCents }: FundingSource) => ({ amount: formatEuro(availableCents ?? 0) });
+    return [
+      !!relief && t(`providers.ownShare.${relief.availableCents ? 'relief' : 'reliefUsed'}`, getOptions(relief)),
+      !!conversion?.availableCents && t('providers.ownShare.conversion', getOptions(conversion)),
+    ];
+  }
+
+  return (estimate) => {
+    const { mainSource, missingBenefit, excessCents, allowanceLossCents } = estimate;
+    if (estimate.totalCents === 0) return [];
+    const warnings = [
+      excessCents > 0 && t('providers.ownShare.excess', { amount: formatEuro(excessCents) }),
+      allowanceLossCents > 0 && t('providers.ownShare.allowanceLoss', { amount: formatEuro(allowanceLossCents) }),
+    ];
+    const explanations = [
+      mainSource && describeSource(mainSource),
+      mainSource && funding.hasBeihilfe && t('providers.ownShare.beihilfe'),
+      mainSource && profile.insuranceType === 'private' && t('providers.ownShare.privateInsurance'),
+      missingBenefit && getNoClaimText(missingBenefit),
+      (mainSource ?? estimate.relief) && !funding.balances && t('providers.ownShare.withoutExpenses'),
+    ];
+    return [
+      ...createNotes('alert-outline', warnings),
+      ...createNotes('lightbulb-on-outline', estimate.ownShareCents > 0 ? listTips(estimate) : []),
+      ...createNotes('information-outline', [explanations.filter(Boolean).join(' ')]),
+    ];
+  };
+}
+
+function createNotes(icon: IconName, texts: readonly (string | false)[]): OwnShareNote[] {
+  return texts.flatMap((text) => (text ? [{ icon, text }] : []));
+}
