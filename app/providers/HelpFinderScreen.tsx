@@ -4,6 +4,8 @@ import { HelpFinder } from '@/components/providers/finder/HelpFinder';
 
 export function HelpFinderScreen({ route: { params } }: ScreenProps<'HelpFinder'>) {
   return (
-    <ProfileBoundary profileId={params.profileId}>{(profile) => <HelpFinder profile={profile}  />}</ProfileBoundary>
+    <ProfileBoundary profileId={params.profileId}>
+      {(profile) => <HelpFinder profile={profile} />}
+    </ProfileBoundary>
   );
 }

@@ -23,7 +23,11 @@ function ChecklistLoader({ checklistKey }: { checklistKey: ChecklistKey }) {
   if (data) return <ChecklistForm checklistKey={checklistKey} {...data} />;
   return (
     <Screen title={t('providers.checklist.title')}>
-      {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton cardHeights={[72, 72, 72, 72]} rowCount={0} />}
+      {error ? (
+        <ErrorState error={error} onRetry={refetch} />
+      ) : (
+        <Skeleton cardHeights={[72, 72, 72, 72]} rowCount={0} />
+      )}
     </Screen>
   );
 }

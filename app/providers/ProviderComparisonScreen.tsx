@@ -4,6 +4,8 @@ import { Comparison } from '@/components/providers/comparison/Comparison';
 
 export function ProviderComparisonScreen({ route: { params } }: ScreenProps<'ProviderComparison'>) {
   return (
-    <ProfileBoundary profileId={params.profileId}>{(profile) => <Comparison profile={profile} category={params.category} />}</ProfileBoundary>
+    <ProfileBoundary profileId={params.profileId}>
+      {(profile) => <Comparison profile={profile} category={params.category} />}
+    </ProfileBoundary>
   );
 }

@@ -8,7 +8,9 @@ export function ProviderScreen({ route }: ScreenProps<'Provider'>) {
   const { providerId, profileId = activeProfileId, distanceMeters = null } = route.params;
   return (
     <ProfileBoundary profileId={profileId}>
-      {(profile) => <ProviderDetail profile={profile} providerId={providerId} distanceMeters={distanceMeters} />}
+      {(profile) => (
+        <ProviderDetail profile={profile} providerId={providerId} distanceMeters={distanceMeters} />
+      )}
     </ProfileBoundary>
   );
 }

@@ -4,6 +4,8 @@ import { Shortlist } from '@/components/providers/Shortlist';
 
 export function ShortlistScreen({ route: { params } }: ScreenProps<'Shortlist'>) {
   return (
-    <ProfileBoundary profileId={params.profileId}>{(profile) => <Shortlist profile={profile}  />}</ProfileBoundary>
+    <ProfileBoundary profileId={params.profileId}>
+      {(profile) => <Shortlist profile={profile} />}
+    </ProfileBoundary>
   );
 }

@@ -14,7 +14,10 @@ export function ProviderPills({ provider }: { provider: ProviderSummary }) {
     <Row isWrapping gap="xs">
       {certified && <Pill icon="check-decagram" label={t('providers.certified')} />}
       {availability !== 'unknown' && (
-        <Pill label={getAvailabilityText(provider)} tint={availability === 'available' ? 'note' : 'neutral'} />
+        <Pill
+          label={getAvailabilityText(provider)}
+          tint={availability === 'available' ? 'note' : 'neutral'}
+        />
       )}
     </Row>
   );

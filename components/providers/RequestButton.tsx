@@ -36,10 +36,17 @@ export function RequestButton({ profile, provider, offer, variant = 'tonal' }: P
   return (
     <Button
       label={t('providers.request.label')}
-      accessibilityLabel={t('providers.request.accessibilityLabel', { offer: offer.title, name: provider.name })}
+      accessibilityLabel={t('providers.request.accessibilityLabel', {
+        offer: offer.title,
+        name: provider.name,
+      })}
       variant={variant}
       onPress={() =>
-        navigation.navigate('BookingForm', { profileId: profile.id, providerId: provider.id, offerId: offer.id })
+        navigation.navigate('BookingForm', {
+          profileId: profile.id,
+          providerId: provider.id,
+          offerId: offer.id,
+        })
       }
     />
   );

@@ -35,7 +35,10 @@ function getChecklistsOptions(profileId: string) {
 export function useChecklistQueries(profile: Profile) {
   return {
     templates: useQuery(listChecklistTemplatesOptions()),
-    checklists: useQuery({ ...getChecklistsOptions(profile.id), enabled: getCapabilities(profile).canManage }),
+    checklists: useQuery({
+      ...getChecklistsOptions(profile.id),
+      enabled: getCapabilities(profile).canManage,
+    }),
   };
 }
 

@@ -42,7 +42,8 @@ export function useOwnShareNotes(profile: Profile, funding: Funding): (estimate:
   function listTips({ relief, conversion }: OwnShare): (string | false)[] {
     const getOptions = ({ availableCents }: FundingSource) => ({ amount: formatEuro(availableCents ?? 0) });
     return [
-      !!relief && t(`providers.ownShare.${relief.availableCents ? 'relief' : 'reliefUsed'}`, getOptions(relief)),
+      !!relief &&
+        t(`providers.ownShare.${relief.availableCents ? 'relief' : 'reliefUsed'}`, getOptions(relief)),
       !!conversion?.availableCents && t('providers.ownShare.conversion', getOptions(conversion)),
     ];
   }
@@ -52,7 +53,8 @@ export function useOwnShareNotes(profile: Profile, funding: Funding): (estimate:
     if (estimate.totalCents === 0) return [];
     const warnings = [
       excessCents > 0 && t('providers.ownShare.excess', { amount: formatEuro(excessCents) }),
-      allowanceLossCents > 0 && t('providers.ownShare.allowanceLoss', { amount: formatEuro(allowanceLossCents) }),
+      allowanceLossCents > 0 &&
+        t('providers.ownShare.allowanceLoss', { amount: formatEuro(allowanceLossCents) }),
     ];
     const explanations = [
       mainSource && describeSource(mainSource),

@@ -1,7 +1,12 @@
 import { useState } from 'react';
 
 import { useTabParams } from '@/hooks/useTabParams';
-import { createSearch, DEFAULT_FILTERS, type ProviderSearch, type SearchFilters } from '@/lib/providers/search';
+import {
+  createSearch,
+  DEFAULT_FILTERS,
+  type ProviderSearch,
+  type SearchFilters,
+} from '@/lib/providers/search';
 import type { ProviderCategory } from '@/lib/providers/types';
 
 export interface SearchState {

@@ -22,7 +22,12 @@ import {
 } from '@/lib/providers/comparison';
 import type { Funding } from '@/lib/providers/funding';
 import { estimateOwnShare } from '@/lib/providers/ownShare';
-import { DEFAULT_WEEKLY_COUNT, getMonthlyQuantity, isWeeklyUnit, WEEKLY_COUNTS } from '@/lib/providers/quantity';
+import {
+  DEFAULT_WEEKLY_COUNT,
+  getMonthlyQuantity,
+  isWeeklyUnit,
+  WEEKLY_COUNTS,
+} from '@/lib/providers/quantity';
 import type { ProviderCategory } from '@/lib/providers/types';
 
 import { OwnShareNotes } from '../OwnShareNotes';
@@ -138,7 +143,12 @@ function CostComparison({ profile, funding, columns }: CostProps) {
           ))}
         </ChipScroller>
       )}
-      <ComparisonTable profile={profile} columns={estimatedColumns} sharedUnit={sharedUnit} quantity={quantity} />
+      <ComparisonTable
+        profile={profile}
+        columns={estimatedColumns}
+        sharedUnit={sharedUnit}
+        quantity={quantity}
+      />
       <OwnShareNotes profile={profile} funding={funding} columns={estimatedColumns} />
     </>
   );

@@ -50,7 +50,10 @@ export function ComparisonTable({ profile, columns, sharedUnit, quantity }: Prop
             <ColumnHeader key={column.provider.id} profile={profile} {...column} />
           ))}
         </Columns>
-        <ComparisonRow label={t(`providers.totalLabels.${sharedUnit ?? 'once'}`, { quantity })} columns={columns}>
+        <ComparisonRow
+          label={t(`providers.totalLabels.${sharedUnit ?? 'once'}`, { quantity })}
+          columns={columns}
+        >
           {(column) => <Text variant="bodyStrong">{formatAmount(column.estimate.totalCents, column)}</Text>}
         </ComparisonRow>
         <ComparisonRow label={t('providers.ownShare.covered')} columns={columns}>
@@ -60,7 +63,9 @@ export function ComparisonTable({ profile, columns, sharedUnit, quantity }: Prop
           {(column) => (
             <Text
               variant="headline"
-              color={sharedUnit && column.estimate.ownShareCents < highestShareCents ? 'primary' : 'onSurface'}
+              color={
+                sharedUnit && column.estimate.ownShareCents < highestShareCents ? 'primary' : 'onSurface'
+              }
             >
               {formatAmount(column.estimate.ownShareCents, column)}
             </Text>
@@ -83,7 +88,9 @@ export function ComparisonTable({ profile, columns, sharedUnit, quantity }: Prop
         </ComparisonRow>
         <ComparisonRow label={t('providers.comparison.location')} columns={columns}>
           {({ provider: { distanceMeters, city } }) => (
-            <Text variant="bodyStrong">{distanceMeters === null ? city : getDistanceText(distanceMeters)}</Text>
+            <Text variant="bodyStrong">
+              {distanceMeters === null ? city : getDistanceText(distanceMeters)}
+            </Text>
           )}
         </ComparisonRow>
         {specialities.map((speciality) => (
@@ -134,7 +141,9 @@ function ChecklistCell({ profile, provider, offer: { category } }: ComparisonCol
       <LinkButton
         label={label}
         accessibilityLabel={`${label}: ${provider.name}`}
-        onPress={() => navigation.navigate('ProviderChecklist', { profileId: profile.id, providerId, category })}
+        onPress={() =>
+          navigation.navigate('ProviderChecklist', { profileId: profile.id, providerId, category })
+        }
       />
       {note ? (
         <Text variant="secondary" numberOfLines={3}>

@@ -24,7 +24,9 @@ export function ChecklistCard({ showsCategory, ...key }: ChecklistKey & { showsC
             ? t('providers.checklist.progress', { checkedCount, questionCount })
             : t('providers.checklist.subtitle')
         }
-        onPress={() => navigation.navigate('ProviderChecklist', { profileId: profile.id, providerId, category })}
+        onPress={() =>
+          navigation.navigate('ProviderChecklist', { profileId: profile.id, providerId, category })
+        }
       >
         {note ? (
           <Text variant="secondary" numberOfLines={2}>

@@ -8,7 +8,12 @@ import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { useProviderTexts } from '@/hooks/providers/useProviderTexts';
 import type { Profile } from '@/lib/profiles/profile';
-import { DEFAULT_WEEKLY_COUNT, getMonthlyQuantity, isWeeklyUnit, WEEKLY_COUNTS } from '@/lib/providers/quantity';
+import {
+  DEFAULT_WEEKLY_COUNT,
+  getMonthlyQuantity,
+  isWeeklyUnit,
+  WEEKLY_COUNTS,
+} from '@/lib/providers/quantity';
 import type { Offer, Provider } from '@/lib/providers/types';
 
 import { OwnShareEstimate } from '../OwnShareEstimate';

@@ -106,7 +106,9 @@ function Offers({ profile, provider }: { profile: Profile; provider: Provider })
       {provider.offers.map((offer) => (
         <OfferCard key={offer.id} profile={profile} provider={provider} offer={offer} />
       ))}
-      {!getCapabilities(profile).canManage && <Note icon="lock-outline" text={t('providers.detail.ownerOnly')} />}
+      {!getCapabilities(profile).canManage && (
+        <Note icon="lock-outline" text={t('providers.detail.ownerOnly')} />
+      )}
       {provider.hasCareContract && <GlossaryLink code="investment_costs" />}
     </Section>
   );

@@ -33,9 +33,19 @@ export function HelpFinder({ profile }: { profile: Profile }) {
         <Heading title={t('providers.finder.resultTitle')} description={t('providers.finder.resultText')} />
         {profile.livingSituation === 'facility' && <Notice text={t('providers.finder.facility')} />}
         {listRecommendations(answers).map((recommendation, index) => (
-          <RecommendationCard key={recommendation.kind} profile={profile} isFirst={index === 0} {...recommendation} />
+          <RecommendationCard
+            key={recommendation.kind}
+            profile={profile}
+            isFirst={index === 0}
+            {...recommendation}
+          />
         ))}
-        <Button variant="text" icon="pencil-outline" label={t('providers.finder.edit')} onPress={() => goToStep(0)} />
+        <Button
+          variant="text"
+          icon="pencil-outline"
+          label={t('providers.finder.edit')}
+          onPress={() => goToStep(0)}
+        />
       </Screen>
     );
   }

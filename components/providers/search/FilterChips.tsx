@@ -45,10 +45,13 @@ function ActiveFilters({ state: { search, updateFilters, clearBenefitCode } }: {
   return (
     <Row isWrapping>
       {search.name !== null &&
-        renderChip(t('providers.filters.nameChip', { name: search.name }), () => updateFilters({ name: null }))}
+        renderChip(t('providers.filters.nameChip', { name: search.name }), () =>
+          updateFilters({ name: null }),
+        )}
       {search.isAvailable &&
         renderChip(t('providers.filters.isAvailable'), () => updateFilters({ isAvailable: false }))}
-      {search.isCovered && renderChip(t('providers.filters.isCovered'), () => updateFilters({ isCovered: false }))}
+      {search.isCovered &&
+        renderChip(t('providers.filters.isCovered'), () => updateFilters({ isCovered: false }))}
       {search.price &&
         renderChip(t(`providers.filters.prices.${search.price}`), () => updateFilters({ price: null }))}
       {search.benefitCode !== null &&

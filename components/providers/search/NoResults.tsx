@@ -30,12 +30,19 @@ export function NoResults({ state, isPostcodeKnown }: { state: SearchState; isPo
         text={t('providers.empty.text')}
         action={
           radiusKm
-            ? { label: t('providers.empty.widen', { radiusKm }), onPress: () => state.updateFilters({ radiusKm }) }
+            ? {
+                label: t('providers.empty.widen', { radiusKm }),
+                onPress: () => state.updateFilters({ radiusKm }),
+              }
             : undefined
         }
       />
       {hasNarrowingFilters(state.search) && (
-        <Button variant="tonal" label={t('providers.empty.clearFilters')} onPress={state.clearNarrowingFilters} />
+        <Button
+          variant="tonal"
+          label={t('providers.empty.clearFilters')}
+          onPress={state.clearNarrowingFilters}
+        />
       )}
       <Section title={t('providers.empty.directories')}>
         <List>

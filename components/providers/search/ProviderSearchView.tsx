@@ -47,7 +47,9 @@ export function ProviderSearchView({ profile }: { profile: Profile }) {
   return (
     <TabScreen
       title={t('common.tabs.Providers')}
-      subtitle={isNationwide ? t('providers.search.nationwide') : t('providers.search.area', { postcode, radiusKm })}
+      subtitle={
+        isNationwide ? t('providers.search.nationwide') : t('providers.search.area', { postcode, radiusKm })
+      }
       floatingAction={isMapShown ? undefined : shortlistAction}
       actions={
         <>
@@ -84,7 +86,9 @@ export function ProviderSearchView({ profile }: { profile: Profile }) {
         {isNationwide && (
           <Notice
             icon="map-marker-question-outline"
-            text={t(postcode ? 'providers.search.unknownPostcode' : 'providers.search.noPostcode', { postcode })}
+            text={t(postcode ? 'providers.search.unknownPostcode' : 'providers.search.noPostcode', {
+              postcode,
+            })}
             action={{ label: t('providers.search.enterPostcode'), onPress: openFilters }}
           />
         )}
@@ -96,7 +100,10 @@ export function ProviderSearchView({ profile }: { profile: Profile }) {
 }
 
 /** Leads to the comparison if there is exactly one to show, and otherwise to the shortlist. */
-function useShortlistAction(profile: Profile, shownCategory: ProviderCategory | null): ButtonProps | undefined {
+function useShortlistAction(
+  profile: Profile,
+  shownCategory: ProviderCategory | null,
+): ButtonProps | undefined {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const shortlist = useShortlist(profile).data ?? [];
@@ -109,7 +116,9 @@ function useShortlistAction(profile: Profile, shownCategory: ProviderCategory | 
   if (category && !otherCategory) {
     return {
       icon: 'compare-horizontal',
-      label: t('providers.comparison.openCount', { providerCount: selectComparable(shortlist, category).length }),
+      label: t('providers.comparison.openCount', {
+        providerCount: selectComparable(shortlist, category).length,
+      }),
       onPress: () => navigation.navigate('ProviderComparison', { profileId, category }),
     };
   }

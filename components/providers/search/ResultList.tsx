@@ -40,7 +40,9 @@ export function ResultList({ profile, results, showsCategory }: Props) {
       </View>
       <LoadMoreButton results={results} />
       <Note icon="calculator-variant-outline" text={t('providers.search.estimateNote')} />
-      {results.isPostcodeKnown && <Note icon="map-marker-distance" text={t('providers.search.distanceNote')} />}
+      {results.isPostcodeKnown && (
+        <Note icon="map-marker-distance" text={t('providers.search.distanceNote')} />
+      )}
     </>
   );
 }

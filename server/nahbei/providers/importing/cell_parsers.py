@@ -18,28 +18,31 @@ MAX_PRICE_CENTS = 10_000_000
 GERMAN_AMOUNT_PATTERN = re.compile(r"([0-9]+|[1-9][0-9]{0,2}(?:\.[0-9]{3})+)(?:,([0-9]{1,2}))?")
 ENGLISH_AMOUNT_PATTERN = re.compile(r"([0-9]+|[1-9][0-9]{0,2}(?:,[0-9]{3})+)\.([0-9]{1,2})")
 GERMAN_DATE_PATTERN = re.compile(r"([0-9]{1,2})\. ?([0-9]{1,2})\. ?(?:20)?([0-9]{2})")
+CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x09\x0b-\x1f\x7f-\x9f]")
 TIME_SUFFIX_PATTERN = re.compile(r"[ T][0-9]{1,2}:[0-9:]+$")
 
 
-def limit_length(text: str, max_length: int) -> str:
+def validate_text(text: str, max_length: int) -> str:
+    if CONTROL_CHARACTER_PATTERN.search(text):
+        raise ValueError("holds an invisible control character")
     if len(text) > max_length:
         raise ValueError(f"has {len(text)} characters, but at most {max_length} are allowed")
     return text
 
 
 def parse_line(text: str) -> str:
-    return limit_length(" ".join(text.split()), MAX_NAME_LENGTH)
+    return validate_text(" ".join(text.split()), MAX_NAME_LENGTH)
 
 
 def parse_paragraphs(text: str) -> str:
     lines = [" ".join(line.split()) for line in text.splitlines()]
-    return limit_length("\n".join(lines), MAX_TEXT_LENGTH)
+    return validate_text("\n".join(lines), MAX_TEXT_LENGTH)
 
 
 def parse_external_id(text: str) -> str:
     """Ignore case, and the leading zeros that Excel drops from a number."""
     external_id = str(int(text)) if text.isdecimal() else parse_line(text).upper()
-    return limit_length(external_id, MAX_EXTERNAL_ID_LENGTH)
+    return validate_text(external_id, MAX_EXTERNAL_ID_LENGTH)
 
 
 def parse_postcode(text: str) -> str:
@@ -121,7 +124,7 @@ def create_list_parser(parse_item: Callable[[str], Value]) -> Callable[[str], li
             try:
                 values.append(parse_item(item))
             except ValueError as error:
-                raise ValueError(f'holds "{item}", which {error}') from None
+                raise ValueError(f"holds {item!r}, which {error}") from None
         return list(dict.fromkeys(values))
 
     return parse_list

@@ -2,7 +2,6 @@
 
 from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass
-from textwrap import shorten
 from typing import Any
 
 from nahbei.providers.importing import cell_parsers as parsers
@@ -19,6 +18,7 @@ from nahbei.providers.models import (
 # Model field names and their values.
 Fields = dict[str, Any]
 
+MAX_QUOTED_LENGTH = 60
 LAT_RANGE = (47, 56)
 LNG_RANGE = (5, 16)
 
@@ -159,7 +159,7 @@ def parse_cells(cells: Mapping[str, str], columns: Sequence[Column]) -> Fields:
             try:
                 fields[column.field_name] = column.parse(text)
             except ValueError as error:
-                raise CellError(column.header, f'"{shorten(text, 60)}" {error}') from None
+                raise CellError(column.header, f"{text[:MAX_QUOTED_LENGTH]!r} {error}") from None
     return fields
 
 
