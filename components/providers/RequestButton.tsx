@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
-import { useIsPaymentConfigured } from '@/hooks/bookings/useIsPaymentConfigured';
 import { useExternalLinks } from '@/hooks/useExternalLinks';
 import { formatPhoneNumber } from '@/lib/format/phoneNumber';
 import { getCapabilities, type Profile } from '@/lib/profiles/profile';
@@ -19,11 +18,10 @@ interface Props {
 export function RequestButton({ profile, provider, offer, variant = 'tonal' }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isPaymentConfigured = useIsPaymentConfigured();
   const { callPhoneNumber } = useExternalLinks();
 
   if (!getCapabilities(profile).canManage) return null;
-  if (offer.billingMode === 'in_app' && !isPaymentConfigured) {
+  if (offer.billingMode === 'in_app') {
     return (
       <Button
         icon="phone"
@@ -36,10 +34,6 @@ export function RequestButton({ profile, provider, offer, variant = 'tonal' }: P
   return (
     <Button
       label={t('providers.request.label')}
-      accessibilityLabel={t('providers.request.accessibilityLabel', {
-        offer: offer.title,
-        name: provider.name,
-      })}
       variant={variant}
       onPress={() =>
         navigation.navigate('BookingForm', {

@@ -1,3 +1,4 @@
+import { captureScreen } from './support/captureScreen';
 import { test } from '../e2e/support/fixtures';
 import {
   answerHelpFinder,
@@ -8,7 +9,6 @@ import {
   startOnProvidersTab,
 } from '../e2e/support/providers';
 import { signIn } from '../e2e/support/signIn';
-import { captureScreen } from './support/captureScreen';
 
 const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
 

@@ -1,5 +1,5 @@
-import type { providers as de } from '../de/providers';
 import { helpFinder } from './helpFinder';
+import type { providers as de } from '../de/providers';
 
 export const providers: typeof de = {
   errors: {
