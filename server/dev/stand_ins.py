@@ -9,6 +9,7 @@ from dev.job_runner import InProcessJobRunner
 from nahbei.core.adapters import Adapters
 from nahbei.core.event_bus import InProcessEventBus
 from nahbei.core.rate_limits import RateLimiter
+from tests.fakes.payment_gateway import FakePaymentGateway
 
 
 @dataclass(frozen=True)
@@ -29,4 +30,5 @@ class StandIns:
             event_bus=InProcessEventBus(),
             rate_limiter=RateLimiter(MemoryStorage()),
             push_sender=self.push_sender,
+            payment_gateway=FakePaymentGateway(),
         )

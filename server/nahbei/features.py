@@ -18,6 +18,7 @@ from nahbei.logbook.feature import feature as logbook
 from nahbei.operations.feature import feature as operations
 from nahbei.privacy.feature import feature as privacy
 from nahbei.profiles.feature import feature as profiles
+from nahbei.provider_portal.feature import feature as provider_portal
 from nahbei.providers.feature import feature as providers
 from nahbei.sync.feature import feature as sync
 
@@ -34,6 +35,7 @@ FEATURES = (
     benefits,
     providers,
     bookings,
+    provider_portal,
     privacy,
     circle,
     logbook,

@@ -25,6 +25,8 @@ def create_api() -> FastAPI:
     for feature in FEATURES:
         for router in feature.routers:
             app.include_router(router)
+        for exception_class, handler in feature.exception_handlers.items():
+            app.add_exception_handler(exception_class, handler)
     return app
 
 

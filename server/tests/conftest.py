@@ -2,6 +2,7 @@ pytest_plugins = [
     "tests.fixtures.database",
     "tests.fixtures.application",
     "tests.fixtures.family",
+    "tests.fixtures.bookings",
     "tests.fixtures.network",
     "tests.fixtures.production",
 ]

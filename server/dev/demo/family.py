@@ -23,7 +23,9 @@ class DemoLogin:
 OWNER_LOGIN = DemoLogin("owner", "Anna", "anna@example.org")
 EDITOR_LOGIN = DemoLogin("member", "Jonas", "jonas@example.org")
 VIEWER_LOGIN = DemoLogin("viewer", "Maria", "maria@example.org")
-DEMO_LOGINS = [OWNER_LOGIN, EDITOR_LOGIN, VIEWER_LOGIN]
+# Signs in at /provider, not in the app.
+PROVIDER_LOGIN = DemoLogin("provider", "Nachbarschaftsdienst Reudnitz", "anbieter@example.org")
+DEMO_LOGINS = [OWNER_LOGIN, EDITOR_LOGIN, VIEWER_LOGIN, PROVIDER_LOGIN]
 
 
 @dataclass(frozen=True)

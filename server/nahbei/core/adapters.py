@@ -8,6 +8,7 @@ from sqlalchemy import Engine
 
 from nahbei.core.clock import Clock
 from nahbei.core.event_bus import EventBus
+from nahbei.core.payment_gateway import PaymentGateway
 from nahbei.core.rate_limits import RateLimiter
 from nahbei.core.settings import Settings
 
@@ -52,6 +53,7 @@ class Adapters:
     event_bus: EventBus
     rate_limiter: RateLimiter
     push_sender: PushSender | None = None
+    payment_gateway: PaymentGateway | None = None
 
 
 @dataclass(frozen=True)

@@ -37,4 +37,5 @@ def create_production_adapters(settings: ProductionSettings) -> Adapters:
         event_bus=RedisEventBus(redis, channel=f"{settings.redis_key_prefix}:events"),
         rate_limiter=RateLimiter(rate_limit_storage),
         push_sender=None,
+        payment_gateway=None,
     )

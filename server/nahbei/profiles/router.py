@@ -40,5 +40,5 @@ def update_profile(
 
 
 @router.delete("/{profile_id}", status_code=HTTPStatus.NO_CONTENT)
-def delete_profile(access: OwnerAccess, session: DatabaseSession) -> None:
-    service.delete_profile(session, profile=access.profile)
+def delete_profile(access: OwnerAccess, session: DatabaseSession, now: Now) -> None:
+    service.delete_profile(session, profile=access.profile, now=now)

@@ -4,6 +4,7 @@ from datetime import date, datetime
 from sqlmodel import Session, func, select
 
 from nahbei.accounts.models import User
+from nahbei.bookings.privacy import close_profile_bookings
 from nahbei.core.clock import get_berlin_date
 from nahbei.core.errors import ConflictError, InvalidInputError
 from nahbei.profiles.access import ProfileAccess
@@ -59,9 +60,10 @@ def update_profile(
         publish_profile_change(session, profile_id=profile.id)
 
 
-def delete_profile(session: Session, *, profile: CareProfile) -> None:
+def delete_profile(session: Session, *, profile: CareProfile, now: datetime) -> None:
     """Delete `profile`. The foreign keys cascade to everything that belongs to it."""
     lock_profile(session, profile_id=profile.id)
+    close_profile_bookings(session, profile_id=profile.id, now=now)
     publish_profile_change(session, profile_id=profile.id)
     session.delete(profile)
 

@@ -1,0 +1,78 @@
+"""What providers see of a profile, and what happens to bookings when it is deleted."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlmodel import Session, col, or_, select
+
+from nahbei.bookings.models import Booking, BookingState
+from nahbei.bookings.notifications import ProviderNotice, notify_provider
+from nahbei.bookings.rules import is_cancellable, is_contact_visible
+from nahbei.bookings.transitions import cancel_booking
+from nahbei.providers.models import Provider
+
+
+@dataclass(frozen=True)
+class BookingContact:
+    """All personal data that a provider is shown."""
+
+    name: str
+    phone: str
+    postcode: str | None
+    note: str
+
+
+@dataclass(frozen=True)
+class ProviderDisclosure:
+    booking_id: UUID
+    provider_id: UUID
+    provider_name: str
+    # None while the booking is open.
+    visible_until: datetime | None
+
+
+def disclose_contact(session: Session, *, booking: Booking, now: datetime) -> BookingContact | None:
+    """Return the contact data for the provider's eyes, or None once it is hidden.
+
+    No other function hands these fields to a provider.
+    """
+    if not is_contact_visible(booking, now=now):
+        return None
+    return BookingContact(
+        booking.contact_name, booking.contact_phone, booking.postcode, booking.note
+    )
+
+
+def list_provider_disclosures(
+    session: Session, *, profile_id: UUID, now: datetime
+) -> list[ProviderDisclosure]:
+    """Return one entry per booking whose contact data its provider can see, newest first."""
+    hidden_at = col(Booking.contact_hidden_at)
+    rows = session.exec(
+        select(Booking.id, Provider.id, Provider.name, Booking.contact_hidden_at)
+        .join(Provider, col(Provider.id) == Booking.provider_id)
+        .where(Booking.profile_id == profile_id, or_(hidden_at.is_(None), hidden_at > now))
+        .order_by(col(Booking.created_at).desc())
+    )
+    return [ProviderDisclosure(*row) for row in rows]
+
+
+def close_profile_bookings(session: Session, *, profile_id: UUID, now: datetime) -> None:
+    """Cancel and refund what the owner could cancel, and hide all contact data from providers.
+
+    Call this with the profile locked, before it is deleted or hidden. It is idempotent. The
+    refunds complete even if the bookings are deleted in the same transaction.
+    """
+    bookings = session.exec(
+        select(Booking).where(Booking.profile_id == profile_id).with_for_update()
+    ).all()
+    for booking in bookings:
+        if is_cancellable(booking, now=now):
+            cancel_booking(session, booking=booking, now=now)
+        elif is_contact_visible(booking, now=now):
+            booking.contact_hidden_at = now
+            if booking.state == BookingState.CONFIRMED:
+                notice = ProviderNotice.CONTACT_DELETED
+                notify_provider(session, booking=booking, notice=notice, now=now)
+    session.flush()
