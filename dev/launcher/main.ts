@@ -26,6 +26,7 @@ Nahbei is running. Ctrl-C stops it.
   Preview   http://${LOOPBACK_HOST}:${options.previewPort}  (the first load takes about a minute)
   API       ${apiUrl}/docs
   Mailbox   ${apiUrl}/dev/mailbox
+  Provider  ${apiUrl}/provider
   Phone     ${phoneHint}
 
 Demo logins

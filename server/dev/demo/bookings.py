@@ -21,7 +21,9 @@ from nahbei.providers.models import Offer, Provider
 def create_demo_data(session: Session, family: DemoFamily) -> None:
     create_provider_accounts(session, family)
 
-    advice = create_request(session, family, "Beratungsstelle am Ring", day_offsets=[-9], age_days=16)
+    advice = create_request(
+        session, family, "Beratungsstelle am Ring", day_offsets=[-9], age_days=16
+    )
     accept_request(session, advice)
     completed_at = advice.expires_at or family.now
     apply_event(session, booking=advice, event=BookingEvent.SLOT_DATE_ENDED, now=completed_at)
@@ -58,15 +60,15 @@ def create_demo_data(session: Session, family: DemoFamily) -> None:
 def create_provider_accounts(session: Session, family: DemoFamily) -> None:
     password_hash = hash_password(PROVIDER_LOGIN.password, settings=family.context.settings)
     for provider in session.exec(select(Provider)).all():
-        is_demo_login = provider.name == PROVIDER_LOGIN.name
-        session.add(
-            ProviderAccount(
+        email = PROVIDER_LOGIN.email if provider.name == PROVIDER_LOGIN.name else provider.email
+        if email is not None:
+            account = ProviderAccount(
                 provider_id=provider.id,
-                email=PROVIDER_LOGIN.email if is_demo_login else provider.email,
+                email=email,
                 password_hash=password_hash,
                 created_at=family.now,
             )
-        )
+            session.add(account)
 
 
 def create_request(

@@ -66,7 +66,9 @@ def list_public_bookings(session: Session, *, user_id: UUID, query: BookingQuery
 def build_cursor_condition(cursor: UUID | ColumnElement[Any]) -> ColumnElement[bool]:
     """Return the condition for the bookings that follow the id `cursor` in `NEWEST_FIRST`."""
     previous = aliased(Booking)
-    created_at = select(col(previous.created_at)).where(col(previous.id) == cursor).scalar_subquery()
+    created_at = (
+        select(col(previous.created_at)).where(col(previous.id) == cursor).scalar_subquery()
+    )
     return and_(
         col(Booking.created_at) <= created_at,
         or_(col(Booking.created_at) < created_at, col(Booking.id) < cursor),

@@ -125,7 +125,10 @@ def show_availability(
 ) -> Response:
     availability = _get_availability(provider, today=today)
     is_later = availability == Availability.AVAILABLE_LATER
-    form = {"availability": availability, "availableFrom": provider.available_from if is_later else ""}
+    form = {
+        "availability": availability,
+        "availableFrom": provider.available_from if is_later else "",
+    }
     return render_page(request, "availability", provider=provider, form=form, is_saved=saved)
 
 
@@ -148,7 +151,9 @@ def report_availability(
     return create_redirect("/availability?saved=true")
 
 
-def _reject_booking(view: BookingView, *, values: Mapping[str, str], event: BookingEvent) -> Response:
+def _reject_booking(
+    view: BookingView, *, values: Mapping[str, str], event: BookingEvent
+) -> Response:
     booking = view.lock_booking()
     try:
         reason = forms.parse_form(forms.ReasonForm, values).reason

@@ -202,7 +202,14 @@ def test_unpaid_booking_cannot_be_withdrawn(owner_client, booking):
 
 @pytest.mark.parametrize(("year", "expected_count"), [(2035, 1), (2036, 0)])
 def test_detached_payment_is_kept_for_eight_years(
-    owner_client, profile, create_paid_booking, clock, run_scheduled_tasks, session, year, expected_count
+    owner_client,
+    profile,
+    create_paid_booking,
+    clock,
+    run_scheduled_tasks,
+    session,
+    year,
+    expected_count,
 ):
     create_paid_booking()
     owner_client.delete(f"/profiles/{profile.id}")

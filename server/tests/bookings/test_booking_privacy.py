@@ -33,7 +33,14 @@ def test_charge_that_succeeds_after_profile_deletion_is_refunded(
 
 
 def test_imminent_appointment_is_not_refunded_and_its_provider_is_told(
-    owner_client, profile, create_paid_booking, provider_browser, payment_gateway, clock, run_jobs, mailbox
+    owner_client,
+    profile,
+    create_paid_booking,
+    provider_browser,
+    payment_gateway,
+    clock,
+    run_jobs,
+    mailbox,
 ):
     create_paid_booking(slots=[clock.get_now() + timedelta(hours=24)])
 

@@ -158,4 +158,6 @@ def test_notifications_to_the_user_name_no_offer_provider_or_free_text(
     mails = [mail for mail in mailbox.messages if mail.to == owner.email]
     text = repr([mails, push_sender.messages])
     assert len(mails) == 4
-    assert [word for word in ("Oma", "Demenz", "Betreuung", "Parkinson", "Krank") if word in text] == []
+    assert [
+        word for word in ("Oma", "Demenz", "Betreuung", "Parkinson", "Krank") if word in text
+    ] == []

@@ -120,7 +120,13 @@ def test_rejection_hides_the_contact(provider_browser, create_booking, action, i
 
 @pytest.mark.parametrize(("day_count", "is_visible"), [(29, True), (30, False)])
 def test_contact_is_hidden_30_days_after_completion(
-    create_provider_browser, booked_provider, create_booking, clock, run_scheduled_tasks, day_count, is_visible
+    create_provider_browser,
+    booked_provider,
+    create_booking,
+    clock,
+    run_scheduled_tasks,
+    day_count,
+    is_visible,
 ):
     booking = create_booking(is_accepted=True)
     clock.advance(days=8)
@@ -132,7 +138,9 @@ def test_contact_is_hidden_30_days_after_completion(
     assert ("Anna Berger" in page) == is_visible
 
 
-def test_archive_links_to_older_bookings(provider_browser, owner_client, create_booking, monkeypatch):
+def test_archive_links_to_older_bookings(
+    provider_browser, owner_client, create_booking, monkeypatch
+):
     monkeypatch.setattr(inbox, "ARCHIVE_PAGE_SIZE", 1)
     last_id, first_id = sorted(create_booking().id for _ in range(2))
     for booking_id in (first_id, last_id):
@@ -150,20 +158,27 @@ def test_form_without_its_csrf_token_changes_nothing(
 ):
     booking = create_booking()
 
-    response = provider_browser.post(get_path(booking, "/confirm"), data={"slotIndex": "0", **fields})
+    response = provider_browser.post(
+        get_path(booking, "/confirm"), data={"slotIndex": "0", **fields}
+    )
 
     assert response.status_code == 403
     assert fetch_booking(booking)["state"] == "requested"
 
 
-def test_reported_availability_reaches_the_directory(provider_browser, booked_provider, owner_client):
+def test_reported_availability_reaches_the_directory(
+    provider_browser, booked_provider, owner_client
+):
     provider_browser.submit_form(
         "/provider/availability", availability="available_later", availableFrom="2027-03-01"
     )
 
     provider = owner_client.get(f"/providers/{booked_provider.id}").json()
 
-    assert (provider["availability"], provider["availableFrom"]) == ("available_later", "2027-03-01")
+    assert (provider["availability"], provider["availableFrom"]) == (
+        "available_later",
+        "2027-03-01",
+    )
     assert provider["availabilityReportedOn"] == "2027-01-10"
 
 
