@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { QueryState } from '@/components/ui/QueryBoundary';
 import { findRules, isSettled, setNote, type Estimate, type EstimateDraft } from '@/lib/assessment/estimate';
-import { startQuestionnaire } from '@/lib/assessment/questionnaire';
-import { findCriterionStep } from '@/lib/assessment/steps';
+import { startAtCriterion, startQuestionnaire } from '@/lib/assessment/questionnaire';
 import type { Instrument } from '@/lib/assessment/types';
 import type { Profile } from '@/lib/profiles/profile';
 
@@ -47,10 +46,7 @@ export function useCurrentEstimate(instrument: Instrument, profile: Profile | un
     ...saved,
     data: estimate,
     upload,
-    editAnswer: (criterionNumber) => {
-      const step = estimate && findCriterionStep(instrument.modules, estimate.answers, criterionNumber);
-      if (step) openQuestionnaire({ scope: 'decisive', steps: [step], stepIndex: 0 });
-    },
+    editAnswer: (criterionNumber) => openQuestionnaire(startAtCriterion(instrument.modules, criterionNumber)),
     completeAnswers: () =>
       openQuestionnaire(estimate && rules ? startQuestionnaire(rules, estimate.answers, 'all') : null),
     saveNote: async (noteKey, text) => {

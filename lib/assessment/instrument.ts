@@ -14,10 +14,6 @@ export function listCriteria(modules: AssessmentModule[]): Criterion[] {
   return modules.flatMap((module) => module.criteria);
 }
 
-export function findCriterion(modules: AssessmentModule[], criterionNumber: string): Criterion | undefined {
-  return listCriteria(modules).find((criterion) => criterion.number === criterionNumber);
-}
-
 export function findCondition(module: AssessmentModule, code: ConditionCode): Condition | undefined {
   return module.conditions.find((condition) => condition.code === code);
 }

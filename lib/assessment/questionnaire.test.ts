@@ -1,7 +1,7 @@
 import { getRules } from '@/test/assessment/content';
 
 import { EMPTY_ANSWERS, completeChecklist, setAnswer, setNoHelpNeeded, toggleChecklistItem } from './answers';
-import { moveBack, moveForward, skipModule, startQuestionnaire } from './questionnaire';
+import { moveBack, moveForward, skipModule, startAtCriterion, startQuestionnaire } from './questionnaire';
 
 const rules = getRules();
 const [mobility, , , , treatment] = rules.modules;
@@ -40,4 +40,13 @@ test('unticking an item drops its frequency prompt', () => {
   const position = moveForward(rules, unticked, moveBack(prompt));
 
   expect(position.steps).not.toContainEqual(getStep(prompt));
+});
+
+test('changing a checklist item leads from its checklist to its frequency', () => {
+  const answers = setAnswer(EMPTY_ANSWERS, '3.2', 2);
+
+  const checklist = startAtCriterion(rules.modules, '3.2');
+
+  expect(getStep(checklist).kind).toBe('checklist');
+  expect(getStep(moveForward(rules, answers, checklist)).criterionNumber).toBe('3.2');
 });

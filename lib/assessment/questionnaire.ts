@@ -10,6 +10,17 @@ export function startQuestionnaire(rules: Rules, answers: Answers, scope: Questi
   return moveForward(rules, answers, { scope, steps: [], stepIndex: -1 });
 }
 
+/** Opens one criterion. A checklist item starts on its checklist, the only place to untick it. */
+export function startAtCriterion(modules: AssessmentModule[], criterionNumber: string): Position | null {
+  const module = modules.find(({ criteria }) => criteria.some(({ number }) => number === criterionNumber));
+  if (!module) return null;
+  const step: Step = { kind: 'criterion', moduleNumber: module.number, criterionNumber };
+  const steps: Step[] = module.checklist
+    ? [{ kind: 'checklist', moduleNumber: module.number }, step]
+    : [step];
+  return { scope: 'decisive', steps, stepIndex: 0 };
+}
+
 /** Moves to the next screen seen before, else to the next open question. Returns `null` at the end. */
 export function moveForward(rules: Rules, answers: Answers, position: Position): Position | null {
   const { scope, stepIndex } = position;

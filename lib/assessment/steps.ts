@@ -18,25 +18,12 @@ function createStep(module: AssessmentModule, criterion: Criterion, answers: Ans
     : { kind: 'criterion', moduleNumber: module.number, criterionNumber: criterion.number };
 }
 
-/** Returns the step on which the answer to `criterionNumber` can be changed. */
-export function findCriterionStep(
-  modules: AssessmentModule[],
-  answers: Answers,
-  criterionNumber: string,
-): Step | undefined {
-  for (const module of modules) {
-    const criterion = module.criteria.find(({ number }) => number === criterionNumber);
-    if (criterion) return createStep(module, criterion, answers);
-  }
-  return undefined;
-}
-
 /** A step stops applying when its checklist item is unticked or its trigger answer is changed. */
 export function isStepApplicable(modules: AssessmentModule[], answers: Answers, step: Step): boolean {
   const module = modules.find(({ number }) => number === step.moduleNumber);
   if (!module) return false;
   if (step.kind === 'criterion')
-    return findCriterionStep([module], answers, step.criterionNumber)?.kind === 'criterion';
+    return !module.checklist || isHelpNeeded(answers.criteria[step.criterionNumber]);
   return step.kind === 'checklist' || isSpecialNeedPossible(module, answers);
 }
 

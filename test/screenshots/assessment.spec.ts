@@ -1,4 +1,5 @@
 import { createAnswers } from '../assessment/cases';
+import { captureScreen } from './support/captureScreen';
 import {
   answerQuestion,
   enterModuleSums,
@@ -12,7 +13,6 @@ import { test } from '../e2e/support/fixtures';
 import { pressButton } from '../e2e/support/letters';
 import { goOffline } from '../e2e/support/network';
 import { signIn } from '../e2e/support/signIn';
-import { captureScreen } from './support/captureScreen';
 
 const START_AS_GUEST = 'Pflegegrad ohne Konto einschätzen';
 

@@ -18,7 +18,7 @@ interface SummaryProps {
 
 function Summary({ caption, result, isOnHero = false }: SummaryProps) {
   const { formatLevel, formatPoints } = useAssessmentTexts();
-  const secondaryColor = isOnHero ? 'onHeroVariant' : 'onSurfaceVariant';
+  const secondaryColor = isOnHero ? 'onHero' : 'onSurfaceVariant';
   return (
     <>
       <Text variant="secondary" color={secondaryColor}>
@@ -49,5 +49,11 @@ export function ResultCards({ comparison }: { comparison: Comparison }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: 0, padding: spacing.lg, paddingRight: spacing.sm },
+  card: {
+    flexGrow: 1,
+    gap: 0,
+    paddingVertical: spacing.lg,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+  },
 });

@@ -1,6 +1,6 @@
-import type { assessment as de } from '../de/assessment';
 import { reportComparison } from './reportComparison';
 import { visitPreparation } from './visitPreparation';
+import type { assessment as de } from '../de/assessment';
 
 export const assessment: typeof de = {
   errors: {

@@ -186,7 +186,7 @@ def test_report_needs_an_application_of_the_profile(
         "Waschen der Haare überwiegend unselbständig",
         "Medikation 2-mal am Tag",
         "Treppensteigen unklar",
-        "Urostoma trifft nicht zu",
+        "Kein Hilfebedarf: 4.11",
     ],
 )
 def test_preparation_sheet_words_answers_as_the_report_does(owner_client, estimate_path, expected):

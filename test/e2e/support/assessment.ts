@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 
 import type { Answers } from '@/lib/assessment/types';
 
-import { createAnswers } from '../../assessment/cases';
 import { DECEMBER_NOTICE } from './careApplication';
 import { pressButton } from './letters';
 import type { TestAccount, TestApi } from './testApi';
+import { createAnswers } from '../../assessment/cases';
 
 /** 45 points and level 2 under the rules of 2027; 57.5 points and level 3 under those of 2026. */
 export const FAMILY_ANSWERS = createAnswers({
