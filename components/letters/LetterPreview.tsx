@@ -71,7 +71,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: `0 2px 10px ${colors.shadow}`,
   },
-  header: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginBottom: spacing.xs },
+  header: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.lg, marginBottom: spacing.xs },
   recipient: { flexGrow: 1, flexShrink: 1 },
   editButton: { marginTop: -14 },
   signatureLine: { width: '55%', marginTop: spacing.lg, borderTopWidth: 1, borderTopColor: colors.outline },

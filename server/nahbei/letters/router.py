@@ -9,7 +9,6 @@ from nahbei.core.dependencies import DatabaseSession, Now, Today
 from nahbei.letters import service
 from nahbei.letters.context import build_letter_context
 from nahbei.letters.definition import LetterTypePublic
-from nahbei.letters.document import LetterDocument
 from nahbei.letters.letter_types import list_definitions
 from nahbei.letters.models import Letter
 from nahbei.letters.pdf import render_letter_pdf
@@ -88,8 +87,17 @@ def save_letter(
 
 
 @router.get(f"{LETTER_PATH}/pdf", response_class=PdfResponse, responses=PDF_RESPONSES)
-def get_letter_pdf(letter: OwnedLetter) -> PdfResponse:
-    return PdfResponse(render_letter_pdf(LetterDocument.model_validate(letter.document)))
+def get_letter_pdf(
+    profile_id: UUID, letter_id: UUID, user: CurrentUser, session: DatabaseSession
+) -> PdfResponse:
+    document = service.get_letter_document(
+        session,
+        owner_id=user.id,
+        has_health_consent=user.has_health_consent,
+        profile_id=profile_id,
+        letter_id=letter_id,
+    )
+    return PdfResponse(render_letter_pdf(document))
 
 
 @router.put(f"{LETTER_PATH}/sending")

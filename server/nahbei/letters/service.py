@@ -11,6 +11,7 @@ from nahbei.core.errors import ConflictError, InvalidInputError, NotFoundError
 from nahbei.letters.calculations import run_calculation
 from nahbei.letters.context import get_situation, is_applicable
 from nahbei.letters.details import remember_values
+from nahbei.letters.document import LetterDocument
 from nahbei.letters.errors import (
     LetterAlreadySentError,
     LetterLimitReachedError,
@@ -36,7 +37,7 @@ def list_letters(
 ) -> list[LetterSummary]:
     statement = (
         select(*(getattr(Letter, name) for name in LetterSummary.model_fields))
-        .where(*_get_visibility_filters(profile, has_health_consent))
+        .where(*_get_visibility_filters(profile.id, has_health_consent))
         .order_by(col(Letter.created_at).desc(), col(Letter.id))
     )
     return [LetterSummary.model_validate(row) for row in session.execute(statement)]
@@ -45,11 +46,26 @@ def list_letters(
 def get_letter(
     session: Session, *, profile: CareProfile, has_health_consent: bool, letter_id: UUID
 ) -> Letter:
-    filters = _get_visibility_filters(profile, has_health_consent)
+    filters = _get_visibility_filters(profile.id, has_health_consent)
     letter = session.scalar(select(Letter).where(col(Letter.id) == letter_id, *filters))
     if letter is None:
         raise NotFoundError("letter", letter_id)
     return letter
+
+
+def get_letter_document(
+    session: Session, *, owner_id: UUID, has_health_consent: bool, profile_id: UUID, letter_id: UUID
+) -> LetterDocument:
+    """Return the wording alone, and check the ownership in the same query."""
+    document = session.scalar(
+        select(col(Letter.document))
+        .join(CareProfile)
+        .where(col(Letter.id) == letter_id, col(CareProfile.owner_id) == owner_id)
+        .where(*_get_visibility_filters(profile_id, has_health_consent))
+    )
+    if document is None:
+        raise NotFoundError("letter", letter_id)
+    return LetterDocument.model_validate(document)
 
 
 def save_letter(
@@ -124,9 +140,9 @@ def mark_letter_sent(
 
 
 def _get_visibility_filters(
-    profile: CareProfile, has_health_consent: bool
+    profile_id: UUID, has_health_consent: bool
 ) -> Sequence[ColumnElement[bool]]:
-    filters = [col(Letter.profile_id) == profile.id]
+    filters = [col(Letter.profile_id) == profile_id]
     if not has_health_consent:
         filters.append(col(Letter.has_health_details).is_(False))
     return filters
