@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
@@ -11,6 +11,9 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Entitlement } from '@/lib/benefits/entitlements';
 
 import { getBenefitBadge } from './benefitBadges';
+
+// Below this width, a badge and an amount leave too little room for a word like "Entlastungsbetrag".
+const MIN_BADGE_WINDOW_WIDTH = 350;
 
 /** What a list adds to a benefit's row. */
 export interface RowDetails {
@@ -59,11 +62,11 @@ function BenefitRow({ entitlement, isAlternative, subtitle, pill, onPress }: Row
   const isLargeText = useIsLargeText();
   const { benefit, amountCents } = entitlement;
   const name = localize(benefit.name);
-  const badge = getBenefitBadge(benefit);
+  const badge = useWindowDimensions().width < MIN_BADGE_WINDOW_WIDTH ? undefined : getBenefitBadge(benefit);
 
   if (entitlement.eligibility === 'ineligible') {
     const reason = getReasonText(benefit, entitlement.reason);
-    return <ListRow title={name} subtitle={reason} icon={badge.icon} tint="neutral" onPress={onPress} />;
+    return <ListRow title={name} subtitle={reason} icon={badge?.icon} tint="neutral" onPress={onPress} />;
   }
 
   const amount = amountCents !== null && (

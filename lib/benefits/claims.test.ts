@@ -35,6 +35,10 @@ test('substitute care is due by the end of the following year', () => {
   expect(getClaims([{ ...SUBSTITUTE, serviceDate: '2026-08-01' }])[0].dueOn).toBe('2027-12-31');
 });
 
+test('substitute care past its deadline forms no claim', () => {
+  expect(getClaims([{ ...SUBSTITUTE, serviceDate: '2025-08-01' }])).toEqual([]);
+});
+
 test('the prefill for substitute care names the substitute and each expense', () => {
   const [claim] = getClaims([{ ...SUBSTITUTE, id: 'expense-1' }]);
 

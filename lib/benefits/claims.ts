@@ -32,8 +32,8 @@ function getClaimDueOn(rules: BenefitRules, { benefitCode, serviceDate }: Expens
   return yearCount === undefined ? null : `${Number(serviceDate.slice(0, 4)) + yearCount}-12-31`;
 }
 
-/** Lists the claims for which the fund would pay something, oldest first. */
-export function listClaims(rules: BenefitRules, settlements: readonly Settlement[]): Claim[] {
+/** Lists the claims for which the fund would still pay something, oldest first. */
+export function listClaims(rules: BenefitRules, settlements: readonly Settlement[], today: string): Claim[] {
   const claimsByKey = new Map<string, Claim>();
   for (const { expense, benefit, coveredCents } of settlements) {
     if (expense.isClaimed || !isClaimable(benefit)) continue;
@@ -50,7 +50,9 @@ export function listClaims(rules: BenefitRules, settlements: readonly Settlement
     claim.coveredCents += coveredCents;
     claimsByKey.set(key, claim);
   }
-  return [...claimsByKey.values()].filter((claim) => claim.coveredCents > 0);
+  return [...claimsByKey.values()].filter(
+    (claim) => claim.coveredCents > 0 && today <= (claim.dueOn ?? today),
+  );
 }
 
 /** Returns the letter's fields for `claim`. Each `expenseId` is marked as claimed when the letter is sent. */

@@ -3,7 +3,7 @@ import { createFacts, rules } from '@/test/benefitContent';
 import vectors from '@/test/vectors/entitlements.json';
 
 import { findEntitlement, listChangedEntitlements, listEntitlements } from './entitlements';
-import { assumeCareLevel } from './facts';
+import { assumeCareLevel, getCareFacts } from './facts';
 import { getRelatedEntitlements } from './grouping';
 import { findBenefit } from './rules';
 
@@ -47,6 +47,13 @@ test('Beihilfe halves the amount', () => {
   const entitlement = findEntitlement(rules, createFacts(3, { hasBeihilfe: true }), 'care_allowance', TODAY);
 
   expect(entitlement.amountCents).toBe(29950);
+});
+
+test('Beihilfe beside private insurance leaves the amount whole', () => {
+  const careLevelHistory = [{ careLevel: '3', startDate: null }];
+  const facts = getCareFacts({ careLevelHistory, hasBeihilfe: true, insuranceType: 'private' });
+
+  expect(findEntitlement(rules, facts, 'care_allowance', TODAY).amountCents).toBe(59900);
 });
 
 test('of two overlapping rows only the newer is listed', () => {

@@ -14,7 +14,7 @@ export function getBudgetOverview(
   return {
     balances: listBalances(rules, facts, ledger, today),
     settlements: ledger.settlements,
-    claims: listClaims(rules, ledger.settlements),
+    claims: listClaims(rules, ledger.settlements, today),
   };
 }
 

@@ -78,3 +78,14 @@ test('a viewer', async ({ page, api }) => {
   await captureScreen(page, '17-viewer');
   await captureSubscreen(page, /^Hausnotruf/, '18-viewer-benefit');
 });
+
+test('a guest, and benefits that fail to load', async ({ page }) => {
+  await page.route('**/benefits', (route) => route.abort());
+  await page.goto('/benefits/care_allowance');
+  await page.getByText('Das ließ sich nicht laden').waitFor();
+  await captureScreen(page, '19-load-failed');
+  await page.unroute('**/benefits');
+  await page.getByRole('button', { name: 'Erneut versuchen' }).first().click();
+  await page.getByText('Beträge nach Pflegegrad').waitFor();
+  await captureScreen(page, '20-guest');
+});

@@ -64,7 +64,7 @@ export const benefits = {
     title: 'Leistung',
     goneTitle: 'Diese Leistung gibt es zurzeit nicht',
     goneText: 'Vielleicht hat sich das Gesetz geändert. Ihre Pflegekasse weiß mehr.',
-    periodAtLevel: '{{period}} mit Pflegegrad {{level}}',
+    periodAtLevel: '{{period}} mit Pflegegrad\u00a0{{level}}',
     conditions: 'Das gilt',
     howTo: 'So bekommen Sie es',
     openQuestion: 'Noch nicht geklärt',

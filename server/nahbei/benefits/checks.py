@@ -1,10 +1,10 @@
 """The benefit checks of `nahbei check-content`."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator
 from datetime import date
 from itertools import pairwise
 
-from sqlmodel import Session
+from sqlmodel import Session, select
 
 from nahbei.benefits.catalogue import describe_row, read_catalogue
 from nahbei.benefits.placeholders import (
@@ -13,6 +13,7 @@ from nahbei.benefits.placeholders import (
     list_text_problems,
 )
 from nahbei.benefits.schemas import BenefitPublic
+from nahbei.letters.models import LetterType
 
 MIN_PLAUSIBLE_CENTS = 1_000
 MAX_PLAUSIBLE_CENTS = 2_000_000
@@ -24,12 +25,14 @@ def check_benefits(session: Session, today: date) -> list[str]:
     catalogue = read_catalogue(session)
     benefits = catalogue.benefits
     known_placeholders = list_known_placeholders(session)
+    benefit_codes = {benefit.code for benefit in benefits}
+    letter_types = set(session.exec(select(LetterType.code)))
     problems = list(catalogue.problems)
     for benefit in benefits:
         row_problems = [
             *_check_levels(benefit),
             *_check_amounts(benefit),
-            *_check_references(benefit, benefits),
+            *_check_references(benefit, benefit_codes, letter_types),
             *_check_review(benefit, today),
             *list_text_problems(_list_texts(benefit), known_placeholders=known_placeholders),
         ]
@@ -62,11 +65,15 @@ def _check_amounts(benefit: BenefitPublic) -> Iterator[str]:
             yield f"implausible amount: care level {higher_level} gets less than {lower_level}"
 
 
-def _check_references(benefit: BenefitPublic, benefits: Sequence[BenefitPublic]) -> Iterator[str]:
+def _check_references(
+    benefit: BenefitPublic, benefit_codes: set[str], letter_types: set[str]
+) -> Iterator[str]:
     references = {"budget_code": benefit.budget_code, "reduced_code": benefit.reduced_code}
     for column_name, code in references.items():
-        if code is not None and not any(other.code == code for other in benefits):
+        if code is not None and code not in benefit_codes:
             yield f"{column_name} '{code}' is no benefit"
+    if benefit.letter_type is not None and benefit.letter_type not in letter_types:
+        yield f"letter_type '{benefit.letter_type}' is no letter"
 
 
 def _check_review(benefit: BenefitPublic, today: date) -> Iterator[str]:

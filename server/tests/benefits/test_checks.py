@@ -53,6 +53,10 @@ def test_shipped_content_has_no_problems(session):
             "budget_code 'bridging' is no benefit",
         ),
         (
+            "UPDATE benefit SET letter_type = 'claim' WHERE code = 'care_course'",
+            "letter_type 'claim' is no letter",
+        ),
+        (
             "UPDATE benefit SET how_to = '{}' WHERE code = 'care_course'",
             "'care_course' from 2025-01-01: malformed how_to",
         ),
