@@ -13,7 +13,7 @@ import { useFormat } from '@/hooks/useFormat';
 import type { Benefit } from '@/lib/benefits/types';
 
 /** What a benefit is for, its conditions, the steps to get it, and what the law leaves open. */
-export function BenefitExplanation({ benefit }: { benefit: Benefit }) {
+export function BenefitExplanation({ benefit, hasSteps = true }: { benefit: Benefit; hasSteps?: boolean }) {
   const { t } = useTranslation();
   const { localize } = useFormat();
   const fillPlaceholders = usePlaceholderFiller();
@@ -25,16 +25,18 @@ export function BenefitExplanation({ benefit }: { benefit: Benefit }) {
         <Text variant="reading">{getText(benefit.description)}</Text>
         <GlossaryLink code={benefit.code} />
       </View>
-      <Section title={t('benefits.detail.howTo')} gap="sm">
-        <Card>
-          {benefit.howTo.map((step, index) => (
-            <Row key={step.de} gap="md" style={styles.step}>
-              {benefit.howTo.length > 1 && <Pill label={String(index + 1)} />}
-              <Text style={styles.stepText}>{getText(step)}</Text>
-            </Row>
-          ))}
-        </Card>
-      </Section>
+      {hasSteps && (
+        <Section title={t('benefits.detail.howTo')} gap="sm">
+          <Card>
+            {benefit.howTo.map((step, index) => (
+              <Row key={step.de} gap="md" style={styles.step}>
+                {benefit.howTo.length > 1 && <Pill label={String(index + 1)} />}
+                <Text style={styles.stepText}>{getText(step)}</Text>
+              </Row>
+            ))}
+          </Card>
+        </Section>
+      )}
       <Section title={t('benefits.detail.conditions')}>
         <Text>{getText(benefit.conditions)}</Text>
       </Section>

@@ -26,9 +26,15 @@ interface Props {
 export function BenefitInformation({ benefit, entitlements, profile, careLevel, onOpen }: Props) {
   const { t } = useTranslation();
   const { localize } = useFormat();
-  const { getReasonText } = useBenefitTexts();
+  const { getAmountText, getPeriodText, getReasonText } = useBenefitTexts();
   const entitlement = entitlements.find((candidate) => candidate.benefit.code === benefit.code);
   const isObtainable = entitlement && entitlement.eligibility !== 'ineligible';
+  // Without a care level, nothing is ruled out yet.
+  const isRuledOut = !isObtainable && careLevel !== null;
+  const amountText =
+    benefit.amountCents === null
+      ? undefined
+      : `${getAmountText(benefit, benefit.amountCents)} ${getPeriodText(benefit)}`;
   const levelText =
     (careLevel ?? 0) < benefit.careLevelMin
       ? t('benefits.ineligible.belowLevel', { level: benefit.careLevelMin })
@@ -40,8 +46,9 @@ export function BenefitInformation({ benefit, entitlements, profile, careLevel, 
         <BenefitHero benefit={benefit} amountCents={entitlement.amountCents} careLevel={careLevel} />
       ) : (
         <>
-          <Heading title={benefit.officialName} />
+          <Heading title={benefit.officialName} description={isRuledOut ? undefined : amountText} />
           <Notice
+            title={isRuledOut ? t('benefits.ineligible.title') : undefined}
             text={
               entitlement?.eligibility === 'ineligible'
                 ? getReasonText(benefit, entitlement.reason)
@@ -53,7 +60,7 @@ export function BenefitInformation({ benefit, entitlements, profile, careLevel, 
       {entitlement?.eligibility === 'unknown' && profile && (
         <MissingFactNotice profile={profile} benefit={benefit} fact={entitlement.missingFact} />
       )}
-      <BenefitExplanation benefit={benefit} />
+      <BenefitExplanation benefit={benefit} hasSteps={!isRuledOut} />
       <BenefitReferences
         benefit={benefit}
         entitlements={isObtainable ? entitlements : []}

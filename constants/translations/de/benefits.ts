@@ -38,6 +38,7 @@ export const benefits = {
       'Privat versichert zahlen Sie Rechnungen zuerst selbst und reichen sie dann ein. Mit Beihilfe zahlt die Beihilfestelle einen Teil der Beträge.',
   },
   ineligible: {
+    title: 'Darauf besteht hier kein Anspruch',
     home: 'Nur bei Pflege zu Hause',
     facility: 'Nur im Pflegeheim',
     ageLimit: 'Nur bis zum {{age}}. Geburtstag',

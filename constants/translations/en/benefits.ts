@@ -40,6 +40,7 @@ export const benefits: typeof de = {
       'With private insurance you pay invoices yourself first, then send them in. With Beihilfe, that office pays part of the amounts.',
   },
   ineligible: {
+    title: 'There is no claim to this here',
     home: 'Only for care at home',
     facility: 'Only in a care home',
     ageLimit: 'Only under the age of {{age}}',
