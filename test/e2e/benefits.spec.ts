@@ -159,3 +159,13 @@ test('money that is about to lapse is the next step on Home', async ({ page, api
 
   await expect(page.getByText('Entlastungsbetrag: 273 € verfallen nach dem 31. März')).toBeVisible();
 });
+
+test('the relief amount leads to household help', async ({ page, api }) => {
+  await signIn(page, await api.getDemoAccount());
+  await openBenefits(page);
+
+  await pressButton(page, 'Haushaltshilfe finden');
+
+  await expect(page.getByRole('tab', { name: 'Anbieter' })).toHaveAttribute('aria-selected', 'true');
+  await expect(page.getByLabel('Haushaltshilfe', { exact: true })).toBeChecked();
+});
