@@ -226,3 +226,37 @@ test('a reminder names nobody, opens its profile and can be switched off', async
   await expect(page.getByText('Mama · Pflegegrad 2')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Passt der Bescheid?' })).toBeVisible();
 });
+
+test('an answered objection closes the application, and wrong entries can be taken back', async ({
+  page,
+  api,
+}) => {
+  await startOnTimeline(page, api, { careLevel: '2', applications: [DECEMBER_NOTICE] });
+  await pressButton(page, 'Bescheid passt');
+  await pressButton(page, 'Rückgängig');
+  await pressButton(page, 'Ich habe schon widersprochen');
+  await saveSheet(page, { 'Widerspruch abgeschickt am': '28.12.2026' });
+  await pressButton(page, 'Antwort eintragen');
+  await page.getByRole('radio', { name: '3', exact: true }).click();
+  await saveSheet(page, { 'Datum der Antwort': '8.1.2027' });
+  await pressButton(page, 'Ja, übernehmen');
+  await expect(page.getByText('Mama · Pflegegrad 3')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Geschafft' })).toBeVisible();
+
+  await pressButton(page, 'Neuen Antrag eintragen');
+  await saveSheet(page, { 'Antrag gestellt am': '9.1.2027' });
+  await pressButton(page, /^Erster Antrag/);
+  await pressButton(page, /^Antwort: Pflegegrad 3/);
+  await pressButton(page, 'Eintrag entfernen');
+  await pressButton(page, /^Löschen$/);
+  await expect(page.getByRole('heading', { name: 'Jetzt fehlt die Begründung' })).toBeVisible();
+
+  await pressButton(page, 'Zurück');
+  await pressButton(page, /^Höherstufung beantragt/);
+  await pressButton(page, 'Antrag aus dem Verlauf löschen');
+  await pressButton(page, /^Löschen$/);
+  await expect(page.getByText('Frühere Anträge')).toBeHidden();
+  await pressButton(page, /^Beratungsbesuch/);
+  await saveSheet(page, { 'Letzter Beratungsbesuch': '7.1.2027' });
+  await expect(page.getByRole('button', { name: /Beratungsbesuch.*31\.\sDezember 2027/ })).toBeVisible();
+});

@@ -15,7 +15,7 @@ from nahbei.applications.validation import validate_application
 from nahbei.core.clock import get_berlin_date
 from nahbei.core.errors import ConflictError, NotFoundError
 from nahbei.legal_parameters.service import get_legal_parameters
-from nahbei.profiles.care_levels import edit_care_level, record_care_level
+from nahbei.profiles.care_levels import edit_care_level, get_care_level_history, record_care_level
 from nahbei.profiles.changes import lock_profile, publish_profile_change
 from nahbei.profiles.models import CareLevel, CareProfile
 
@@ -85,6 +85,8 @@ def save_application(
     elif application.profile_id != profile.id:
         raise NotFoundError("care application", application_id)
     values = changes.model_dump(by_alias=False, exclude_unset=True, exclude={"updates_profile"})
+    if values.get("kind", application.kind) != application.kind:
+        application.previous_care_level = get_previous_level(profile, kind=changes.kind)
     application.sqlmodel_update(values)
     validate_application(
         application,
@@ -114,11 +116,15 @@ def add_application(
         id=application_id,
         profile_id=profile.id,
         kind=kind,
-        previous_care_level=profile.care_level.number if kind == ApplicationKind.UPGRADE else 0,
+        previous_care_level=get_previous_level(profile, kind=kind),
         created_at=now,
     )
     session.add(application)
     return application
+
+
+def get_previous_level(profile: CareProfile, *, kind: ApplicationKind) -> int:
+    return profile.care_level.number if kind == ApplicationKind.UPGRADE else 0
 
 
 def record_decided_level(
@@ -127,20 +133,20 @@ def record_decided_level(
     if application.final_care_level is None:
         return
     care_level = CareLevel.from_number(application.final_care_level)
-    start_date = application.level_starts_on
-    if care_level == profile.care_level:
-        # Only the start of a newly granted level is news; a refused upgrade changes nothing.
-        if start_date and care_level.number != application.previous_care_level:
+    start_date = get_level_start(application)
+    if care_level != profile.care_level:
+        record_care_level(session, profile=profile, care_level=care_level, start_date=start_date)
+    elif care_level.number != application.previous_care_level:
+        # The level is known already. A calculated start never replaces one that the user entered.
+        history = get_care_level_history(session, profile_id=profile.id)
+        if application.level_starts_on or not history or history[-1].start_date is None:
             edit_care_level(session, profile=profile, care_level=care_level, start_date=start_date)
-        return
-    if start_date is None and application.applied_on:
-        start_date = get_benefit_start(application, applied_on=application.applied_on).starts_on
-    record_care_level(
-        session,
-        profile=profile,
-        care_level=care_level,
-        start_date=start_date or application.notice_on,
-    )
+
+
+def get_level_start(application: CareApplication) -> date | None:
+    if application.level_starts_on or application.applied_on is None:
+        return application.level_starts_on or application.notice_on
+    return get_benefit_start(application, applied_on=application.applied_on).starts_on
 
 
 def delete_application(session: Session, *, profile: CareProfile, application_id: UUID) -> None:

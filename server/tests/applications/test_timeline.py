@@ -116,6 +116,13 @@ def test_late_payment_excludes_residents_from_level_2(
     assert (get_deadlines(response)["latePayment"] is not None) == is_owed
 
 
+def test_corrected_kind_applies_the_exclusion_of_residents(save_application, create_profile):
+    resident = create_profile(care_level="2", living_situation="facility")
+    save_application(profile=resident, sentOn="2026-11-02")
+
+    assert get_deadlines(save_application(profile=resident, kind="upgrade"))["latePayment"] is None
+
+
 def test_private_insurance_has_no_objection_deadline(save_application, create_profile):
     response = save_application(profile=create_profile(insurance_type="private"), **NOTICE)
 
@@ -160,6 +167,19 @@ def test_corrected_start_moves_the_history_entry(save_application, owner_client,
     save_application(levelStartsOn="2026-12-01", updatesProfile=True)
 
     assert get_history(owner_client, profile) == [("2", "2026-12-01")]
+
+
+@pytest.mark.parametrize(
+    ("entered_start", "expected_start"), [(None, "2026-11-16"), ("2026-11-01", "2026-11-01")]
+)
+def test_notice_dates_a_known_level_only_if_its_start_is_unknown(
+    save_application, create_profile, owner_client, entered_start, expected_start
+):
+    profile = create_profile(care_level="2", care_level_start_date=entered_start)
+
+    save_application(profile=profile, updatesProfile=True, **NOTICE)
+
+    assert get_history(owner_client, profile) == [("2", expected_start)]
 
 
 def test_successful_objection_replaces_the_level(save_application, owner_client, profile):
