@@ -76,5 +76,5 @@ export function createDecidedApplication({
 }
 
 export function createTimeline(...applications: CareApplication[]): CareTimeline {
-  return { applications, adviceVisit: null };
+  return { applications, applyByOn: '2027-01-29', adviceVisit: null };
 }

@@ -24,12 +24,15 @@ export function JoinSection({ profile, variant }: { profile: Profile; variant: k
   const { t } = useTranslation();
   const [openStep, setOpenStep] = useState<'application' | 'notice' | null>(null);
   const keys = VARIANTS[variant];
+  // The hero above already asks an applicant for the application's date.
+  const isApplicant = variant === 'first' && profile.careLevel === 'applied';
+  const steps = STEPS.filter(({ step }) => !isApplicant || step === 'notice');
 
   if (!getCapabilities(profile).canManage) return null;
   return (
     <Section title={t(`application.join.${keys.title}`)}>
       <List>
-        {STEPS.map(({ step, icon }) => (
+        {steps.map(({ step, icon }) => (
           <ListRow
             key={step}
             icon={icon}

@@ -59,6 +59,7 @@ function ApplyHero({ profile }: { profile: Profile }) {
   const { t, formatNearDate } = useWording();
   const openTarget = useOpenTarget();
   const today = useToday();
+  const timeline = useCareTimeline(profile.id).data;
   const letter = useUnsentLetters(profile.id)('initial_application');
   const action = {
     label: t(`application.unassessed.letterActions.${letter.status}`),
@@ -69,7 +70,7 @@ function ApplyHero({ profile }: { profile: Profile }) {
       label={t(
         letter.status === 'ready' ? 'application.unassessed.prepared' : 'application.unassessed.label',
       )}
-      title={t('application.unassessed.title', { date: formatNearDate(getApplyByDate(today)) })}
+      title={t('application.unassessed.title', { date: formatNearDate(getApplyByDate(timeline, today)) })}
       text={t('application.unassessed.text')}
       action={getCapabilities(profile).canManage ? action : undefined}
     />

@@ -1,6 +1,9 @@
 import { getPeriodEnd } from '@/lib/benefits/periods';
+import type { CareTimeline } from '@/services/api/generated/types.gen';
 
-/** § 33(1) SGB XI: an application that arrives by the month's end can cover the whole month. */
-export function getApplyByDate(today: string): string {
-  return getPeriodEnd('month', today) ?? today;
+/** The server's date, or the month's last day while the cached one is missing or from an earlier month. */
+export function getApplyByDate(timeline: CareTimeline | undefined, today: string): string {
+  return timeline && timeline.applyByOn >= today
+    ? timeline.applyByOn
+    : (getPeriodEnd('month', today) ?? today);
 }

@@ -76,5 +76,5 @@ test('the advice visit reminds without any application', () => {
     deadline: createDeadline('2027-06-30'),
   };
 
-  expect(listDueDates({ applications: [], adviceVisit })).toEqual(['2027-06-30']);
+  expect(listDueDates({ ...createTimeline(), adviceVisit })).toEqual(['2027-06-30']);
 });

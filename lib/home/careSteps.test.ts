@@ -64,8 +64,8 @@ test.each([
   ['sendObjection', { ...DECIDED, getUnsentLetter: stubLetter('objection') }],
   ['objectionMissed', { ...DECIDED, today: '2027-01-26' }],
   ['giveReasons', { timeline: createTimeline(createDecidedApplication({ objectionSentOn: '2027-01-08' })) }],
-  ['adviceVisit', { timeline: { applications: [], adviceVisit }, today: '2027-05-15' }],
-  [undefined, { timeline: { applications: [], adviceVisit } }],
+  ['adviceVisit', { timeline: { ...createTimeline(), adviceVisit }, today: '2027-05-15' }],
+  [undefined, { timeline: { ...createTimeline(), adviceVisit } }],
 ])('the next step is %s (case %#)', (expectedId, facts) => {
   expect(findNextStep(facts)?.id).toBe(expectedId);
 });

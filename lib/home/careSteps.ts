@@ -178,7 +178,7 @@ function listPreparationSteps(facts: CareStepFacts): NextStep[] {
   const hasLevel = profile.careLevel !== 'none' && profile.careLevel !== 'applied';
   const letter = getUnsentLetter(hasLevel ? 'upgrade_request' : 'initial_application');
   const isAwaitingNotice = timeline.applications.some(({ noticeOn }) => !noticeOn);
-  const applyByDate = getApplyByDate(today);
+  const applyByDate = getApplyByDate(timeline, today);
 
   if (letter.status !== 'none' && !isAwaitingNotice) {
     const id = letter.status === 'ready' ? 'sendApplication' : 'finishApplication';

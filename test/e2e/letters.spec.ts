@@ -29,7 +29,7 @@ test('a newcomer goes from sign-up to a sent first application', async ({ page }
   // The stay in hospital is a health detail.
   await pressButton(page, 'Ja, ich willige ein');
 
-  await expect(page.getByText('Eingang spätestens am 31. Januar')).toBeVisible();
+  await expect(page.getByText('Eingang spätestens am 29. Januar')).toBeVisible();
   await expect(page.getByRole('button', { name: /^Vollmacht/ })).toBeVisible();
   const text = await downloadPdfText(page, () => pressButton(page, 'PDF drucken oder teilen'));
   for (const passage of [

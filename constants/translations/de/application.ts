@@ -1,4 +1,5 @@
 import { deadlines } from './applicationDeadlines';
+import { form } from './applicationForm';
 import { nextSteps } from './applicationNextSteps';
 import { reminders } from './applicationReminders';
 
@@ -286,56 +287,6 @@ export const application = {
   },
   accepted: 'Gut. Wir erinnern nicht mehr an diese Frist.',
   undo: 'Rückgängig',
-  form: {
-    application: 'Antrag',
-    kind: 'Art des Antrags',
-    sentOn: 'Antrag gestellt am',
-    sentOnHint: 'Steht meist im ersten Satz des Bescheids.',
-    receivedOn: 'Eingang bei der Kasse',
-    receivedOnHint: 'Falls die Kasse ihn bestätigt hat. Ab diesem Tag zählen die Fristen.',
-    needStartedOn: 'Hilfe nötig seit',
-    needStartedOnHint: 'Ein ungefährer Tag genügt.',
-    shortLimitReason: 'Traf beim Antrag etwas davon zu?',
-    shortLimitReasons: {
-      none: 'Nichts davon',
-      hospital: 'Im Krankenhaus oder in der Reha, und die weitere Pflege hängt davon ab',
-      palliative_care: 'Im Hospiz oder palliativ versorgt',
-      care_leave: 'Pflegezeit angekündigt oder Familienpflegezeit vereinbart',
-    },
-    isUrgent: 'Die Entscheidung ist besonders dringend',
-    isUrgentHint: 'Nur ankreuzen, wenn Sie das der Kasse mitgeteilt haben.',
-    visit: 'Begutachtung',
-    visitOn: 'Tag des Besuchs',
-    notice: 'Bescheid',
-    noticeOn: 'Datum des Bescheids',
-    noticeOnHint: 'Es steht oben auf dem Brief der Kasse.',
-    careLevel: 'Welcher Pflegegrad steht darin?',
-    careLevelHint: 'Wurde eine Höherstufung abgelehnt, wählen Sie den bisherigen.',
-    decidedPoints: 'Gesamtpunkte im Gutachten',
-    hasRemedyInstruction: 'Der Bescheid erklärt den Widerspruch',
-    hasRemedyInstructionHint:
-      'Diese „Rechtsbehelfsbelehrung“ steht meist am Ende. Im Zweifel lassen Sie den Haken stehen.',
-    moreDetails: 'Weitere Angaben, etwa eine Befristung',
-    noticeReceivedOn: 'Bei Ihnen angekommen am',
-    levelStartsOn: 'Pflegegrad gilt ab',
-    levelEndsOn: 'Befristet bis',
-    objection: 'Widerspruch',
-    objectionSentOn: 'Widerspruch abgeschickt am',
-    objectionReasonsSentOn: 'Begründung abgeschickt am',
-    answer: 'Antwort der Pflegekasse',
-    answerOn: 'Datum der Antwort',
-    answeredCareLevel: 'Welcher Pflegegrad gilt danach?',
-    remove: 'Eintrag entfernen',
-    removeConfirmation: {
-      title: 'Eintrag entfernen?',
-      text: 'Die Fristen und Erinnerungen dazu entfallen. Der Pflegegrad im Profil bleibt, wie er ist.',
-    },
-    delete: 'Antrag aus dem Verlauf löschen',
-    deleteConfirmation: {
-      title: 'Antrag löschen?',
-      text: 'Alle seine Daten und Erinnerungen werden in Nahbei gelöscht. Bei der Kasse läuft der Antrag weiter.',
-    },
-  },
   levelConfirmation: {
     title: '„{{level}}“ ins Profil übernehmen?',
     text: 'Leistungen und Tipps richten sich dann danach. Ihr Recht auf einen Widerspruch bleibt davon unberührt.',
@@ -345,6 +296,7 @@ export const application = {
     cancel: 'Profil nicht ändern',
   },
   deadlines,
+  form,
   nextSteps,
   reminders,
 };

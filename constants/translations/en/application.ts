@@ -1,4 +1,5 @@
 import { deadlines } from './applicationDeadlines';
+import { form } from './applicationForm';
 import { nextSteps } from './applicationNextSteps';
 import { reminders } from './applicationReminders';
 import type { application as de } from '../de/application';
@@ -284,56 +285,6 @@ export const application: typeof de = {
   },
   accepted: 'Good. We will not remind you of this deadline again.',
   undo: 'Undo',
-  form: {
-    application: 'Application',
-    kind: 'Kind of application',
-    sentOn: 'Applied on',
-    sentOnHint: 'Usually in the first sentence of the notice.',
-    receivedOn: 'Received by the fund',
-    receivedOnHint: 'If the fund has confirmed it. Deadlines count from this day.',
-    needStartedOn: 'Help needed since',
-    needStartedOnHint: 'An approximate day is enough.',
-    shortLimitReason: 'Did any of this apply when you applied?',
-    shortLimitReasons: {
-      none: 'None of these',
-      hospital: 'In hospital or rehabilitation, and further care depends on it',
-      palliative_care: 'In a hospice or in palliative care',
-      care_leave: 'Care leave announced or family care leave agreed',
-    },
-    isUrgent: 'The decision is particularly urgent',
-    isUrgentHint: 'Tick this only if you have told the fund.',
-    visit: 'Assessment visit',
-    visitOn: 'Day of the visit',
-    notice: 'Notice',
-    noticeOn: 'Date of the notice',
-    noticeOnHint: 'It is at the top of the fund’s letter.',
-    careLevel: 'Which care level does it give?',
-    careLevelHint: 'If an upgrade was refused, choose the level you already have.',
-    decidedPoints: 'Total points in the report',
-    hasRemedyInstruction: 'The notice explains how to object',
-    hasRemedyInstructionHint:
-      'This “Rechtsbehelfsbelehrung” is usually at the end. If in doubt, leave the tick.',
-    moreDetails: 'More details, such as a time limit',
-    noticeReceivedOn: 'Reached you on',
-    levelStartsOn: 'Care level applies from',
-    levelEndsOn: 'Limited until',
-    objection: 'Objection',
-    objectionSentOn: 'Objection sent on',
-    objectionReasonsSentOn: 'Reasons sent on',
-    answer: 'The care fund’s answer',
-    answerOn: 'Date of the answer',
-    answeredCareLevel: 'Which care level applies after it?',
-    remove: 'Remove this entry',
-    removeConfirmation: {
-      title: 'Remove this entry?',
-      text: 'Its deadlines and reminders go too. The care level in the profile stays as it is.',
-    },
-    delete: 'Delete the application from the timeline',
-    deleteConfirmation: {
-      title: 'Delete the application?',
-      text: 'All its dates and reminders are deleted in Nahbei. The application continues at the fund.',
-    },
-  },
   levelConfirmation: {
     title: 'Put “{{level}}” in the profile?',
     text: 'Benefits and tips will then follow it. This does not affect your right to object.',
@@ -343,6 +294,7 @@ export const application: typeof de = {
     cancel: 'Leave the profile',
   },
   deadlines,
+  form,
   nextSteps,
   reminders,
 };

@@ -16,7 +16,7 @@ from nahbei.applications.deadline_schemas import (
     LatePayment,
     RemedyDeadline,
 )
-from nahbei.applications.working_days import add_working_days, roll_to_working_day
+from nahbei.applications.working_days import add_working_days, is_working_day, roll_to_working_day
 from nahbei.legal_parameters.models import LegalParameter
 from nahbei.legal_parameters.service import LegalParameters
 
@@ -58,6 +58,14 @@ def calculate_benefit_start(*, received_on: date, need_started_on: date | None) 
     if need_started_on < month_starts_on:
         return BenefitStart(starts_on=month_starts_on, reason="earlier_need")
     return BenefitStart(starts_on=max(received_on, need_started_on), reason="need_in_same_month")
+
+
+def calculate_apply_by_date(today: date) -> date:
+    """Return the month's last working day, when post still arrives, or `today` if that is later."""
+    day = today + relativedelta(day=31)
+    while day > today and not is_working_day(day):
+        day -= ONE_DAY
+    return day
 
 
 def calculate_decision_deadline(

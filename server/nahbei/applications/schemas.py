@@ -61,6 +61,7 @@ class AdviceVisitPublic(AdviceVisitChanges):
 
 class CareTimeline(ApiModel):
     applications: list[CareApplicationPublic] = Field(description="Newest first.")
+    apply_by_on: date = Field(description="An application that arrives by then covers this month.")
     advice_visit: AdviceVisitPublic | None = Field(
         description="Null below care level 2 and in a facility."
     )

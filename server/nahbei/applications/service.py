@@ -9,6 +9,7 @@ from nahbei.applications.application_deadlines import (
     get_benefit_start,
 )
 from nahbei.applications.deadline_schemas import ApplicationDeadlines
+from nahbei.applications.deadlines import calculate_apply_by_date
 from nahbei.applications.models import ApplicationKind, CareApplication
 from nahbei.applications.schemas import CareApplicationChanges, CareApplicationPublic, CareTimeline
 from nahbei.applications.validation import validate_application
@@ -64,7 +65,11 @@ def build_timeline(session: Session, *, profile: CareProfile, today: date) -> Ca
         for application in list_applications(session, profile_id=profile.id)
     ]
     advice_visit = build_advice_visit(session, parameters, profile=profile, today=today)
-    return CareTimeline(applications=applications, advice_visit=advice_visit)
+    return CareTimeline(
+        applications=applications,
+        apply_by_on=calculate_apply_by_date(today),
+        advice_visit=advice_visit,
+    )
 
 
 def save_application(

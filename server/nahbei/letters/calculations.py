@@ -4,7 +4,6 @@ from collections.abc import Callable, Mapping
 from dataclasses import dataclass, field
 from datetime import date
 
-from dateutil.relativedelta import relativedelta
 from sqlmodel import Session
 
 from nahbei.applications import deadlines
@@ -55,7 +54,7 @@ def calculate_month_end(inputs: CalculationInput) -> CalculationResult:
     )
     if start.reason == "need_in_same_month":
         return CalculationResult()
-    return CalculationResult(arrive_by=inputs.today + relativedelta(day=31))
+    return CalculationResult(arrive_by=deadlines.calculate_apply_by_date(inputs.today))
 
 
 def calculate_objection_deadline(inputs: CalculationInput) -> CalculationResult:

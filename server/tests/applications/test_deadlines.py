@@ -203,6 +203,14 @@ def test_claims_expire_at_the_end_of_a_year(parameters, code, arose_on, expected
     assert deadlines.calculate_claim_deadline(parameters, code=code, arose_on=arose_on) == expected
 
 
+@pytest.mark.parametrize(
+    ("today", "expected"),
+    [("2027-01-10", "2027-01-29"), ("2027-01-30", "2027-01-30"), ("2027-03-01", "2027-03-31")],
+)
+def test_application_should_arrive_by_the_last_working_day_of_the_month(today, expected):
+    assert deadlines.calculate_apply_by_date(parse_date(today)) == parse_date(expected)
+
+
 @pytest.mark.parametrize("year", range(2026, 2031))
 def test_holidays_are_the_nine_nationwide_ones(year):
     easter_ordinal = easter(year).toordinal()

@@ -39,7 +39,7 @@ def test_repeated_save_replaces_the_letter(save_letter, list_letters):
 
 @pytest.mark.parametrize(
     ("need_started_on", "expected_date"),
-    [("2026-12-31", "2027-01-31"), (None, "2027-01-31"), ("2027-01-02", None)],
+    [("2026-12-31", "2027-01-29"), (None, "2027-01-29"), ("2027-01-02", None)],
 )
 def test_month_end_matters_for_an_earlier_need(need_started_on, expected_date, save_letter):
     response = save_letter("initial_application", needStartedOn=need_started_on)
