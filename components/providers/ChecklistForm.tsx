@@ -74,10 +74,10 @@ function Questions({ template, checkedCodes, onChange }: QuestionsProps) {
   const questionCount = template.questions.length;
   return (
     <Stack gap="sm">
+      <ProgressBar fraction={checkedCount / questionCount} />
       <Text variant="secondaryStrong" color="onSurfaceVariant">
         {t('providers.checklist.progress', { checkedCount, questionCount })}
       </Text>
-      <ProgressBar fraction={checkedCount / questionCount} />
       {template.questions.map(({ code, text }) => {
         const isChecked = checkedCodes.includes(code);
         return (

@@ -11,7 +11,7 @@ import { useProviderTexts } from '@/hooks/providers/useProviderTexts';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Profile } from '@/lib/profiles/profile';
 import type { Funding } from '@/lib/providers/funding';
-import { estimateOwnShare } from '@/lib/providers/ownShare';
+import { estimateOwnShare, type OwnShare } from '@/lib/providers/ownShare';
 import type { OfferSummary, ProviderSummary } from '@/lib/providers/types';
 
 import { CATEGORY_BADGES } from './categoryBadges';
@@ -75,22 +75,33 @@ function CostLine({ offer, funding }: { offer: OfferSummary; funding: Funding | 
   const { t } = useTranslation();
   const { getPriceText, getUnitAmountText } = useProviderTexts();
   const estimate = funding && estimateOwnShare(offer, 1, funding);
+  const hint = estimate && findCostHint(estimate);
 
-  if (estimate?.coveredCents) {
-    const amount = getUnitAmountText(estimate.ownShareCents, offer.unit);
-    return (
-      <Text>
-        {t('providers.ownShare.rowLabel')}{' '}
-        <Text variant="bodyStrong">{t('providers.ownShare.about', { amount })}</Text>
-      </Text>
-    );
-  }
   return (
-    <Text>
-      <Text variant="bodyStrong">{getPriceText(offer)}</Text>
-      {offer.priceCents && estimate?.relief?.availableCents ? t('providers.ownShare.rowRelief') : null}
-    </Text>
+    <View>
+      {estimate?.coveredCents ? (
+        <Text>
+          {t('providers.ownShare.rowLabel')}{' '}
+          <Text variant="bodyStrong">
+            {t('providers.ownShare.about', { amount: getUnitAmountText(estimate.ownShareCents, offer.unit) })}
+          </Text>
+        </Text>
+      ) : (
+        <Text variant="bodyStrong">{getPriceText(offer)}</Text>
+      )}
+      {hint && (
+        <Text variant="secondary" color="onSurfaceVariant">
+          {t(`providers.ownShare.${hint}`)}
+        </Text>
+      )}
+    </View>
   );
+}
+
+/** Names the fact without which the row's amount would mislead. */
+function findCostHint({ totalCents, coveredCents, allowanceLossCents, relief }: OwnShare) {
+  if (allowanceLossCents > 0) return 'rowAllowanceLoss';
+  return totalCents > 0 && coveredCents === 0 && relief?.availableCents ? 'rowRelief' : undefined;
 }
 
 const styles = StyleSheet.create({

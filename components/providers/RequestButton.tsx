@@ -34,6 +34,10 @@ export function RequestButton({ profile, provider, offer, variant = 'tonal' }: P
   return (
     <Button
       label={t('providers.request.label')}
+      accessibilityLabel={t('providers.request.accessibilityLabel', {
+        offer: offer.title,
+        name: provider.name,
+      })}
       variant={variant}
       onPress={() =>
         navigation.navigate('BookingForm', {

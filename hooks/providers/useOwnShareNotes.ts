@@ -54,10 +54,13 @@ export function useOwnShareNotes(profile: Profile, funding: Funding): (estimate:
     const warnings = [
       excessCents > 0 && t('providers.ownShare.excess', { amount: formatEuro(excessCents) }),
       allowanceLossCents > 0 &&
-        t('providers.ownShare.allowanceLoss', { amount: formatEuro(allowanceLossCents) }),
+        t('providers.ownShare.allowanceLoss', {
+          amount: formatEuro(Math.round(allowanceLossCents / 100) * 100),
+        }),
     ];
     const explanations = [
       mainSource && describeSource(mainSource),
+      mainSource?.benefit.period === 'year' && t('providers.ownShare.yearlyBudget'),
       mainSource && funding.hasBeihilfe && t('providers.ownShare.beihilfe'),
       mainSource && profile.insuranceType === 'private' && t('providers.ownShare.privateInsurance'),
       missingBenefit && getNoClaimText(missingBenefit),

@@ -43,11 +43,10 @@ test('a husband who does not know the word Tagespflege finds two, compares, visi
 
   await pressButton(page, `Checkliste öffnen: ${AUWALD}`);
   await page.getByRole('checkbox', { name: 'Gibt es einen Probetag?' }).click();
-  await page.getByLabel('Ihre Notizen').fill('Helga mochte den Garten.');
+  await page.getByRole('textbox', { name: 'Ihre Notizen' }).fill('Helga mochte den Garten.');
   await pressButton(page, 'Speichern');
-  await expect(page.getByRole('group', { name: 'Ihre Fragen beim Besuch' })).toContainText(
-    '1 von 8 erfülltHelga mochte den Garten.',
-  );
+  await expect(page.getByRole('group', { name: 'Ihre Fragen beim Besuch' })).toContainText('1 von 8 erfüllt');
+  await expect(page.getByRole('group', { name: 'Ihre Notizen' })).toContainText('Helga mochte den Garten.');
 });
 
 test('the provider screen adds costs above the budget to the own share', async ({ page, api }) => {
@@ -101,7 +100,7 @@ test('offline, the list and a shortlisted provider open, and a note waits for it
   await openProvidersTab(page);
   await getProviderRow(page, AUWALD).click();
   await pressButton(page, 'Ihre Fragen beim Besuch');
-  await page.getByLabel('Ihre Notizen').fill('Ruheraum ansehen');
+  await page.getByRole('textbox', { name: 'Ihre Notizen' }).fill('Ruheraum ansehen');
   await pressButton(page, 'Speichern');
   await expect(page.getByText('Keine Verbindung.')).toBeVisible();
   await goOnline(page);

@@ -34,6 +34,7 @@ import { OwnShareNotes } from '../OwnShareNotes';
 import { RequestButton } from '../RequestButton';
 import { ShortlistPrompt } from '../Shortlist';
 import { ComparisonTable } from './ComparisonTable';
+import { DetailsTable } from './DetailsTable';
 
 export function Comparison({ profile, category }: { profile: Profile; category: ProviderCategory }) {
   const { t } = useTranslation();
@@ -82,6 +83,7 @@ export function Comparison({ profile, category }: { profile: Profile; category: 
           </>
         )}
         <CostComparison profile={profile} funding={funding} columns={columns} />
+        <DetailsTable profile={profile} columns={columns} />
         {isLargeText && requestButtons}
       </Stack>
     );

@@ -14,7 +14,6 @@ import { useProviderTexts } from '@/hooks/providers/useProviderTexts';
 import { useFormat } from '@/hooks/useFormat';
 import type { Profile } from '@/lib/profiles/profile';
 import type { ComparisonColumn } from '@/lib/providers/comparison';
-import { listLegalStatuses } from '@/lib/providers/legalStatus';
 import type { OwnShare } from '@/lib/providers/ownShare';
 import type { OfferUnit } from '@/lib/providers/types';
 
@@ -33,14 +32,10 @@ interface Props {
 export function ComparisonTable({ profile, columns, sharedUnit, quantity }: Props) {
   const { t } = useTranslation();
   const { formatEuro, formatDate } = useFormat();
-  const { getUnitAmountText, getAvailabilityText, getDistanceText } = useProviderTexts();
-  const specialities = [...new Set(columns.flatMap(({ provider }) => provider.specialities))];
+  const { getUnitAmountText, getAvailabilityText } = useProviderTexts();
   const highestShareCents = Math.max(...columns.map(({ estimate }) => estimate.ownShareCents));
   const formatAmount = (cents: number, { offer }: Column) =>
     sharedUnit ? formatEuro(cents) : getUnitAmountText(cents, offer.unit);
-  const renderFlag = (isMet: boolean, unmetText: string) => (
-    <FactCell isMet={isMet} text={isMet ? t('common.yes') : unmetText} />
-  );
 
   return (
     <Card isCompact>
@@ -86,26 +81,6 @@ export function ComparisonTable({ profile, columns, sharedUnit, quantity }: Prop
         <ComparisonRow label={t('providers.checklist.questions')} columns={columns}>
           {(column) => <ChecklistCell profile={profile} {...column} />}
         </ComparisonRow>
-        <ComparisonRow label={t('providers.comparison.location')} columns={columns}>
-          {({ provider: { distanceMeters, city } }) => (
-            <Text variant="bodyStrong">
-              {distanceMeters === null ? city : getDistanceText(distanceMeters)}
-            </Text>
-          )}
-        </ComparisonRow>
-        {specialities.map((speciality) => (
-          <ComparisonRow key={speciality} label={t(`providers.specialities.${speciality}`)} columns={columns}>
-            {({ provider }) =>
-              renderFlag(provider.specialities.includes(speciality), t('providers.comparison.notStated'))
-            }
-          </ComparisonRow>
-        ))}
-        <ComparisonRow label={t('providers.comparison.recognised')} columns={columns}>
-          {({ provider }) => renderFlag(listLegalStatuses(provider).length > 0, t('common.no'))}
-        </ComparisonRow>
-        <ComparisonRow label={t('providers.certified')} columns={columns}>
-          {({ provider }) => renderFlag(provider.certified, t('common.no'))}
-        </ComparisonRow>
       </List>
     </Card>
   );
@@ -131,26 +106,19 @@ function ChecklistCell({ profile, provider, offer: { category } }: ComparisonCol
   const { t } = useTranslation();
   const navigation = useNavigation();
   const providerId = provider.id;
-  const { checkedCount, questionCount, note } = useChecklistSummary({ profile, providerId, category });
+  const { checkedCount, questionCount } = useChecklistSummary({ profile, providerId, category });
   const label =
     checkedCount > 0
       ? t('providers.checklist.progress', { checkedCount, questionCount })
       : t('providers.checklist.open');
   return (
-    <>
-      <LinkButton
-        label={label}
-        accessibilityLabel={`${label}: ${provider.name}`}
-        onPress={() =>
-          navigation.navigate('ProviderChecklist', { profileId: profile.id, providerId, category })
-        }
-      />
-      {note ? (
-        <Text variant="secondary" numberOfLines={3}>
-          {note}
-        </Text>
-      ) : null}
-    </>
+    <LinkButton
+      label={label}
+      accessibilityLabel={`${label}: ${provider.name}`}
+      onPress={() =>
+        navigation.navigate('ProviderChecklist', { profileId: profile.id, providerId, category })
+      }
+    />
   );
 }
 

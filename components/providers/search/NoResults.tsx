@@ -39,7 +39,7 @@ export function NoResults({ state, isPostcodeKnown }: { state: SearchState; isPo
       />
       {hasNarrowingFilters(state.search) && (
         <Button
-          variant="tonal"
+          variant="text"
           label={t('providers.empty.clearFilters')}
           onPress={state.clearNarrowingFilters}
         />

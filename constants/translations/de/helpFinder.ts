@@ -76,7 +76,7 @@ export const helpFinder = {
     aids: {
       title: 'Sicherer aufstehen und gehen',
       term: 'Das heißt: Hilfsmittel',
-      text: 'Ein Pflegebett oder Haltegriffe machen vieles leichter. Einen Rollator zahlt die Krankenkasse.',
+      text: 'Ein Pflegebett oder Haltegriffe machen vieles leichter. Für einen Rollator ist die Krankenkasse zuständig.',
       action: 'Hilfsmittel finden',
     },
     substitute: {

@@ -181,7 +181,9 @@ export const providers = {
   ownShare: {
     rowLabel: 'Ihr Anteil:',
     about: 'etwa {{amount}}',
-    rowRelief: ', Entlastungsbetrag nutzbar',
+    rowRelief: 'Entlastungsbetrag nutzbar',
+    rowAllowanceLoss: 'Dafür sinkt das Pflegegeld',
+    yearlyBudget: 'Dieser Betrag muss für das ganze Jahr reichen.',
     covered: 'Davon zahlt die Pflegekasse',
     estimated: 'Ihr Anteil, geschätzt',
     source: 'Die Kasse zahlt aus der Leistung „{{benefit}}“, {{period}} bis zu {{amount}}.',
@@ -222,8 +224,10 @@ export const providers = {
     tooFew: 'Zum Vergleichen fehlt ein Anbieter',
     choose: 'Welche zwei möchten Sie nebeneinander sehen?',
     availability: 'Freie Plätze',
-    location: 'Entfernung',
+    location: 'Lage',
+    details: 'Mehr im Vergleich',
     recognised: 'Von der Pflegekasse anerkannt',
+    noNote: 'Noch keine',
     notStated: 'Keine Angabe',
   },
   checklist: {

@@ -78,7 +78,7 @@ export const helpFinder: typeof de = {
     aids: {
       title: 'Getting up and walking more safely',
       term: 'These are called assistive devices',
-      text: 'A care bed or grab rails make many things easier. Health insurance pays for a walker.',
+      text: 'A care bed or grab rails make many things easier. For a walker, ask the health insurer.',
       action: 'Find assistive devices',
     },
     substitute: {

@@ -182,7 +182,9 @@ export const providers: typeof de = {
   ownShare: {
     rowLabel: 'Your share:',
     about: 'about {{amount}}',
-    rowRelief: ', relief amount accepted',
+    rowRelief: 'Relief amount accepted',
+    rowAllowanceLoss: 'The care allowance falls in return',
+    yearlyBudget: 'This amount has to last the whole year.',
     covered: 'Of this, the care fund pays',
     estimated: 'Your share, estimated',
     source: 'The fund pays from the benefit “{{benefit}}”, up to {{amount}} {{period}}.',
@@ -221,8 +223,10 @@ export const providers: typeof de = {
     tooFew: 'The comparison needs another provider',
     choose: 'Which two would you like to see side by side?',
     availability: 'Free places',
-    location: 'Distance',
+    location: 'Location',
+    details: 'More to compare',
     recognised: 'Recognised by the care fund',
+    noNote: 'None yet',
     notStated: 'Not stated',
   },
   checklist: {

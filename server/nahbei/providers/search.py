@@ -3,7 +3,7 @@
 import json
 from datetime import date
 
-from sqlalchemy import ColumnElement, String, cast, exists, select, tuple_
+from sqlalchemy import ColumnElement, String, cast, select, tuple_
 from sqlmodel import Session, col
 
 from nahbei.providers.availability import build_available_condition
@@ -27,8 +27,13 @@ from nahbei.providers.service import attach_offers, list_provider_columns
 def search_providers(session: Session, *, search: ProviderSearch, today: date) -> ProviderPage:
     origin = find_centroid(session, search.postcode)
     offer_conditions = list_offer_conditions(search)
-    has_matching_offer = exists().where(
-        col(Offer.provider_id) == Provider.id, col(Offer.is_active), *offer_conditions
+    # Not EXISTS: MariaDB turns that into a semi-join that scans all offers.
+    has_matching_offer = (
+        select(col(Offer.id))
+        .where(col(Offer.provider_id) == Provider.id, col(Offer.is_active), *offer_conditions)
+        .limit(1)
+        .scalar_subquery()
+        .is_not(None)
     )
     sort_key = (build_distance_meters(origin) if origin else col(Provider.name), col(Provider.id))
     statement = (

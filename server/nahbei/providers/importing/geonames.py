@@ -9,7 +9,7 @@ from nahbei.providers.distance import Coordinates
 from nahbei.providers.importing.cell_parsers import create_degrees_parser
 from nahbei.providers.importing.columns import LAT_RANGE, LNG_RANGE
 from nahbei.providers.importing.errors import ImportFileError
-from nahbei.providers.importing.spreadsheet import read_text
+from nahbei.providers.importing.spreadsheet import detect_encoding
 
 COLUMN_COUNT = 12
 POSTCODE_INDEX, LAT_INDEX, LNG_INDEX = 1, 9, 10
@@ -22,7 +22,8 @@ def read_geonames_centroids(path: Path) -> dict[str, Coordinates]:
     """Return each postcode's mean position. The file has one line per locality."""
     points = defaultdict(list)
     problems = []
-    for line_number, line in enumerate(read_text(path).splitlines(), start=1):
+    lines = path.read_text(encoding=detect_encoding(path)).splitlines()
+    for line_number, line in enumerate(lines, start=1):
         if not line.strip():
             continue
         try:

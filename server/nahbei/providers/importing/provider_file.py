@@ -14,7 +14,7 @@ from nahbei.providers.importing.columns import (
     parse_cells,
 )
 from nahbei.providers.importing.errors import CellError, ImportFileError
-from nahbei.providers.importing.spreadsheet import SheetRow, read_sheet_rows
+from nahbei.providers.importing.spreadsheet import SheetRow, detect_encoding, read_sheet_rows
 from nahbei.providers.importing.validation import validate_offer, validate_provider
 
 
@@ -31,11 +31,12 @@ def read_provider_file(
     """Return the file's providers, or raise ImportFileError with the first problem of each row."""
     records: dict[str, ProviderRecord] = {}
     problems = []
-    for row in read_sheet_rows(path, headers=list(HEADERS.values())):
-        try:
-            add_row(records, row, centroids=centroids, today=today)
-        except CellError as error:
-            problems.append(f"Row {row.number}, {error}")
+    with path.open(encoding=detect_encoding(path)) as file:
+        for row in read_sheet_rows(file, headers=list(HEADERS.values())):
+            try:
+                add_row(records, row, centroids=centroids, today=today)
+            except CellError as error:
+                problems.append(f"Row {row.number}, {error}")
     if problems or not records:
         raise ImportFileError(problems or ["The file has no rows below its header."])
     return list(records.values())
