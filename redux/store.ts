@@ -5,9 +5,11 @@ import type { EncryptedStorage } from '@/services/storage/encryptedStorage';
 import { activeProfileSlice, loadActiveProfile } from './activeProfileSlice';
 import { authSlice, type AuthState } from './authSlice';
 import { draftsSlice, loadDrafts } from './draftsSlice';
+import { loadLogbook, logbookSlice } from './logbookSlice';
+import { loadMutationQueue, mutationQueueSlice } from './mutationQueueSlice';
 import { loadReminderSettings, reminderSettingsSlice } from './reminderSettingsSlice';
 
-const rootReducer = combineSlices(authSlice, activeProfileSlice, draftsSlice, reminderSettingsSlice);
+const rootReducer = combineSlices(authSlice, activeProfileSlice, draftsSlice, logbookSlice, mutationQueueSlice, reminderSettingsSlice);
 
 interface ThunkDependencies {
   storage: EncryptedStorage;
@@ -22,9 +24,16 @@ export async function createStore(auth: AuthState, storage: EncryptedStorage) {
       auth,
       activeProfile: await loadActiveProfile(storage),
       drafts: await loadDrafts(storage),
+      logbook: await loadLogbook(storage),
+      mutationQueue: await loadMutationQueue(storage),
       reminderSettings: await loadReminderSettings(storage),
     },
-    middleware: (getDefaultMiddleware) => getDefaultMiddleware({ thunk: { extraArgument } }),
+    middleware: (getDefaultMiddleware) => getDefaultMiddleware({
+      thunk: { extraArgument },
+      // These development checks would walk every entry on each action.
+      immutableCheck: { ignoredPaths: [logbookSlice.name] },
+      serializableCheck: { ignoredPaths: [logbookSlice.name], ignoredActions: [logbookSlice.actions.setLogbook.type] },
+    }),
     devTools: false,
   });
 }

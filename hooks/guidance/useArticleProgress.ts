@@ -1,16 +1,26 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { type QueryClient, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import { useIsSignedIn } from '@/hooks/account/useAuthState';
+import { useEnqueueChange, usePendingMutations } from '@/hooks/sync/useMutationQueue';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useToast } from '@/hooks/useToast';
-import { applyProgressChange, indexProgress } from '@/lib/guidance/progress';
-import type { ProgressByArticle, ProgressChange } from '@/lib/guidance/types';
+import { applyProgressMutations, indexProgress } from '@/lib/guidance/progress';
+import type { ProgressByArticle } from '@/lib/guidance/types';
+import type { Change, QueuedMutation } from '@/lib/sync/mutations';
 import { listArticleProgressOptions } from '@/services/api/generated/@tanstack/react-query.gen';
-import { setArticleBookmark, setArticleStep } from '@/services/api/generated/sdk.gen';
+import { updateQueryData } from '@/services/api/queryCache';
 
 export function useArticleProgress(): ProgressByArticle {
-  return (
-    useQuery({ ...listArticleProgressOptions(), enabled: useIsSignedIn(), select: indexProgress }).data ?? {}
+  const { data: rows } = useQuery({ ...listArticleProgressOptions(), enabled: useIsSignedIn() });
+  const mutations = usePendingMutations();
+  return useMemo(() => indexProgress(applyProgressMutations(rows ?? [], mutations)), [rows, mutations]);
+}
+
+export async function cacheAppliedProgress(queryClient: QueryClient, mutations: QueuedMutation[]): Promise<void> {
+  if (!mutations.some(({ change }) => 'articleId' in change)) return;
+  await updateQueryData(queryClient, listArticleProgressOptions().queryKey, (rows = []) =>
+    applyProgressMutations(rows, mutations),
   );
 }
 
@@ -20,27 +30,17 @@ interface ProgressActions {
 }
 
 export function useProgressActions(): ProgressActions {
-  const queryClient = useQueryClient();
+  const enqueueChange = useEnqueueChange();
   const playTick = useHaptics();
   const { showError } = useToast();
 
-  async function saveChange(change: ProgressChange): Promise<void> {
+  function saveChange(change: Change): void {
     playTick();
-    const path = { article_id: change.articleId };
-    try {
-      if ('bookmarked' in change) await setArticleBookmark({ path, body: change });
-      else await setArticleStep({ path: { ...path, step_id: change.stepId }, body: change });
-      queryClient.setQueryData(listArticleProgressOptions().queryKey, (rows = []) =>
-        applyProgressChange(rows, change),
-      );
-    } catch (error) {
-      showError(error, () => saveChange(change));
-    }
+    enqueueChange(change).catch((error: unknown) => showError(error, () => saveChange(change)));
   }
 
   return {
-    setStepDone: (articleId, stepId, isDone) =>
-      void saveChange({ articleId, stepId, isDone, changedAt: new Date().toISOString() }),
-    setBookmarked: (articleId, bookmarked) => void saveChange({ articleId, bookmarked }),
+    setStepDone: (articleId, stepId, isDone) => saveChange({ kind: 'set_article_step', articleId, stepId, isDone }),
+    setBookmarked: (articleId, bookmarked) => saveChange({ kind: 'set_article_bookmark', articleId, bookmarked }),
   };
 }

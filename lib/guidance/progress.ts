@@ -1,3 +1,5 @@
+import type { QueuedMutation } from '@/lib/sync/mutations';
+
 import type { Article, ArticleProgress, ProgressByArticle, ProgressChange } from './types';
 
 export function isStepDone(article: Article, stepId: number, progress: ProgressByArticle): boolean {
@@ -39,6 +41,15 @@ export function applyProgressChange(
   const row = rows.find((candidate) => candidate.articleId === articleId);
   const emptyRow = { articleId, stepsDone: [], bookmarked: false, stepsChangedAt: null };
   return [...rows.filter((other) => other !== row), applyChangeToRow(row ?? emptyRow, change)];
+}
+
+/** Applies those of `mutations` that concern an article. */
+export function applyProgressMutations(rows: ArticleProgress[], mutations: readonly QueuedMutation[]): ArticleProgress[] {
+  return mutations.reduce(
+    (result, { change, updatedAt }) =>
+      'articleId' in change ? applyProgressChange(result, { ...change, changedAt: updatedAt }) : result,
+    rows,
+  );
 }
 
 export function indexProgress(rows: readonly ArticleProgress[]): ProgressByArticle {

@@ -11,7 +11,6 @@ from dev.demo import (
     logbook,
     privacy,
     providers,
-    sync,
 )
 from dev.demo.family import create_demo_family
 from nahbei.accounts.models import User
@@ -28,7 +27,6 @@ DEMO_DATA_CREATORS = (
     providers.create_demo_data,
     bookings.create_demo_data,
     logbook.create_demo_data,
-    sync.create_demo_data,
     guidance.create_demo_data,
     privacy.create_demo_data,
 )

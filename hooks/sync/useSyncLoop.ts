@@ -1,0 +1,67 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
+
+import { cacheAppliedTrackings } from '@/hooks/benefits/useBenefitTracking';
+import { cacheAppliedProgress } from '@/hooks/guidance/useArticleProgress';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useLiveEvents } from '@/hooks/useLiveEvents';
+import { getRetryDelayMs, type QueuedMutation } from '@/lib/sync/mutations';
+import { useAppDispatch } from '@/redux/hooks';
+import { synchronize } from '@/redux/synchronize';
+import { TRANSIENT_QUERY } from '@/services/api/queryCache';
+import { createTaskQueue } from '@/services/storage/taskQueue';
+
+import { usePendingMutations } from './useMutationQueue';
+
+const QUERY_KEY = ['sync'];
+
+/**
+ * Keeps the phone and the server in step. Mount it once. The sync is a query without data, so that it runs
+ * on reconnect, on foreground and on pull to refresh like any other, and stops when it unmounts.
+ */
+export function useSyncLoop(): void {
+  const dispatch = useAppDispatch();
+  const queryClient = useQueryClient();
+  const [runExclusively] = useState(createTaskQueue);
+  const failureCountRef = useRef(0);
+  const newestMutationId = usePendingMutations().at(-1)?.mutationId;
+
+  async function onApplied(mutations: QueuedMutation[]): Promise<void> {
+    await cacheAppliedProgress(queryClient, mutations);
+    await cacheAppliedTrackings(queryClient, mutations);
+  }
+
+  const { refetch } = useQuery({
+    ...TRANSIENT_QUERY,
+    queryKey: QUERY_KEY,
+    async queryFn({ signal }) {
+      failureCountRef.current += 1;
+      await runExclusively(() => dispatch(synchronize({ signal, onApplied })));
+      failureCountRef.current = 0;
+      return null;
+    },
+    // Without data, a refetch would join the running sync instead of following it.
+    initialData: null,
+    staleTime: 0,
+    refetchInterval: ({ state }) => state.status === 'error' && getRetryDelayMs(failureCountRef.current),
+  });
+
+  // Every change of access comes with a profile event.
+  useLiveEvents('profile', (profileId) => void (profileId && refetch()));
+  useLiveEvents('logbook', () => void refetch());
+
+  useEffect(() => {
+    if (newestMutationId) void refetch();
+  }, [newestMutationId, refetch]);
+}
+
+/** True while the phone is offline or its last sync has failed. */
+export function useIsSyncStalled(): boolean {
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  const hasFailed = useSyncExternalStore(
+    queryClient.getQueryCache().subscribe,
+    () => queryClient.getQueryState(QUERY_KEY)?.status === 'error',
+  );
+  return !isOnline || hasFailed;
+}

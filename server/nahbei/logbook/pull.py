@@ -1,0 +1,71 @@
+"""Reads the changes that a phone lacks. The statements are built once: this is the busiest read."""
+
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+from sqlmodel import Session, col
+
+from nahbei.logbook.access import IS_READABLE
+from nahbei.logbook.models import LogEntry
+from nahbei.logbook.schemas import LogbookCursor, LogbookPage, LogEntryPublic
+from nahbei.profiles.access import select_readable_profiles
+from nahbei.profiles.models import CareProfile
+
+PAGE_SIZE = 500
+
+_FIELD_NAMES = list(LogEntryPublic.model_fields)
+_SELECT_CHANGES = (
+    select(
+        *(getattr(LogEntry, name) for name in _FIELD_NAMES),
+        col(LogEntry.deleted),
+        col(LogEntry.sync_sequence),
+    )
+    .where(IS_READABLE, col(LogEntry.sync_sequence).between(bindparam("first"), bindparam("last")))
+    .order_by(col(LogEntry.sync_sequence))
+    .limit(PAGE_SIZE)
+)
+_SELECT_LATEST_CURSORS = (
+    select_readable_profiles(bindparam("reader_id"))
+    .with_only_columns(
+        col(CareProfile.id), col(CareProfile.access_version), col(CareProfile.sync_counter)
+    )
+    .order_by(col(CareProfile.created_at))
+)
+
+
+def list_latest_cursors(session: Session, *, user_id: UUID) -> list[LogbookCursor]:
+    """Return the cursor of an up-to-date phone for each profile that `user_id` may see."""
+    rows = session.connection().execute(_SELECT_LATEST_CURSORS, {"reader_id": user_id})
+    return [
+        LogbookCursor(profile_id=profile_id, access_version=version, sync_counter=counter)
+        for profile_id, version, counter in rows
+    ]
+
+
+def read_page(
+    session: Session, *, user_id: UUID, cursor: LogbookCursor | None, latest: LogbookCursor
+) -> LogbookPage:
+    """Return the next changes from `cursor` towards `latest`, which was read before this call."""
+    # A cursor beyond `latest` comes from before the database was restored from a backup.
+    if cursor and (
+        cursor.access_version != latest.access_version or cursor.sync_counter > latest.sync_counter
+    ):
+        cursor = None
+    parameters = {
+        "reader_id": user_id,
+        "profile_id": latest.profile_id,
+        "first": cursor.sync_counter + 1 if cursor else 1,
+        "last": latest.sync_counter,
+    }
+    rows = session.connection().execute(_SELECT_CHANGES, parameters).all()
+    sync_counter = rows[-1].sync_sequence if len(rows) == PAGE_SIZE else latest.sync_counter
+    return LogbookPage.model_validate(
+        {
+            "cursor": latest.model_copy(update={"sync_counter": sync_counter}),
+            "is_reset": cursor is None,
+            "entries": [
+                dict(zip(_FIELD_NAMES, row, strict=False)) for row in rows if not row.deleted
+            ],
+            "deleted_entry_ids": [row.id for row in rows if row.deleted],
+        }
+    )
