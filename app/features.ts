@@ -15,7 +15,6 @@ import { privacyFeature } from './privacy/feature';
 import { profilesFeature } from './profiles/feature';
 import { providersFeature } from './providers/feature';
 import { settingsFeature } from './settings/feature';
-import { syncFeature } from './sync/feature';
 
 export const FEATURES: AppFeature[] = [
   accountFeature,
@@ -34,5 +33,4 @@ export const FEATURES: AppFeature[] = [
   profilesFeature,
   providersFeature,
   settingsFeature,
-  syncFeature,
 ];

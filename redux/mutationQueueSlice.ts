@@ -77,7 +77,9 @@ export function markMutationRefused(mutation: QueuedMutation, errorCode: string)
 export function deleteMutations(mutationIds: string[]): AppThunk<Promise<void>> {
   return async (dispatch, _, { storage }) => {
     // One that cannot be removed returns at the next launch, and the server applies none twice.
-    await Promise.allSettled(mutationIds.map((mutationId) => storage.removeItem(STORAGE_PREFIX + mutationId)));
+    await Promise.allSettled(
+      mutationIds.map((mutationId) => storage.removeItem(STORAGE_PREFIX + mutationId)),
+    );
     dispatch(actions.removeMutations(mutationIds));
   };
 }

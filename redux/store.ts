@@ -9,7 +9,14 @@ import { loadLogbook, logbookSlice } from './logbookSlice';
 import { loadMutationQueue, mutationQueueSlice } from './mutationQueueSlice';
 import { loadReminderSettings, reminderSettingsSlice } from './reminderSettingsSlice';
 
-const rootReducer = combineSlices(authSlice, activeProfileSlice, draftsSlice, logbookSlice, mutationQueueSlice, reminderSettingsSlice);
+const rootReducer = combineSlices(
+  authSlice,
+  activeProfileSlice,
+  draftsSlice,
+  logbookSlice,
+  mutationQueueSlice,
+  reminderSettingsSlice,
+);
 
 interface ThunkDependencies {
   storage: EncryptedStorage;
@@ -28,12 +35,16 @@ export async function createStore(auth: AuthState, storage: EncryptedStorage) {
       mutationQueue: await loadMutationQueue(storage),
       reminderSettings: await loadReminderSettings(storage),
     },
-    middleware: (getDefaultMiddleware) => getDefaultMiddleware({
-      thunk: { extraArgument },
-      // These development checks would walk every entry on each action.
-      immutableCheck: { ignoredPaths: [logbookSlice.name] },
-      serializableCheck: { ignoredPaths: [logbookSlice.name], ignoredActions: [logbookSlice.actions.setLogbook.type] },
-    }),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument },
+        // These development checks would walk every entry on each action.
+        immutableCheck: { ignoredPaths: [logbookSlice.name] },
+        serializableCheck: {
+          ignoredPaths: [logbookSlice.name],
+          ignoredActions: [logbookSlice.actions.setLogbook.type],
+        },
+      }),
     devTools: false,
   });
 }

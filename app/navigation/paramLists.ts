@@ -14,7 +14,6 @@ import type { PrivacyParamList } from '@/app/privacy/feature';
 import type { ProfilesParamList } from '@/app/profiles/feature';
 import type { ProvidersParamList } from '@/app/providers/feature';
 import type { SettingsParamList } from '@/app/settings/feature';
-import type { SyncParamList } from '@/app/sync/feature';
 
 export type EntitlementsSegment = 'benefits' | 'careLevel' | 'letters';
 
@@ -41,8 +40,7 @@ export type RootParamList = { Main: NavigatorScreenParams<TabParamList> | undefi
   PrivacyParamList &
   ProfilesParamList &
   ProvidersParamList &
-  SettingsParamList &
-  SyncParamList;
+  SettingsParamList;
 
 type AppParamList = RootParamList;
 

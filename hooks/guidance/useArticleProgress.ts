@@ -2,6 +2,7 @@ import { type QueryClient, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useIsSignedIn } from '@/hooks/account/useAuthState';
+import { updateQueryData } from '@/hooks/sync/updateQueryData';
 import { useEnqueueChange, usePendingMutations } from '@/hooks/sync/useMutationQueue';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useToast } from '@/hooks/useToast';
@@ -9,7 +10,6 @@ import { applyProgressMutations, indexProgress } from '@/lib/guidance/progress';
 import type { ProgressByArticle } from '@/lib/guidance/types';
 import type { Change, QueuedMutation } from '@/lib/sync/mutations';
 import { listArticleProgressOptions } from '@/services/api/generated/@tanstack/react-query.gen';
-import { updateQueryData } from '@/services/api/queryCache';
 
 export function useArticleProgress(): ProgressByArticle {
   const { data: rows } = useQuery({ ...listArticleProgressOptions(), enabled: useIsSignedIn() });
@@ -17,7 +17,10 @@ export function useArticleProgress(): ProgressByArticle {
   return useMemo(() => indexProgress(applyProgressMutations(rows ?? [], mutations)), [rows, mutations]);
 }
 
-export async function cacheAppliedProgress(queryClient: QueryClient, mutations: QueuedMutation[]): Promise<void> {
+export async function cacheAppliedProgress(
+  queryClient: QueryClient,
+  mutations: QueuedMutation[],
+): Promise<void> {
   if (!mutations.some(({ change }) => 'articleId' in change)) return;
   await updateQueryData(queryClient, listArticleProgressOptions().queryKey, (rows = []) =>
     applyProgressMutations(rows, mutations),
@@ -40,7 +43,9 @@ export function useProgressActions(): ProgressActions {
   }
 
   return {
-    setStepDone: (articleId, stepId, isDone) => saveChange({ kind: 'set_article_step', articleId, stepId, isDone }),
-    setBookmarked: (articleId, bookmarked) => saveChange({ kind: 'set_article_bookmark', articleId, bookmarked }),
+    setStepDone: (articleId, stepId, isDone) =>
+      saveChange({ kind: 'set_article_step', articleId, stepId, isDone }),
+    setBookmarked: (articleId, bookmarked) =>
+      saveChange({ kind: 'set_article_bookmark', articleId, bookmarked }),
   };
 }

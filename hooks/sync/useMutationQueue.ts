@@ -9,7 +9,9 @@ export function useEnqueueChange(): (change: Change) => Promise<void> {
   const dispatch = useAppDispatch();
   const adapters = useAdapters();
   return (change) =>
-    dispatch(enqueueMutation({ mutationId: adapters.createUuid(), updatedAt: new Date().toISOString(), change }));
+    dispatch(
+      enqueueMutation({ mutationId: adapters.createUuid(), updatedAt: new Date().toISOString(), change }),
+    );
 }
 
 /** The changes that the server has not answered yet, oldest first. A screen shows them on top of its data. */

@@ -1,7 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 
-import { cacheAppliedTrackings } from '@/hooks/benefits/useBenefitTracking';
 import { cacheAppliedProgress } from '@/hooks/guidance/useArticleProgress';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLiveEvents } from '@/hooks/useLiveEvents';
@@ -28,7 +27,6 @@ export function useSyncLoop(): void {
 
   async function onApplied(mutations: QueuedMutation[]): Promise<void> {
     await cacheAppliedProgress(queryClient, mutations);
-    await cacheAppliedTrackings(queryClient, mutations);
   }
 
   const { refetch } = useQuery({

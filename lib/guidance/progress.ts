@@ -44,7 +44,10 @@ export function applyProgressChange(
 }
 
 /** Applies those of `mutations` that concern an article. */
-export function applyProgressMutations(rows: ArticleProgress[], mutations: readonly QueuedMutation[]): ArticleProgress[] {
+export function applyProgressMutations(
+  rows: ArticleProgress[],
+  mutations: readonly QueuedMutation[],
+): ArticleProgress[] {
   return mutations.reduce(
     (result, { change, updatedAt }) =>
       'articleId' in change ? applyProgressChange(result, { ...change, changedAt: updatedAt }) : result,

@@ -52,7 +52,8 @@ export async function writeReplica(
     if (!(name in months)) await storage.removeItem(getKey(profileId, name));
   }
   for (const [name, entries] of Object.entries(months)) {
-    if (entries !== storedMonths[name]) await storage.setItem(getKey(profileId, name), JSON.stringify(entries));
+    if (entries !== storedMonths[name])
+      await storage.setItem(getKey(profileId, name), JSON.stringify(entries));
   }
   const manifest: Manifest = { cursor, monthNames: Object.keys(months) };
   await storage.setItem(getKey(profileId, MANIFEST_NAME), JSON.stringify(manifest));

@@ -1,3 +1,4 @@
+from nahbei.circle.router import router
 from nahbei.core.feature import Feature
 
-feature = Feature()
+feature = Feature(routers=[router])

@@ -1,42 +1,52 @@
 """Which entries a member of a circle may read, and which they may change."""
 
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, bindparam, or_, select
+from sqlalchemy import ColumnElement, ScalarSelect, and_, bindparam, or_, select
 from sqlalchemy.orm import Mapped
 from sqlmodel import col
 
 from nahbei.accounts.models import User
+from nahbei.core.columns import UUID_TYPE
 from nahbei.logbook.models import EntryVisibility, LogEntry
 from nahbei.profiles.models import CareProfile, CircleRole
 
-_READER_ID = bindparam("reader_id", type_=col(User.id).type)
-_PROFILE_ID = bindparam("profile_id", type_=col(CareProfile.id).type)
+UserId = UUID | ColumnElement[UUID] | Mapped[UUID]
 
 
-def _has_health_consent(user_id: ColumnElement[UUID] | Mapped[UUID]) -> ColumnElement[bool]:
-    consent_time = select(col(User.health_consent_at)).where(col(User.id) == user_id)
-    return consent_time.scalar_subquery().is_not(None)
+def _select_user_time(
+    column: Mapped[datetime | None], user_id: UserId
+) -> ScalarSelect[datetime | None]:
+    # A subquery, because with a join the database may start at `user` and miss the entry index.
+    return select(column).where(col(User.id) == user_id).correlate(LogEntry).scalar_subquery()
 
 
-_OWNER_ID = select(col(CareProfile.owner_id)).where(col(CareProfile.id) == _PROFILE_ID)
-_AUTHOR_DELETION_TIME = select(col(User.deletion_requested_at)).where(
-    col(User.id) == LogEntry.author_id
-)
+def build_readable_condition(*, reader_id: UserId, owner_id: UserId) -> ColumnElement[bool]:
+    """Match the entries that `reader_id` may read as a member of a circle of `owner_id`."""
+    author_id = col(LogEntry.author_id)
+    consents = (
+        _select_user_time(col(User.health_consent_at), user_id).is_not(None)
+        for user_id in (reader_id, owner_id, author_id)
+    )
+    return and_(
+        or_(col(LogEntry.visibility) == EntryVisibility.CIRCLE, author_id == reader_id),
+        _select_user_time(col(User.deletion_requested_at), author_id).is_(None),
+        or_(col(LogEntry.health_kind).is_(None), and_(*consents)),
+    )
 
-# The one statement of who reads an entry. It takes the parameters `reader_id` and `profile_id`;
-# the caller checks that the reader is a member. Subqueries keep the entry index in the lead.
+
+_PROFILE_ID = bindparam("profile_id", type_=UUID_TYPE)
+
+# The readable entries of one profile. It takes the parameters `reader_id` and `profile_id`, and
+# the caller checks that the reader is a member.
 IS_READABLE = and_(
     col(LogEntry.profile_id) == _PROFILE_ID,
-    or_(col(LogEntry.visibility) == EntryVisibility.CIRCLE, col(LogEntry.author_id) == _READER_ID),
-    _AUTHOR_DELETION_TIME.scalar_subquery().is_(None),
-    or_(
-        col(LogEntry.health_kind).is_(None),
-        and_(
-            _has_health_consent(_READER_ID),
-            _has_health_consent(_OWNER_ID.scalar_subquery()),
-            _has_health_consent(col(LogEntry.author_id)),
-        ),
+    build_readable_condition(
+        reader_id=bindparam("reader_id", type_=UUID_TYPE),
+        owner_id=select(col(CareProfile.owner_id))
+        .where(col(CareProfile.id) == _PROFILE_ID)
+        .scalar_subquery(),
     ),
 )
 

@@ -1,3 +1,4 @@
 from nahbei.core.feature import Feature
+from nahbei.logbook.router import router
 
-feature = Feature()
+feature = Feature(routers=[router])

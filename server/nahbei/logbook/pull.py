@@ -1,5 +1,6 @@
 """Reads the changes that a phone lacks. The statements are built once: this is the busiest read."""
 
+from typing import cast
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
@@ -25,7 +26,7 @@ _SELECT_CHANGES = (
     .limit(PAGE_SIZE)
 )
 _SELECT_LATEST_CURSORS = (
-    select_readable_profiles(bindparam("reader_id"))
+    select_readable_profiles(cast("UUID", bindparam("reader_id")))
     .with_only_columns(
         col(CareProfile.id), col(CareProfile.access_version), col(CareProfile.sync_counter)
     )

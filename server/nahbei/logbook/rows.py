@@ -65,12 +65,13 @@ def insert_entry(
     session: Session, *, profile: CareProfile, revision: Revision, **column_values: object
 ) -> LogEntry:
     """Insert an entry whose author is the writer of `revision`."""
-    entry = LogEntry(
-        **(revision.get_column_values() | column_values),
-        profile_id=profile.id,
-        author_id=revision.updated_by_id,
-        created_sequence=profile.sync_counter + 1,
-    )
+    column_values |= {
+        "profile_id": profile.id,
+        "author_id": revision.updated_by_id,
+        "created_sequence": profile.sync_counter + 1,
+        "sync_sequence": profile.sync_counter + 1,
+    }
+    entry = LogEntry.model_validate(revision.get_column_values() | column_values)
     record_entry_write(session, profile=profile, entry=entry)
     return entry
 

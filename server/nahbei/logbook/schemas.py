@@ -13,6 +13,7 @@ MAX_TEXT_LENGTH = 2000
 Instant = Annotated[
     AwareDatetime, Field(ge=datetime(1900, 1, 1, tzinfo=UTC), lt=datetime(2200, 1, 1, tzinfo=UTC))
 ]
+CalendarDate = Annotated[date, Field(ge=date(1900, 1, 1), lt=date(2200, 1, 1))]
 
 REQUIRED_FIELDS = {
     EntryType.VISIT: {"visitor"},
@@ -114,8 +115,8 @@ class LogbookPage(ApiModel):
 
 
 class DiaryRequest(ApiModel):
-    start_date: date
-    end_date: date
+    start_date: CalendarDate
+    end_date: CalendarDate
     # Only ever the requesting user's own private entries.
     includes_private_entries: bool = False
     is_evidence_only: bool = False

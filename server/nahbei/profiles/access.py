@@ -4,7 +4,6 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BindParameter
 from sqlmodel import Session, col, select
 from sqlmodel.sql.expression import Select
 
@@ -25,9 +24,7 @@ class ProfileAccess:
     owner_has_health_consent: bool
 
 
-def select_readable_profiles(
-    user_id: UUID | BindParameter[UUID],
-) -> Select[CareProfile, CircleRole, datetime | None]:
+def select_readable_profiles(user_id: UUID) -> Select[CareProfile, CircleRole, datetime | None]:
     """Select each profile that `user_id` may see, their role and the owner's consent time."""
     return (
         select(CareProfile, col(CircleMember.role), col(User.health_consent_at))

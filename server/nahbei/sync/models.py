@@ -12,4 +12,4 @@ class MutationReceipt(TableModel, table=True):
     user_id: UUID = create_foreign_key_field("user.id", primary_key=True)
     mutation_id: UUID = Field(sa_type=UUID_TYPE, primary_key=True)
     # NULL for an applied mutation.
-    error_code: str | None = Field(max_length=80)
+    error_code: str | None = Field(default=None, max_length=80)
