@@ -2,9 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/hooks/useFormat';
 import { formatTypedValue } from '@/lib/letters/inputs';
-import type { LetterValue } from '@/lib/letters/values';
+import { getItems, type LetterValue } from '@/lib/letters/values';
 import { getPersonOptions, type Profile } from '@/lib/profiles/profile';
-import type { LetterItemField, LetterStep, LocalizedText } from '@/services/api/generated/types.gen';
+import type {
+  LetterField,
+  LetterItemField,
+  LetterStep,
+  LocalizedText,
+} from '@/services/api/generated/types.gen';
 
 export interface LetterTexts {
   /** Picks the language and fills `{name}`. */
@@ -23,11 +28,17 @@ export function useLetterTexts(profile: Profile): LetterTexts {
   const { name, context } = getPersonOptions(profile);
   const getText = (text: LocalizedText) => localize(text).split('{name}').join(name);
 
-  function summarizeAnswer(field: LetterItemField, value: LetterValue): string {
+  function summarizeAnswer(field: LetterField | LetterItemField, value: LetterValue): string {
     if (value === null || field.kind === 'reference') return '';
     if (typeof value === 'boolean') return `${getText(field.label)} ${t(value ? 'common.yes' : 'common.no')}`;
-    if (field.kind === 'list')
-      return Array.isArray(value) && value.length > 0 ? `${value.length} × ${getText(field.label)}` : '';
+    if ('fields' in field && field.kind === 'list') {
+      // An item is named by its first visible field, such as the caregiver or the provider.
+      const nameField = field.fields.find(({ kind }) => kind !== 'reference');
+      if (!nameField) return '';
+      return getItems(value)
+        .map((item) => summarizeAnswer(nameField, item[nameField.name] ?? null))
+        .join(', ');
+    }
     if (field.options.length > 0) {
       const selectedOptions = field.options.filter((option) => [value].flat().includes(option.value));
       return selectedOptions.map(({ label }) => getText(label)).join(', ');

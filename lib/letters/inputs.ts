@@ -1,5 +1,6 @@
 /** Converts canonical values to what a form shows. `parseStep` converts back. */
 import { formatDateInput, formatEuro, formatNumber } from '@/lib/format/formatters';
+import { formatPhoneNumber } from '@/lib/format/phoneNumber';
 import type { LetterField, LetterItemField } from '@/services/api/generated/types.gen';
 
 import { getItems, type LetterItem, type LetterValue, type LetterValues } from './values';
@@ -41,7 +42,7 @@ export function formatTypedValue({ kind }: LetterItemField, value: LetterValue):
     case 'iban':
       return String(value).replace(/.{4}(?!$)/g, '$& ');
     case 'phone':
-      return String(value).replace(/^\+49/, '0');
+      return formatPhoneNumber(String(value));
     default:
       return String(value);
   }
