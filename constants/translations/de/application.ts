@@ -1,30 +1,10 @@
 import { deadlines } from './applicationDeadlines';
+import { errors } from './applicationErrors';
 import { form } from './applicationForm';
 import { nextSteps } from './applicationNextSteps';
 import { reminders } from './applicationReminders';
 
 export const application = {
-  errors: {
-    date_before_application: 'Dieser Tag liegt vor dem Antrag. Bitte prüfen Sie beide Daten.',
-    date_before_receipt: 'Dieser Tag liegt vor dem Eingang des Antrags. Bitte prüfen Sie beide Daten.',
-    date_before_notice: 'Dieser Tag liegt vor dem Bescheid. Bitte prüfen Sie beide Daten.',
-    date_before_level_start: 'Dieser Tag liegt vor dem Beginn des Pflegegrads. Bitte prüfen Sie beide Daten.',
-    date_before_objection: 'Dieser Tag liegt vor dem Widerspruch. Bitte prüfen Sie beide Daten.',
-    date_after_receipt: 'Dieser Tag liegt nach dem Eingang des Antrags. Bitte prüfen Sie beide Daten.',
-    date_after_visit: 'Dieser Tag liegt nach der Begutachtung. Bitte prüfen Sie beide Daten.',
-    date_after_notice: 'Dieser Tag liegt nach dem Bescheid. Bitte prüfen Sie beide Daten.',
-    date_after_notice_receipt:
-      'Dieser Tag liegt nach der Ankunft des Bescheids. Bitte prüfen Sie beide Daten.',
-    date_after_level_end: 'Dieser Tag liegt nach dem Ende des Pflegegrads. Bitte prüfen Sie beide Daten.',
-    date_after_objection: 'Dieser Tag liegt nach dem Widerspruch. Bitte prüfen Sie beide Daten.',
-    date_after_objection_reasons: 'Dieser Tag liegt nach der Begründung. Bitte prüfen Sie beide Daten.',
-    date_after_answer: 'Dieser Tag liegt nach der Antwort der Kasse. Bitte prüfen Sie beide Daten.',
-    date_before_deadline_rules:
-      'Für so lange zurückliegende Daten rechnen wir keine Fristen. Stimmt das Jahr?',
-    date_too_far_ahead: 'Dieser Tag liegt zu weit in der Zukunft. Stimmt das Jahr?',
-    invalid_total_points: 'Bitte geben Sie eine Zahl von 0 bis 100 an, etwa 41,25.',
-    application_limit_reached: 'Mehr Anträge passen nicht in ein Profil. Bitte löschen Sie einen alten.',
-  },
   remainingDays_one: 'Noch 1 Tag',
   remainingDays_other: 'Noch {{count}} Tage',
   lastDay: 'Nur noch heute',
@@ -296,6 +276,7 @@ export const application = {
     cancel: 'Profil nicht ändern',
   },
   deadlines,
+  errors,
   form,
   nextSteps,
   reminders,
