@@ -4,6 +4,7 @@ import { useWording } from '@/hooks/application/useWording';
 import { useEstimateStatus } from '@/hooks/assessment/useEstimateStatus';
 import { useHasReportComparison } from '@/hooks/assessment/useHasReportComparison';
 import { useBenefitNextSteps } from '@/hooks/benefits/useBenefitNextSteps';
+import { useBookingNextSteps } from '@/hooks/bookings/useBookingNextSteps';
 import { useToday } from '@/hooks/useToday';
 import { createIdleStep, createUnavailableStep, listCareSteps } from '@/lib/home/careSteps';
 import { chooseNextStep, type NextStep } from '@/lib/home/nextStep';
@@ -22,7 +23,7 @@ export function useNextStep(profile: Profile): NextStep | undefined {
     hasReportComparison: useHasReportComparison(profile.id, timeline?.applications[0]?.id),
     getUnsentLetter: useUnsentLetters(profile.id),
   };
-  const otherSteps = useBenefitNextSteps(profile);
+  const otherSteps = [...useBenefitNextSteps(profile), ...useBookingNextSteps(profile.id)];
 
   if (!timeline) return isError ? createUnavailableStep(t) : undefined;
   return chooseNextStep([...listCareSteps({ ...facts, timeline }), ...otherSteps]) ?? createIdleStep(t);

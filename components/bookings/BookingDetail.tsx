@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { CATEGORY_BADGES } from '@/components/providers/categoryBadges';
+import { Button } from '@/components/ui/Button';
+import { List } from '@/components/ui/List';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { RoundButton } from '@/components/ui/RoundButton';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { useExternalLinks } from '@/hooks/useExternalLinks';
+import { useOpenTarget } from '@/hooks/useOpenTarget';
+import { type Booking, getBookingStatus, isContactVisible, isOpen } from '@/lib/bookings/booking';
+import { formatPhoneNumber } from '@/lib/format/phoneNumber';
+
+import { BookingCosts } from './BookingCosts';
+import { CancelAction, WithdrawAction } from './BookingEndActions';
+import { BookingHero } from './BookingHero';
+import { BookingTimeline } from './BookingTimeline';
+import { SharedDetails } from './SharedDetails';
+
+export function BookingDetail({ booking }: { booking: Booking }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { callPhoneNumber } = useExternalLinks();
+  const { id: bookingId, profileId, providerId } = booking;
+  const sharing = isContactVisible(booking, new Date()) ? 'visible' : 'hidden';
+
+  const isPayable = getBookingStatus(booking) === 'awaiting_payment';
+  const footer = isPayable ? (
+    <Button
+      label={t('bookings.payment.open')}
+      trailingIcon="arrow-right"
+      onPress={() => navigation.navigate('BookingPayment', { bookingId })}
+    />
+  ) : isOpen(booking) ? undefined : (
+    <FollowUpActions booking={booking} />
+  );
+
+  return (
+    <Screen title={t('bookings.detail.numberedTitle', { number: booking.number })} isRefreshable footer={footer}>
+      <BookingHero booking={booking} />
+      {booking.providerMessage !== null && (
+        <Notice
+          icon="message-text-outline"
+          title={t('bookings.detail.providerMessage')}
+          text={booking.providerMessage}
+        />
+      )}
+      {isPayable && booking.paymentStatus === 'failed' && <Notice text={t('bookings.detail.chargeFailed')} />}
+      {booking.withdrawnAt !== null && booking.paymentStatus === 'paid' && (
+        <Notice text={t('bookings.withdrawal.inProgress')} />
+      )}
+      <List>
+        <ListRow
+          title={booking.providerName}
+          subtitle={formatPhoneNumber(booking.providerPhone)}
+          {...CATEGORY_BADGES[booking.category]}
+          onPress={() => navigation.navigate('Provider', { providerId, profileId })}
+          action={
+            <RoundButton
+              icon="phone"
+              label={t('bookings.detail.call')}
+              color="primary"
+              onPress={() => callPhoneNumber(booking.providerPhone)}
+            />
+          }
+        />
+        <BookingCosts booking={booking} />
+      </List>
+      <Section title={t('bookings.detail.timeline')} gap="md">
+        <BookingTimeline booking={booking} />
+      </Section>
+      <CancelAction booking={booking} />
+      <WithdrawAction booking={booking} />
+      <Section
+        title={t(`bookings.shared.${sharing}.title`)}
+        description={t(`bookings.shared.${sharing}.text`)}
+        gap="md"
+      >
+        <SharedDetails details={booking} />
+      </Section>
+    </Screen>
+  );
+}
+
+function FollowUpActions({ booking: { profileId, providerId, offerId, category, state } }: { booking: Booking }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openTarget = useOpenTarget();
+  return (
+    <>
+      <Button
+        label={t('bookings.detail.bookAgain')}
+        onPress={() => navigation.navigate('BookingForm', { profileId, providerId, offerId })}
+      />
+      {state === 'declined' && (
+        <Button
+          label={t('bookings.detail.findOthers')}
+          variant="text"
+          onPress={() => openTarget({ screen: 'Main', params: { screen: 'Providers', params: { category } } })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { useProfiles } from '@/hooks/profiles/useProfiles';
+import { getMainSlot } from '@/lib/bookings/booking';
+import { getBerlinDate } from '@/lib/dates/berlin';
+import type { Reminder } from '@/lib/reminders/types';
+
+import { useOpenBookings } from './useBookings';
+
+/** Three days ahead, the booking can still be cancelled. */
+const APPOINTMENT_LEAD_DAYS = [3, 1];
+
+export function useBookingReminders(): Reminder[] {
+  const profiles = useProfiles().data ?? [];
+  return (useOpenBookings().data ?? [])
+    .filter(({ confirmedSlot }) => confirmedSlot !== null)
+    .filter(({ profileId }) => profiles.some(({ id, archived }) => id === profileId && !archived))
+    .map((booking) => ({
+      id: `booking/${booking.id}`,
+      kind: 'appointment',
+      dueOn: getBerlinDate(getMainSlot(booking)),
+      leadDays: APPOINTMENT_LEAD_DAYS,
+      profileId: booking.profileId,
+      target: { screen: 'Booking', params: { bookingId: booking.id } },
+    }));
+}
