@@ -39,7 +39,11 @@ export function BookingDetail({ booking }: { booking: Booking }) {
   );
 
   return (
-    <Screen title={t('bookings.detail.numberedTitle', { number: booking.number })} isRefreshable footer={footer}>
+    <Screen
+      title={t('bookings.detail.numberedTitle', { number: booking.number })}
+      isRefreshable
+      footer={footer}
+    >
       <BookingHero booking={booking} />
       {booking.providerMessage !== null && (
         <Notice
@@ -85,7 +89,11 @@ export function BookingDetail({ booking }: { booking: Booking }) {
   );
 }
 
-function FollowUpActions({ booking: { profileId, providerId, offerId, category, state } }: { booking: Booking }) {
+function FollowUpActions({
+  booking: { profileId, providerId, offerId, category, state },
+}: {
+  booking: Booking;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openTarget = useOpenTarget();
@@ -99,7 +107,9 @@ function FollowUpActions({ booking: { profileId, providerId, offerId, category, 
         <Button
           label={t('bookings.detail.findOthers')}
           variant="text"
-          onPress={() => openTarget({ screen: 'Main', params: { screen: 'Providers', params: { category } } })}
+          onPress={() =>
+            openTarget({ screen: 'Main', params: { screen: 'Providers', params: { category } } })
+          }
         />
       )}
     </>

@@ -21,7 +21,9 @@ export function CancelAction({ booking }: { booking: Booking }) {
       <Text variant="secondary" color="onSurfaceVariant">
         {deadline === null
           ? t('bookings.cancellation.anyTime')
-          : t(`bookings.cancellation.${isAllowed ? 'until' : 'closed'}`, { deadline: formatInstant(deadline) })}
+          : t(`bookings.cancellation.${isAllowed ? 'until' : 'closed'}`, {
+              deadline: formatInstant(deadline),
+            })}
       </Text>
       <Button
         label={t('bookings.cancellation.action')}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -6,7 +7,6 @@ import { TimelineItem } from '@/components/ui/TimelineItem';
 import { useBookingTexts } from '@/hooks/bookings/useBookingTexts';
 import type { Booking } from '@/lib/bookings/booking';
 import { listTimelineSteps, type TimelineStepKind } from '@/lib/bookings/timeline';
-import { View } from 'react-native';
 
 const STEP_ICONS: Record<TimelineStepKind, IconName> = {
   requested: 'send-outline',

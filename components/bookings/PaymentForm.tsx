@@ -31,7 +31,8 @@ export function PaymentForm({ booking }: { booking: Booking }) {
   const listedCents = booking.unitPriceCents * booking.quantity;
 
   // The payment is pending during the call too; the form stays until the call has answered.
-  if (booking.paymentStatus === 'pending' && !form.isSubmitting) return <BookingConfirmation booking={booking} />;
+  if (booking.paymentStatus === 'pending' && !form.isSubmitting)
+    return <BookingConfirmation booking={booking} />;
   return (
     <Screen
       title={t('bookings.payment.title')}
@@ -58,6 +59,9 @@ export function PaymentForm({ booking }: { booking: Booking }) {
       {listedCents !== booking.amountCents && (
         <Notice text={t('bookings.payment.priceChanged', { amount: formatEuro(listedCents) })} />
       )}
+      {booking.paymentStatus === 'failed' && !form.formState.errors.paymentMethodToken && (
+        <Notice text={t('bookings.detail.chargeFailed')} />
+      )}
       <QueryBoundary query={methodsQuery} skeleton={<Skeleton cardHeights={[56, 56]} rowCount={0} />}>
         {({ items, setupUrl }) => (
           <>
@@ -69,7 +73,11 @@ export function PaymentForm({ booking }: { booking: Booking }) {
               choices={items.map(({ token, label }) => ({ value: token, label }))}
             />
             {setupUrl !== null && (
-              <LinkButton icon="plus" label={t('bookings.payment.addMethod')} onPress={() => openUrl(setupUrl)} />
+              <LinkButton
+                icon="plus"
+                label={t('bookings.payment.addMethod')}
+                onPress={() => openUrl(setupUrl)}
+              />
             )}
           </>
         )}

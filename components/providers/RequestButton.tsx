@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
+import { useIsPaymentConfigured } from '@/hooks/bookings/useIsPaymentConfigured';
 import { useExternalLinks } from '@/hooks/useExternalLinks';
 import { formatPhoneNumber } from '@/lib/format/phoneNumber';
 import { getCapabilities, type Profile } from '@/lib/profiles/profile';
@@ -19,9 +20,10 @@ export function RequestButton({ profile, provider, offer, variant = 'tonal' }: P
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { callPhoneNumber } = useExternalLinks();
+  const isPaymentConfigured = useIsPaymentConfigured();
 
   if (!getCapabilities(profile).canManage) return null;
-  if (offer.billingMode === 'in_app') {
+  if (offer.billingMode === 'in_app' && !isPaymentConfigured) {
     return (
       <Button
         icon="phone"

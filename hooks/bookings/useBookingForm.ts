@@ -78,7 +78,8 @@ function useDefaultContact(): Pick<BookingFormValues, 'contactName' | 'contactPh
 
 export function useBookingForm({ profile, providerId, offers, offerId, onSent }: BookingFormOptions) {
   const profiles = (useProfiles().data ?? []).filter(
-    (candidate) => getCapabilities(candidate).canManage && (!candidate.archived || candidate.id === profile.id),
+    (candidate) =>
+      getCapabilities(candidate).canManage && (!candidate.archived || candidate.id === profile.id),
   );
   const draftKey = `booking/${profile.id}/${offerId ?? providerId}`;
   const sendRequest = useSendRequest(draftKey);

@@ -1,7 +1,7 @@
 import { useWording } from '@/hooks/application/useWording';
+import { useToday } from '@/hooks/useToday';
 import { getBookingStatus, getMainSlot } from '@/lib/bookings/booking';
 import { countDaysBetween, getBerlinDate } from '@/lib/dates/berlin';
-import { useToday } from '@/hooks/useToday';
 import type { NextStep } from '@/lib/home/nextStep';
 
 import { useOpenBookings } from './useBookings';

@@ -39,7 +39,10 @@ export function isCancellable(booking: Booking, now: Date): boolean {
   return booking.state === 'confirmed' ? !hasCancellationDeadlinePassed(booking, now) : isOpen(booking);
 }
 
-export function isWithdrawable({ paymentStatus, withdrawnAt, withdrawableUntil }: Booking, now: Date): boolean {
+export function isWithdrawable(
+  { paymentStatus, withdrawnAt, withdrawableUntil }: Booking,
+  now: Date,
+): boolean {
   return (
     paymentStatus === 'paid' &&
     withdrawnAt === null &&

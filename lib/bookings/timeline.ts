@@ -1,14 +1,7 @@
 import type { Booking } from './booking';
 
 export type TimelineStepKind =
-  | 'requested'
-  | 'accepted'
-  | 'paid'
-  | 'withdrawn'
-  | 'declined'
-  | 'cancelled'
-  | 'refunded'
-  | 'appointment';
+  'requested' | 'accepted' | 'paid' | 'withdrawn' | 'declined' | 'cancelled' | 'refunded' | 'appointment';
 
 export interface TimelineStep {
   kind: TimelineStepKind;

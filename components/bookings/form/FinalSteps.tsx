@@ -19,7 +19,10 @@ export function ReviewStep({ request, offer, postcode }: Props & { postcode: str
   const { t } = useTranslation();
   return (
     <>
-      <Heading title={t('bookings.shared.visible.title')} description={t('bookings.form.review.description')} />
+      <Heading
+        title={t('bookings.shared.visible.title')}
+        description={t('bookings.form.review.description')}
+      />
       <SharedDetails details={{ ...request, offerTitle: offer.title, unit: offer.unit, postcode }} />
       <Note icon="shield-lock-outline" text={t('bookings.shared.visible.text')} />
       {offer.billingMode === 'care_fund' && (

@@ -42,7 +42,11 @@ export function OfferStep({ form: { control }, providerName, offers, offer, prof
         control={control}
         name="offerId"
         label={t('bookings.shared.offer')}
-        choices={offers.map((item) => ({ value: item.id, label: item.title, description: getPriceText(item) }))}
+        choices={offers.map((item) => ({
+          value: item.id,
+          label: item.title,
+          description: getPriceText(item),
+        }))}
       />
       {offer && hasQuantity(offer) && (
         <Stepper
@@ -55,7 +59,11 @@ export function OfferStep({ form: { control }, providerName, offers, offer, prof
       )}
       {offer && offer.priceCents !== null && (
         <Card>
-          <OwnShareEstimate profile={profile} offer={offer} quantity={hasQuantity(offer) ? quantity.value : 1} />
+          <OwnShareEstimate
+            profile={profile}
+            offer={offer}
+            quantity={hasQuantity(offer) ? quantity.value : 1}
+          />
         </Card>
       )}
     </>

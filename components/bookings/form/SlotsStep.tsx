@@ -57,7 +57,12 @@ function SlotFields({ form, index, onRemove }: { form: BookingForm; index: numbe
           {date && <Text color="onSurfaceVariant"> · {formatDate(date, 'weekday')}</Text>}
         </Text>
         {onRemove && (
-          <RoundButton icon="close" label={t('bookings.form.slots.remove', { label })} isPlain onPress={onRemove} />
+          <RoundButton
+            icon="close"
+            label={t('bookings.form.slots.remove', { label })}
+            isPlain
+            onPress={onRemove}
+          />
         )}
       </Row>
       <DateField

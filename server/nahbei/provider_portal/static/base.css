@@ -22,14 +22,63 @@
   --neutral-container: light-dark(#eee8dd, #34372f);
 }
 
-* { box-sizing: border-box; margin: 0; }
-body { max-width: 41rem; margin: 0 auto; padding: 1rem 20px 2rem; background: var(--background); color: var(--on-surface); font: 1rem/1.4 Figtree, system-ui, sans-serif; overflow-wrap: anywhere; }
-h1 { font-size: 1.75rem; line-height: 1.2; letter-spacing: -0.015em; hyphens: auto; }
-h2 { font-size: 1.25rem; line-height: 1.3; }
-a { color: var(--primary); font-weight: 600; }
-:focus-visible { outline: 3px solid var(--primary); outline-offset: 2px; }
-header, main, main form { display: grid; gap: 1rem; }
-main { margin: 1.25rem 0 2rem; gap: 1.25rem; }
-section, fieldset, .field { display: grid; gap: 0.5rem; }
-footer { padding-top: 1rem; border-top: 1px solid var(--divider); }
-footer, .secondary, dt { color: var(--on-surface-variant); font-size: 0.875rem; }
+* {
+  box-sizing: border-box;
+  margin: 0;
+}
+body {
+  max-width: 41rem;
+  margin: 0 auto;
+  padding: 1rem 20px 2rem;
+  background: var(--background);
+  color: var(--on-surface);
+  font:
+    1rem/1.4 Figtree,
+    system-ui,
+    sans-serif;
+  overflow-wrap: anywhere;
+}
+h1 {
+  font-size: 1.75rem;
+  line-height: 1.2;
+  letter-spacing: -0.015em;
+  hyphens: auto;
+}
+h2 {
+  font-size: 1.25rem;
+  line-height: 1.3;
+}
+a {
+  color: var(--primary);
+  font-weight: 600;
+}
+:focus-visible {
+  outline: 3px solid var(--primary);
+  outline-offset: 2px;
+}
+header,
+main,
+main form {
+  display: grid;
+  gap: 1rem;
+}
+main {
+  margin: 1.25rem 0 2rem;
+  gap: 1.25rem;
+}
+section,
+fieldset,
+.field {
+  display: grid;
+  gap: 0.5rem;
+}
+footer {
+  padding-top: 1rem;
+  border-top: 1px solid var(--divider);
+}
+footer,
+.secondary,
+dt {
+  color: var(--on-surface-variant);
+  font-size: 0.875rem;
+}

@@ -1,0 +1,43 @@
+import type { Booking } from '@/lib/bookings/booking';
+
+/** A request for two hours that are paid in the app. */
+export function createBooking(overrides: Partial<Booking> = {}): Booking {
+  return {
+    id: '00000000-0000-4000-8000-0000000000b1',
+    number: '00000000',
+    profileId: '00000000-0000-4000-8000-000000000002',
+    providerId: '00000000-0000-4000-8000-0000000000b2',
+    providerName: 'Nachbarschaftsdienst',
+    providerPhone: '+491713920001',
+    offerId: '00000000-0000-4000-8000-0000000000b3',
+    offerTitle: 'Hilfe im Haushalt',
+    category: 'household_help',
+    billingMode: 'in_app',
+    unit: 'hour',
+    unitPriceCents: 3400,
+    quantity: 2,
+    amountCents: 6800,
+    slots: ['2027-01-18T09:00:00Z'],
+    confirmedSlot: null,
+    contactName: 'Anna Berger',
+    contactPhone: '+491713920099',
+    postcode: '04109',
+    note: '',
+    contactHiddenAt: null,
+    state: 'requested',
+    lastEvent: null,
+    providerMessage: null,
+    cancellableUntil: null,
+    paymentStatus: null,
+    paymentRef: null,
+    paidAt: null,
+    refundedAt: null,
+    withdrawableUntil: null,
+    withdrawnAt: null,
+    acceptedAt: null,
+    closedAt: null,
+    createdAt: '2027-01-10T09:00:00Z',
+    updatedAt: '2027-01-10T09:00:00Z',
+    ...overrides,
+  };
+}

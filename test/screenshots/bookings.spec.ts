@@ -1,0 +1,116 @@
+import type { Page } from '@playwright/test';
+
+import {
+  confirmRequest,
+  createBooking,
+  createOwner,
+  declineRequest,
+  fillSlot,
+  openBookingForm,
+  openBookingFromHome,
+  openProviderPage,
+  payBooking,
+  payWithCard,
+  signInProvider,
+} from '../e2e/support/bookings';
+import { expect, test } from '../e2e/support/fixtures';
+import { pressButton } from '../e2e/support/letters';
+import { openProvidersTab } from '../e2e/support/providers';
+import { signIn } from '../e2e/support/signIn';
+import { captureScreen } from './support/captureScreen';
+
+async function captureWithText(page: Page, text: string, name: string): Promise<void> {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, name);
+}
+
+test('the booking form', async ({ page, api }) => {
+  await signIn(page, (await createOwner(api)).account);
+  await openProvidersTab(page);
+  await pressButton(page, 'Buchungen');
+  await captureWithText(page, 'Keine aktuelle Buchung', 'list-empty');
+  await pressButton(page, 'Anbieter finden');
+  await openBookingForm(page);
+  await pressButton(page, 'Wie viele Stunden?: mehr');
+  await captureWithText(page, 'Was möchten Sie anfragen?', 'form-1-offer');
+  await pressButton(page, 'Weiter');
+  await fillSlot(page, 1, '18.01.2027', '10:00');
+  await pressButton(page, 'Ausweichtermin angeben');
+  await fillSlot(page, 2, '08.01.2027', '14:30');
+  await pressButton(page, 'Weiter');
+  await captureWithText(page, 'in der Vergangenheit', 'form-2-slots');
+  await fillSlot(page, 2, '21.01.2027', '14:30');
+  await pressButton(page, 'Weiter');
+  await page.getByLabel('Ihr Name').fill('Anna Berger');
+  await page.getByLabel('Telefonnummer').fill('0171 3920099');
+  await page.getByLabel('Notiz').fill('Zweiter Stock, bitte zweimal klingeln.');
+  await captureScreen(page, 'form-3-contact');
+  await pressButton(page, 'Weiter');
+  await captureWithText(page, 'Das sieht der Anbieter', 'form-4-review');
+  await pressButton(page, 'Weiter');
+  await captureWithText(page, 'Jetzt zahlen Sie noch nichts', 'form-5-payment');
+  await pressButton(page, 'Anfrage senden');
+  await captureWithText(page, 'Ihre Anfrage ist unterwegs', 'form-6-confirmation');
+});
+
+test('the list and a booking that awaits payment', async ({ page, api }) => {
+  await signIn(page, await api.getDemoAccount());
+  await pressButton(page, 'Alle Buchungen');
+  await captureWithText(page, 'Für Sie reserviert', 'list');
+  await page.getByRole('button', { name: /Zahlung offen/ }).click();
+  await captureWithText(page, 'Verlauf', 'detail-awaiting-payment');
+});
+
+test('payment', async ({ page, api, servers }) => {
+  const owner = await createOwner(api);
+  await openProviderPage(page, api, servers.apiUrl, await createBooking(api, owner));
+  await confirmRequest(page);
+  await signIn(page, owner.account);
+  await pressButton(page, 'Zur Bezahlung');
+  await payWithCard(page, 'wird abgelehnt');
+  await captureWithText(page, 'Die Zahlung wurde abgelehnt', 'payment-declined');
+  await payWithCard(page, 'antwortet zu spät');
+  await captureWithText(page, 'Wir prüfen Ihre Zahlung', 'payment-pending');
+});
+
+test('an imminent and a declined booking', async ({ page, api, servers }) => {
+  const owner = await createOwner(api);
+  await openProviderPage(page, api, servers.apiUrl, await createBooking(api, owner));
+  await declineRequest(page, 'Im Januar sind wir leider ausgebucht. Ab Februar haben wir wieder Zeit.');
+  const booking = await createBooking(api, owner, { slots: ['2027-01-11T09:00:00Z'] });
+  await openProviderPage(page, api, servers.apiUrl, booking);
+  await confirmRequest(page);
+  await payBooking(api, owner.account, booking);
+
+  await signIn(page, owner.account);
+  await openBookingFromHome(page);
+  await captureWithText(page, 'Stornieren geht nur', 'detail-imminent');
+  await pressButton(page, 'Vertrag widerrufen');
+  await captureWithText(page, 'Widerruf bestätigen', 'withdrawal');
+  await pressButton(page, 'Widerruf bestätigen');
+  await expect(page.getByText('Ihr Widerruf liegt uns vor')).toBeVisible();
+  await page.reload();
+  await pressButton(page, 'Alle Buchungen');
+  await page.getByRole('tab', { name: 'Vergangen' }).click();
+  await page.getByRole('button', { name: /Abgelehnt/ }).click();
+  await captureWithText(page, 'Der Anbieter schreibt', 'detail-declined');
+});
+
+test("the provider's pages", async ({ page, api, servers }) => {
+  const capturePage = (name: string) => captureScreen(page, `provider-${name}`, { isWebPage: true });
+  await page.goto(`${servers.apiUrl}/provider`);
+  await capturePage('1-sign-in');
+  await signInProvider(page, api);
+  await capturePage('2-inbox');
+  await page.getByRole('link', { name: /Fensterputz/ }).click();
+  await page.getByRole('radio').first().check();
+  await page.getByLabel('Gesamtpreis in Euro').fill('hundert');
+  await pressButton(page, 'Termin bestätigen');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capturePage('3-request');
+  await page.getByRole('link', { name: 'Freie Plätze' }).click();
+  await page.getByRole('radio', { name: 'ab einem späteren Tag' }).check();
+  await capturePage('4-availability');
+  await page.goto(`${servers.apiUrl}/provider/password/expired`);
+  await capturePage('5-expired-link');
+});
