@@ -1,5 +1,5 @@
 import type { AppFeature } from '@/app/navigation/types';
-import { useBookingUpdates } from '@/hooks/bookings/useBookings';
+import { useBookingUpdates, useClosedBookings } from '@/hooks/bookings/useBookings';
 import { usePaymentConfiguration } from '@/hooks/bookings/useIsPaymentConfigured';
 
 import { BookingConfirmationScreen } from './BookingConfirmationScreen';
@@ -16,8 +16,10 @@ export type BookingsParamList = {
   Booking: { bookingId: string };
 };
 
+/** Keeps the lists current and available offline. The reminders load the open bookings. */
 function BookingsBackground() {
   useBookingUpdates();
+  useClosedBookings();
   usePaymentConfiguration();
   return null;
 }

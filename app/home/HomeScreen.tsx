@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { TabProps } from '@/app/navigation/types';
 import { VerificationNotice } from '@/components/account/VerificationNotice';
+import { PendingBookingsSection } from '@/components/bookings/PendingBookingsSection';
 import { RecommendedArticleSection } from '@/components/guidance/RecommendedArticleSection';
 import { HomeHero } from '@/components/home/HomeHero';
 import { HomeTiles } from '@/components/home/HomeTiles';
@@ -36,6 +37,7 @@ export function HomeScreen({ profile }: TabProps) {
       <HomeHero profile={profile} />
       {getCapabilities(profile).canManage && <HomeTiles profile={profile} />}
       <VerificationNotice />
+      <PendingBookingsSection profile={profile} />
       <RecommendedArticleSection profile={profile} />
     </TabScreen>
   );

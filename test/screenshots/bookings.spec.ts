@@ -31,7 +31,7 @@ test('the booking form', async ({ page, api }) => {
   await captureWithText(page, 'Keine aktuelle Buchung', 'list-empty');
   await pressButton(page, 'Anbieter finden');
   await openBookingForm(page);
-  await pressButton(page, 'Wie viele Stunden?: mehr');
+  await pressButton(page, 'Anzahl der Stunden: mehr');
   await captureWithText(page, 'Was möchten Sie anfragen?', 'form-1-offer');
   await pressButton(page, 'Weiter');
   await fillSlot(page, 1, '18.01.2027', '10:00');

@@ -69,8 +69,8 @@ export const bookings = {
     offer: {
       title: 'Was möchten Sie anfragen?',
       profile: 'Für wen?',
-      hourCount: 'Wie viele Stunden?',
-      dayCount: 'Wie viele Tage?',
+      hourCount: 'Anzahl der Stunden',
+      dayCount: 'Anzahl der Tage',
     },
     slots: {
       title: 'Wann passt es Ihnen?',

@@ -71,8 +71,8 @@ export const bookings: typeof de = {
     offer: {
       title: 'What would you like to request?',
       profile: 'For whom?',
-      hourCount: 'How many hours?',
-      dayCount: 'How many days?',
+      hourCount: 'Number of hours',
+      dayCount: 'Number of days',
     },
     slots: {
       title: 'When suits you?',

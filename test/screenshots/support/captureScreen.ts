@@ -9,6 +9,7 @@ import { getSelectedVariants, resizeViewport } from './variants';
 const MAX_ATTEMPT_COUNT = 6;
 const ATTEMPT_INTERVAL_MS = 120;
 const MAX_FULL_HEIGHT = 4000;
+const APP_ONLY_VARIANTS = ['large-text', 'english'];
 
 /** Repeats the screenshot until two in a row are equal. A spinner never settles, hence the attempt limit. */
 async function takeStableScreenshot(page: Page): Promise<Buffer> {
@@ -34,7 +35,7 @@ function measureScrollOverflow(page: Page): Promise<number> {
         return overflow;
       }
     }
-    return 0;
+    return document.documentElement.scrollHeight - window.innerHeight;
   });
 }
 
@@ -56,12 +57,14 @@ async function saveScreenshots(page: Page, directory: string, name: string): Pro
 /**
  * Saves the open screen as build/screenshots/<variant>/<spec>/<name>.png for each selected variant.
  * A serious accessibility finding fails the test, after its remaining screenshots are taken.
+ * A page that the server renders, `isWebPage`, skips the variants that only the app has.
  */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+export async function captureScreen(page: Page, name: string, { isWebPage = false } = {}): Promise<void> {
   const specName = path.basename(test.info().file, '.spec.ts');
   // A phone has no pointer, so no element may show its hover state.
   await page.mouse.move(0, 0);
   for (const variant of getSelectedVariants()) {
+    if (isWebPage && APP_ONLY_VARIANTS.includes(variant.name)) continue;
     const undoVariant = await variant.apply(page);
     await saveScreenshots(page, path.join(SCREENSHOT_DIRECTORY, variant.name, specName), name);
     expect
