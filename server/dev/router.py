@@ -39,7 +39,8 @@ def create_dev_router(stand_ins: StandIns) -> APIRouter:
     @router.get("/mailbox")
     def show_mailbox(request: Request) -> HTMLResponse:
         values = {"messages": stand_ins.mailbox.messages[::-1]}
-        return templates.TemplateResponse(request, "mailbox.html", values)
+        headers = {"Content-Security-Policy": "default-src 'none'; style-src 'unsafe-inline'"}
+        return templates.TemplateResponse(request, "mailbox.html", values, headers=headers)
 
     @router.get("/mailbox.json")
     def list_mail_messages() -> list[MailMessage]:

@@ -3,18 +3,21 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, true
 from sqlmodel import Session, col, delete, select
 
-from nahbei.accounts.access_tokens import create_access_token
+from nahbei.accounts.access_tokens import AuthenticatedUser, create_access_token
 from nahbei.accounts.models import AuthSession, KnownInstallation, RefreshToken, User
 from nahbei.accounts.push import enqueue_push_unregistration
-from nahbei.accounts.schemas import Device, TokenPair
+from nahbei.accounts.schemas import Device, DevicePublic, TokenPair
 from nahbei.core.adapters import AppContext
+from nahbei.core.errors import NotFoundError
+from nahbei.core.events import publish_event
 from nahbei.core.settings import Settings
 from nahbei.core.tokens import generate_token, hash_token
 
 IDLE_TIMEOUT = timedelta(days=60)
+DEVICE_TOPIC = "device"
 
 
 def start_auth_session(
@@ -59,12 +62,44 @@ def rotate_refresh_token(
     return _issue_tokens(session, user=user, auth_session=auth_session, now=now, settings=settings)
 
 
+def list_devices(session: Session, *, user: AuthenticatedUser) -> list[DevicePublic]:
+    is_current = col(AuthSession.id) == user.auth_session_id
+    auth_sessions = session.exec(
+        select(AuthSession)
+        .where(AuthSession.user_id == user.id)
+        .order_by(is_current.desc(), col(AuthSession.refreshed_at).desc())
+    )
+    return [
+        DevicePublic(
+            id=auth_session.id,
+            device_name=auth_session.device_name,
+            is_current=auth_session.id == user.auth_session_id,
+            signed_in_at=auth_session.created_at,
+            last_used_at=auth_session.refreshed_at,
+        )
+        for auth_session in auth_sessions
+    ]
+
+
 def end_auth_session(session: Session, *, auth_session_id: UUID, now: datetime) -> None:
     _delete_auth_sessions(session, col(AuthSession.id) == auth_session_id, now=now)
 
 
+def end_own_auth_session(
+    session: Session, *, user_id: UUID, auth_session_id: UUID, now: datetime
+) -> None:
+    auth_session = session.get(AuthSession, auth_session_id)
+    if auth_session is None or auth_session.user_id != user_id:
+        raise NotFoundError("device", auth_session_id)
+    _revoke_auth_sessions(session, user_id, col(AuthSession.id) == auth_session_id, now=now)
+
+
+def end_other_auth_sessions(session: Session, *, user: AuthenticatedUser, now: datetime) -> None:
+    _revoke_auth_sessions(session, user.id, col(AuthSession.id) != user.auth_session_id, now=now)
+
+
 def end_all_auth_sessions(session: Session, *, user_id: UUID, now: datetime) -> None:
-    _delete_auth_sessions(session, col(AuthSession.user_id) == user_id, now=now)
+    _revoke_auth_sessions(session, user_id, true(), now=now)
 
 
 def delete_expired_auth_sessions(session: Session, context: AppContext) -> None:
@@ -72,6 +107,14 @@ def delete_expired_auth_sessions(session: Session, context: AppContext) -> None:
     cutoff = now - IDLE_TIMEOUT
     _delete_auth_sessions(session, col(AuthSession.refreshed_at) <= cutoff, now=now)
     session.exec(delete(RefreshToken).where(col(RefreshToken.created_at) <= cutoff))
+
+
+def _revoke_auth_sessions(
+    session: Session, user_id: UUID, condition: ColumnElement[bool], *, now: datetime
+) -> None:
+    _delete_auth_sessions(session, (col(AuthSession.user_id) == user_id) & condition, now=now)
+    # The event makes each WebSocket check its sign-in, so an open app is signed out at once.
+    publish_event(session, user_ids=[user_id], topic=DEVICE_TOPIC, resource_id=user_id)
 
 
 def _delete_auth_sessions(

@@ -1,9 +1,16 @@
+from collections.abc import Sequence
 from datetime import datetime
+from uuid import UUID
 
-from sqlmodel import Session
+from sqlmodel import Session, col, select
 
 from nahbei.accounts.models import ConsentKind, ConsentRecord, User
 from nahbei.profiles.changes import record_member_access_change
+
+
+def list_consent_records(session: Session, *, user_id: UUID) -> Sequence[ConsentRecord]:
+    statement = select(ConsentRecord).where(ConsentRecord.user_id == user_id)
+    return session.exec(statement.order_by(col(ConsentRecord.id).desc())).all()
 
 
 def record_consent(

@@ -5,6 +5,8 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from nahbei.accounts.access_tokens import AuthenticatedUser, authenticate_access_token
 from nahbei.accounts.errors import HealthConsentRequiredError
+from nahbei.accounts.models import User
+from nahbei.accounts.service import lock_user
 from nahbei.core.dependencies import Context, DatabaseSession
 
 BearerCredentials = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
@@ -22,6 +24,13 @@ def get_current_user(
 
 
 CurrentUser = Annotated[AuthenticatedUser, Depends(get_current_user)]
+
+
+def lock_current_user(user: CurrentUser, session: DatabaseSession) -> User:
+    return lock_user(session, user_id=user.id)
+
+
+LockedUser = Annotated[User, Depends(lock_current_user)]
 
 
 def require_health_consent(user: AuthenticatedUser) -> None:

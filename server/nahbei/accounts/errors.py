@@ -10,6 +10,20 @@ class InvalidCredentialsError(ForbiddenError):
         super().__init__("The e-mail address or the password is wrong")
 
 
+class WrongPasswordError(InvalidInputError):
+    code = "wrong_password"
+
+    def __init__(self) -> None:
+        super().__init__({"password": self.code})
+
+
+class EmailNotVerifiedError(ConflictError):
+    code = "email_not_verified"
+
+    def __init__(self) -> None:
+        super().__init__("The e-mail address is not verified")
+
+
 class InvalidCodeError(InvalidInputError):
     code = "invalid_code"
 

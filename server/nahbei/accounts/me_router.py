@@ -1,15 +1,15 @@
 """The routes for the signed-in user's own account."""
 
 from http import HTTPStatus
-from typing import Annotated
 
 from fastapi import APIRouter, Depends
 
 from nahbei.accounts import consents, push, service
-from nahbei.accounts.dependencies import CurrentUser
+from nahbei.accounts.dependencies import CurrentUser, LockedUser
 from nahbei.accounts.errors import InvalidCodeError
 from nahbei.accounts.models import User
 from nahbei.accounts.schemas import (
+    ConsentRecordPublic,
     ConsentUpdate,
     EmailCorrectionRequest,
     EmailVerificationRequest,
@@ -24,17 +24,12 @@ VERIFICATION_MAIL_LIMIT = "5 per hour"
 router = APIRouter(prefix="/me", tags=["account"])
 
 
-def lock_current_user(user: CurrentUser, session: DatabaseSession) -> User:
-    return service.lock_user(session, user_id=user.id)
-
-
 def enforce_verification_mail_limit(user: CurrentUser, context: Context) -> None:
     context.adapters.rate_limiter.enforce(
         VERIFICATION_MAIL_LIMIT, action="send_verification_code", subject=user.id
     )
 
 
-LockedUser = Annotated[User, Depends(lock_current_user)]
 MAIL_RATE_LIMIT = Depends(enforce_verification_mail_limit)
 
 
@@ -47,6 +42,13 @@ def get_me(user: CurrentUser, session: DatabaseSession) -> UserPublic:
 def update_me(body: UserUpdate, user: LockedUser) -> UserPublic:
     user.sqlmodel_update(body.model_dump(by_alias=False, exclude_none=True))
     return UserPublic.model_validate(user)
+
+
+@router.get("/consents")
+def list_consents(user: CurrentUser, session: DatabaseSession) -> list[ConsentRecordPublic]:
+    """List every decision about a consent, newest first."""
+    records = consents.list_consent_records(session, user_id=user.id)
+    return [ConsentRecordPublic.model_validate(record) for record in records]
 
 
 @router.put("/health-consent")

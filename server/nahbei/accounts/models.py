@@ -19,6 +19,7 @@ class ConsentKind(StrEnum):
 
 class CodePurpose(StrEnum):
     EMAIL_VERIFICATION = "email_verification"
+    EMAIL_CHANGE = "email_change"
     PASSWORD_RESET = "password_reset"
 
 

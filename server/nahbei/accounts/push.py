@@ -7,7 +7,7 @@ from sqlmodel import Session
 
 from nahbei.accounts.models import AuthSession, User
 from nahbei.core.adapters import AppContext
-from nahbei.core.jobs import JobHandler, JobPayload, enqueue_job
+from nahbei.core.jobs import MESSAGE_RETRY_PERIOD, JobHandler, JobPayload, enqueue_job
 from nahbei.core.schemas import LocalizedText
 
 SEND_PUSH_JOB = "send_push"
@@ -20,7 +20,7 @@ def enqueue_push(
 ) -> None:
     """Notify `user_id` in their language, unless they have switched push messages off."""
     payload = {"user_id": str(user_id), "title": title.model_dump(), "body": body.model_dump()}
-    enqueue_job(session, kind=SEND_PUSH_JOB, payload=payload, now=now)
+    _enqueue_push_job(session, kind=SEND_PUSH_JOB, payload=payload, now=now)
 
 
 def store_push_token(
@@ -34,11 +34,13 @@ def store_push_token(
         enqueue_push_unregistration(session, push_token=auth_session.push_token, now=now)
     auth_session.push_token = push_token
     payload = {"auth_session_id": str(auth_session_id)}
-    enqueue_job(session, kind=REGISTER_PUSH_TOKEN_JOB, payload=payload, now=now)
+    _enqueue_push_job(session, kind=REGISTER_PUSH_TOKEN_JOB, payload=payload, now=now)
 
 
 def enqueue_push_unregistration(session: Session, *, push_token: str, now: datetime) -> None:
-    enqueue_job(session, kind=UNREGISTER_PUSH_TOKEN_JOB, payload={"token": push_token}, now=now)
+    _enqueue_push_job(
+        session, kind=UNREGISTER_PUSH_TOKEN_JOB, payload={"token": push_token}, now=now
+    )
 
 
 def send_push(session: Session, context: AppContext, payload: JobPayload) -> None:
@@ -57,6 +59,10 @@ def register_push_token(session: Session, context: AppContext, payload: JobPaylo
 def unregister_push_token(session: Session, context: AppContext, payload: JobPayload) -> None:
     if context.adapters.push_sender:
         context.adapters.push_sender.unregister(payload["token"])
+
+
+def _enqueue_push_job(session: Session, *, kind: str, payload: JobPayload, now: datetime) -> None:
+    enqueue_job(session, kind=kind, payload=payload, now=now, retry_period=MESSAGE_RETRY_PERIOD)
 
 
 PUSH_JOB_HANDLERS: dict[str, JobHandler] = {

@@ -5,7 +5,7 @@ from uuid import UUID
 from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, StringConstraints, field_validator
 
-from nahbei.accounts.models import MAX_EMAIL_LENGTH
+from nahbei.accounts.models import MAX_EMAIL_LENGTH, ConsentKind
 from nahbei.core.schemas import ApiModel, DisplayName, Language, create_field_error
 
 
@@ -85,6 +85,23 @@ class EmailCorrectionRequest(ApiModel):
     email: Email
 
 
+class PasswordConfirmation(ApiModel):
+    password: Password
+
+
+class PasswordChangeRequest(PasswordConfirmation):
+    new_password: NewPassword
+
+
+class EmailChangeRequest(PasswordConfirmation):
+    email: Email
+
+
+class EmailChangeConfirmation(ApiModel):
+    email: Email
+    code: Code
+
+
 class UserUpdate(ApiModel):
     """An omitted or null field keeps its value."""
 
@@ -111,6 +128,21 @@ class UserPublic(ApiModel):
     email_verified_at: datetime | None
     health_consent_at: datetime | None
     created_at: datetime
+
+
+class ConsentRecordPublic(ApiModel):
+    kind: ConsentKind
+    is_granted: bool
+    text_version: str
+    recorded_at: datetime
+
+
+class DevicePublic(ApiModel):
+    id: UUID
+    device_name: str
+    is_current: bool
+    signed_in_at: datetime
+    last_used_at: datetime
 
 
 class TokenPair(ApiModel):

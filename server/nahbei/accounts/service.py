@@ -42,8 +42,7 @@ def create_user(
         health_consent_at=now if request.health_consent else None,
         created_at=now,
     )
-    session.add(user)
-    flush_email_change(session)
+    store_email(session, user=user, email=request.email)
     decisions = {
         ConsentKind.PRIVACY: request.privacy_consent,
         ConsentKind.HEALTH: request.health_consent,
@@ -60,8 +59,17 @@ def create_user(
     return user
 
 
-def flush_email_change(session: Session) -> None:
-    """Write a new or changed address. Only the unique index is safe against parallel requests."""
+def store_email(session: Session, *, user: User, email: str) -> None:
+    """Write `user` with the address `email`, which an account that awaits its purge gives up."""
+    deleted_user = session.exec(
+        select(User).where(User.email == email, col(User.deletion_requested_at).is_not(None))
+    ).first()
+    if deleted_user is not None:
+        deleted_user.email = f"{deleted_user.id.hex}@deleted.invalid"
+        session.flush()
+    user.email = email
+    session.add(user)
+    # Only the unique index is safe against parallel requests.
     try:
         session.flush()
     except IntegrityError:
@@ -96,8 +104,7 @@ def correct_email(
     """Replace an address that is not yet verified, and mail a code to the new one."""
     if user.email_verified_at is not None:
         raise EmailAlreadyVerifiedError
-    user.email = email
-    flush_email_change(session)
+    store_email(session, user=user, email=email)
     send_verification_code(session, user=user, now=now, settings=settings)
 
 
@@ -126,15 +133,23 @@ def reset_password(
     # The code has just shown that the user reads this mailbox.
     user.email_verified_at = user.email_verified_at or now
     end_all_auth_sessions(session, user_id=user.id, now=now)
-    enqueue_mail(
-        session,
-        to=user.email,
-        template="accounts/password_changed",
-        language=user.language,
-        values={},
-        now=now,
-    )
+    send_notice(session, user=user, template="accounts/password_changed", now=now)
     return user
+
+
+def send_notice(
+    session: Session, *, user: User, template: str, now: datetime, **values: object
+) -> None:
+    """Mail `template` to `user`, unless the address is unverified and may be a stranger's."""
+    if user.email_verified_at is not None:
+        enqueue_mail(
+            session,
+            to=user.email,
+            template=template,
+            language=user.language,
+            values=values,
+            now=now,
+        )
 
 
 def _lock_resettable_user(session: Session, email: str, installation_id: UUID) -> User | None:

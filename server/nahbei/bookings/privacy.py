@@ -10,6 +10,7 @@ from nahbei.bookings.models import Booking, BookingState
 from nahbei.bookings.notifications import ProviderNotice, notify_provider
 from nahbei.bookings.rules import is_cancellable, is_contact_visible
 from nahbei.bookings.transitions import cancel_booking
+from nahbei.privacy.history import record_provider_visit
 from nahbei.providers.models import Provider
 
 
@@ -39,6 +40,9 @@ def disclose_contact(session: Session, *, booking: Booking, now: datetime) -> Bo
     """
     if not is_contact_visible(booking, now=now):
         return None
+    record_provider_visit(
+        session, profile_id=booking.profile_id, provider_id=booking.provider_id, now=now
+    )
     return BookingContact(
         booking.contact_name, booking.contact_phone, booking.postcode, booking.note
     )
@@ -58,16 +62,19 @@ def list_provider_disclosures(
     return [ProviderDisclosure(*row) for row in rows]
 
 
-def close_profile_bookings(session: Session, *, profile_id: UUID, now: datetime) -> None:
+def close_profile_bookings(
+    session: Session, *, profile_id: UUID, now: datetime, provider_id: UUID | None = None
+) -> None:
     """Cancel and refund what the owner could cancel, and hide all contact data from providers.
 
     Call this with the profile locked, before it is deleted or hidden. It is idempotent. The
-    refunds complete even if the bookings are deleted in the same transaction.
+    refunds complete even if the bookings are deleted in the same transaction. With `provider_id`,
+    only that provider's bookings are closed.
     """
-    bookings = session.exec(
-        select(Booking).where(Booking.profile_id == profile_id).with_for_update()
-    ).all()
-    for booking in bookings:
+    statement = select(Booking).where(Booking.profile_id == profile_id)
+    if provider_id is not None:
+        statement = statement.where(Booking.provider_id == provider_id)
+    for booking in session.exec(statement.with_for_update()).all():
         if is_cancellable(booking, now=now):
             cancel_booking(session, booking=booking, now=now)
         elif is_contact_visible(booking, now=now):

@@ -12,6 +12,17 @@ from starlette.exceptions import HTTPException
 
 from nahbei.core.errors import AppError, InvalidInputError
 
+SECURITY_HEADERS = {
+    "Cache-Control": "no-store",
+    "Content-Security-Policy": (
+        "default-src 'none'; style-src 'self'; form-action 'self'; frame-ancestors 'none'"
+    ),
+    # The addresses of some pages hold a token.
+    "Referrer-Policy": "no-referrer",
+    "Strict-Transport-Security": "max-age=31536000; includeSubDomains",
+    "X-Content-Type-Options": "nosniff",
+}
+
 FIELD_CODES_BY_ERROR_TYPE = {
     "missing": "required",
     "string_too_short": "too_short",
@@ -57,6 +68,14 @@ def create_error_response(
     return JSONResponse(error.model_dump(exclude_none=True), status_code, headers)
 
 
+def create_http_error_response(
+    status: HTTPStatus, headers: Mapping[str, str] | None = None
+) -> JSONResponse:
+    is_too_large = status == HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+    code = "request_too_large" if is_too_large else status.name.lower()
+    return create_error_response(status, ApiError(code=code, message=status.phrase), headers)
+
+
 async def handle_app_error(request: Request, error: AppError) -> JSONResponse:
     body = ApiError(code=error.code, message=error.message, fields=error.fields)
     return create_error_response(error.status_code, body, error.headers)
@@ -68,14 +87,13 @@ async def handle_validation_error(request: Request, error: RequestValidationErro
 
 
 async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
-    status = HTTPStatus(error.status_code)
-    body = ApiError(code=status.name.lower(), message=status.phrase)
-    return create_error_response(status, body, error.headers)
+    return create_http_error_response(HTTPStatus(error.status_code), error.headers)
 
 
 async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
     body = ApiError(code="internal_error", message="The server failed to handle the request")
-    return create_error_response(HTTPStatus.INTERNAL_SERVER_ERROR, body)
+    # This handler runs outside all middleware.
+    return create_error_response(HTTPStatus.INTERNAL_SERVER_ERROR, body, SECURITY_HEADERS)
 
 
 def register_error_handlers(app: FastAPI) -> None:

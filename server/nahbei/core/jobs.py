@@ -20,6 +20,9 @@ logger = logging.getLogger(__name__)
 LEASE_DURATION = timedelta(minutes=5)
 FIRST_RETRY_DELAY = timedelta(seconds=30)
 MAX_RETRY_DELAY = timedelta(hours=1)
+# For a job that holds an address. Shorter than the delay of an account's purge, which it must
+# not outlive.
+MESSAGE_RETRY_PERIOD = timedelta(days=7)
 
 JobPayload = dict[str, Any]
 JobHandler = Callable[[Session, AppContext, JobPayload], None]
@@ -34,6 +37,8 @@ class Job(TableModel, table=True):
     payload: JobPayload = Field(sa_type=EncryptedJson)
     attempt_count: int = 0
     run_at: datetime = Field(sa_type=Timestamp, index=True)
+    # A job that still fails at this instant is dropped. NULL retries until it succeeds.
+    retry_until: datetime | None = Field(default=None, sa_type=Timestamp)
     created_at: datetime = Field(sa_type=Timestamp)
 
 
@@ -51,9 +56,14 @@ def enqueue_job(
     payload: JobPayload,
     now: datetime,
     run_at: datetime | None = None,
+    retry_period: timedelta | None = None,
 ) -> None:
     """Have the handler of `kind` run at least once with the JSON object `payload`."""
-    session.add(Job(kind=kind, payload=payload, run_at=run_at or now, created_at=now))
+    run_at = run_at or now
+    retry_until = run_at + retry_period if retry_period else None
+    session.add(
+        Job(kind=kind, payload=payload, run_at=run_at, retry_until=retry_until, created_at=now)
+    )
     run_after_commit(session, lambda adapters: adapters.job_notifier.notify())
 
 
@@ -105,5 +115,9 @@ def _claim_next_job(adapters: Adapters) -> ClaimedJob | None:
 def _schedule_retry(adapters: Adapters, job: ClaimedJob) -> None:
     backoff_factor = min(2 ** (job.attempt - 1), MAX_RETRY_DELAY // FIRST_RETRY_DELAY)
     run_at = adapters.clock.get_now() + FIRST_RETRY_DELAY * backoff_factor
+    is_job = col(Job.id) == job.id
     with open_transaction(adapters) as session:
-        session.exec(update(Job).where(col(Job.id) == job.id).values(run_at=run_at))
+        if session.exec(delete(Job).where(is_job, col(Job.retry_until) < run_at)).rowcount:
+            logger.error("Job %s (%s) is dropped after %d attempts", job.id, job.kind, job.attempt)
+        else:
+            session.exec(update(Job).where(is_job).values(run_at=run_at))

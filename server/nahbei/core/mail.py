@@ -9,7 +9,7 @@ from jinja2 import Environment, FileSystemLoader, StrictUndefined, select_autoes
 from sqlmodel import Session
 
 from nahbei.core.adapters import AppContext, MailMessage
-from nahbei.core.jobs import JobPayload, enqueue_job
+from nahbei.core.jobs import MESSAGE_RETRY_PERIOD, JobPayload, enqueue_job
 from nahbei.core.schemas import Language
 from nahbei.core.settings import Operator
 
@@ -42,7 +42,9 @@ def enqueue_mail(
     template_path = f"{feature_name}/templates/{template_name}.{language}.txt"
     subject, _, body = _templates.get_template(template_path).render(values).partition("\n\n")
     payload = {"id": uuid4().hex, "to": to, "subject": " ".join(subject.split()), "body": body}
-    enqueue_job(session, kind=SEND_MAIL_JOB, payload=payload, now=now)
+    enqueue_job(
+        session, kind=SEND_MAIL_JOB, payload=payload, now=now, retry_period=MESSAGE_RETRY_PERIOD
+    )
 
 
 def send_mail(session: Session, context: AppContext, payload: JobPayload) -> None:

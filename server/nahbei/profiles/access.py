@@ -33,6 +33,7 @@ def select_readable_profiles(user_id: UUID) -> Select[CareProfile, CircleRole, d
         .where(
             CircleMember.user_id == user_id,
             CircleMember.status == MemberStatus.ACTIVE,
+            col(CareProfile.deletion_requested_at).is_(None),
             col(User.deletion_requested_at).is_(None),
         )
     )

@@ -9,16 +9,19 @@ from uuid import UUID
 from fastapi import Depends
 
 from nahbei.accounts.dependencies import CurrentUser, require_health_consent
-from nahbei.core.dependencies import DatabaseSession
+from nahbei.core.dependencies import DatabaseSession, Now
 from nahbei.core.errors import NotFoundError
+from nahbei.privacy.history import record_profile_visits
 from nahbei.profiles.access import ProfileAccess, get_profile_access, require_role
 from nahbei.profiles.models import CareProfile, CircleRole
 
 
 def get_member_access(
-    profile_id: UUID, user: CurrentUser, session: DatabaseSession
+    profile_id: UUID, user: CurrentUser, session: DatabaseSession, now: Now
 ) -> ProfileAccess:
-    return get_profile_access(session, user_id=user.id, profile_id=profile_id)
+    access = get_profile_access(session, user_id=user.id, profile_id=profile_id)
+    record_profile_visits(session, user_id=user.id, accesses=[access], now=now)
+    return access
 
 
 MemberAccess = Annotated[ProfileAccess, Depends(get_member_access)]

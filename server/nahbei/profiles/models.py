@@ -104,6 +104,8 @@ class CareProfile(TableModel, table=True):
     sync_counter: int = Field(default=0, sa_type=BigInteger)
     # Raised whenever someone may see less or more than before; phones then pull everything again.
     access_version: int = 0
+    # From this instant the profile is hidden from everyone, until the worker purges it.
+    deletion_requested_at: datetime | None = Field(default=None, sa_type=Timestamp)
     created_at: datetime = Field(sa_type=Timestamp)
 
 

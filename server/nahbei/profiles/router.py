@@ -5,6 +5,7 @@ from fastapi import APIRouter
 from nahbei.accounts.dependencies import CurrentUser
 from nahbei.accounts.service import lock_user
 from nahbei.core.dependencies import DatabaseSession, Now, Today
+from nahbei.privacy.history import record_profile_visits
 from nahbei.profiles import service
 from nahbei.profiles.access import ProfileAccess, list_profile_accesses
 from nahbei.profiles.dependencies import OwnerAccess
@@ -15,9 +16,11 @@ router = APIRouter(prefix="/profiles", tags=["profiles"])
 
 
 @router.get("")
-def list_profiles(user: CurrentUser, session: DatabaseSession) -> list[ProfilePublic]:
+def list_profiles(user: CurrentUser, session: DatabaseSession, now: Now) -> list[ProfilePublic]:
     """List own and shared profiles, archived ones included, oldest first."""
-    return service.build_public_profiles(session, list_profile_accesses(session, user_id=user.id))
+    accesses = list_profile_accesses(session, user_id=user.id)
+    record_profile_visits(session, user_id=user.id, accesses=accesses, now=now)
+    return service.build_public_profiles(session, accesses)
 
 
 @router.post("", status_code=HTTPStatus.CREATED)
@@ -37,8 +40,3 @@ def update_profile(
     """Edit, archive or restore a profile."""
     service.update_profile(session, profile=access.profile, changes=body, today=today)
     return service.build_public_profiles(session, [access])[0]
-
-
-@router.delete("/{profile_id}", status_code=HTTPStatus.NO_CONTENT)
-def delete_profile(access: OwnerAccess, session: DatabaseSession, now: Now) -> None:
-    service.delete_profile(session, profile=access.profile, now=now)

@@ -4,7 +4,6 @@ from datetime import date, datetime
 from sqlmodel import Session, func, select
 
 from nahbei.accounts.models import User
-from nahbei.bookings.privacy import close_profile_bookings
 from nahbei.core.clock import get_berlin_date
 from nahbei.core.errors import ConflictError, InvalidInputError
 from nahbei.profiles.access import ProfileAccess
@@ -26,7 +25,7 @@ def create_profile(
     profile = session.get(CareProfile, request.id)
     if profile is None:
         profile = _insert_profile(session, owner=owner, request=request, now=now)
-    elif profile.owner_id != owner.id:
+    elif profile.owner_id != owner.id or profile.deletion_requested_at:
         raise ConflictError(f"The profile id {request.id} is in use")
     update_profile(session, profile=profile, changes=request, today=get_berlin_date(now))
     return profile
@@ -58,14 +57,6 @@ def update_profile(
         )
     else:
         publish_profile_change(session, profile_id=profile.id)
-
-
-def delete_profile(session: Session, *, profile: CareProfile, now: datetime) -> None:
-    """Delete `profile`. The foreign keys cascade to everything that belongs to it."""
-    lock_profile(session, profile_id=profile.id)
-    close_profile_bookings(session, profile_id=profile.id, now=now)
-    publish_profile_change(session, profile_id=profile.id)
-    session.delete(profile)
 
 
 def build_public_profiles(

@@ -4,6 +4,8 @@ from uuid import UUID
 from sqlmodel import Session
 
 from nahbei.logbook.pull import list_latest_cursors, read_page
+from nahbei.privacy.history import record_profile_visits
+from nahbei.profiles.access import list_profile_accesses
 from nahbei.sync.mutations import apply_mutations
 from nahbei.sync.schemas import SyncRequest, SyncResponse
 
@@ -22,6 +24,8 @@ def synchronize(
         if cursor != latest:
             page = read_page(session, user_id=user_id, cursor=cursor, latest=latest)
             cursors[latest.profile_id] = page.cursor
+            accesses = list_profile_accesses(session, user_id=user_id)
+            record_profile_visits(session, user_id=user_id, accesses=accesses, now=now)
             break
 
     return SyncResponse(

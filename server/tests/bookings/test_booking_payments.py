@@ -206,6 +206,7 @@ def test_detached_payment_is_kept_for_eight_years(
     profile,
     create_paid_booking,
     clock,
+    run_jobs,
     run_scheduled_tasks,
     session,
     year,
@@ -213,6 +214,7 @@ def test_detached_payment_is_kept_for_eight_years(
 ):
     create_paid_booking()
     owner_client.delete(f"/profiles/{profile.id}")
+    run_jobs()
     clock.set_now(datetime(year, 6, 1, tzinfo=UTC))
 
     run_scheduled_tasks()

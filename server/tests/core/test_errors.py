@@ -42,7 +42,9 @@ def test_unknown_route_has_the_common_error_shape(client):
 def test_oversized_body_is_refused_with_or_without_content_length(client, wrap_content):
     content = wrap_content(b" " * (MAX_REQUEST_BYTES + 1))
 
-    assert client.post("/auth/login", content=content, headers=JSON_HEADERS).status_code == 413
+    response = client.post("/auth/login", content=content, headers=JSON_HEADERS)
+
+    assert (response.status_code, response.json()["code"]) == (413, "request_too_large")
 
 
 def test_production_log_names_an_exception_without_its_message():

@@ -116,3 +116,16 @@ def test_failed_scheduled_task_does_not_stop_the_next(context, handler):
     run_scheduled_tasks(context, [Mock(side_effect=ValueError, __name__="failing_task"), handler])
 
     assert handler.call_count == 1
+
+
+@pytest.mark.parametrize(("retry_period", "expected_count"), [(timedelta(days=7), 0), (None, 1)])
+def test_failing_job_is_dropped_only_after_its_retry_period(
+    enqueue, run, handler, clock, session, retry_period, expected_count
+):
+    handler.side_effect = ConnectionError
+    enqueue(retry_period=retry_period)
+    clock.advance(days=7)
+
+    run()
+
+    assert len(session.exec(select(Job)).all()) == expected_count

@@ -120,10 +120,11 @@ def test_update_profile_notifies_every_member(owner, owner_client, profile, add_
     assert (set(event.user_ids), event.id) == ({owner.id, viewer.id}, profile.id)
 
 
-def test_delete_profile_removes_its_rows(owner_client, create_profile, session):
+def test_delete_profile_removes_its_rows(owner_client, create_profile, run_jobs, session):
     profile = create_profile(care_level="2")
 
     response = owner_client.delete(f"/profiles/{profile.id}")
+    run_jobs()
 
     assert response.status_code == 204
     assert session.exec(select(CircleMember)).all() == []
