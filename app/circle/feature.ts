@@ -1,5 +1,16 @@
 import type { AppFeature } from '@/app/navigation/types';
 
-export type CircleParamList = Record<never, never>;
+import { AcceptInviteScreen } from './AcceptInviteScreen';
+import { CircleScreen } from './CircleScreen';
 
-export const circleFeature: AppFeature<keyof CircleParamList> = { routes: {} };
+export type CircleParamList = {
+  Circle: { profileId: string };
+  AcceptInvite: { token: string };
+};
+
+export const circleFeature: AppFeature<keyof CircleParamList> = {
+  routes: {
+    Circle: { component: CircleScreen },
+    AcceptInvite: { component: AcceptInviteScreen, access: 'public', path: 'invite/:token' },
+  },
+};

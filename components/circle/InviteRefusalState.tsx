@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import type { IconName } from '@/components/ui/Icon';
+import { useMe } from '@/hooks/account/useMe';
+import type { InviteRefusal } from '@/lib/circle/circle';
+
+const ICONS: Record<InviteRefusal, IconName> = {
+  invite_expired: 'clock-outline',
+  invite_used: 'email-check-outline',
+  invite_revoked: 'email-off-outline',
+  invite_not_found: 'email-search-outline',
+  invite_email_mismatch: 'email-alert-outline',
+  already_member: 'account-check-outline',
+};
+
+interface Props {
+  refusal: InviteRefusal;
+  maskedEmail?: string | null;
+  /** Called when the user leaves to correct their address, after which they can accept again. */
+  onCorrectEmail: () => void;
+}
+
+export function InviteRefusalState({ refusal, maskedEmail, onCorrectEmail }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: user } = useMe();
+
+  function correctEmail() {
+    onCorrectEmail();
+    navigation.navigate('VerifyEmail');
+  }
+
+  return (
+    <>
+      <EmptyState
+        icon={ICONS[refusal]}
+        title={t(`circle.refusals.${refusal}.title`)}
+        text={t(`circle.refusals.${refusal}.text`, { maskedEmail, email: user?.email })}
+      />
+      {refusal === 'invite_email_mismatch' && !user?.emailVerifiedAt && (
+        <Button variant="tonal" label={t('account.verification.correctAddress')} onPress={correctEmail} />
+      )}
+    </>
+  );
+}
