@@ -8,13 +8,13 @@ import { RecommendedArticleSection } from '@/components/guidance/RecommendedArti
 import { HomeHero } from '@/components/home/HomeHero';
 import { HomeTiles } from '@/components/home/HomeTiles';
 import { Avatar } from '@/components/ui/Avatar';
+import { RoundButton } from '@/components/ui/RoundButton';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { Touchable } from '@/components/ui/Touchable';
 import { size } from '@/constants/theme';
 import { useMe } from '@/hooks/account/useMe';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
-import { getCapabilities } from '@/lib/profiles/profile';
 
 export function HomeScreen({ profile }: TabProps) {
   const { t } = useTranslation();
@@ -33,9 +33,16 @@ export function HomeScreen({ profile }: TabProps) {
           <Avatar name={userName} size={size.touchTarget} />
         </Touchable>
       }
+      actions={
+        <RoundButton
+          icon="account-group-outline"
+          label={t('circle.title')}
+          onPress={() => navigation.navigate('Circle', { profileId: profile.id })}
+        />
+      }
     >
       <HomeHero profile={profile} />
-      {getCapabilities(profile).canManage && <HomeTiles profile={profile} />}
+      <HomeTiles profile={profile} />
       <VerificationNotice />
       <PendingBookingsSection profile={profile} />
       <RecommendedArticleSection profile={profile} />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/types';
+import { InviteCodeButton } from '@/components/circle/InviteCodeButton';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -19,14 +20,14 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
   const getCareLevelLabel = useCareLevelLabel();
 
   function renderRow(profile: Profile) {
-    const openEditor = () => navigation.navigate('EditProfile', { profileId: profile.id });
+    const screen = getCapabilities(profile).canManage ? 'EditProfile' : 'Circle';
     return (
       <ListRow
         key={profile.id}
         leading={<Avatar name={profile.displayName} tint={profile.archived ? 'neutral' : 'primary'} />}
         title={profile.displayName}
         subtitle={`${getCareLevelLabel(profile.careLevel)} · ${t(`profiles.roles.${profile.role}`)}`}
-        onPress={getCapabilities(profile).canManage ? openEditor : undefined}
+        onPress={() => navigation.navigate(screen, { profileId: profile.id })}
       />
     );
   }
@@ -71,6 +72,7 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
           );
         }}
       </QueryBoundary>
+      <InviteCodeButton />
     </Screen>
   );
 }

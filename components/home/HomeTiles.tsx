@@ -10,16 +10,39 @@ import { radius, spacing, type TintName } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useOpenTarget } from '@/hooks/useOpenTarget';
 import type { NavigationTarget } from '@/lib/navigation/target';
-import type { Profile } from '@/lib/profiles/profile';
+import { getCapabilities, type Profile } from '@/lib/profiles/profile';
 
 interface Tile {
-  name: 'estimate' | 'letter' | 'providers';
+  name: 'estimate' | 'letter' | 'providers' | 'logbook' | 'benefits';
   icon: IconName;
   tint: TintName;
   target: NavigationTarget;
 }
 
-function listTiles({ id: profileId, careLevel }: Profile): Tile[] {
+const PROVIDERS_TILE: Tile = {
+  name: 'providers',
+  icon: 'hand-heart-outline',
+  tint: 'health',
+  target: { screen: 'Main', params: { screen: 'Providers' } },
+};
+
+const MEMBER_TILES: Tile[] = [
+  {
+    name: 'logbook',
+    icon: 'notebook-outline',
+    tint: 'note',
+    target: { screen: 'Main', params: { screen: 'Logbook' } },
+  },
+  {
+    name: 'benefits',
+    icon: 'hand-coin-outline',
+    tint: 'primary',
+    target: { screen: 'Main', params: { screen: 'Entitlements', params: { segment: 'benefits' } } },
+  },
+  PROVIDERS_TILE,
+];
+
+function listOwnerTiles({ id: profileId, careLevel }: Profile): Tile[] {
   return [
     {
       name: 'estimate',
@@ -36,23 +59,19 @@ function listTiles({ id: profileId, careLevel }: Profile): Tile[] {
           ? { screen: 'Letter', params: { profileId, letterType: 'initial_application' } }
           : { screen: 'Main', params: { screen: 'Entitlements', params: { segment: 'letters' } } },
     },
-    {
-      name: 'providers',
-      icon: 'hand-heart-outline',
-      tint: 'health',
-      target: { screen: 'Main', params: { screen: 'Providers' } },
-    },
+    PROVIDERS_TILE,
   ];
 }
 
-/** The ways into the core job. */
+/** The ways into the core job, or for a member into what the owner shares. */
 export function HomeTiles({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
   const openTarget = useOpenTarget();
   const isLargeText = useIsLargeText();
+  const tiles = getCapabilities(profile).canManage ? listOwnerTiles(profile) : MEMBER_TILES;
   return (
     <Columns>
-      {listTiles(profile).map(({ name, icon, tint, target }) => (
+      {tiles.map(({ name, icon, tint, target }) => (
         <Card
           key={name}
           onPress={() => openTarget(target)}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { InviteCodeButton } from '@/components/circle/InviteCodeButton';
 import { TextField } from '@/components/sheets/TextField';
 import { Button } from '@/components/ui/Button';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
@@ -59,6 +60,7 @@ export function OnboardingFlow({ onCreated }: { onCreated?: () => void }) {
       }
       footer={footer}
     >
+      {isFirstScreen && <InviteCodeButton />}
       <Heading title={question} description={t(`profiles.onboarding.${step}Description`)} />
       {step === 'relation' && (
         <ChoiceGroup

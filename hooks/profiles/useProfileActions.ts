@@ -14,7 +14,14 @@ interface ProfileActions {
   deleteProfile: (profileId: string) => Promise<void>;
 }
 
-export function useProfileActions(): ProfileActions {
+interface ProfileListCache {
+  updateCache: (update: (profiles: Profile[]) => Profile[]) => Promise<void>;
+  /** Also makes `profile` the active one. */
+  addProfile: (profile: Profile) => Promise<void>;
+  removeProfile: (profileId: string) => Promise<void>;
+}
+
+export function useProfileListCache(): ProfileListCache {
   const queryClient = useQueryClient();
   const dispatch = useAppDispatch();
 
@@ -26,10 +33,22 @@ export function useProfileActions(): ProfileActions {
   }
 
   return {
+    updateCache,
+    addProfile(profile) {
+      dispatch(activateProfile(profile.id));
+      return updateCache((profiles) => [...profiles.filter(({ id }) => id !== profile.id), profile]);
+    },
+    removeProfile: (profileId) => updateCache((profiles) => profiles.filter(({ id }) => id !== profileId)),
+  };
+}
+
+export function useProfileActions(): ProfileActions {
+  const queryClient = useQueryClient();
+  const { updateCache, addProfile, removeProfile } = useProfileListCache();
+
+  return {
     async createProfile(body) {
-      const { data: created } = await api.createProfile({ body });
-      dispatch(activateProfile(created.id));
-      await updateCache((profiles) => [...profiles.filter(({ id }) => id !== created.id), created]);
+      await addProfile((await api.createProfile({ body })).data);
     },
 
     async updateProfile(profileId, body) {
@@ -42,7 +61,7 @@ export function useProfileActions(): ProfileActions {
 
     async deleteProfile(profileId) {
       await api.deleteProfile({ path: { profile_id: profileId } });
-      await updateCache((profiles) => profiles.filter(({ id }) => id !== profileId));
+      await removeProfile(profileId);
     },
   };
 }

@@ -4,6 +4,8 @@ export const home = {
   tiles: {
     estimate: 'Pflegegrad einschätzen',
     letter: 'Antrag schreiben',
+    logbook: 'Tagebuch lesen',
+    benefits: 'Leistungen ansehen',
     providers: 'Hilfe finden',
   },
 };

@@ -6,6 +6,8 @@ export const home: typeof de = {
   tiles: {
     estimate: 'Estimate care level',
     letter: 'Write an application',
+    logbook: 'Read the logbook',
+    benefits: 'See the benefits',
     providers: 'Find help',
   },
 };
