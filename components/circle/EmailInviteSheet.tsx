@@ -18,7 +18,12 @@ export function EmailInviteSheet({ profileId, onClose }: { profileId: string; on
   });
 
   return (
-    <FormSheet title={t('circle.form.title')} submitLabel={t('circle.form.send')} form={form} onClose={onClose}>
+    <FormSheet
+      title={t('circle.form.title')}
+      submitLabel={t('circle.form.send')}
+      form={form}
+      onClose={onClose}
+    >
       <TextField
         control={form.control}
         name="email"
@@ -28,7 +33,12 @@ export function EmailInviteSheet({ profileId, onClose }: { profileId: string; on
         label={t('account.fields.email')}
         returnKeyType="done"
       />
-      <ChoiceField control={form.control} name="role" label={t('circle.roleChoices.label')} choices={roleChoices} />
+      <ChoiceField
+        control={form.control}
+        name="role"
+        label={t('circle.roleChoices.label')}
+        choices={roleChoices}
+      />
       <Note icon="shield-check-outline" text={t('circle.form.note')} />
     </FormSheet>
   );

@@ -29,10 +29,15 @@ export function InviteSummary({ invite }: { invite: InvitePreview }) {
           icon="clock-outline"
           tint="task"
           title={getValidityText(invite)}
-          subtitle={maskedEmail ? t('circle.received.address', { maskedEmail }) : t('circle.received.singleUse')}
+          subtitle={
+            maskedEmail ? t('circle.received.address', { maskedEmail }) : t('circle.received.singleUse')
+          }
         />
       </List>
-      <Note icon="history" text={`${t('circle.historyNote', { ownerName })} ${t('circle.received.leaveNote')}`} />
+      <Note
+        icon="history"
+        text={`${t('circle.historyNote', { ownerName })} ${t('circle.received.leaveNote')}`}
+      />
     </>
   );
 }

@@ -58,8 +58,18 @@ export function MemberSheet({ profile, member, onClose }: Props) {
       <Text color="onSurfaceVariant">
         {t('circle.member.since', { date: formatDate(getBerlinDate(member.joinedAt)) })}
       </Text>
-      <ChoiceGroup label={t('circle.roleChoices.label')} choices={roleChoices} value={role} onChange={setRole} />
-      <ListRow icon="account-remove-outline" tint="error" title={t('circle.member.remove')} onPress={remove.run} />
+      <ChoiceGroup
+        label={t('circle.roleChoices.label')}
+        choices={roleChoices}
+        value={role}
+        onChange={setRole}
+      />
+      <ListRow
+        icon="account-remove-outline"
+        tint="error"
+        title={t('circle.member.remove')}
+        onPress={remove.run}
+      />
     </FormSheet>
   );
 }

@@ -37,7 +37,12 @@ export function MembershipSection({ profile, ownerName }: { profile: Profile; ow
   return (
     <Section title={t('circle.membership.title')} description={t(`circle.membership.${role}`, { ownerName })}>
       {ownUserId && (
-        <ListRow icon="logout" tint="error" title={t('circle.membership.leave')} onPress={() => leave.run(ownUserId)} />
+        <ListRow
+          icon="logout"
+          tint="error"
+          title={t('circle.membership.leave')}
+          onPress={() => leave.run(ownUserId)}
+        />
       )}
       <Note icon="history" text={t('circle.historyNote', { ownerName })} />
     </Section>

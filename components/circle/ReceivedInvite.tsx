@@ -55,7 +55,11 @@ export function ReceivedInvite({ token }: { token: string }) {
   return (
     <Screen title={t('circle.invite')} backButton="close" onBack={closeInvite} footer={renderFooter()}>
       {refusal ? (
-        <InviteRefusalState refusal={refusal} maskedEmail={preview.data?.maskedEmail} onCorrectEmail={clearRefusal} />
+        <InviteRefusalState
+          refusal={refusal}
+          maskedEmail={preview.data?.maskedEmail}
+          onCorrectEmail={clearRefusal}
+        />
       ) : (
         <QueryBoundary query={preview}>{(invite) => <InviteSummary invite={invite} />}</QueryBoundary>
       )}

@@ -52,7 +52,11 @@ test('acceptance 6: an invite that is 15 days old shows "Invite expired"', async
   await expect(page.getByRole('heading', { name: 'Invite expired' })).toBeVisible();
 });
 
-test('a new user pastes a shared message instead of creating a profile', async ({ page, api, openDevice }) => {
+test('a new user pastes a shared message instead of creating a profile', async ({
+  page,
+  api,
+  openDevice,
+}) => {
   const { owner } = await createCircle(api);
   await signIn(page, owner);
   await openCircle(page);

@@ -35,7 +35,15 @@ test('a new circle, its link, and a full circle', async ({ page, api }) => {
   await page.getByRole('button', { name: 'Link teilen' }).waitFor();
   await captureScreen(page, '07-link');
   await pressButton(page, 'Schließen');
-  for (const displayName of ['Jonas', 'Ayşe', 'Schwester Annemarie vom Pflegedienst', 'Karl', 'Ute', 'Bo', 'Eva']) {
+  for (const displayName of [
+    'Jonas',
+    'Ayşe',
+    'Schwester Annemarie vom Pflegedienst',
+    'Karl',
+    'Ute',
+    'Bo',
+    'Eva',
+  ]) {
     await addMember(api, circle, { displayName });
   }
   await circle.sendInvite('hannelore.schmidt-wolkenstein@example.org');

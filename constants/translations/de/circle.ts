@@ -131,7 +131,8 @@ export const circle = {
   },
   errors: {
     already_member: 'Schon in diesem Pflegekreis',
-    already_invited: 'Diese Adresse ist schon eingeladen. Unter „Offene Einladungen“ können Sie erneut senden.',
+    already_invited:
+      'Diese Adresse ist schon eingeladen. Unter „Offene Einladungen“ können Sie erneut senden.',
     circle_full: 'Der Pflegekreis ist voll. Entfernen Sie jemanden oder ziehen Sie eine Einladung zurück.',
     incomplete_invite_code: 'Der Code hat 16 Zeichen in vier Gruppen. Bitte prüfen Sie, ob etwas fehlt.',
     invite_not_found: 'Diesen Code kennen wir nicht. Bitte vergleichen Sie ihn mit Ihrer Einladung.',

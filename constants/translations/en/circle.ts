@@ -51,7 +51,8 @@ export const circle: typeof de = {
   visibility: {
     title: 'Who sees what?',
     shared: 'Everyone in the circle',
-    sharedText: 'Profile, entitlements, the status of the application, and the logbook with its health values',
+    sharedText:
+      'Profile, entitlements, the status of the application, and the logbook with its health values',
     owner: 'Only {{name}}',
     you: 'you',
     ownerText: 'Estimates, letters, insurance number, expenses and bookings',
@@ -77,7 +78,8 @@ export const circle: typeof de = {
     validUntil: 'Valid until {{date}}',
     expired: 'Expired',
     emailRenew: 'Send again',
-    emailRenewText: 'Nothing arrived? A new e-mail is valid for another 14 days. The old one then stops working.',
+    emailRenewText:
+      'Nothing arrived? A new e-mail is valid for another 14 days. The old one then stops working.',
     linkRenew: 'Create a new link',
     linkRenewText:
       'For your safety, we show a link only once. A new one is valid for another 14 days. The old one then stops working.',
@@ -133,9 +135,11 @@ export const circle: typeof de = {
   },
   errors: {
     already_member: 'Already in this circle',
-    already_invited: 'This address is already invited. You can send the invite again under “Pending invites”.',
+    already_invited:
+      'This address is already invited. You can send the invite again under “Pending invites”.',
     circle_full: 'The care circle is full. Remove someone or withdraw an invite.',
-    incomplete_invite_code: 'The code has 16 characters in four groups. Please check whether any are missing.',
+    incomplete_invite_code:
+      'The code has 16 characters in four groups. Please check whether any are missing.',
     invite_not_found: 'We do not know this code. Please compare it with your invite.',
     invite_expired: 'Invite expired. Please ask for a new one.',
     invite_used: 'This invite has already been accepted.',

@@ -23,7 +23,11 @@ def list_members(session: Session, *, profile_id: UUID) -> list[MemberPublic]:
             CircleMember.status == MemberStatus.ACTIVE,
             col(User.deletion_requested_at).is_(None),
         )
-        .order_by(col(CircleMember.role) != CircleRole.OWNER, col(CircleMember.joined_at), col(CircleMember.role))
+        .order_by(
+            col(CircleMember.role) != CircleRole.OWNER,
+            col(CircleMember.joined_at),
+            col(CircleMember.role),
+        )
     )
     return [
         MemberPublic(user_id=user_id, display_name=display_name, role=role, joined_at=joined_at)
