@@ -12,7 +12,6 @@ from nahbei.circle.errors import InvalidInviteError
 from nahbei.circle.tokens import format_invite_token
 from nahbei.core.dependencies import Context, DatabaseSession, Now
 from nahbei.core.schemas import Language
-from nahbei.provider_portal.pages import RESPONSE_HEADERS
 
 router = APIRouter(include_in_schema=False)
 
@@ -37,5 +36,5 @@ def show_invite_page(
     except InvalidInviteError as error:
         values["error_code"], status_code = error.code, error.status_code
     return _templates.TemplateResponse(
-        request, f"page.{language}.html", values, status_code=status_code, headers=RESPONSE_HEADERS
+        request, f"page.{language}.html", values, status_code=status_code
     )
