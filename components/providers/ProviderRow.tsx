@@ -10,7 +10,7 @@ import { size, spacing } from '@/constants/theme';
 import { useProviderTexts } from '@/hooks/providers/useProviderTexts';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Profile } from '@/lib/profiles/profile';
-import type { Funding } from '@/lib/providers/funding';
+import { type Funding, getBudgetPeriod } from '@/lib/providers/funding';
 import { estimateOwnShare, type OwnShare } from '@/lib/providers/ownShare';
 import type { OfferSummary, ProviderSummary } from '@/lib/providers/types';
 
@@ -99,8 +99,9 @@ function CostLine({ offer, funding }: { offer: OfferSummary; funding: Funding | 
 }
 
 /** Names the fact without which the row's amount would mislead. */
-function findCostHint({ totalCents, coveredCents, allowanceLossCents, relief }: OwnShare) {
+function findCostHint({ totalCents, coveredCents, allowanceLossCents, mainSource, relief }: OwnShare) {
   if (allowanceLossCents > 0) return 'rowAllowanceLoss';
+  if (coveredCents > 0 && mainSource && !getBudgetPeriod(mainSource)) return 'rowApproval';
   return totalCents > 0 && coveredCents === 0 && relief?.availableCents ? 'rowRelief' : undefined;
 }
 

@@ -4,7 +4,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { useFormat } from '@/hooks/useFormat';
 import type { Benefit } from '@/lib/benefits/types';
 import { getCareLevelNumber, type Profile } from '@/lib/profiles/profile';
-import type { Funding, FundingSource } from '@/lib/providers/funding';
+import { type Funding, type FundingSource, getBudgetPeriod } from '@/lib/providers/funding';
 import type { OwnShare } from '@/lib/providers/ownShare';
 
 interface OwnShareNote {
@@ -27,14 +27,13 @@ export function useOwnShareNotes(profile: Profile, funding: Funding): (estimate:
   const { formatEuro } = useFormat();
   const getNoClaimText = useNoClaimText(profile);
 
-  function describeSource({ benefit, availableCents }: FundingSource): string {
-    const { period, officialName } = benefit;
-    if (availableCents === null || period === null || period === 'once' || period === 'per_measure') {
-      return t('providers.ownShare.onApproval', { benefit: officialName });
-    }
+  function describeSource(source: FundingSource): string {
+    const benefit = source.benefit.officialName;
+    const period = getBudgetPeriod(source);
+    if (!period) return t('providers.ownShare.onApproval', { benefit });
     return t('providers.ownShare.source', {
-      benefit: officialName,
-      amount: formatEuro(availableCents),
+      benefit,
+      amount: formatEuro(source.availableCents ?? 0),
       period: t(`providers.ownShare.periods.${period}`),
     });
   }

@@ -36,3 +36,8 @@ export function findFundingSource(funding: Funding, codes: readonly string[]): F
   const balance = findBalance(funding.balances ?? [], benefit.code);
   return { benefit, availableCents: balance?.remainingCents ?? amountCents };
 }
+
+/** Returns the period of a running budget, or null if the fund decides case by case. */
+export function getBudgetPeriod({ benefit: { period }, availableCents }: FundingSource) {
+  return availableCents === null || period === 'once' || period === 'per_measure' ? null : period;
+}

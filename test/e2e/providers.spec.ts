@@ -1,3 +1,4 @@
+import { sendBookingRequest } from './support/bookings';
 import { expect, test } from './support/fixtures';
 import { goOffline, goOnline } from './support/network';
 import {
@@ -18,7 +19,7 @@ test('a husband who does not know the word Tagespflege finds two, compares, visi
   page,
   api,
 }) => {
-  await startOnProvidersTab(page, api);
+  const { account } = await startOnProvidersTab(page, api);
 
   await pressButton(page, 'Welche Hilfe passt?');
   await answerHelpFinder(page, [
@@ -47,6 +48,10 @@ test('a husband who does not know the word Tagespflege finds two, compares, visi
   await pressButton(page, 'Speichern');
   await expect(page.getByRole('group', { name: 'Ihre Fragen beim Besuch' })).toContainText('1 von 8 erfüllt');
   await expect(page.getByRole('group', { name: 'Ihre Notizen' })).toContainText('Helga mochte den Garten.');
+
+  await pressButton(page, `Anfragen: Tagespflege, ganzer Tag, ${AUWALD}`);
+  await sendBookingRequest(page);
+  expect(JSON.stringify(await api.send(account, 'GET', '/bookings'))).toContain(AUWALD);
 });
 
 test('the provider screen adds costs above the budget to the own share', async ({ page, api }) => {

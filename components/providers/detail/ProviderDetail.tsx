@@ -82,7 +82,7 @@ function ProviderHero({ provider, distanceMeters }: { provider: Provider; distan
           {provider.name}
         </Text>
         <Text selectable color="onHeroVariant">
-          {`${provider.street}, ${provider.postcode} ${provider.city}`}
+          {`${provider.street}, ${provider.postcode}\u00a0${provider.city}`}
         </Text>
       </Stack>
       {provider.isActive && <ProviderPills provider={provider} />}

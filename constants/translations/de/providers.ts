@@ -73,7 +73,7 @@ export const providers = {
     day_other: '{{count}} Tage',
   },
   search: {
-    area: 'Rund um {{postcode}} · bis {{radiusKm}} km',
+    area: 'Rund um {{postcode}} · bis\u00a0{{radiusKm}}\u00a0km',
     nationwide: 'In ganz Deutschland',
     bookings: 'Buchungen',
     orderByDistance: 'Nur nach Entfernung sortiert, ohne Werbeplätze',
@@ -181,6 +181,7 @@ export const providers = {
   ownShare: {
     rowLabel: 'Ihr Anteil:',
     about: 'etwa {{amount}}',
+    rowApproval: 'Wenn die Pflegekasse zustimmt',
     rowRelief: 'Entlastungsbetrag nutzbar',
     rowAllowanceLoss: 'Dafür sinkt das Pflegegeld',
     yearlyBudget: 'Dieser Betrag muss für das ganze Jahr reichen.',

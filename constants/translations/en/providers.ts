@@ -74,7 +74,7 @@ export const providers: typeof de = {
     day_other: '{{count}} days',
   },
   search: {
-    area: 'Around {{postcode}} · up to {{radiusKm}} km',
+    area: 'Around {{postcode}} · up to {{radiusKm}}\u00a0km',
     nationwide: 'All over Germany',
     bookings: 'Bookings',
     orderByDistance: 'Sorted by distance alone, with no paid placement',
@@ -182,6 +182,7 @@ export const providers: typeof de = {
   ownShare: {
     rowLabel: 'Your share:',
     about: 'about {{amount}}',
+    rowApproval: 'If the care fund approves',
     rowRelief: 'Relief amount accepted',
     rowAllowanceLoss: 'The care allowance falls in return',
     yearlyBudget: 'This amount has to last the whole year.',
