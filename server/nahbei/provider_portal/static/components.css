@@ -243,3 +243,7 @@ summary {
   font-weight: 700;
   cursor: pointer;
 }
+.code {
+  letter-spacing: 0.04em;
+  user-select: all;
+}
