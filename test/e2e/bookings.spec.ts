@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import {
   confirmRequest,
   createBooking,
@@ -16,6 +18,13 @@ import { expect, test } from './support/fixtures';
 import { pressButton } from './support/letters';
 import { goOffline, goOnline } from './support/network';
 import { signIn } from './support/signIn';
+
+async function continueToSteps(page: Page, stepNumbers: number[]): Promise<void> {
+  for (const stepNumber of stepNumbers) {
+    await pressButton(page, 'Weiter');
+    await expect(page.getByText(`Schritt ${stepNumber} von 5`)).toBeVisible();
+  }
+}
 
 test('acceptance 8: a paid offer awaits payment once the provider confirms, and a test card confirms it', async ({
   page,
@@ -126,10 +135,7 @@ test('offline, sending fails with a retry, and the draft survives a restart', as
   await fillBookingForm(page);
   await page.reload();
   await openBookingForm(page);
-  for (const step of [2, 3, 4, 5]) {
-    await pressButton(page, 'Weiter');
-    await expect(page.getByText(`Schritt ${step} von 5`)).toBeVisible();
-  }
+  await continueToSteps(page, [2, 3, 4, 5]);
 
   await goOffline(page);
   await pressButton(page, 'Anfrage senden');
@@ -139,4 +145,20 @@ test('offline, sending fails with a retry, and the draft survives a restart', as
 
   await expect(page.getByText('Ihre Anfrage ist unterwegs')).toBeVisible();
   expect((await api.send(account, 'GET', '/bookings')).items).toHaveLength(1);
+});
+
+test('a slot that the server refuses returns the form to its step', async ({ page, api }) => {
+  await signIn(page, (await createOwner(api)).account);
+  await openBookingForm(page);
+  await pressButton(page, 'Weiter');
+  // On a phone whose clock is behind, a past slot passes the form's own check.
+  await page.clock.setSystemTime('2027-01-08T09:00:00Z');
+  await fillSlot(page, 1, '9.1.2027', '10');
+  await pressButton(page, 'Weiter');
+  await page.getByLabel('Telefonnummer').fill('0171 3920099');
+  await continueToSteps(page, [4, 5]);
+
+  await pressButton(page, 'Anfrage senden');
+
+  await expect(page.getByRole('group', { name: '1. Wunsch' })).toContainText('in der Vergangenheit');
 });

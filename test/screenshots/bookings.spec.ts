@@ -89,7 +89,7 @@ test('an imminent and a declined booking', async ({ page, api, servers }) => {
   await captureWithText(page, 'Widerruf bestätigen', 'withdrawal');
   await pressButton(page, 'Widerruf bestätigen');
   await expect(page.getByText('Ihr Widerruf liegt uns vor')).toBeVisible();
-  await page.reload();
+  await pressButton(page, 'Zurück');
   await pressButton(page, 'Alle Buchungen');
   await page.getByRole('tab', { name: 'Vergangen' }).click();
   await page.getByRole('button', { name: /Abgelehnt/ }).click();

@@ -40,7 +40,7 @@ def create_demo_data(session: Session, family: DemoFamily) -> None:
     accept_request(session, trial_day)
 
     household_help = create_request(
-        session, family, PROVIDER_LOGIN.name, day_offsets=[5], age_days=3, quantity=2
+        session, family, PROVIDER_LOGIN.name, day_offsets=[8], age_days=3, quantity=2
     )
     accept_request(session, household_help)
     create_request(

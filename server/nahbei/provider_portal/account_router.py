@@ -2,12 +2,9 @@
 
 from datetime import datetime
 from http import HTTPStatus
-from pathlib import Path
-from typing import Literal
 from uuid import UUID
 
 from fastapi import Depends, Request, Response
-from fastapi.responses import FileResponse
 from sqlmodel import Session
 
 from nahbei.accounts.auth_router import IP_RATE_LIMIT, RESET_REQUEST_LIMIT
@@ -29,14 +26,7 @@ from nahbei.provider_portal.pages import (
     set_cookie_token,
 )
 
-STATIC_DIRECTORY = Path(__file__).parent / "static"
-
 router = create_page_router()
-
-
-@router.get("/static/{file_name}")
-async def get_stylesheet(file_name: Literal["base.css", "components.css"]) -> Response:
-    return FileResponse(STATIC_DIRECTORY / file_name, headers={"Cache-Control": "max-age=3600"})
 
 
 @router.get("/sign-in")

@@ -20,7 +20,8 @@ COOKIE_NAME = "nahbei_provider"
 RESPONSE_HEADERS = {
     "Cache-Control": "no-store",
     "Content-Security-Policy": (
-        "default-src 'none'; style-src 'self'; form-action 'self'; frame-ancestors 'none'"
+        "default-src 'none'; style-src 'self'; font-src 'self'; "
+        "form-action 'self'; frame-ancestors 'none'"
     ),
     # The address of the password page holds its token.
     "Referrer-Policy": "no-referrer",

@@ -1,3 +1,4 @@
+import re
 from datetime import timedelta
 
 import pytest
@@ -212,3 +213,11 @@ def test_request_to_a_provider_without_account_mails_the_organisation(
     [mail] = mailbox.messages
     assert mail.to == settings.operator.email
     assert f"create-provider-account {booked_provider.external_id}" in mail.text
+
+
+def test_every_asset_of_a_page_is_served(portal_browser):
+    page = portal_browser.get("/provider/sign-in").text
+    paths = re.findall(r"/provider/static/[\w.]+", page)
+    paths += re.findall(r"/provider/fonts/\w+", portal_browser.get(paths[0]).text)
+
+    assert [portal_browser.get(path).status_code for path in paths] == [200] * 5

@@ -1,25 +1,64 @@
-/* Colours, type and page frame, with the values of the app's constants/theme/. */
+/* Colours, type and page frame. The colours are those of the app's constants/theme/colors.ts. */
 :root {
   color-scheme: light dark;
-  --background: light-dark(#edf2ea, #131a16);
-  --surface: light-dark(#fffdf9, #1f2823);
-  --track: light-dark(#dfe7db, #2c3831);
-  --primary: light-dark(#1b7350, #7ad4a9);
-  --on-primary: light-dark(#ffffff, #0c2a1d);
-  --primary-container: light-dark(#d9f2e6, #1d3d2f);
-  --on-surface: light-dark(#2b2a28, #f1eee7);
-  --on-surface-variant: light-dark(#6b6257, #bab5a9);
-  --outline: light-dark(#857b6e, #8f9488);
-  --divider: light-dark(#e1d7c7, #343f38);
-  --error: light-dark(#a5443c, #f2a59d);
+  --background: #edf2ea;
+  --surface: #fffdf9;
+  --track: #dfe7db;
+  --primary: #1b7350;
+  --on-primary: #ffffff;
+  --primary-container: #d9f2e6;
+  --on-surface: #2b2a28;
+  --on-surface-variant: #6b6257;
+  --outline: #857b6e;
+  --divider: #e1d7c7;
+  --error: #a5443c;
   --hero: #1b5e4a;
   --on-hero: #ffffff;
   --on-hero-variant: #cfe8db;
   --hero-decoration: rgb(255 255 255 / 7%);
-  --task: light-dark(#92400e, #f5cb7a);
-  --task-container: light-dark(#fef3c7, #40321a);
-  --neutral: light-dark(#5c544a, #d2ccc0);
-  --neutral-container: light-dark(#eee8dd, #34372f);
+  --task: #92400e;
+  --task-container: #fef3c7;
+  --neutral: #5c544a;
+  --neutral-container: #eee8dd;
+}
+
+@media (prefers-color-scheme: dark) {
+  :root {
+    --background: #131a16;
+    --surface: #1f2823;
+    --track: #2c3831;
+    --primary: #7ad4a9;
+    --on-primary: #0c2a1d;
+    --primary-container: #1d3d2f;
+    --on-surface: #f1eee7;
+    --on-surface-variant: #bab5a9;
+    --outline: #8f9488;
+    --divider: #343f38;
+    --error: #f2a59d;
+    --task: #f5cb7a;
+    --task-container: #40321a;
+    --neutral: #d2ccc0;
+    --neutral-container: #34372f;
+  }
+}
+
+@font-face {
+  font-family: Roboto;
+  font-weight: 400;
+  font-display: swap;
+  src: url('/provider/fonts/Roboto');
+}
+@font-face {
+  font-family: Roboto;
+  font-weight: 600;
+  font-display: swap;
+  src: url('/provider/fonts/RobotoMedium');
+}
+@font-face {
+  font-family: Roboto;
+  font-weight: 700;
+  font-display: swap;
+  src: url('/provider/fonts/RobotoBold');
 }
 
 * {
@@ -33,7 +72,7 @@ body {
   background: var(--background);
   color: var(--on-surface);
   font:
-    1rem/1.4 Figtree,
+    1rem/1.4 Roboto,
     system-ui,
     sans-serif;
   overflow-wrap: anywhere;
@@ -67,6 +106,7 @@ main {
   gap: 1.25rem;
 }
 section,
+footer,
 fieldset,
 .field {
   display: grid;
