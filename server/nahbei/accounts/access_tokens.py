@@ -26,6 +26,12 @@ _SELECT_SIGNED_IN_USER = (
 
 
 @dataclass(frozen=True)
+class AccessClaims:
+    auth_uid: str
+    auth_session_id: UUID
+
+
+@dataclass(frozen=True)
 class AuthenticatedUser:
     id: UUID
     auth_session_id: UUID
@@ -44,10 +50,8 @@ def create_access_token(
     return jwt.encode(claims, _load_key(settings), ALGORITHM)
 
 
-def authenticate_access_token(
-    session: Session, *, access_token: str, now: datetime, settings: Settings
-) -> AuthenticatedUser:
-    """Return the user of `access_token` if the token is valid and its sign-in is active."""
+def decode_access_token(access_token: str, *, now: datetime, settings: Settings) -> AccessClaims:
+    """Return the claims of `access_token` if its signature is valid and it has not expired."""
     try:
         claims = jwt.decode(
             access_token,
@@ -61,14 +65,20 @@ def authenticate_access_token(
         raise UnauthorizedError("The access token is invalid") from None
     if claims["exp"] <= now.timestamp():
         raise UnauthorizedError("The access token has expired")
+    return AccessClaims(claims["sub"], UUID(claims["sid"]))
 
-    auth_session_id = UUID(claims["sid"])
-    parameters = {"auth_session_id": auth_session_id, "auth_uid": claims["sub"]}
+
+def authenticate_access_token(
+    session: Session, *, access_token: str, now: datetime, settings: Settings
+) -> AuthenticatedUser:
+    """Return the user of `access_token` if the token is valid and its sign-in is active."""
+    claims = decode_access_token(access_token, now=now, settings=settings)
+    parameters = {"auth_session_id": claims.auth_session_id, "auth_uid": claims.auth_uid}
     row = session.connection().execute(_SELECT_SIGNED_IN_USER, parameters).first()
     if row is None:
         raise UnauthorizedError("The sign-in has ended")
     user_id, health_consent_at = row
-    return AuthenticatedUser(user_id, auth_session_id, health_consent_at is not None)
+    return AuthenticatedUser(user_id, claims.auth_session_id, health_consent_at is not None)
 
 
 def _load_key(settings: Settings) -> jwt.Key:
