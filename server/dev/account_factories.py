@@ -8,6 +8,7 @@ from sqlmodel import Session, delete
 
 from dev.booking_factories import create_booking
 from dev.letter_examples import get_example_values
+from dev.logbook_factories import insert_notes
 from nahbei.accounts.models import User
 from nahbei.benefits.expenses import save_expense
 from nahbei.benefits.profile_models import ReliefServiceType
@@ -41,6 +42,7 @@ def fill_account(
         add_closed_booking(
             session, profile=profile, offer=offers[index % len(offers)], now=created_at
         )
+    insert_notes(session, profile=profile, author=owner, count=row_count * ENTRIES_PER_ROW, now=now)
     # The mails about these past bookings are not part of the data.
     session.exec(delete(Job))
 

@@ -18,6 +18,8 @@ def render_item(kind: str, item: object, autogen_context: AutogenContext) -> str
         return False
     if isinstance(item, AutoString | sa.Enum):
         return f"sa.String({item.length or AutoString.mysql_default_length})"
+    if isinstance(item, sa.Uuid):
+        return "sa.Uuid(native_uuid=False)"
     if type(item).__module__ == columns.__name__:
         return f"columns.{item!r}"
     return False

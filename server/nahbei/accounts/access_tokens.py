@@ -2,9 +2,11 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import bindparam
 from sqlmodel import Session, col, select
 
@@ -29,6 +31,7 @@ _SELECT_SIGNED_IN_USER = (
 class AccessClaims:
     auth_uid: str
     auth_session_id: UUID
+    expiry_timestamp: int
 
 
 @dataclass(frozen=True)
@@ -47,25 +50,15 @@ def create_access_token(
         "aud": AUDIENCE,
         "exp": now + ACCESS_TOKEN_LIFETIME,
     }
-    return jwt.encode(claims, _load_key(settings), ALGORITHM)
+    return jwt.encode(claims, _load_key(settings.secret_key), ALGORITHM)
 
 
 def decode_access_token(access_token: str, *, now: datetime, settings: Settings) -> AccessClaims:
     """Return the claims of `access_token` if its signature is valid and it has not expired."""
-    try:
-        claims = jwt.decode(
-            access_token,
-            _load_key(settings),
-            algorithms=[ALGORITHM],
-            audience=AUDIENCE,
-            # PyJWT would compare "exp" with the system clock instead of `now`.
-            options={"require": ["sub", "sid", "exp"], "verify_exp": False},
-        )
-    except jwt.InvalidTokenError:
-        raise UnauthorizedError("The access token is invalid") from None
-    if claims["exp"] <= now.timestamp():
+    claims = _verify_signature(access_token, settings.secret_key)
+    if claims.expiry_timestamp <= now.timestamp():
         raise UnauthorizedError("The access token has expired")
-    return AccessClaims(claims["sub"], UUID(claims["sid"]))
+    return claims
 
 
 def authenticate_access_token(
@@ -81,5 +74,22 @@ def authenticate_access_token(
     return AuthenticatedUser(user_id, claims.auth_session_id, health_consent_at is not None)
 
 
-def _load_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.secret_key.get_secret_value(), ALGORITHM)
+# A phone sends the same token for 15 minutes. An invalid one raises, and so is never cached.
+@lru_cache(maxsize=4096)
+def _verify_signature(access_token: str, secret_key: SecretStr) -> AccessClaims:
+    try:
+        claims = jwt.decode(
+            access_token,
+            _load_key(secret_key),
+            algorithms=[ALGORITHM],
+            audience=AUDIENCE,
+            # PyJWT would compare "exp" with the system clock instead of the injected one.
+            options={"require": ["sub", "sid", "exp"], "verify_exp": False},
+        )
+    except jwt.InvalidTokenError:
+        raise UnauthorizedError("The access token is invalid") from None
+    return AccessClaims(claims["sub"], UUID(claims["sid"]), claims["exp"])
+
+
+def _load_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), ALGORITHM)

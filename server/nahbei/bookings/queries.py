@@ -12,8 +12,8 @@ from nahbei.bookings.models import OPEN_STATES, Booking, BookingState
 from nahbei.bookings.rules import get_booking_number, get_cancellation_deadline
 from nahbei.bookings.schemas import BookingGroup, BookingPage, BookingPublic, BookingQuery
 from nahbei.core.errors import NotFoundError
+from nahbei.core.rows import RowFields, fetch_rows, list_schema_columns
 from nahbei.providers.models import Provider
-from nahbei.providers.service import list_schema_columns
 
 STATES_BY_GROUP = {
     BookingGroup.OPEN: OPEN_STATES,
@@ -88,14 +88,9 @@ def _build_page_statement(group: BookingGroup | None, *, has_cursor: bool) -> Se
 
 def _fetch_public_fields(
     session: Session, statement: Select[Any], parameters: dict[str, Any]
-) -> list[dict[str, Any]]:
-    result = session.connection().execute(statement, parameters)
-    names = tuple(result.keys())
-    return [
-        dict(
-            zip(names, row, strict=True),
-            number=get_booking_number(row.id),
-            cancellable_until=get_cancellation_deadline(row.confirmed_slot),
-        )
-        for row in result.all()
-    ]
+) -> list[RowFields]:
+    rows = fetch_rows(session, statement, parameters)
+    for row in rows:
+        row["number"] = get_booking_number(row["id"])
+        row["cancellable_until"] = get_cancellation_deadline(row["confirmed_slot"])
+    return rows

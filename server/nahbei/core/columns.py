@@ -1,11 +1,15 @@
 """Column types, for `Field(sa_type=...)`. Every dialect variant is in this module."""
 
 import json
+from collections.abc import Callable
 from datetime import date
 from enum import StrEnum
 from typing import Any, TypeVar
+from uuid import UUID
 
 import sqlalchemy as sa
+from pydantic import TypeAdapter
+from pydantic_core import from_json
 from sqlalchemy.dialects import mysql
 from sqlalchemy.types import TypeEngine
 from sqlmodel.sql.sqltypes import UTCDateTime
@@ -14,8 +18,16 @@ from nahbei.core.encryption import get_keyring
 
 Value = TypeVar("Value")
 
+
+class HexUuid(sa.Uuid[UUID]):
+    """Read with Pydantic's parser, which takes a fifth of the time of `UUID(text)`."""
+
+    def result_processor(self, dialect: sa.Dialect, coltype: object) -> Callable[[Any], Any]:
+        return TypeAdapter(UUID | None).validator.validate_python
+
+
 # MariaDB has a native UUID type and MySQL has none; CHAR(32) is the same on both.
-UUID_TYPE = sa.Uuid(native_uuid=False)
+UUID_TYPE = HexUuid(native_uuid=False)
 
 
 def create_enum_type(enum_class: type[StrEnum]) -> sa.Enum:
@@ -109,4 +121,4 @@ class EncryptedJson(EncryptedColumn[object]):
         return json.dumps(value, separators=(",", ":"))
 
     def deserialize(self, text: str) -> object:
-        return json.loads(text)
+        return from_json(text)

@@ -3,7 +3,11 @@
 import logging
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
+from datetime import datetime
 
+from pydantic_core import from_json
+from pymysql.constants import FIELD_TYPE
+from pymysql.converters import conversions
 from sqlalchemy import URL, Engine, create_engine, make_url
 from sqlmodel import Session
 
@@ -20,6 +24,11 @@ BACKGROUND_CONNECTION_COUNT = 4
 AfterCommitCallback = Callable[[Adapters], None]
 
 
+def parse_utc_datetime(text: str) -> datetime:
+    """Replaces PyMySQL's parser for DATETIME, which takes more than ten times as long."""
+    return datetime.fromisoformat(text + "Z")
+
+
 def create_database_engine(database_url: str | URL) -> Engine:
     """Return an engine for MySQL or MariaDB. It connects on first use."""
     return create_engine(
@@ -31,7 +40,12 @@ def create_database_engine(database_url: str | URL) -> Engine:
         max_overflow=0,
         pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={"charset": "utf8mb4", "connect_timeout": 5},
+        json_deserializer=from_json,
+        connect_args={
+            "charset": "utf8mb4",
+            "connect_timeout": 5,
+            "conv": {**conversions, FIELD_TYPE.DATETIME: parse_utc_datetime},
+        },
     )
 
 

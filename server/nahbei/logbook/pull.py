@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 from sqlmodel import Session, col
 
+from nahbei.core.rows import fetch_rows, list_schema_columns
 from nahbei.logbook.access import IS_READABLE
 from nahbei.logbook.models import LogEntry
 from nahbei.logbook.schemas import LogbookCursor, LogbookPage, LogEntryPublic
@@ -14,10 +15,9 @@ from nahbei.profiles.models import CareProfile
 
 PAGE_SIZE = 500
 
-_FIELD_NAMES = list(LogEntryPublic.model_fields)
 _SELECT_CHANGES = (
     select(
-        *(getattr(LogEntry, name) for name in _FIELD_NAMES),
+        *list_schema_columns(LogEntry, LogEntryPublic),
         col(LogEntry.deleted),
         col(LogEntry.sync_sequence),
     )
@@ -58,15 +58,13 @@ def read_page(
         "first": cursor.sync_counter + 1 if cursor else 1,
         "last": latest.sync_counter,
     }
-    rows = session.connection().execute(_SELECT_CHANGES, parameters).all()
-    sync_counter = rows[-1].sync_sequence if len(rows) == PAGE_SIZE else latest.sync_counter
+    rows = fetch_rows(session, _SELECT_CHANGES, parameters)
+    sync_counter = rows[-1]["sync_sequence"] if len(rows) == PAGE_SIZE else latest.sync_counter
     return LogbookPage.model_validate(
         {
             "cursor": latest.model_copy(update={"sync_counter": sync_counter}),
             "is_reset": cursor is None,
-            "entries": [
-                dict(zip(_FIELD_NAMES, row, strict=False)) for row in rows if not row.deleted
-            ],
-            "deleted_entry_ids": [row.id for row in rows if row.deleted],
+            "entries": [row for row in rows if not row["deleted"]],
+            "deleted_entry_ids": [row["id"] for row in rows if row["deleted"]],
         }
     )

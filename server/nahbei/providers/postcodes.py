@@ -2,18 +2,21 @@
 
 from collections.abc import Mapping
 
-from sqlalchemy import delete, insert
-from sqlmodel import Session, select
+from sqlalchemy import bindparam, delete, insert
+from sqlmodel import Session, col, select
 
 from nahbei.providers.distance import Coordinates
 from nahbei.providers.models import PostcodeCentroid
+
+_SELECT_CENTROID = select(PostcodeCentroid.lat, PostcodeCentroid.lng).where(
+    col(PostcodeCentroid.postcode) == bindparam("postcode")
+)
 
 
 def find_centroid(session: Session, postcode: str | None) -> Coordinates | None:
     if postcode is None:
         return None
-    statement = select(PostcodeCentroid.lat, PostcodeCentroid.lng)
-    row = session.exec(statement.where(PostcodeCentroid.postcode == postcode)).first()
+    row = session.connection().execute(_SELECT_CENTROID, {"postcode": postcode}).first()
     return Coordinates(*row) if row else None
 
 
