@@ -18,8 +18,10 @@ from nahbei.bookings.transitions import accept_booking, apply_event
 from nahbei.core.jobs import Job
 from nahbei.letters.schemas import LetterSave
 from nahbei.letters.service import save_letter
+from nahbei.logbook.schemas import LogbookCursor
 from nahbei.profiles.models import CareProfile
 from nahbei.providers.models import Offer
+from nahbei.sync.schemas import SyncRequest
 
 USUAL_ROW_COUNT = 20
 ENTRIES_PER_ROW = 50
@@ -81,3 +83,12 @@ def add_closed_booking(
         session, booking=booking, slot_index=0, amount_cents=booking.amount_cents, now=now
     )
     apply_event(session, booking=booking, event=BookingEvent.PROVIDER_CANCELLED, now=now)
+
+
+def build_sync_body(
+    latest_cursors: Sequence[LogbookCursor], *, missing_count: int, now: datetime
+) -> dict[str, object]:
+    """Return the pull of a phone that lacks the last `missing_count` changes of one profile."""
+    first, *others = latest_cursors
+    first = first.model_copy(update={"sync_counter": first.sync_counter - missing_count})
+    return SyncRequest(sent_at=now, mutations=[], cursors=[first, *others]).model_dump(mode="json")

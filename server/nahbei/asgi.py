@@ -1,5 +1,7 @@
 """The production entry of the API: `nahbei serve`."""
 
+import gc
+
 import uvicorn
 from fastapi import FastAPI
 
@@ -11,6 +13,8 @@ from nahbei.production.settings import ProductionSettings
 
 # A phone sends nothing over the WebSocket but its access token.
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
+# One sync page allocates thousands of objects; the default is 700 in Python 3.11.
+ALLOCATIONS_PER_GARBAGE_COLLECTION = 50_000
 
 
 def run_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 2) -> None:
@@ -31,4 +35,13 @@ def run_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 2) -> None
 def create_production_app() -> FastAPI:
     configure_logging()
     settings = load_settings(ProductionSettings)
-    return create_app(settings, create_production_adapters(settings))
+    app = create_app(settings, create_production_adapters(settings))
+    configure_garbage_collector()
+    return app
+
+
+def configure_garbage_collector() -> None:
+    """Collect less often, and never scan the objects of the start-up."""
+    gc.collect()
+    gc.freeze()
+    gc.set_threshold(ALLOCATIONS_PER_GARBAGE_COLLECTION)

@@ -21,7 +21,7 @@ from nahbei.bookings.schemas import (
     PaymentRequest,
 )
 from nahbei.core.database import commit_session
-from nahbei.core.dependencies import Context, DatabaseSession, Now, Today
+from nahbei.core.dependencies import Context, DatabaseSession, Now, Today, commit_in_handler_thread
 from nahbei.core.errors import NotFoundError
 from nahbei.core.payment_gateway import PaymentGatewayError
 from nahbei.profiles.changes import lock_profile
@@ -43,6 +43,7 @@ OwnBooking = Annotated[Booking, Depends(lock_own_booking)]
 
 
 @router.get("/bookings")
+@commit_in_handler_thread
 def list_bookings(
     query: Annotated[BookingQuery, Query()], user: CurrentUser, session: DatabaseSession
 ) -> BookingPage:

@@ -65,8 +65,12 @@ def run_after_commit(session: Session, callback: AfterCommitCallback) -> None:
     session.info.setdefault("after_commit_callbacks", []).append(callback)
 
 
-def commit_session(session: Session, adapters: Adapters) -> None:
-    """Commit and close `session`, then call the callbacks of `run_after_commit`."""
+def has_pending_work(session: Session) -> bool:
+    """Return whether `commit_session` has anything to do."""
+    return session.in_transaction() or "after_commit_callbacks" in session.info
+
+
+def commit_and_close(session: Session) -> None:
     with session:
         try:
             session.commit()
@@ -74,6 +78,11 @@ def commit_session(session: Session, adapters: Adapters) -> None:
             # Closing alone would return the connection to the pool with its transaction open.
             session.rollback()
             raise
+
+
+def commit_session(session: Session, adapters: Adapters) -> None:
+    """Commit and close `session`, then call the callbacks of `run_after_commit`."""
+    commit_and_close(session)
     for callback in session.info.pop("after_commit_callbacks", ()):
         try:
             callback(adapters)

@@ -3,9 +3,10 @@
 Those without I/O are coroutines, because each plain function costs a switch to a worker thread.
 """
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Awaitable, Callable
 from datetime import date, datetime
-from typing import Annotated
+from functools import wraps
+from typing import Annotated, Any, TypeVar
 
 from anyio import CancelScope
 from fastapi import Depends
@@ -15,7 +16,15 @@ from sqlmodel import Session
 
 from nahbei.core.adapters import AppContext
 from nahbei.core.clock import get_berlin_date
-from nahbei.core.database import MAX_CONCURRENT_REQUEST_SESSIONS, commit_session, create_session
+from nahbei.core.database import (
+    MAX_CONCURRENT_REQUEST_SESSIONS,
+    commit_and_close,
+    commit_session,
+    create_session,
+    has_pending_work,
+)
+
+Result = TypeVar("Result")
 
 
 async def get_context(connection: HTTPConnection) -> AppContext:
@@ -45,7 +54,26 @@ async def provide_session(connection: HTTPConnection) -> AsyncIterator[Session]:
         with CancelScope(shield=True):
             await run_in_threadpool(session.close)
         raise
-    await run_in_threadpool(commit_session, session, context.adapters)
+    if has_pending_work(session):
+        await run_in_threadpool(commit_session, session, context.adapters)
+
+
+def commit_in_handler_thread(handler: Callable[..., Result]) -> Callable[..., Awaitable[Result]]:
+    """Save a busy route two of its four thread switches: response validation and commit.
+
+    `handler` takes the parameter `session` and returns an instance of its response schema.
+    """
+
+    def handle_and_commit(arguments: dict[str, Any]) -> Result:
+        result = handler(**arguments)
+        commit_and_close(arguments["session"])
+        return result
+
+    @wraps(handler)
+    async def handle(**arguments: Any) -> Result:
+        return await run_in_threadpool(handle_and_commit, arguments)
+
+    return handle
 
 
 Context = Annotated[AppContext, Depends(get_context)]

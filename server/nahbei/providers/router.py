@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from nahbei.accounts.dependencies import CurrentUser
-from nahbei.core.dependencies import DatabaseSession, Today
+from nahbei.core.dependencies import DatabaseSession, Today, commit_in_handler_thread
 from nahbei.providers import search, service
 from nahbei.providers.schemas import ProviderPage, ProviderPublic, ProviderSearch
 
@@ -12,6 +12,7 @@ router = APIRouter(prefix="/providers", tags=["providers"])
 
 
 @router.get("")
+@commit_in_handler_thread
 def search_providers(
     query: Annotated[ProviderSearch, Query()],
     user: CurrentUser,

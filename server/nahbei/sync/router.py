@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from nahbei.accounts.dependencies import CurrentUser
-from nahbei.core.dependencies import DatabaseSession, Now
+from nahbei.core.dependencies import DatabaseSession, Now, commit_in_handler_thread
 from nahbei.sync import service
 from nahbei.sync.schemas import SyncRequest, SyncResponse
 
@@ -9,6 +9,7 @@ router = APIRouter(tags=["sync"])
 
 
 @router.post("/sync")
+@commit_in_handler_thread
 def synchronize(
     body: SyncRequest, user: CurrentUser, session: DatabaseSession, now: Now
 ) -> SyncResponse:
