@@ -86,9 +86,15 @@ def add_closed_booking(
 
 
 def build_sync_body(
-    latest_cursors: Sequence[LogbookCursor], *, missing_count: int, now: datetime
+    profiles: Sequence[CareProfile], *, missing_count: int, now: datetime
 ) -> dict[str, object]:
-    """Return the pull of a phone that lacks the last `missing_count` changes of one profile."""
-    first, *others = latest_cursors
-    first = first.model_copy(update={"sync_counter": first.sync_counter - missing_count})
-    return SyncRequest(sent_at=now, mutations=[], cursors=[first, *others]).model_dump(mode="json")
+    """Return the pull of a phone that lacks the last `missing_count` changes of `profiles[0]`."""
+    cursors = [
+        LogbookCursor(
+            profile_id=profile.id,
+            access_version=profile.access_version,
+            sync_counter=profile.sync_counter - (missing_count if index == 0 else 0),
+        )
+        for index, profile in enumerate(profiles)
+    ]
+    return SyncRequest(sent_at=now, mutations=[], cursors=cursors).model_dump(mode="json")
