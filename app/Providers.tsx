@@ -7,6 +7,7 @@ import { initialWindowMetrics, type Metrics, SafeAreaProvider } from 'react-nati
 import { Provider as StoreProvider } from 'react-redux';
 
 import { ToastProvider } from '@/components/overlays/ToastProvider';
+import { AppLockGate } from '@/components/privacy/AppLockGate';
 import { darkTheme, lightTheme } from '@/constants/theme';
 import { AccountContext } from '@/hooks/account/useAccount';
 import { AdaptersContext } from '@/hooks/useAdapters';
@@ -47,7 +48,9 @@ export function AccountProviders({ accountManager, scope, children }: AccountPro
     <AccountContext value={{ accountManager, scope }}>
       <StoreProvider store={scope.store}>
         <QueryClientProvider client={scope.queryClient}>
-          <ToastProvider>{children}</ToastProvider>
+          <AppLockGate>
+            <ToastProvider>{children}</ToastProvider>
+          </AppLockGate>
         </QueryClientProvider>
       </StoreProvider>
     </AccountContext>

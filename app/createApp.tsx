@@ -2,6 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ComponentType, useEffect, useSyncExternalStore } from 'react';
 
+import { ErrorBoundary } from '@/components/privacy/ErrorBoundary';
 import { useLaunch } from '@/hooks/useLaunch';
 import { createAccountManager } from '@/services/account/accountManager';
 import type { DeviceAdapters } from '@/services/device/types';
@@ -37,7 +38,9 @@ export function createApp({ adapters, apiUrl }: AppOptions): ComponentType {
       <DeviceProviders adapters={adapters}>
         {scope && (
           <AccountProviders key={scope.userId} accountManager={accountManager} scope={scope}>
-            <RootNavigator />
+            <ErrorBoundary onError={adapters.crashReporter.reportError}>
+              <RootNavigator />
+            </ErrorBoundary>
           </AccountProviders>
         )}
         {hasFailed && <LaunchErrorScreen onRetry={retry} />}

@@ -5,6 +5,8 @@ export interface AuthState {
   userId: string | null;
   /** True when the server ended the previous sign-in. */
   isSessionExpired: boolean;
+  /** True right after the previous user deleted their account. */
+  isAccountDeleted?: boolean;
 }
 
 const initialState: AuthState = { userId: null, isSessionExpired: false };

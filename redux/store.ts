@@ -7,6 +7,7 @@ import { authSlice, type AuthState } from './authSlice';
 import { draftsSlice, loadDrafts } from './draftsSlice';
 import { loadLogbook, logbookSlice } from './logbookSlice';
 import { loadMutationQueue, mutationQueueSlice } from './mutationQueueSlice';
+import { loadPrivacySettings, privacySettingsSlice } from './privacySettingsSlice';
 import { loadReminderSettings, reminderSettingsSlice } from './reminderSettingsSlice';
 
 const rootReducer = combineSlices(
@@ -15,6 +16,7 @@ const rootReducer = combineSlices(
   draftsSlice,
   logbookSlice,
   mutationQueueSlice,
+  privacySettingsSlice,
   reminderSettingsSlice,
 );
 
@@ -33,6 +35,7 @@ export async function createStore(auth: AuthState, storage: EncryptedStorage) {
       drafts: await loadDrafts(storage),
       logbook: await loadLogbook(storage),
       mutationQueue: await loadMutationQueue(storage),
+      privacySettings: await loadPrivacySettings(storage),
       reminderSettings: await loadReminderSettings(storage),
     },
     middleware: (getDefaultMiddleware) =>

@@ -13,7 +13,7 @@ import { Pill } from '@/components/ui/Pill';
 import { contentColumn } from '@/components/ui/ScreenBody';
 import { Row, Stack } from '@/components/ui/Stack';
 import { spacing } from '@/constants/theme';
-import { useIsSessionExpired } from '@/hooks/account/useAuthState';
+import { useIsAccountDeleted, useIsSessionExpired } from '@/hooks/account/useAuthState';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 export function WelcomeScreen() {
@@ -22,6 +22,7 @@ export function WelcomeScreen() {
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const isSessionExpired = useIsSessionExpired();
+  const isAccountDeleted = useIsAccountDeleted();
   const openSignIn = () => navigation.navigate('SignIn');
 
   return (
@@ -34,6 +35,9 @@ export function WelcomeScreen() {
             text={t('account.welcome.sessionExpired')}
             action={{ label: t('account.signIn.title'), onPress: openSignIn }}
           />
+        )}
+        {isAccountDeleted && (
+          <Notice icon="check-circle-outline" tint="primary" text={t('privacy.deletion.done')} />
         )}
         <WelcomeIllustration />
         <Stack style={styles.introduction}>

@@ -34,11 +34,18 @@ export function HomeScreen({ profile }: TabProps) {
         </Touchable>
       }
       actions={
-        <RoundButton
-          icon="account-group-outline"
-          label={t('circle.title')}
-          onPress={() => navigation.navigate('Circle', { profileId: profile.id })}
-        />
+        <>
+          <RoundButton
+            icon="account-group-outline"
+            label={t('circle.title')}
+            onPress={() => navigation.navigate('Circle', { profileId: profile.id })}
+          />
+          <RoundButton
+            icon="shield-lock-outline"
+            label={t('settings.privacy')}
+            onPress={() => navigation.navigate('Privacy')}
+          />
+        </>
       }
     >
       <HomeHero profile={profile} />

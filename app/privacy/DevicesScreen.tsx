@@ -74,7 +74,13 @@ function DeviceRow({ device, onSignOut }: { device: DevicePublic; onSignOut: () 
       title={name}
       subtitle={`${signedInText}\n${t('privacy.devices.lastUsed', { day: getDayPhrase(device.lastUsedAt) })}`}
       action={
-        <RoundButton icon="logout" label={t('privacy.devices.signOut', { name })} color="error" isPlain onPress={onSignOut} />
+        <RoundButton
+          icon="logout"
+          label={t('privacy.devices.signOut', { name })}
+          color="error"
+          isPlain
+          onPress={onSignOut}
+        />
       }
     />
   );

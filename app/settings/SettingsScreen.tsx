@@ -43,6 +43,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             onPress={() => navigation.navigate('Profiles')}
           />
           <ListRow
+            icon="shield-lock-outline"
+            tint="note"
+            title={t('settings.privacy')}
+            subtitle={t('settings.privacyDescription')}
+            onPress={() => navigation.navigate('Privacy')}
+          />
+          <ListRow
             icon="bell-outline"
             tint="task"
             title={t('application.reminders.title')}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet } from '@/components/sheets/FormSheet';
@@ -19,10 +19,11 @@ interface Props {
   profile: Profile;
   member: Member;
   onClose: () => void;
+  children?: ReactNode;
 }
 
 /** Lets the owner change a member's role or remove them. */
-export function MemberSheet({ profile, member, onClose }: Props) {
+export function MemberSheet({ profile, member, onClose, children }: Props) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const confirm = useConfirm();
@@ -58,6 +59,7 @@ export function MemberSheet({ profile, member, onClose }: Props) {
       <Text color="onSurfaceVariant">
         {t('circle.member.since', { date: formatDate(getBerlinDate(member.joinedAt)) })}
       </Text>
+      {children}
       <ChoiceGroup
         label={t('circle.roleChoices.label')}
         choices={roleChoices}

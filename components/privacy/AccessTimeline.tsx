@@ -55,7 +55,9 @@ function EventItem({ event, isLast }: { event: AccessEventPublic; isLast: boolea
   const isOwnEvent = event.memberId === useUserId();
   return (
     <TimelineItem {...BADGES[event.kind]} isLast={isLast}>
-      <Text variant="row">{isOwnEvent ? t('common.you') : (event.name ?? t('privacy.history.formerMember'))}</Text>
+      <Text variant="row">
+        {isOwnEvent ? t('common.you') : (event.name ?? t('privacy.history.formerMember'))}
+      </Text>
       <Text variant="secondary" color="onSurfaceVariant">
         {getBerlinTime(event.occurredAt)} · {t(`privacy.history.kinds.${event.kind}`)}
         {event.role && `\n${t(`circle.roles.${event.role}`)}`}

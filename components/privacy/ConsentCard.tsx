@@ -44,7 +44,12 @@ export function ConsentCard({ kind, records, wording, explanation, children }: P
             const isFirstDecision = index === decisions.length - 1;
             const refusal = isFirstDecision ? 'declined' : 'withdrawn';
             return (
-              <TimelineItem key={index} status={isGranted ? 'done' : 'plain'} icon="close" isLast={isFirstDecision}>
+              <TimelineItem
+                key={index}
+                status={isGranted ? 'done' : 'plain'}
+                icon="close"
+                isLast={isFirstDecision}
+              >
                 <Text variant="bodyStrong">{t(`privacy.consents.${isGranted ? 'granted' : refusal}`)}</Text>
                 <Text variant="secondary" color="onSurfaceVariant">
                   {t('privacy.consents.record', {

@@ -6,7 +6,11 @@ import { TextField } from '@/components/sheets/TextField';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Note } from '@/components/ui/Note';
 import { Text } from '@/components/ui/Text';
-import { useEmailChangeForm, useEmailConfirmationForm, usePendingEmail } from '@/hooks/privacy/useSecurityForms';
+import {
+  useEmailChangeForm,
+  useEmailConfirmationForm,
+  usePendingEmail,
+} from '@/hooks/privacy/useSecurityForms';
 import { useToast } from '@/hooks/useToast';
 
 interface Props {
@@ -24,7 +28,12 @@ function AddressStep({ onClose }: Props) {
   const { t } = useTranslation();
   const form = useEmailChangeForm();
   return (
-    <FormSheet title={t('privacy.email.title')} submitLabel={t('account.reset.sendCode')} form={form} onClose={onClose}>
+    <FormSheet
+      title={t('privacy.email.title')}
+      submitLabel={t('account.reset.sendCode')}
+      form={form}
+      onClose={onClose}
+    >
       <TextField
         control={form.control}
         name="email"

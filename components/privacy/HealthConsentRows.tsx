@@ -23,7 +23,9 @@ export function HealthConsentRows() {
         tint="health"
         title={t('privacy.health.title')}
         subtitle={
-          consentedAt ? t('privacy.health.granted', { day: getDayPhrase(consentedAt) }) : t('privacy.health.notGranted')
+          consentedAt
+            ? t('privacy.health.granted', { day: getDayPhrase(consentedAt) })
+            : t('privacy.health.notGranted')
         }
         isOn={Boolean(consentedAt)}
         isDisabled={setConsent.isPending}

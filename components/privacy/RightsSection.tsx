@@ -55,7 +55,9 @@ function AccessHistoryRow({ profileId }: { profileId: string }) {
       icon="history"
       title={t('privacy.history.row')}
       subtitle={
-        visit ? t('privacy.history.last', { name, day: getDayPhrase(visit.occurredAt) }) : t('privacy.history.rowEmpty')
+        visit
+          ? t('privacy.history.last', { name, day: getDayPhrase(visit.occurredAt) })
+          : t('privacy.history.rowEmpty')
       }
       onPress={() => navigation.navigate('AccessHistory', { profileId })}
     />

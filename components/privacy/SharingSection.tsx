@@ -38,7 +38,13 @@ export function SharingSection({ profile }: { profile: Profile }) {
   );
 }
 
-function SharingList({ profile, sharing: { members, providers } }: { profile: Profile; sharing: ProfileSharing }) {
+function SharingList({
+  profile,
+  sharing: { members, providers },
+}: {
+  profile: Profile;
+  sharing: ProfileSharing;
+}) {
   const { t } = useTranslation();
   const ownUserId = useUserId();
   const [openId, setOpenId] = useState<string | null>(null);
@@ -49,7 +55,11 @@ function SharingList({ profile, sharing: { members, providers } }: { profile: Pr
 
   if (members.length === 1 && providers.length === 0) {
     return (
-      <ListRow icon="lock-outline" title={t('privacy.sharing.nobody')} subtitle={t('privacy.sharing.nobodyText')} />
+      <ListRow
+        icon="lock-outline"
+        title={t('privacy.sharing.nobody')}
+        subtitle={t('privacy.sharing.nobodyText')}
+      />
     );
   }
   return (
@@ -82,7 +92,9 @@ function SharingList({ profile, sharing: { members, providers } }: { profile: Pr
           <VisibilityCard viewer="member" />
         </MemberSheet>
       )}
-      {openProvider && <ProviderAccessSheet profileId={profile.id} provider={openProvider} onClose={closeSheet} />}
+      {openProvider && (
+        <ProviderAccessSheet profileId={profile.id} provider={openProvider} onClose={closeSheet} />
+      )}
     </>
   );
 }

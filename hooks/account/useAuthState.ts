@@ -12,3 +12,7 @@ export function useIsSignedIn(): boolean {
 export function useIsSessionExpired(): boolean {
   return useAppSelector((state) => state.auth.isSessionExpired);
 }
+
+export function useIsAccountDeleted(): boolean {
+  return useAppSelector((state) => state.auth.isAccountDeleted === true);
+}

@@ -35,7 +35,8 @@ export function useHealthCacheErasure(): void {
   }, [isWithdrawn, queryClient]);
 
   useEffect(() => {
-    if (isWithdrawnElsewhere !== isWithdrawnHere) void queryClient.invalidateQueries({ queryKey: getMeQueryKey() });
+    if (isWithdrawnElsewhere !== isWithdrawnHere)
+      void queryClient.invalidateQueries({ queryKey: getMeQueryKey() });
   }, [isWithdrawnElsewhere, isWithdrawnHere, queryClient]);
 }
 
@@ -80,6 +81,8 @@ export function useHealthDataActions(): HealthDataActions {
     if (queryClient.getQueryData(summaryQueryKey)?.healthItemCount) await deleteHiddenData.run();
   }
 
-  const setConsent = useAction((isGranted: boolean) => (isGranted ? requestHealthConsent() : withdrawConsent()));
+  const setConsent = useAction((isGranted: boolean) =>
+    isGranted ? requestHealthConsent() : withdrawConsent(),
+  );
   return { setConsent, deleteHiddenData };
 }

@@ -43,5 +43,7 @@ export function useSetAppLock(): Action<[isEnabled: boolean]> {
 
 export function useSetCrashReporting(): Action<[isEnabled: boolean]> {
   const dispatch = useAppDispatch();
-  return useAction((isCrashReportingEnabled: boolean) => dispatch(savePrivacySettings({ isCrashReportingEnabled })));
+  return useAction((isCrashReportingEnabled: boolean) =>
+    dispatch(savePrivacySettings({ isCrashReportingEnabled })),
+  );
 }

@@ -1,3 +1,4 @@
+import type { AuthState } from '@/redux/authSlice';
 import { DRAFT_STORAGE_PREFIX } from '@/redux/draftsSlice';
 import { getMeQueryKey, listProfilesOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import { signOut as requestSignOut } from '@/services/api/generated/sdk.gen';
@@ -17,6 +18,9 @@ export const AUTH_DRAFT_PREFIX = 'auth/';
 interface StoredSession extends TokenPair {
   userId: string;
 }
+
+/** Why a sign-in ended, which Welcome then explains. */
+type SignOutReason = Partial<Omit<AuthState, 'userId'>>;
 
 export type AccountManager = ReturnType<typeof createAccountManager>;
 
@@ -46,8 +50,12 @@ export function createAccountManager({ adapters, apiUrl }: { adapters: DeviceAda
     return sessionCredentials;
   }
 
-  async function openScope(session: StoredSession | null, isSessionExpired = false): Promise<AccountScope> {
-    const newScope = await openAccountScope(adapters, { userId: session?.userId ?? null, isSessionExpired });
+  async function openScope(session: StoredSession | null, reason: SignOutReason = {}): Promise<AccountScope> {
+    const newScope = await openAccountScope(adapters, {
+      userId: session?.userId ?? null,
+      isSessionExpired: false,
+      ...reason,
+    });
     scope?.close();
     credentials = session && createCredentials(session);
     configureHttpClient(apiUrl, credentials);
@@ -59,10 +67,10 @@ export function createAccountManager({ adapters, apiUrl }: { adapters: DeviceAda
     listeners.forEach((listener) => listener());
   }
 
-  async function openGuestScope({ isSessionExpired = false } = {}): Promise<void> {
+  async function openGuestScope(reason: SignOutReason): Promise<void> {
     credentials = null;
     await adapters.secureStore.removeItem(SESSION_KEY);
-    publishScope(await openScope(null, isSessionExpired));
+    publishScope(await openScope(null, reason));
   }
 
   /** Carries an estimate made without an account, and the cached public content, into the account. */
@@ -92,11 +100,13 @@ export function createAccountManager({ adapters, apiUrl }: { adapters: DeviceAda
   }
 
   /** Erases the data of `userScope` from the phone and returns to Welcome. */
-  async function eraseLocalAccount(userScope: AccountScope): Promise<void> {
+  async function eraseLocalAccount(userScope: AccountScope, reason: SignOutReason = {}): Promise<void> {
+    // A call that the server refuses meanwhile must not count as an expired sign-in.
+    credentials = null;
     userScope.close();
     await userScope.storage.clear();
     await adapters.notifications.replaceReminders([]);
-    await openGuestScope();
+    await openGuestScope(reason);
   }
 
   async function signOut(userScope: AccountScope): Promise<void> {

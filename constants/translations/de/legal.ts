@@ -11,23 +11,23 @@ export const legal = {
   privacy: {
     heading: 'Ihre Daten gehören Ihnen',
     summary:
-      'Keine Werbung, kein Tracking, kein Verkauf. Wir speichern nur, was Sie eingeben und was das Konto braucht.',
+      'Keine Werbung, kein Tracking, kein Verkauf. Wir speichern nur, was Sie eingeben und was Ihr Konto braucht und schützt.',
     sections: {
       account: {
         title: 'Ihr Konto',
-        text: 'Wir speichern Ihren Namen, Ihre E-Mail-Adresse, einen Prüfwert Ihres Passworts und die Handys, auf denen Sie angemeldet sind. Das ist nötig, um Ihnen Nahbei anzubieten (Art. 6 Abs. 1 b DSGVO).',
+        text: 'Wir speichern Ihren Namen, Ihre E-Mail-Adresse, Ihre Sprache, einen Prüfwert Ihres Passworts, Ihre Einwilligungen und die Geräte, auf denen Sie angemeldet sind. Das ist nötig, um Ihnen Nahbei anzubieten (Art. 6 Abs. 1 b DSGVO).',
       },
       care: {
         title: 'Angaben zur Pflege',
-        text: 'Profile, Anträge, Briefe, Ausgaben, Buchungen und das Tagebuch speichern wir, um sie Ihnen wieder zu zeigen und Fristen zu berechnen. Namen der gepflegten Personen, freie Texte, Versichertennummer und IBAN liegen verschlüsselt in der Datenbank.',
+        text: 'Profile, Anträge, Briefe, Ausgaben, Buchungen, Lesezeichen und das Tagebuch speichern wir, um sie Ihnen wieder zu zeigen und Fristen zu berechnen. Namen, Geburtsdatum, freie Texte, Stimmung, Messwerte, Einschätzungen und alle Angaben in Briefen liegen verschlüsselt in der Datenbank. Pflegegrad, Punktzahl, Postleitzahl, Termine, Beträge und E-Mail-Adressen liegen dort unverschlüsselt. Den Schlüssel hat unser Server, damit er etwa Ihre Briefe setzen kann.',
       },
       health: {
         title: 'Gesundheitsdaten',
-        text: 'Einschätzungen, Briefe mit Angaben zur Gesundheit und Messwerte speichern wir nur mit Ihrer eigenen Einwilligung (Art. 9 Abs. 2 a DSGVO). Sie können sie jederzeit widerrufen. Eine Einschätzung ohne Konto bleibt auf Ihrem Handy.',
+        text: 'Einschätzungen, Briefe mit Angaben zur Gesundheit und Messwerte speichern wir nur mit Ihrer eigenen Einwilligung (Art. 9 Abs. 2 a DSGVO). Widerrufen Sie sie, blenden wir diese Daten sofort aus, und Sie können sie löschen. Eine Einschätzung ohne Konto bleibt auf Ihrem Handy.',
       },
       recipients: {
         title: 'Wer etwas sieht',
-        text: 'Menschen, die Sie in den Pflegekreis einladen, sehen das Profil, die Ansprüche, den Stand des Antrags und das Tagebuch ohne private Einträge. Ein Anbieter sieht nur Ihre Anfrage an ihn. An die Pflegekasse senden wir nichts: Briefe verschicken Sie selbst.',
+        text: 'Menschen, die Sie in den Pflegekreis einladen, sehen das Profil, die Ansprüche, den Stand des Antrags und das Tagebuch ohne private Einträge. Wer ein Profil verwaltet, sieht, an welchen Tagen Mitglieder und Anbieter es geöffnet haben. Ein Anbieter sieht nur Ihre Anfrage an ihn. Bezahlen Sie in der App, wickelt das ein Zahlungsdienst ab. E-Mails und Mitteilungen laufen über Zustelldienste und nennen weder die gepflegte Person noch Gesundheitsdaten. An die Pflegekasse senden wir nichts: Briefe verschicken Sie selbst.',
       },
       device: {
         title: 'Auf Ihrem Handy',
@@ -35,11 +35,11 @@ export const legal = {
       },
       retention: {
         title: 'Wie lange wir speichern',
-        text: 'Bis Sie einen Eintrag, ein Profil oder Ihr Konto löschen. Ein gelöschtes Konto ist sofort gesperrt und binnen 30 Tagen entfernt. Zahlungsbelege müssen wir acht Jahre aufbewahren, ohne Verbindung zu Ihrem Konto.',
+        text: 'Bis Sie einen Eintrag, ein Profil oder Ihr Konto löschen; die Liste der Zugriffe zwölf Monate. Ein gelöschtes Konto ist sofort gesperrt und binnen 30 Tagen entfernt. Es bleibt ein Vermerk über die Löschung, ohne Ihren Namen. Zahlungsbelege müssen wir acht Jahre aufbewahren, ohne Verbindung zu Ihrem Konto.',
       },
       rights: {
         title: 'Ihre Rechte',
-        text: 'Sie haben das Recht auf Auskunft, Berichtigung, Löschung, Einschränkung, Übertragung und Widerspruch. Sie können sich außerdem bei einer Datenschutz-Aufsichtsbehörde beschweren.',
+        text: 'Sie haben das Recht auf Auskunft, Berichtigung, Löschung, Einschränkung, Übertragung und Widerspruch. Export und Löschung erledigen Sie selbst unter „Ihre Daten“. Sie können sich außerdem bei einer Datenschutz-Aufsichtsbehörde beschweren.',
       },
     },
   },

@@ -116,7 +116,8 @@ export const privacy = {
       twelveMonths: '12 Monate',
       untilIdle: 'Bis 60 Tage ohne Nutzung',
     },
-    paymentNote: 'Zahlungsbelege bewahren wir acht Jahre auf, weil das Steuerrecht es verlangt. Ihr Name steht nicht darin.',
+    paymentNote:
+      'Zahlungsbelege bewahren wir acht Jahre auf, weil das Steuerrecht es verlangt. Ihr Name steht nicht darin.',
   },
   consents: {
     title: 'Einwilligungen',
@@ -163,7 +164,8 @@ export const privacy = {
     exportFirst: 'Möchten Sie Briefe und Tagebuch behalten?',
     passwordLabel: 'Ihr Passwort zur Bestätigung',
     confirmTitle: 'Konto wirklich löschen?',
-    confirmText: 'Das lässt sich nicht rückgängig machen. Laufende Fristen bei der Pflegekasse gelten weiter.',
+    confirmText:
+      'Das lässt sich nicht rückgängig machen. Laufende Fristen bei der Pflegekasse gelten weiter.',
     confirm: 'Endgültig löschen',
     done: 'Ihr Konto ist gesperrt und wird binnen 30 Tagen vollständig gelöscht. Wir wünschen Ihnen alles Gute.',
   },

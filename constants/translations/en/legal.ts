@@ -12,23 +12,24 @@ export const legal: typeof de = {
   },
   privacy: {
     heading: 'Your data belongs to you',
-    summary: 'No ads, no tracking, no selling. We store only what you enter and what the account needs.',
+    summary:
+      'No ads, no tracking, no selling. We store only what you enter and what runs and protects your account.',
     sections: {
       account: {
         title: 'Your account',
-        text: 'We store your name, your e-mail address, a hash of your password and the phones on which you are signed in. We need this to offer you Nahbei (Art. 6(1)(b) GDPR).',
+        text: 'We store your name, your e-mail address, your language, a hash of your password, your consents and the devices on which you are signed in. We need this to offer you Nahbei (Art. 6(1)(b) GDPR).',
       },
       care: {
         title: 'Details about the care',
-        text: 'We store profiles, applications, letters, expenses, bookings and the logbook to show them to you again and to work out deadlines. The names of the people in care, free text, insurance number and IBAN are encrypted in the database.',
+        text: 'We store profiles, applications, letters, expenses, bookings, bookmarks and the logbook to show them to you again and to work out deadlines. Names, date of birth, free text, mood, measurements, estimates and all details in letters are encrypted in the database. Care level, points, postcode, dates, amounts and e-mail addresses are stored there unencrypted. Our server holds the key, so that it can lay out your letters, for instance.',
       },
       health: {
         title: 'Health data',
-        text: 'We store estimates, letters with health details and measurements only with your separate consent (Art. 9(2)(a) GDPR). You can withdraw it at any time. An estimate without an account stays on your phone.',
+        text: 'We store estimates, letters with health details and measurements only with your separate consent (Art. 9(2)(a) GDPR). If you withdraw it, we hide this data at once, and you can delete it. An estimate without an account stays on your phone.',
       },
       recipients: {
         title: 'Who sees what',
-        text: 'People whom you invite to the care circle see the profile, the entitlements, the state of the application and the logbook without private entries. A provider sees only your request to them. We send nothing to the care fund: you post the letters yourself.',
+        text: 'People whom you invite to the care circle see the profile, the entitlements, the state of the application and the logbook without private entries. Whoever manages a profile sees the days on which members and providers opened it. A provider sees only your request to them. If you pay in the app, a payment service handles that. E-mails and notifications pass through delivery services and mention neither the person in care nor health data. We send nothing to the care fund: you post the letters yourself.',
       },
       device: {
         title: 'On your phone',
@@ -36,11 +37,11 @@ export const legal: typeof de = {
       },
       retention: {
         title: 'How long we keep data',
-        text: 'Until you delete an entry, a profile or your account. A deleted account is blocked at once and removed within 30 days. We must keep payment records for eight years, with no link to your account.',
+        text: 'Until you delete an entry, a profile or your account; the access history for twelve months. A deleted account is blocked at once and removed within 30 days. A note of the deletion remains, without your name. We must keep payment records for eight years, with no link to your account.',
       },
       rights: {
         title: 'Your rights',
-        text: 'You have the right of access, rectification, erasure, restriction, portability and objection. You can also complain to a data protection authority.',
+        text: 'You have the right of access, rectification, erasure, restriction, portability and objection. You can export and delete your data yourself under “Your data”. You can also complain to a data protection authority.',
       },
     },
   },

@@ -32,7 +32,8 @@ export const privacy: typeof de = {
     providerUntil: 'Access ends by itself on {{date}}.',
     endAccess: 'End access',
     endTitle: 'End access for {{name}}?',
-    endText: 'Your contact details are hidden there at once. We cannot erase what the provider has already noted down.',
+    endText:
+      'Your contact details are hidden there at once. We cannot erase what the provider has already noted down.',
     endOpenText:
       'Open requests and appointments there are cancelled and refunded. An appointment in the next 48 hours stands. Your contact details are hidden at once; we cannot erase what the provider has already noted down.',
     ended: '{{name}} can no longer see your contact details.',
@@ -114,7 +115,8 @@ export const privacy: typeof de = {
       twelveMonths: '12 months',
       untilIdle: 'Until unused for 60 days',
     },
-    paymentNote: 'We keep payment records for eight years because tax law requires it. They do not hold your name.',
+    paymentNote:
+      'We keep payment records for eight years because tax law requires it. They do not hold your name.',
   },
   consents: {
     title: 'Consents',

@@ -83,8 +83,8 @@
       when: { insuranceType: [statutory] }
       label: { de: Versichertennummer, en: Insurance number }
       help:
-        de: "Vorn auf der Gesundheitskarte: ein Buchstabe und neun Ziffern"
-        en: "On the front of the health insurance card: one letter and nine digits"
+        de: "Vorn auf der Gesundheitskarte: ein Buchstabe und neun Ziffern. Wir speichern sie verschlüsselt, und nur Sie sehen sie."
+        en: "On the front of the health insurance card: one letter and nine digits. We store it encrypted, and only you see it."
     - name: policyNumber
       kind: text
       isOptional: true
