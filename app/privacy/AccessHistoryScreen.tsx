@@ -10,14 +10,12 @@ import { Note } from '@/components/ui/Note';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Screen } from '@/components/ui/Screen';
 import { useAccessHistory } from '@/hooks/privacy/usePrivacyQueries';
-import { useAction } from '@/hooks/useAction';
 import { getPersonOptions } from '@/lib/profiles/profile';
 
 export function AccessHistoryScreen({ route }: ScreenProps<'AccessHistory'>) {
   const { t } = useTranslation();
   const { profileId } = route.params;
   const query = useAccessHistory(profileId);
-  const loadMore = useAction(() => query.fetchNextPage({ throwOnError: true }));
 
   return (
     <ProfileBoundary profileId={profileId}>
@@ -28,9 +26,8 @@ export function AccessHistoryScreen({ route }: ScreenProps<'AccessHistory'>) {
             description={t('privacy.history.description')}
           />
           <QueryBoundary query={query}>
-            {({ pages }) => {
-              const events = pages.flatMap(({ items }) => items);
-              return events.length > 0 ? (
+            {(events) =>
+              events.length > 0 ? (
                 <AccessTimeline events={events} />
               ) : (
                 <EmptyState
@@ -38,15 +35,15 @@ export function AccessHistoryScreen({ route }: ScreenProps<'AccessHistory'>) {
                   title={t('privacy.history.emptyTitle')}
                   text={t('privacy.history.emptyText')}
                 />
-              );
-            }}
+              )
+            }
           </QueryBoundary>
           {query.hasNextPage && (
             <Button
               label={t('privacy.history.loadMore')}
               variant="tonal"
-              isLoading={loadMore.isPending}
-              onPress={loadMore.run}
+              isLoading={query.loadMore.isPending}
+              onPress={query.loadMore.run}
             />
           )}
           <Note text={t('privacy.history.note')} />

@@ -20,15 +20,15 @@ export function useAuthenticate(): () => ReturnType<AppLock['authenticate']> {
 }
 
 /** Locks at launch and after the grace period in the background, and then asks to unlock once. */
-export function useAppLock(isEnabled: boolean): { status: LockStatus; unlock: () => Promise<void> } {
+export function useAppLock(isEnabled: boolean): { status: LockStatus; unlock: () => void } {
   const { appState } = useAdapters();
   const authenticate = useAuthenticate();
   const [status, setStatus] = useState<LockStatus>(isEnabled ? 'locked' : 'unlocked');
   const backgroundTimeRef = useRef<number | null>(null);
 
-  async function unlock(): Promise<void> {
+  function unlock(): void {
     // `unavailable` unlocks: without a passcode on the phone no attempt could ever succeed.
-    if ((await authenticate()) !== 'failed') setStatus('unlocked');
+    void authenticate().then((result) => result !== 'failed' && setStatus('unlocked'));
   }
 
   const handleAppStatus = useEffectEvent((appStatus: AppStatus) => {
@@ -48,7 +48,7 @@ export function useAppLock(isEnabled: boolean): { status: LockStatus; unlock: ()
   useEffect(() => appState.addListener((appStatus) => handleAppStatus(appStatus)), [appState]);
 
   useEffect(() => {
-    if (status === 'locked') void promptToUnlock();
+    if (status === 'locked') promptToUnlock();
   }, [status]);
 
   return { status, unlock };

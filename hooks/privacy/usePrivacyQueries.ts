@@ -1,12 +1,13 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
+import { useAction } from '@/hooks/useAction';
 import {
   getDataSummaryOptions,
   getSharingOptions,
-  listAccessHistoryInfiniteOptions,
   listConsentsOptions,
   listDevicesOptions,
 } from '@/services/api/generated/@tanstack/react-query.gen';
+import { listAccessHistory } from '@/services/api/generated/sdk.gen';
 
 // Almost every action in the app changes these answers, and none of them invalidates them.
 const ALWAYS_REFETCH = { refetchOnMount: 'always' } as const;
@@ -17,12 +18,17 @@ export function useSharing(profileId: string) {
 }
 
 export function useAccessHistory(profileId: string) {
-  return useInfiniteQuery({
-    ...listAccessHistoryInfiniteOptions({ path: { profile_id: profileId } }),
+  const path = { profile_id: profileId };
+  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     ...ALWAYS_REFETCH,
-    initialPageParam: { path: { profile_id: profileId } },
+    queryKey: ['accessHistory', profileId],
+    queryFn: async ({ pageParam: cursor, signal }) =>
+      (await listAccessHistory({ path, query: { cursor }, signal })).data,
+    initialPageParam: null as number | null,
     getNextPageParam: (page) => page.nextCursor,
   });
+  const loadMore = useAction(() => fetchNextPage({ throwOnError: true }));
+  return { data: data?.pages.flatMap(({ items }) => items), error, refetch, hasNextPage, loadMore };
 }
 
 export function useDataSummary() {

@@ -11,7 +11,7 @@ from nahbei.logbook.access import IS_READABLE
 from nahbei.logbook.models import LogEntry
 from nahbei.logbook.schemas import LogbookCursor, LogbookPage, LogEntryPublic
 from nahbei.profiles.access import select_readable_profiles
-from nahbei.profiles.models import CareProfile
+from nahbei.profiles.models import CareProfile, CircleMember, CircleRole
 
 PAGE_SIZE = 500
 
@@ -28,18 +28,23 @@ _SELECT_CHANGES = (
 _SELECT_LATEST_CURSORS = (
     select_readable_profiles(cast("UUID", bindparam("reader_id")))
     .with_only_columns(
-        col(CareProfile.id), col(CareProfile.access_version), col(CareProfile.sync_counter)
+        col(CareProfile.id),
+        col(CareProfile.access_version),
+        col(CareProfile.sync_counter),
+        col(CircleMember.role),
     )
     .order_by(col(CareProfile.created_at))
 )
 
 
-def list_latest_cursors(session: Session, *, user_id: UUID) -> list[LogbookCursor]:
-    """Return the cursor of an up-to-date phone for each profile that `user_id` may see."""
+def list_latest_cursors(
+    session: Session, *, user_id: UUID
+) -> list[tuple[LogbookCursor, CircleRole]]:
+    """Return an up-to-date phone's cursor, and the role, for each profile of `user_id`."""
     rows = session.connection().execute(_SELECT_LATEST_CURSORS, {"reader_id": user_id})
     return [
-        LogbookCursor(profile_id=profile_id, access_version=version, sync_counter=counter)
-        for profile_id, version, counter in rows
+        (LogbookCursor(profile_id=profile_id, access_version=version, sync_counter=counter), role)
+        for profile_id, version, counter, role in rows
     ]
 
 

@@ -1,6 +1,6 @@
 """The access history of a profile, which only its owner reads."""
 
-from collections.abc import Collection, Iterable
+from collections.abc import Collection, Mapping
 from datetime import datetime, time, timedelta
 from typing import Any
 from uuid import UUID
@@ -14,7 +14,6 @@ from nahbei.core.clock import BERLIN, get_berlin_date
 from nahbei.core.database import open_transaction, run_after_commit
 from nahbei.privacy.models import AccessEvent, AccessKind
 from nahbei.privacy.schemas import AccessEventPublic
-from nahbei.profiles.access import ProfileAccess
 from nahbei.profiles.models import CareProfile, CircleRole
 from nahbei.providers.models import Provider
 
@@ -46,10 +45,13 @@ def record_access_event(
 
 
 def record_profile_visits(
-    session: Session, *, user_id: UUID, accesses: Iterable[ProfileAccess], now: datetime
+    session: Session, *, user_id: UUID, roles: Mapping[UUID, CircleRole], now: datetime
 ) -> None:
-    """Record, once a day, that `user_id` received data of profiles that others own."""
-    profile_ids = [access.profile.id for access in accesses if access.role != CircleRole.OWNER]
+    """Record, once a day, that `user_id` received data of profiles that others own.
+
+    `roles` maps the id of each delivered profile to the user's role in it.
+    """
+    profile_ids = [profile_id for profile_id, role in roles.items() if role != CircleRole.OWNER]
     _record_visits(session, profile_ids, now, kind=AccessKind.PROFILE_OPENED, member_id=user_id)
 
 

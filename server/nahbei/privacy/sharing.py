@@ -3,18 +3,17 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import Session, col, select
+from sqlmodel import Session, col
 
-from nahbei.accounts.models import User
 from nahbei.bookings.privacy import close_profile_bookings, list_provider_disclosures
-from nahbei.circle.members import list_members
+from nahbei.circle.members import list_members, lock_active_member
 from nahbei.core.errors import ConflictError, NotFoundError
 from nahbei.privacy.history import VISIT_KINDS, list_access_events, record_access_event
 from nahbei.privacy.models import AccessEvent, AccessKind
 from nahbei.privacy.schemas import ProfileSharing, SharingProvider
 from nahbei.profiles.access import ProfileAccess
 from nahbei.profiles.changes import lock_profile, record_access_change
-from nahbei.profiles.models import CircleMember, CircleRole, MemberStatus
+from nahbei.profiles.models import CircleRole, MemberStatus
 
 
 def get_sharing(session: Session, *, access: ProfileAccess, now: datetime) -> ProfileSharing:
@@ -35,15 +34,7 @@ def remove_member(
     session: Session, *, profile_id: UUID, user_id: UUID, kind: AccessKind, now: datetime
 ) -> None:
     """End the membership of `user_id`. `kind` is MEMBER_REMOVED or MEMBER_LEFT."""
-    session.get(User, user_id, with_for_update=True)
-    lock_profile(session, profile_id=profile_id)
-    member = session.exec(
-        select(CircleMember).filter_by(
-            profile_id=profile_id, user_id=user_id, status=MemberStatus.ACTIVE
-        )
-    ).first()
-    if member is None:
-        raise NotFoundError("member", user_id)
+    member = lock_active_member(session, profile_id=profile_id, user_id=user_id)
     if member.role == CircleRole.OWNER:
         raise ConflictError("The owner cannot leave the circle; delete the profile instead")
     # Before the removal, so that the member's phone gets the event and erases its copy.

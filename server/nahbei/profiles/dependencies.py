@@ -20,7 +20,7 @@ def get_member_access(
     profile_id: UUID, user: CurrentUser, session: DatabaseSession, now: Now
 ) -> ProfileAccess:
     access = get_profile_access(session, user_id=user.id, profile_id=profile_id)
-    record_profile_visits(session, user_id=user.id, accesses=[access], now=now)
+    record_profile_visits(session, user_id=user.id, roles={profile_id: access.role}, now=now)
     return access
 
 

@@ -19,7 +19,8 @@ router = APIRouter(prefix="/profiles", tags=["profiles"])
 def list_profiles(user: CurrentUser, session: DatabaseSession, now: Now) -> list[ProfilePublic]:
     """List own and shared profiles, archived ones included, oldest first."""
     accesses = list_profile_accesses(session, user_id=user.id)
-    record_profile_visits(session, user_id=user.id, accesses=accesses, now=now)
+    roles = {access.profile.id: access.role for access in accesses}
+    record_profile_visits(session, user_id=user.id, roles=roles, now=now)
     return service.build_public_profiles(session, accesses)
 
 
