@@ -20,7 +20,7 @@ bodyMarkdown:
 
     ## Wann sich der Antrag lohnt
 
-    Es kommt darauf an, ob jemand aus gesundheitlichen Gründen die Hilfe anderer braucht, voraussichtlich für mindestens sechs Monate. Dazu zählt auch Erinnern und Anleiten, etwa bei Demenz. Hilfe nur im Haushalt bringt keine Punkte. Außerdem muss die Person in den letzten zehn Jahren zwei Jahre versichert gewesen sein.
+    Es kommt darauf an, ob jemand aus gesundheitlichen Gründen die Hilfe anderer braucht, voraussichtlich für mindestens {{number:care_need_min_months}} Monate. Dazu zählt auch Erinnern und Anleiten, etwa bei Demenz. Hilfe nur im Haushalt bringt keine Punkte. Außerdem muss die Person in den letzten zehn Jahren zwei Jahre versichert gewesen sein.
 
     ## Der Eingangstag zählt
 
@@ -42,7 +42,7 @@ bodyMarkdown:
 
     ## When it is worth applying
 
-    What counts is whether someone needs other people's help for health reasons, probably for at least six months. That includes reminding and guiding, as with dementia. Help with housework alone earns no points. The person must also have been insured for two of the last ten years.
+    What counts is whether someone needs other people's help for health reasons, probably for at least {{number:care_need_min_months}} months. That includes reminding and guiding, as with dementia. Help with housework alone earns no points. The person must also have been insured for two of the last ten years.
 
     ## The day of receipt counts
 

@@ -30,7 +30,7 @@ bodyMarkdown:
 
     ## Bis zu {{number:family_care_leave_max_months}} Monate: Familienpflegezeit
 
-    In Betrieben mit mehr als {{number:family_care_leave_employee_threshold}} Beschäftigten können Sie auf mindestens 15 Wochenstunden verringern. Die Ankündigungsfrist beträgt {{number:family_care_leave_notice_weeks}} Wochen. Beide Auszeiten zusammen dauern höchstens {{number:family_care_leave_max_months}} Monate, und wenn eine auf die andere folgt, gelten längere Ankündigungsfristen. Für den fehlenden Lohn gibt es ein zinsloses Darlehen des Bundes.
+    In Betrieben mit mehr als {{number:family_care_leave_employee_threshold}} Beschäftigten können Sie auf mindestens {{number:family_care_leave_min_weekly_hours}} Wochenstunden verringern. Die Ankündigungsfrist beträgt {{number:family_care_leave_notice_weeks}} Wochen. Beide Auszeiten zusammen dauern höchstens {{number:family_care_leave_max_months}} Monate, und wenn eine auf die andere folgt, gelten längere Ankündigungsfristen. Für den fehlenden Lohn gibt es ein zinsloses Darlehen des Bundes.
 
     ## Das Gespräch im Betrieb
 
@@ -52,7 +52,7 @@ bodyMarkdown:
 
     ## Up to {{number:family_care_leave_max_months}} months: Familienpflegezeit
 
-    With an employer of more than {{number:family_care_leave_employee_threshold}} people you can cut down to no fewer than 15 hours a week. The notice period is {{number:family_care_leave_notice_weeks}} weeks. Both kinds of leave together last at most {{number:family_care_leave_max_months}} months, and longer notice applies when one follows the other. An interest-free federal loan helps with the lost pay.
+    With an employer of more than {{number:family_care_leave_employee_threshold}} people you can cut down to no fewer than {{number:family_care_leave_min_weekly_hours}} hours a week. The notice period is {{number:family_care_leave_notice_weeks}} weeks. Both kinds of leave together last at most {{number:family_care_leave_max_months}} months, and longer notice applies when one follows the other. An interest-free federal loan helps with the lost pay.
 
     ## Talking to your employer
 

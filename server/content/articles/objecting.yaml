@@ -34,7 +34,7 @@ bodyMarkdown:
 
     ## Wie es weitergeht
 
-    Richtet sich der Widerspruch gegen eine Herabstufung, schiebt er sie auf. Entscheidet die Kasse {{number:objection_inactivity_months}} Monate lang nicht, ist eine Untätigkeitsklage möglich. Lehnt sie ab, können Sie binnen eines Monats beim Sozialgericht klagen, ohne Gerichtsgebühren. Bei privater Pflegeversicherung läuft das Verfahren anders; fragen Sie dort nach.
+    Richtet sich der Widerspruch gegen eine Herabstufung, schiebt er sie auf. Entscheidet die Kasse {{number:objection_inactivity_months}} Monate lang nicht, ist eine Untätigkeitsklage möglich. Lehnt sie ab, können Sie binnen eines Monats beim Sozialgericht klagen, ohne Gerichtsgebühren. Bei privater Pflegeversicherung läuft das Verfahren anders; fragen Sie dort gleich nach der Frist.
 
     > **Frist verpasst?** Waren Sie ohne Verschulden verhindert, können Sie binnen eines Monats nach Wegfall des Hindernisses Wiedereinsetzung beantragen. Sonst bleibt ein Überprüfungsantrag. Lassen Sie sich dazu beraten.
   en: |
@@ -56,7 +56,7 @@ bodyMarkdown:
 
     ## What happens next
 
-    An objection against a downgrade suspends it. If the fund does not decide for {{number:objection_inactivity_months}} months, you can bring an action for inactivity. If it rejects the objection, you can go to the social court within one month, free of court fees. Private care insurance follows a different procedure; ask the insurer.
+    An objection against a downgrade suspends it. If the fund does not decide for {{number:objection_inactivity_months}} months, you can bring an action for inactivity. If it rejects the objection, you can go to the social court within one month, free of court fees. Private care insurance follows a different procedure; ask the insurer at once about its time limit.
 
     > **Missed the deadline?** If you were prevented through no fault of your own, you can ask for reinstatement within one month after the obstacle ends. Otherwise a review request remains. Get advice on this.
 steps:

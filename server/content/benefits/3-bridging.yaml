@@ -53,8 +53,8 @@
     de: Jemand anderes pflegt, während Sie Urlaub machen, krank sind oder einen Termin haben. Das kann ein Pflegedienst, die Nachbarin oder jemand aus der Familie sein.
     en: Someone else gives the care while you are on holiday, ill or at an appointment. That can be a care service, a neighbour or a relative.
   conditions:
-    de: Höchstens {{number:substitute_care_max_weeks}} Wochen im Jahr. Das Pflegegeld läuft dabei zur Hälfte weiter. Für nahe Verwandte und Mitbewohner zahlt die Kasse höchstens das Pflegegeld von {{number:relative_substitute_allowance_months}} Monaten, dazu nachgewiesene Auslagen.
-    en: At most {{number:substitute_care_max_weeks}} weeks a year. Half of the care allowance continues meanwhile. For close relatives and household members the fund pays at most {{number:relative_substitute_allowance_months}} months of care allowance, plus proven expenses.
+    de: Höchstens {{number:substitute_care_max_weeks}} Wochen im Jahr. Das Pflegegeld läuft dabei zur Hälfte weiter. Für nahe Verwandte und Mitbewohner, die nicht beruflich pflegen, zahlt die Kasse in der Regel höchstens das Pflegegeld von {{number:relative_substitute_allowance_months}} Monaten. Nachgewiesene Auslagen können bis zur Obergrenze dazukommen.
+    en: At most {{number:substitute_care_max_weeks}} weeks a year. Half of the care allowance continues meanwhile. For close relatives and household members who are not professional carers, the fund normally pays at most {{number:relative_substitute_allowance_months}} months of care allowance. Proven expenses can be added up to the limit.
   how_to:
     - de: Organisieren Sie die Vertretung. Einen Antrag vorab brauchen Sie nicht.
       en: Arrange the stand-in. You need not apply in advance.
@@ -74,8 +74,8 @@
         de: Für die Verhinderungspflege gilt jetzt eine eigene Obergrenze je Pflegegrad. Der ganze Jahresbetrag steht dafür nicht mehr bereit.
         en: Stand-in care now has its own limit for each care level. The whole yearly budget is no longer available for it.
       open_question:
-        de: Offen ist, welche Obergrenze gilt, wenn sich der Pflegegrad im Lauf des Jahres ändert. Wir rechnen mit dem Pflegegrad am Tag der Vertretung. Fragen Sie im Zweifel Ihre Pflegekasse.
-        en: It is not settled which limit applies when the care level changes during the year. We use the level on the day of the stand-in care. If in doubt, ask your care fund.
+        de: Offen ist, welche Obergrenze gilt, wenn sich der Pflegegrad im Lauf des Jahres ändert. Wir rechnen mit dem Pflegegrad am Tag der Vertretung. Vertretungen aus 2026 rechnen wir nach den Regeln von 2026; auch das ist nicht bestätigt. Fragen Sie im Zweifel Ihre Pflegekasse.
+        en: It is not settled which limit applies when the care level changes during the year. We use the level on the day of the stand-in care. We settle care given in 2026 under the rules of 2026, which is not confirmed either. If in doubt, ask your care fund.
 
 - code: short_term_care
   name: { de: Kurzzeitpflege, en: Short-term care }

@@ -14,7 +14,7 @@
     en: The care fund pays pension contributions for the caregiver. Accident cover comes with it, and in some cases unemployment insurance.
   conditions:
     de: Sie pflegen nicht beruflich, mindestens {{number:caregiver_min_weekly_hours}} Stunden an mindestens {{number:caregiver_min_weekly_days}} Tagen der Woche. Rentenbeiträge gibt es nur bei höchstens {{number:caregiver_max_weekly_work_hours}} Stunden Erwerbsarbeit in der Woche.
-    en: You give unpaid care for at least {{number:caregiver_min_weekly_hours}} hours on at least {{number:caregiver_min_weekly_days}} days a week. Pension contributions require no more than {{number:caregiver_max_weekly_work_hours}} hours of paid work a week.
+    en: You give care, not as your job, for at least {{number:caregiver_min_weekly_hours}} hours on at least {{number:caregiver_min_weekly_days}} days a week. Pension contributions require no more than {{number:caregiver_max_weekly_work_hours}} hours of paid work a week.
   how_to:
     - de: Nennen Sie der Pflegekasse, wer pflegt und wie viele Stunden.
       en: Tell the care fund who gives the care and for how many hours.

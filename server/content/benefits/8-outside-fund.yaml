@@ -14,6 +14,9 @@
   conditions:
     de: Sie pflegen selbst und unbezahlt, bei sich oder bei der gepflegten Person. Mehrere Pflegende teilen sich den Betrag. Es zählt der höchste Pflegegrad des Jahres.
     en: You give the care yourself and unpaid, in your home or theirs. Several caregivers share the amount. The year’s highest care level counts.
+  open_question:
+    de: Eine Änderung des Steuerrechts zum 1. Januar 2027 konnten wir noch nicht prüfen. Fragen Sie das Finanzamt, ob die Beträge für 2027 gelten.
+    en: We have not yet been able to check a change in tax law of 1 January 2027. Ask the tax office whether these amounts apply to 2027.
   how_to:
     - de: Tragen Sie den Pauschbetrag in Ihre Steuererklärung ein. Sie brauchen die Steuer-Identifikationsnummer der gepflegten Person.
       en: Enter the allowance in your tax return. You need the tax ID of the person you care for.
@@ -52,8 +55,8 @@
   review_due_on: 2027-07-01
   summary: { de: Vom Arbeitgeber, en: From your employer }
   description:
-    de: Mit der Pflegezeit steigen Sie bis zu {{number:care_leave_max_months}} Monate ganz oder teilweise aus. Mit der Familienpflegezeit arbeiten Sie bis zu {{number:family_care_leave_max_months}} Monate weniger. Sie haben Kündigungsschutz und können ein zinsloses Darlehen bekommen.
-    en: Care leave lets you stop work fully or partly for up to {{number:care_leave_max_months}} months. Family care leave lets you work less for up to {{number:family_care_leave_max_months}} months. You are protected from dismissal and can get an interest-free loan.
+    de: Mit der Pflegezeit steigen Sie bis zu {{number:care_leave_max_months}} Monate ganz oder teilweise aus. Mit der Familienpflegezeit arbeiten Sie bis zu {{number:family_care_leave_max_months}} Monate weniger, aber mindestens {{number:family_care_leave_min_weekly_hours}} Stunden in der Woche. Sie haben Kündigungsschutz und können ein zinsloses Darlehen bekommen.
+    en: Care leave lets you stop work fully or partly for up to {{number:care_leave_max_months}} months. Family care leave lets you work less for up to {{number:family_care_leave_max_months}} months, but at least {{number:family_care_leave_min_weekly_hours}} hours a week. You are protected from dismissal and can get an interest-free loan.
   conditions:
     de: Der Betrieb hat mehr als {{number:care_leave_employee_threshold}} Beschäftigte, bei der Familienpflegezeit mehr als {{number:family_care_leave_employee_threshold}}. Beide zusammen dauern höchstens {{number:family_care_leave_max_months}} Monate.
     en: The employer has more than {{number:care_leave_employee_threshold}} employees, or more than {{number:family_care_leave_employee_threshold}} for family care leave. Both together last at most {{number:family_care_leave_max_months}} months.

@@ -16,6 +16,11 @@
   reviewed_on: 2027-01-10
 
 # Care at home
+- code: care_need_min_months
+  value: 6
+  valid_from: 2025-01-01
+  legal_basis: § 14 Abs. 1 SGB XI
+  reviewed_on: 2027-01-10
 - code: care_allowance_hospital_weeks
   value: 8
   valid_from: 2026-01-01
@@ -57,6 +62,11 @@
   value: 2500
   valid_from: 2025-01-01
   legal_basis: § 40 Abs. 3 SGB XI
+  reviewed_on: 2027-01-10
+- code: aid_recommendation_max_weeks
+  value: 2
+  valid_from: 2025-01-01
+  legal_basis: § 40 Abs. 6 SGB XI
   reviewed_on: 2027-01-10
 - code: home_adaptation_shared_max_cents
   value: 1672000
@@ -142,6 +152,11 @@
   reviewed_on: 2027-01-10
 - code: family_care_leave_max_months
   value: 24
+  valid_from: 2026-01-01
+  legal_basis: § 2 FPfZG
+  reviewed_on: 2027-01-10
+- code: family_care_leave_min_weekly_hours
+  value: 15
   valid_from: 2026-01-01
   legal_basis: § 2 FPfZG
   reviewed_on: 2027-01-10

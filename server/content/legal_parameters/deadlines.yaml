@@ -35,6 +35,24 @@
   valid_from: 2024-01-01
   legal_basis: § 18c Abs. 5 SGB XI
   reviewed_on: 2027-01-10
+# Residents of a care home with at least this level get no late payment.
+- code: late_decision_excluded_resident_level
+  value: 2
+  valid_from: 2024-01-01
+  legal_basis: § 18c Abs. 5 SGB XI
+  reviewed_on: 2027-01-10
+
+# The fund's limits for aids and home adaptations, without and with an expert opinion.
+- code: aid_decision_weeks
+  value: 3
+  valid_from: 2024-01-01
+  legal_basis: § 40 Abs. 7 SGB XI
+  reviewed_on: 2027-01-10
+- code: aid_expert_decision_weeks
+  value: 5
+  valid_from: 2024-01-01
+  legal_basis: § 40 Abs. 7 SGB XI
+  reviewed_on: 2027-01-10
 
 # Remedies against a notice.
 - code: notice_delivery_days
@@ -89,6 +107,11 @@
   value: 3
   valid_from: 2024-01-01
   legal_basis: § 33 Abs. 1 SGB XI
+  reviewed_on: 2027-01-10
+- code: advice_visit_min_care_level
+  value: 2
+  valid_from: 2024-01-01
+  legal_basis: § 37 Abs. 3 SGB XI
   reviewed_on: 2027-01-10
 - code: advice_visit_interval_months
   value: 6

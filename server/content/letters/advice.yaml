@@ -5,6 +5,11 @@ sign:
   title: { de: Ausdrucken und unterschreiben, en: Print and sign }
   text: { de: Die Anschrift passt in einen Fensterumschlag., en: The address fits a window envelope. }
 
+signObjection:
+  icon: sign
+  title: { de: Ausdrucken und unterschreiben, en: Print and sign }
+  text: { de: Eine E-Mail genügt nicht., en: An e-mail is not enough. }
+
 registeredMail:
   icon: send
   showsDeadline: true

@@ -16,7 +16,11 @@ from nahbei.profiles.models import CareProfile, LivingSituation
 def build_advice_visit(
     session: Session, parameters: LegalParameters, *, profile: CareProfile, today: date
 ) -> AdviceVisitPublic | None:
-    if profile.care_level.number < 2 or profile.living_situation == LivingSituation.FACILITY:
+    min_level = parameters.get_value("advice_visit_min_care_level", on=today)
+    if (
+        profile.care_level.number < min_level
+        or profile.living_situation == LivingSituation.FACILITY
+    ):
         return None
     status = session.get(AdviceVisitStatus, profile.id) or AdviceVisitStatus(profile_id=profile.id)
     deadline = calculate_advice_visit_deadline(

@@ -26,7 +26,9 @@ def calculate_application_deadlines(
 ) -> ApplicationDeadlines:
     result = ApplicationDeadlines()
     if applied_on := application.applied_on:
-        result.benefit_start = get_benefit_start(application, applied_on=applied_on)
+        level = application.final_care_level
+        if level is None or level > application.previous_care_level:
+            result.benefit_start = get_benefit_start(application, applied_on=applied_on)
         result.decision = deadlines.calculate_decision_deadline(
             parameters, received_on=applied_on, is_urgent=application.is_urgent
         )
@@ -37,7 +39,9 @@ def calculate_application_deadlines(
             result.assessment = deadlines.calculate_working_day_deadline(
                 parameters, code=code, starts_on=applied_on
             )
-        if not is_excluded_from_late_payment(application, profile=profile):
+        if not is_excluded_from_late_payment(
+            parameters, application, profile=profile, on=applied_on
+        ):
             delays = list_delays(application, result.decision, result.assessment, today=today)
             result.late_payment = deadlines.calculate_late_payment(parameters, delays=delays)
     # A private insurer issues no administrative notice, so the remedies of the SGG do not apply.
@@ -60,10 +64,12 @@ def get_benefit_start(application: CareApplication, *, applied_on: date) -> Bene
     )
 
 
-def is_excluded_from_late_payment(application: CareApplication, *, profile: CareProfile) -> bool:
-    # § 18c(5) SGB XI: full residential care with at least care level 2.
+def is_excluded_from_late_payment(
+    parameters: LegalParameters, application: CareApplication, *, profile: CareProfile, on: date
+) -> bool:
+    min_level = parameters.get_value("late_decision_excluded_resident_level", on=on)
     is_in_facility = profile.living_situation == LivingSituation.FACILITY
-    return is_in_facility and application.previous_care_level >= 2
+    return is_in_facility and application.previous_care_level >= min_level
 
 
 def list_delays(

@@ -1,12 +1,12 @@
 """Moves the timeline when one of its letters is marked as sent."""
 
-from datetime import date
+from datetime import date, timedelta
 from uuid import uuid4
 
 from sqlmodel import Session
 
 from nahbei.applications.models import ApplicationKind, CareApplication, ShortLimitReason
-from nahbei.applications.service import add_application, list_applications
+from nahbei.applications.service import add_application, list_applications, mark_profile_applied
 from nahbei.letters.events import LetterSentEvent
 from nahbei.profiles.changes import publish_profile_change
 
@@ -14,6 +14,8 @@ APPLICATION_KINDS = {
     "initial_application": ApplicationKind.INITIAL,
     "upgrade_request": ApplicationKind.UPGRADE,
 }
+# A date this close to a recorded notice is the same notice, mistyped or given by its arrival.
+NOTICE_DATE_TOLERANCE = timedelta(days=14)
 
 
 def advance_timeline(session: Session, event: LetterSentEvent) -> None:
@@ -40,10 +42,11 @@ def add_letter_application(
 
 
 def record_application(session: Session, event: LetterSentEvent, *, kind: ApplicationKind) -> None:
-    """Start an application, or complete the undecided one that a phone call has started."""
+    """Start an application, or complete the one that was undecided when the letter left."""
     applications = list_applications(session, profile_id=event.profile.id)
-    if applications and applications[0].notice_on is None:
-        application = applications[0]
+    latest = next(iter(applications), None)
+    if latest and latest.kind == kind and event.sent_on < (latest.notice_on or date.max):
+        application = latest
     else:
         application = add_letter_application(session, event, kind=kind)
     application.sent_on = min(event.sent_on, application.sent_on or date.max)
@@ -54,6 +57,7 @@ def record_application(session: Session, event: LetterSentEvent, *, kind: Applic
     if application.short_limit_reason == ShortLimitReason.NONE:
         reason = event.values.get("shortLimitReason") or ShortLimitReason.NONE
         application.short_limit_reason = ShortLimitReason(str(reason))
+    mark_profile_applied(event.profile, application=application)
 
 
 def record_objection(session: Session, event: LetterSentEvent) -> None:
@@ -86,5 +90,6 @@ def find_contested_application(
         if row.answer_on is None
         and not row.is_accepted
         and (row.sent_on is None or row.sent_on <= notice_on)
+        and abs((row.notice_on or notice_on) - notice_on) <= NOTICE_DATE_TOLERANCE
     ]
     return next(iter(exact_matches + candidates), None)

@@ -4,19 +4,21 @@ from uuid import UUID
 from sqlmodel import Session, select
 
 from nahbei.applications.advice_visits import build_advice_visit
-from nahbei.applications.application_deadlines import (
-    calculate_application_deadlines,
-    get_benefit_start,
-)
+from nahbei.applications.application_deadlines import calculate_application_deadlines
 from nahbei.applications.deadline_schemas import ApplicationDeadlines
 from nahbei.applications.deadlines import calculate_apply_by_date
+from nahbei.applications.level_history import (
+    get_decision,
+    move_recorded_start,
+    record_earlier_answer,
+    record_latest_decision,
+)
 from nahbei.applications.models import ApplicationKind, CareApplication
 from nahbei.applications.schemas import CareApplicationChanges, CareApplicationPublic, CareTimeline
 from nahbei.applications.validation import validate_application
 from nahbei.core.clock import get_berlin_date
 from nahbei.core.errors import ConflictError, NotFoundError
 from nahbei.legal_parameters.service import get_legal_parameters
-from nahbei.profiles.care_levels import edit_care_level, get_care_level_history, record_care_level
 from nahbei.profiles.changes import lock_profile, publish_profile_change
 from nahbei.profiles.models import CareLevel, CareProfile
 
@@ -89,6 +91,7 @@ def save_application(
         )
     elif application.profile_id != profile.id:
         raise NotFoundError("care application", application_id)
+    old_decision = get_decision(application)
     values = changes.model_dump(by_alias=False, exclude_unset=True, exclude={"updates_profile"})
     if values.get("kind", application.kind) != application.kind:
         application.previous_care_level = get_previous_level(profile, kind=changes.kind)
@@ -99,10 +102,13 @@ def save_application(
         parameters=get_legal_parameters(session),
         today=get_berlin_date(now),
     )
+    if old_decision and (decision := get_decision(application)):
+        move_recorded_start(
+            session, profile=profile, decision=old_decision, start_date=decision.start_date
+        )
     if changes.updates_profile:
         record_decided_level(session, profile=profile, application=application)
-    if application.notice_on is None and profile.care_level == CareLevel.NONE:
-        profile.care_level = CareLevel.APPLIED
+    mark_profile_applied(profile, application=application)
     publish_profile_change(session, profile_id=profile.id)
 
 
@@ -135,23 +141,16 @@ def get_previous_level(profile: CareProfile, *, kind: ApplicationKind) -> int:
 def record_decided_level(
     session: Session, *, profile: CareProfile, application: CareApplication
 ) -> None:
-    if application.final_care_level is None:
-        return
-    care_level = CareLevel.from_number(application.final_care_level)
-    start_date = get_level_start(application)
-    if care_level != profile.care_level:
-        record_care_level(session, profile=profile, care_level=care_level, start_date=start_date)
-    elif care_level.number != application.previous_care_level:
-        # The level is known already. A calculated start never replaces one that the user entered.
-        history = get_care_level_history(session, profile_id=profile.id)
-        if application.level_starts_on or not history or history[-1].start_date is None:
-            edit_care_level(session, profile=profile, care_level=care_level, start_date=start_date)
+    decided = [row for row in list_applications(session, profile_id=profile.id) if row.notice_on]
+    if decided and decided[0].id == application.id:
+        record_latest_decision(session, profile=profile, application=application)
+    else:
+        record_earlier_answer(session, profile=profile, application=application)
 
 
-def get_level_start(application: CareApplication) -> date | None:
-    if application.level_starts_on or application.applied_on is None:
-        return application.level_starts_on or application.notice_on
-    return get_benefit_start(application, applied_on=application.applied_on).starts_on
+def mark_profile_applied(profile: CareProfile, *, application: CareApplication) -> None:
+    if application.notice_on is None and profile.care_level == CareLevel.NONE:
+        profile.care_level = CareLevel.APPLIED
 
 
 def delete_application(session: Session, *, profile: CareProfile, application_id: UUID) -> None:

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from sqlmodel import Session, col, delete, func, select
 
-from nahbei.benefits.models import Benefit
+from nahbei.benefits.models import Benefit, PaymentMode
 from nahbei.benefits.profile_models import Expense
 from nahbei.benefits.schemas import ExpensePage, ExpensePublic, ExpenseValue
 from nahbei.core.clock import get_berlin_date
@@ -29,6 +29,18 @@ def get_expense_page(session: Session, *, profile_id: UUID, cursor: UUID | None)
     rows = session.exec(statement.limit(PAGE_SIZE + 1)).all()
     items = [ExpensePublic.model_validate(row) for row in rows[:PAGE_SIZE]]
     return ExpensePage(items=items, next_cursor=items[-1].id if len(rows) > PAGE_SIZE else None)
+
+
+def list_claimable_letter_types(session: Session, *, profile_id: UUID) -> set[str]:
+    """Return the reimbursement letters for which the profile has an unclaimed expense."""
+    letter_types = session.exec(
+        select(col(Benefit.letter_type))
+        .join(Expense, col(Expense.benefit_code) == Benefit.code)
+        .where(Expense.profile_id == profile_id, col(Expense.is_claimed).is_(False))
+        .where(Benefit.payment_mode == PaymentMode.REIMBURSED)
+        .distinct()
+    )
+    return {letter_type for letter_type in letter_types if letter_type}
 
 
 def save_expense(

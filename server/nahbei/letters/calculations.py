@@ -61,11 +61,9 @@ def calculate_objection_deadline(inputs: CalculationInput) -> CalculationResult:
     if inputs.values.get("objectionSentOn"):
         return CalculationResult()
     notice_on = _get_covered_date(inputs, "noticeOn", code="objection_months")
-    application = inputs.situation.application
-    lacks_instruction = bool(
-        application
-        and application.notice_on == notice_on
-        and not application.has_remedy_instruction
+    lacks_instruction = any(
+        application.notice_on == notice_on and not application.has_remedy_instruction
+        for application in inputs.situation.applications
     )
     deadline = deadlines.calculate_objection_deadline(
         inputs.parameters, notice_on=notice_on, has_remedy_instruction=not lacks_instruction

@@ -9,6 +9,7 @@ from jinja2 import TemplateSyntaxError, meta
 from pydantic import ValidationError
 from sqlmodel import Session, select
 
+from nahbei.benefits.placeholders import list_known_placeholders, list_text_problems
 from nahbei.core.content import (
     CONTENT_DIRECTORY,
     ContentError,
@@ -73,10 +74,15 @@ def load_letter_types(session: Session, *, overwrite: bool) -> int:
 
 def check_letter_types(session: Session, today: date) -> list[str]:
     problems = []
+    known_placeholders = list_known_placeholders(session)
     for row in session.exec(select(LetterType)):
         try:
             definition = LetterTypeDefinition.model_validate(row.definition)
             row_problems = [f"unknown name '{name}'" for name in _find_unknown_names(definition)]
+            trap_texts = [
+                text for trap in definition.traps for text in (trap.text.de, trap.text.en)
+            ]
+            row_problems += list_text_problems(trap_texts, known_placeholders=known_placeholders)
         except (ValidationError, TemplateSyntaxError) as error:
             row_problems = [str(error)]
         problems += [f"letter_type '{row.code}': {problem}" for problem in row_problems]

@@ -7,7 +7,8 @@ from dateutil.relativedelta import relativedelta
 from sqlmodel import Session
 
 from nahbei.applications.models import CareApplication
-from nahbei.applications.service import get_latest_application
+from nahbei.applications.service import list_applications
+from nahbei.benefits.expenses import list_claimable_letter_types
 from nahbei.letters.definition import LetterTypeDefinition
 from nahbei.letters.details import get_profile_values, get_remembered_values
 from nahbei.letters.letter_types import list_definitions
@@ -23,7 +24,13 @@ FACT_NAMES = {"careLevel", "profileFor", "signer", "applicationStage"}
 class Situation:
     profile: CareProfile
     care_level_history: list[CareLevelPeriod]
-    application: CareApplication | None
+    applications: list[CareApplication]
+    """Newest first."""
+    claimable_letter_types: set[str]
+
+    @property
+    def application(self) -> CareApplication | None:
+        return next(iter(self.applications), None)
 
     @property
     def facts(self) -> LetterValues:
@@ -50,7 +57,8 @@ def get_situation(session: Session, *, profile: CareProfile) -> Situation:
     return Situation(
         profile,
         get_care_level_history(session, profile_id=profile.id),
-        get_latest_application(session, profile_id=profile.id),
+        list_applications(session, profile_id=profile.id),
+        list_claimable_letter_types(session, profile_id=profile.id),
     )
 
 
@@ -78,6 +86,9 @@ def is_applicable(
     definition: LetterTypeDefinition, situation: Situation, *, answers: LetterValues, today: date
 ) -> bool:
     """Return False if the profile, as corrected by `answers`, rules the letter type out."""
+    # An expense stays claimable after a move into a care home or the loss of a level.
+    if definition.code in situation.claimable_letter_types:
+        return True
     values = {**get_profile_values(situation.profile), **situation.facts, **answers}
     if is_contradicted(definition.requires, values):
         return False

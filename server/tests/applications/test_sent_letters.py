@@ -91,3 +91,45 @@ def test_other_letters_leave_the_timeline_alone(send_letter, list_applications):
     send_letter("power_of_attorney")
 
     assert list_applications() == []
+
+
+def test_upgrade_request_does_not_join_a_first_application_without_a_notice(
+    save_application, send_letter, list_applications, owner_client, profile
+):
+    save_application(sentOn="2026-08-03")
+    owner_client.patch(f"/profiles/{profile.id}", json={"careLevel": "2"})
+
+    send_letter("upgrade_request")
+
+    assert [row["sentOn"] for row in list_applications()] == ["2027-01-10", "2026-08-03"]
+
+
+def test_letter_marked_sent_after_its_refusal_starts_no_application(
+    save_application, owner_client, list_applications, profile, clock
+):
+    url = f"/profiles/{profile.id}/letters/{uuid4()}"
+    values = get_example_values("initial_application")
+    owner_client.put(url, json={"letterType": "initial_application", "values": values})
+    clock.advance(days=40)
+    save_application(
+        sentOn="2027-01-10", noticeOn="2027-02-15", decidedCareLevel=0, updatesProfile=True
+    ).raise_for_status()
+
+    owner_client.put(f"{url}/sending", json={"sentOn": "2027-01-10"}).raise_for_status()
+
+    assert len(list_applications()) == 1
+    assert owner_client.get("/profiles").json()[0]["careLevel"] == "none"
+
+
+@pytest.mark.parametrize(
+    ("recorded_notice_on", "expected"),
+    [("2026-03-02", ["2027-01-10", None]), ("2026-12-18", ["2027-01-10"])],
+)
+def test_objection_joins_another_notice_only_if_the_dates_are_close(
+    save_application, send_letter, list_applications, recorded_notice_on, expected
+):
+    save_application(sentOn="2026-02-02", noticeOn=recorded_notice_on, decidedCareLevel=2)
+
+    send_letter("objection")
+
+    assert [row["objectionSentOn"] for row in list_applications()] == expected

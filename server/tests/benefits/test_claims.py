@@ -58,3 +58,15 @@ def test_sent_letter_leaves_expenses_of_another_profile(
     send_claim(create_expense(other_profile))
 
     assert list_claimed_ids(owner_client, other_profile) == []
+
+
+@pytest.mark.parametrize("changes", [{"livingSituation": "facility"}, {"careLevel": "none"}])
+def test_unclaimed_expense_stays_claimable_after_the_entitlement_ends(
+    owner_client, profile, create_expense, send_claim, changes
+):
+    expense_id = create_expense(profile)
+    owner_client.patch(f"/profiles/{profile.id}", json=changes).raise_for_status()
+
+    send_claim(expense_id)
+
+    assert list_claimed_ids(owner_client, profile) == [expense_id]

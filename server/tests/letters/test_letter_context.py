@@ -97,3 +97,15 @@ def test_reference_is_reused_only_for_the_same_notice(
     )
 
     assert get_context(profile)["knownValues"].get("noticeReference") == expected_reference
+
+
+def test_objection_to_an_earlier_notice_without_instruction_has_a_year(
+    save_letter, owner_client, profile
+):
+    for fields in (
+        {"noticeOn": "2026-12-21", "hasRemedyInstruction": False},
+        {"kind": "upgrade", "sentOn": "2027-01-04"},
+    ):
+        owner_client.patch(f"/profiles/{profile.id}/care-applications/{uuid4()}", json=fields)
+
+    assert save_letter("objection").json()["arriveBy"] == "2027-12-27"

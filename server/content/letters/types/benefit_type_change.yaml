@@ -14,8 +14,8 @@ traps:
       de: Schreiben Sie vor dem Monat, in dem der Wechsel gelten soll.
       en: Write before the month in which the switch should apply.
   - text:
-      de: Ein festes Verhältnis von Pflegedienst und Pflegegeld bindet für sechs Monate.
-      en: A fixed ratio of care service and care allowance is binding for six months.
+      de: Ein festes Verhältnis von Pflegedienst und Pflegegeld bindet für {{number:combination_binding_months}} Monate.
+      en: A fixed ratio of care service and care allowance is binding for {{number:combination_binding_months}} months.
   - text:
       de: Mit einem Pflegedienst sinken die Rentenbeiträge für die Pflegeperson. Zum Pflegegeld gehört ein regelmäßiger Beratungsbesuch.
       en: With a care service, the caregiver's pension contributions go down. The care allowance comes with a regular advice visit.

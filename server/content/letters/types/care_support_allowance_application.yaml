@@ -17,8 +17,8 @@ traps:
       de: Diesen Antrag stellen Sie selbst, aber bei der Pflegekasse der Person, die Pflege braucht.
       en: You make this application yourself, but to the care fund of the person who needs care.
   - text:
-      de: Es gibt zehn Arbeitstage im Jahr für alle Angehörigen zusammen.
-      en: There are ten working days a year for all relatives together.
+      de: Es gibt {{number:care_support_allowance_days}} Arbeitstage im Jahr für alle Angehörigen zusammen.
+      en: There are {{number:care_support_allowance_days}} working days a year for all relatives together.
 
 steps:
   - leave

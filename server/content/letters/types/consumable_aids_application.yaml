@@ -20,6 +20,9 @@ traps:
   - text:
       de: Für Windeln und andere Inkontinenzhilfen fragen Sie die Krankenkasse.
       en: For nappies and other incontinence products, ask the health insurer.
+  - text:
+      de: Die Kasse hat ab Eingang {{number:aid_decision_weeks}} Wochen Zeit, mit Gutachten {{number:aid_expert_decision_weeks}}. Nennt sie nicht rechtzeitig schriftlich einen Grund für eine Verspätung, gilt der Antrag als genehmigt.
+      en: From receipt the fund has {{number:aid_decision_weeks}} weeks, or {{number:aid_expert_decision_weeks}} with an expert opinion. Unless it gives a written reason for a delay in time, the application counts as approved.
 
 steps:
   - id: products
@@ -60,7 +63,7 @@ steps:
           - { value: receipts, label: { de: Kaufbelege, en: Receipts } }
   - { include: bank, when: { supplyMode: [reimbursement] } }
 
-advice: [sign, mail]
+advice: [sign, registeredMail]
 
 subject: Antrag auf zum Verbrauch bestimmte Pflegehilfsmittel
 body:

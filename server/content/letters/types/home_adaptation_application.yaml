@@ -19,6 +19,9 @@ traps:
   - text:
       de: In einer Mietwohnung brauchen Sie die Zustimmung der Vermieterin oder des Vermieters.
       en: In a rented home you need the landlord's consent.
+  - text:
+      de: Die Kasse hat ab Eingang {{number:aid_decision_weeks}} Wochen Zeit, mit Gutachten {{number:aid_expert_decision_weeks}}. Nennt sie nicht rechtzeitig schriftlich einen Grund für eine Verspätung, gilt der Antrag als genehmigt.
+      en: From receipt the fund has {{number:aid_decision_weeks}} weeks, or {{number:aid_expert_decision_weeks}} with an expert opinion. Unless it gives a written reason for a delay in time, the application counts as approved.
 
 steps:
   - id: measure

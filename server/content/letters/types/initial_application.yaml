@@ -16,8 +16,8 @@ traps:
       de: Warten Sie nicht auf Unterlagen. Für den Anfang genügen der Antrag und die Angaben zur Person.
       en: Don't wait for documents. The request and the personal details are enough to begin with.
   - text:
-      de: Besteht der Bedarf schon seit einem früheren Monat, zahlt die Kasse ab dem Ersten des Monats, in dem der Antrag eingeht. Das Monatsende zählt also.
-      en: If the need began in an earlier month, the fund pays from the first of the month in which the application arrives. So the end of the month matters.
+      de: Besteht der Bedarf schon seit einem früheren Monat, zahlt die Kasse ab dem Ersten des Monats, in dem der Antrag eingeht. Ist er erst in diesem Monat entstanden, zählt jeder Tag.
+      en: If the need began in an earlier month, the fund pays from the first of the month in which the application arrives. If it only began this month, every day counts.
   - validTo: 2027-05-01
     text:
       de: Bis 30. April 2027 ist die Entscheidungsfrist der Kasse ausgesetzt, außer in dringenden Fällen. Sagen Sie es deshalb, wenn es eilt.

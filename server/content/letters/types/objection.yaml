@@ -9,8 +9,8 @@ title: { de: Widerspruch, en: Objection }
 summary: { de: Wenn der Bescheid nicht passt, en: When the notice is not right }
 requires: { insuranceType: [statutory] }
 notApplicable:
-  de: Bei einer privaten Versicherung gibt es keinen förmlichen Widerspruch. Fordern Sie das Gutachten an und bitten Sie die Versicherung schriftlich um eine neue Prüfung.
-  en: Private insurance has no formal objection. Request the report and ask the insurer in writing to review the decision.
+  de: Bei einer privaten Versicherung gibt es in der Regel keinen förmlichen Widerspruch. Fordern Sie das Gutachten an und bitten Sie die Versicherung schriftlich um eine neue Prüfung.
+  en: Private insurance normally has no formal objection. Request the report and ask the insurer in writing to review the decision.
 suggestedWhen: { applicationStage: [decided] }
 calculation: objection_deadline
 
@@ -30,11 +30,7 @@ steps: [notice]
 enclosures:
   - label: { de: Bescheid (Kopie), en: The notice (copy) }
 
-advice:
-  - icon: sign
-    title: { de: Ausdrucken und unterschreiben, en: Print and sign }
-    text: { de: Eine E-Mail genügt nicht., en: An e-mail is not enough. }
-  - registeredMail
+advice: [signObjection, registeredMail]
 
 followUps:
   - letterType: objection_reasons

@@ -9,8 +9,8 @@ title: { de: Widerspruch begründen, en: Reasons for the objection }
 summary: { de: "Zeigen, wo das Gutachten vom Alltag abweicht", en: Show where the report differs from daily life }
 requires: { insuranceType: [statutory] }
 notApplicable:
-  de: Bei einer privaten Versicherung gibt es keinen förmlichen Widerspruch. Bitten Sie die Versicherung schriftlich um eine neue Prüfung.
-  en: Private insurance has no formal objection. Ask the insurer in writing to review the decision.
+  de: Bei einer privaten Versicherung gibt es in der Regel keinen förmlichen Widerspruch. Bitten Sie die Versicherung schriftlich um eine neue Prüfung.
+  en: Private insurance normally has no formal objection. Ask the insurer in writing to review the decision.
 suggestedWhen: { applicationStage: [objected] }
 calculation: objection_deadline
 
@@ -22,8 +22,8 @@ traps:
       de: Punkte wirken erst, wenn ein Bereich die nächste Stufe erreicht. Von den Bereichen 2 und 3 zählt nur der höhere. „Gutachten vergleichen“ findet die entscheidenden Fragen für Sie.
       en: Points matter only when an area reaches its next range. Of areas 2 and 3 only the higher counts. “Compare the report” finds the decisive questions for you.
   - text:
-      de: Für die Begründung gibt es keine gesetzliche Frist. Nennt die Kasse ein Datum, halten Sie es ein.
-      en: The law sets no time limit for the reasons. If the fund names a date, keep to it.
+      de: Der Widerspruch selbst muss fristgerecht ankommen. Für die Begründung gibt es keine gesetzliche Frist. Nennt die Kasse ein Datum, halten Sie es ein.
+      en: The objection itself must arrive in time. The law sets no time limit for the reasons. If the fund names a date, keep to it.
 
 steps:
   - notice
@@ -105,7 +105,7 @@ steps:
           - { value: medication_plan, label: { de: Medikationsplan, en: Medication plan } }
           - { value: care_service_records, label: { de: Dokumentation des Pflegedienstes, en: Care service records } }
 
-advice: [sign, registeredMail, keepCopies]
+advice: [signObjection, registeredMail, keepCopies]
 
 subject: >-
   {% if objectionSentOn %}Begründung des Widerspruchs{% else %}Widerspruch{% endif %} gegen Ihren Bescheid vom
@@ -128,6 +128,6 @@ body:
     (§ 142b Abs. 1 SGB XI).{% endif %}
     {% if ownPoints %}Mit diesen Bewertungen ergeben sich {{ ownPoints | decimal }}
     {% if assessorPoints is number %}statt {{ assessorPoints | decimal }} {% endif %}Gesamtpunkte.{% endif %}
-    Ich beantrage, den Bescheid zu ändern und Pflegegrad {{ soughtCareLevel }} ab Antragstellung festzustellen
+    Ich beantrage, den Bescheid zu ändern und Pflegegrad {{ soughtCareLevel }} ab dem frühestmöglichen Zeitpunkt festzustellen
     (§§ 14, 15 SGB XI).
   - Falls Sie Zweifel haben, bitte ich um eine erneute persönliche Begutachtung und um das neue Gutachten.

@@ -17,8 +17,8 @@ traps:
       de: Die Kasse zahlt nur die Pflegekosten. Unterkunft, Essen und Investitionskosten zahlen Sie selbst. Fragen Sie, ob der Entlastungsbetrag dafür genutzt werden kann.
       en: The fund pays only the care costs. Board, lodging and investment costs are yours. Ask whether the relief amount can be used for them.
   - text:
-      de: Das Pflegegeld wird in dieser Zeit halbiert. Der Jahresbetrag kann lange vor Ablauf der möglichen acht Wochen aufgebraucht sein.
-      en: The care allowance is halved during the stay. The yearly budget can run out long before the possible eight weeks.
+      de: Das Pflegegeld wird in dieser Zeit halbiert. Der Jahresbetrag kann lange vor Ablauf der möglichen {{number:short_term_care_max_weeks}} Wochen aufgebraucht sein.
+      en: The care allowance is halved during the stay. The yearly budget can run out long before the possible {{number:short_term_care_max_weeks}} weeks.
 
 steps:
   - id: stay

@@ -17,8 +17,11 @@ traps:
       de: Meist wird es geliehen. Wer ein Leihgerät ablehnt oder Extras wählt, zahlt selbst.
       en: It is usually on loan. If you refuse a loan device or choose extras, you pay yourself.
   - text:
-      de: Die Empfehlung einer Pflegefachperson hilft. Sie darf höchstens zwei Wochen alt sein.
-      en: A nurse's recommendation helps. It may be two weeks old at most.
+      de: Die Empfehlung einer Pflegefachperson hilft. Sie darf höchstens {{number:aid_recommendation_max_weeks}} Wochen alt sein.
+      en: A nurse's recommendation helps. It may be {{number:aid_recommendation_max_weeks}} weeks old at most.
+  - text:
+      de: Die Kasse hat ab Eingang {{number:aid_decision_weeks}} Wochen Zeit, mit Gutachten {{number:aid_expert_decision_weeks}}. Nennt sie nicht rechtzeitig schriftlich einen Grund für eine Verspätung, gilt der Antrag als genehmigt.
+      en: From receipt the fund has {{number:aid_decision_weeks}} weeks, or {{number:aid_expert_decision_weeks}} with an expert opinion. Unless it gives a written reason for a delay in time, the application counts as approved.
 
 steps:
   - id: aid
