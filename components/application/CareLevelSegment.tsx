@@ -16,7 +16,12 @@ import { useOpenTarget } from '@/hooks/useOpenTarget';
 import { useToday } from '@/hooks/useToday';
 import { MAX_CARE_LEVEL } from '@/lib/application/actions';
 import { listTimelineEntries } from '@/lib/application/deadlineEntries';
-import { type CareApplication, getStage, isLevelInProfile } from '@/lib/application/stage';
+import {
+  type CareApplication,
+  getStage,
+  isLevelInProfile,
+  isLevelRaisedByAnswer,
+} from '@/lib/application/stage';
 import { getCapabilities, getCareLevelNumber, type Profile } from '@/lib/profiles/profile';
 import type { CareTimeline } from '@/services/api/generated/types.gen';
 
@@ -41,10 +46,16 @@ function CareLevelOverview({ profile, timeline }: { profile: Profile; timeline: 
   const [latest, ...earlier] = timeline.applications;
   const careLevel = getCareLevelNumber(profile.careLevel);
   const { adviceVisit } = timeline;
+  const isLevelFromEarlierAnswer = earlier.some(
+    (application) =>
+      isLevelRaisedByAnswer(application) &&
+      isLevelInProfile(application, profile) &&
+      (application.answerOn ?? '') >= (latest?.noticeOn ?? ''),
+  );
 
   return (
     <>
-      {latest && <LevelMismatchNotice profile={profile} application={latest} />}
+      {latest && !isLevelFromEarlierAnswer && <LevelMismatchNotice profile={profile} application={latest} />}
       {latest && <ApplicationTimeline key={latest.id} profile={profile} application={latest} />}
       {!latest &&
         (careLevel === null ? (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { PermissionNotice } from '@/components/reminders/PermissionNotice';
 import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -66,14 +67,21 @@ function ApplyHero({ profile }: { profile: Profile }) {
     onPress: () => openTarget(letter.target),
   };
   return (
-    <StatusHero
-      label={t(
-        letter.status === 'ready' ? 'application.unassessed.prepared' : 'application.unassessed.label',
-      )}
-      title={t('application.unassessed.title', { date: formatNearDate(getApplyByDate(timeline, today)) })}
-      text={t('application.unassessed.text')}
-      action={getCapabilities(profile).canManage ? action : undefined}
-    />
+    <>
+      <StatusHero
+        label={t(
+          letter.status === 'ready' ? 'application.unassessed.prepared' : 'application.unassessed.label',
+        )}
+        title={
+          letter.status === 'ready' && !letter.arriveBy
+            ? t('application.nextSteps.steps.sendApplicationNow.title')
+            : t('application.unassessed.title', { date: formatNearDate(getApplyByDate(timeline, today)) })
+        }
+        text={t('application.unassessed.text')}
+        action={getCapabilities(profile).canManage ? action : undefined}
+      />
+      {letter.status !== 'none' && <PermissionNotice kind="deadline" />}
+    </>
   );
 }
 

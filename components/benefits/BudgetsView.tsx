@@ -19,6 +19,7 @@ import type { Expense } from '@/lib/benefits/types';
 import type { Profile } from '@/lib/profiles/profile';
 
 import { BalanceCard } from './BalanceCard';
+import { InsuranceNote } from './BenefitNotes';
 import { ClaimNotices } from './ClaimNotices';
 import { ExpenseRow } from './ExpenseRow';
 import { ExpenseSheet } from './ExpenseSheet';
@@ -46,6 +47,7 @@ export function BudgetsView({ profile }: { profile: Profile }) {
           <>
             <ClaimNotices profileId={profile.id} claims={claims} />
             <Balances profileId={profile.id} balances={balances} />
+            <InsuranceNote profile={profile} />
             <Expenses settlements={settlements} onOpen={setOpenExpense} />
           </>
         )}

@@ -12,6 +12,7 @@ import { useEntitlements } from '@/hooks/benefits/useEntitlements';
 import { usePlaceholderFiller } from '@/hooks/benefits/usePlaceholderFiller';
 import { useFormat } from '@/hooks/useFormat';
 import { calculateCombination, findCombinationLimits, getSwitchPrefill } from '@/lib/benefits/combination';
+import { getCareFacts } from '@/lib/benefits/facts';
 import { getCapabilities, type Profile } from '@/lib/profiles/profile';
 
 import { InsuranceNote } from './BenefitNotes';
@@ -24,7 +25,8 @@ export function CombinationCalculator({ profile }: { profile: Profile }) {
   const { formatEuro, localize } = useFormat();
   const navigation = useNavigation();
   const fillPlaceholders = usePlaceholderFiller();
-  const query = useEntitlements(profile);
+  // The user enters whole invoices, so the limits are the whole benefits too.
+  const query = useEntitlements({ ...profile, hasBeihilfe: false });
   const [serviceText, setServiceText] = useState('');
   const [supportText, setSupportText] = useState('');
   const limits = findCombinationLimits(query.data ?? []);
@@ -93,7 +95,11 @@ export function CombinationCalculator({ profile }: { profile: Profile }) {
         text={supportText}
         onChangeText={setSupportText}
       />
-      <InsuranceNote profile={profile} />
+      {getCareFacts(profile).hasBeihilfe ? (
+        <Note text={t('benefits.detail.fullRates')} />
+      ) : (
+        <InsuranceNote profile={profile} />
+      )}
       {rule && (
         <Note
           icon="scale-balance"

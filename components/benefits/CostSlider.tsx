@@ -7,8 +7,7 @@ import { InputBox } from '@/components/sheets/InputBox';
 import { Text } from '@/components/ui/Text';
 import { size, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
-import { formatEuroInput } from '@/lib/benefits/expenseForm';
-import { formatEuro } from '@/lib/format/formatters';
+import { formatEuroInput, formatEuro } from '@/lib/format/formatters';
 import { parseEuro } from '@/lib/input/parsers';
 
 const STEP_CENTS = 100;
@@ -52,7 +51,7 @@ export function CostSlider({ label, hint, maximumCents, text, onChangeText }: Pr
         maximumValue={maximumCents}
         step={STEP_CENTS}
         value={sliderCents}
-        onValueChange={(cents) => onChangeText(formatEuroInput(Math.round(cents)))}
+        onValueChange={(cents) => onChangeText(formatEuroInput(Math.round(cents) || null))}
         minimumTrackTintColor={colors.primary}
         maximumTrackTintColor={colors.outline}
         thumbTintColor={colors.primary}

@@ -5,7 +5,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
-import type { Settlement } from '@/lib/benefits/budgets';
+import { getCostCents, type Settlement } from '@/lib/benefits/budgets';
 import { isClaimable } from '@/lib/benefits/claims';
 
 import { getBenefitBadge } from './benefitBadges';
@@ -20,7 +20,7 @@ export function ExpenseRow({ settlement, onPress }: { settlement: Settlement; on
       {...getBenefitBadge({ code: expense.benefitCode })}
       title={expense.providerName}
       subtitle={benefit ? `${date} · ${localize(benefit.name)}` : date}
-      value={<Text variant="button">{formatEuro(coveredCents + ownShareCents)}</Text>}
+      value={<Text variant="button">{formatEuro(getCostCents(expense))}</Text>}
       onPress={onPress}
     >
       <Row gap="xs" isWrapping>

@@ -138,7 +138,12 @@ function ExpenseForm({ profile, expense, rules, onClose }: Props & { rules: Bene
         />
       )}
       {isClaimable(benefit) && (
-        <CheckboxField control={control} name="isClaimed" label={t('benefits.expenses.isClaimed')} />
+        <CheckboxField
+          control={control}
+          name="isClaimed"
+          label={t('benefits.expenses.isClaimed')}
+          description={expense.isClaimed ? t('benefits.expenses.claimedHint') : undefined}
+        />
       )}
       {savedExpense && (
         <DeleteButton

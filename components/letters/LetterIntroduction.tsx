@@ -12,6 +12,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Stack';
 import { StepScreen } from '@/components/ui/StepScreen';
 import { Text } from '@/components/ui/Text';
+import { usePlaceholderFiller } from '@/hooks/benefits/usePlaceholderFiller';
 import type { LetterFlow } from '@/hooks/letters/useLetterFlow';
 import { useLetters } from '@/hooks/letters/useLetters';
 import { useAction } from '@/hooks/useAction';
@@ -35,6 +36,7 @@ export function LetterIntroduction({ profileId, letterType, facts, flow }: Props
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { localize } = useFormat();
+  const fillPlaceholders = usePlaceholderFiller();
   const today = useToday();
   const start = useAction(() => flow.submitStep({}));
   const readyLetter = useLetters(profileId).data?.find(
@@ -77,7 +79,7 @@ export function LetterIntroduction({ profileId, letterType, facts, flow }: Props
         {traps.map(({ text }) => (
           <Row key={text.de} gap="md" style={styles.trap}>
             <Icon name="check" size={22} color="primary" />
-            <Text style={styles.text}>{localize(text)}</Text>
+            <Text style={styles.text}>{fillPlaceholders(localize(text))}</Text>
           </Row>
         ))}
       </Card>

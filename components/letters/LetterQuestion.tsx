@@ -40,11 +40,10 @@ export function LetterQuestion({ profile, letterType, flow, flowStep, onCancelEd
     .filter(({ kind }) => kind === 'choice' || kind === 'yes_no')
     .map(({ name }) => name);
   const choices: unknown[] = useWatch({ control, name: choiceNames });
-  const stepScope = {
-    ...scope,
-    ...Object.fromEntries(choiceNames.map((name, index) => [name, choices[index]])),
-  };
-  const isNotApplicable = isRuledOut(letterType.requires, stepScope);
+  const stepChoices = Object.fromEntries(choiceNames.map((name, index) => [name, choices[index]]));
+  const stepScope = { ...scope, ...stepChoices };
+  // The server has checked the profile already, so only a new answer can rule the letter out.
+  const isNotApplicable = isRuledOut(letterType.requires, stepChoices);
   const finishLabel = onCancelEdit ? t('common.apply') : t('letters.create');
 
   const screenProps = {

@@ -5,10 +5,12 @@ import { useOpenTarget } from '@/hooks/useOpenTarget';
 import { useToast } from '@/hooks/useToast';
 import type { ActionId } from '@/lib/application/actions';
 import type { Step } from '@/lib/application/forms';
+import { getNoticePrefill } from '@/lib/application/letterPrefill';
 import type { CareApplication } from '@/lib/application/stage';
 import { BENEFITS_TARGET } from '@/lib/application/targets';
 import type { TimelineLetterType } from '@/lib/home/careSteps';
 
+import { useCareTimeline } from './useCareTimeline';
 import { useTimelineWrites } from './useTimelineWrites';
 import { useUnsentLetters } from './useUnsentLetters';
 
@@ -19,15 +21,19 @@ export interface ApplicationActions {
 
 export function useApplicationActions(
   profileId: string,
-  { id: applicationId }: CareApplication,
+  application: CareApplication,
   openStep: (step: Step) => void,
 ): ApplicationActions {
+  const applicationId = application.id;
   const { t } = useTranslation();
   const { showToast } = useToast();
   const openTarget = useOpenTarget();
   const getUnsentLetter = useUnsentLetters(profileId);
   const { saveApplication } = useTimelineWrites(profileId);
   const openLetter = (letterType: TimelineLetterType) => () => openTarget(getUnsentLetter(letterType).target);
+  const noticePrefill = getNoticePrefill(application, useCareTimeline(profileId).data?.applications ?? []);
+  const openNoticeLetter = (letterType: TimelineLetterType) => () =>
+    openTarget(getUnsentLetter(letterType, noticePrefill).target);
 
   const reopen = useAction(() => saveApplication(applicationId, { isAccepted: false }));
   const accept = useAction(async () => {
@@ -44,9 +50,9 @@ export function useApplicationActions(
       recordObjection: () => openStep('objection'),
       recordAnswer: () => openStep('answer'),
       remindFund: openLetter('overdue_decision_reminder'),
-      requestReport: openLetter('assessment_report_request'),
-      writeObjection: openLetter('objection'),
-      writeReasons: openLetter('objection_reasons'),
+      requestReport: openNoticeLetter('assessment_report_request'),
+      writeObjection: openNoticeLetter('objection'),
+      writeReasons: openNoticeLetter('objection_reasons'),
       requestUpgrade: openLetter('upgrade_request'),
       reapply: openLetter('initial_application'),
       prepareVisit: () => openTarget({ screen: 'VisitPreparation', params: { profileId } }),

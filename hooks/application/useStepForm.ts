@@ -8,7 +8,7 @@ import { useAction } from '@/hooks/useAction';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useConfirm } from '@/hooks/useConfirm';
 import { isStepRemovable, STEP_REMOVALS, type Step } from '@/lib/application/forms';
-import type { CareApplication } from '@/lib/application/stage';
+import { type CareApplication, isLevelRaisedByAnswer } from '@/lib/application/stage';
 import type { Profile } from '@/lib/profiles/profile';
 import type { CareApplicationChanges } from '@/services/api/generated/types.gen';
 
@@ -55,9 +55,10 @@ export function useStepForm<Input extends FieldValues, Output extends CareApplic
     async onSubmit(changes) {
       const { applications } = await saveApplication(applicationId, changes);
       onClose();
-      const latestDecided = applications.find(({ noticeOn }) => noticeOn);
-      const isDecision = step === 'notice' || step === 'answer';
-      if (isDecision && latestDecided?.id === applicationId) void recordLevel.run(latestDecided);
+      const saved = applications.find(({ id }) => id === applicationId);
+      if (!saved || (step !== 'notice' && step !== 'answer')) return;
+      const isLatestDecision = saved === applications.find(({ noticeOn }) => noticeOn);
+      if (isLatestDecision || isLevelRaisedByAnswer(saved)) void recordLevel.run(saved);
     },
   });
 

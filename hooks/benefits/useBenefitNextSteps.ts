@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
-import { listLapses } from '@/lib/benefits/reminders';
+import { getClaimPriority, listLapses } from '@/lib/benefits/reminders';
 import { getBenefitTarget, getClaimTarget } from '@/lib/benefits/targets';
 import type { NextStep } from '@/lib/home/nextStep';
 import type { Profile } from '@/lib/profiles/profile';
@@ -34,7 +34,7 @@ export function useBenefitNextSteps(profile: Profile): NextStep[] {
     }));
   const claimSteps = claims.map((claim): NextStep => ({
     id: `claim/${claim.key}`,
-    priority: 'upcoming',
+    priority: getClaimPriority(claim, today),
     dueOn: claim.dueOn ?? undefined,
     title: t('benefits.claims.step', { amount: formatEuro(claim.coveredCents) }),
     actionLabel: t('benefits.claims.action'),

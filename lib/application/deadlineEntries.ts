@@ -1,6 +1,6 @@
 import type { CareTimeline } from '@/services/api/generated/types.gen';
 
-import { type CareApplication, getStage } from './stage';
+import { type CareApplication, getLateArrivalDueOn, getStage } from './stage';
 
 export type DeadlineKind = keyof CareApplication['deadlines'] | 'levelEnd';
 
@@ -35,9 +35,13 @@ export function listApplicationEntries(application: CareApplication, today: stri
   return dueDates.flatMap(([kind, dueOn]) => (dueOn || dueOn === null ? [{ kind, dueOn, application }] : []));
 }
 
-/** The end of a time-limited level. A pending upgrade request does not lift it; a newer notice does. */
+/** The end of a time-limited level. A newer notice lifts it, unless that only refuses an upgrade. */
 export function findLevelEndEntry({ applications }: CareTimeline): DeadlineEntry | undefined {
-  const application = applications.find(({ noticeOn }) => noticeOn);
+  const decided = applications.filter(({ noticeOn }) => noticeOn);
+  const application = decided.find(
+    ({ kind, levelEndsOn, finalCareLevel }, index) =>
+      levelEndsOn || kind !== 'upgrade' || finalCareLevel !== decided[index + 1]?.finalCareLevel,
+  );
   return application?.levelEndsOn
     ? { kind: 'levelEnd', dueOn: application.levelEndsOn, application }
     : undefined;
@@ -57,6 +61,7 @@ export function listTimelineEntries(timeline: CareTimeline, today: string): Dead
   return levelEnd ? [...entries, levelEnd] : entries;
 }
 
-function isRunningRemedy({ kind, dueOn }: DeadlineEntry, today: string): boolean {
+function isRunningRemedy({ kind, dueOn, application }: DeadlineEntry, today: string): boolean {
+  if (kind === 'objection' && getLateArrivalDueOn(application, today)) return true;
   return (kind === 'objection' || kind === 'courtAction') && dueOn !== null && today <= dueOn;
 }

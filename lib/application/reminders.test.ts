@@ -3,6 +3,7 @@ import {
   createApplication,
   createDeadline,
   createDecidedApplication,
+  createRemedyDeadline,
   createTimeline,
 } from '@/test/applicationFactories';
 
@@ -77,4 +78,49 @@ test('the advice visit reminds without any application', () => {
   };
 
   expect(listDueDates({ ...createTimeline(), adviceVisit })).toEqual(['2027-06-30']);
+});
+
+test('an unsent first application reminds before the last working day of the month', () => {
+  const options = { profileId: 'profile-1', today: '2027-01-10', hasUnsentApplication: true };
+
+  expect(listTimelineReminders(createTimeline(), options)).toMatchObject([{ dueOn: '2027-01-29' }]);
+});
+
+test('a leftover draft gives no reminder while an application is pending', () => {
+  const options = { profileId: 'profile-1', today: '2027-01-10', hasUnsentApplication: true };
+
+  expect(listTimelineReminders(createTimeline(createApplication()), options)).toEqual([]);
+});
+
+test('a suspended decision reminds when the suspension ends', () => {
+  const decision = { dueOn: null, isSuspended: true, suspensionEndsOn: '2027-04-30' };
+
+  expect(listDueDates(createTimeline(createApplication({ deadlines: { decision } })))).toEqual([
+    '2027-04-30',
+  ]);
+});
+
+test.each([
+  [2, ['2027-11-30']],
+  [3, []],
+])(
+  'after an upgrade request decided with level %i the time limit reminds on %j',
+  (finalCareLevel, expected) => {
+    const limited = createDecidedApplication({ isAccepted: true, levelEndsOn: '2027-11-30' });
+    const upgrade = createDecidedApplication({
+      id: 'newer',
+      kind: 'upgrade',
+      isAccepted: true,
+      finalCareLevel,
+    });
+
+    expect(listDueDates(createTimeline(upgrade, limited))).toEqual(expected);
+  },
+);
+
+test('a newer application keeps the reminder of a notice that arrived late', () => {
+  const objection = createRemedyDeadline('2027-01-04', { lateArrivalDueOn: '2027-01-18' });
+  const earlier = createDecidedApplication({ deadlines: { objection } });
+
+  expect(listDueDates(createTimeline(createApplication({ id: 'newer' }), earlier))).toEqual(['2027-01-18']);
 });

@@ -1,8 +1,9 @@
 import { DEADLINE_LEAD_DAYS, type Reminder } from '@/lib/reminders/types';
 import type { CareTimeline } from '@/services/api/generated/types.gen';
 
+import { getApplyByDate } from './applyBy';
 import { type DeadlineKind, listTimelineEntries } from './deadlineEntries';
-import { getLateArrivalDueOn } from './stage';
+import { getLateArrivalDueOn, getSuspensionEnd } from './stage';
 import { getApplicationTarget, TIMELINE_TARGET } from './targets';
 
 // The family can do nothing ahead of the fund's own limits, so those notify on the day only.
@@ -16,9 +17,16 @@ const LEAD_DAYS: Partial<Record<DeadlineKind, readonly number[]>> = {
   inactivityAction: [0],
 };
 
+interface Options {
+  profileId: string;
+  today: string;
+  /** The profile has no level, and its first application is begun or finished but not sent. */
+  hasUnsentApplication?: boolean;
+}
+
 export function listTimelineReminders(
   timeline: CareTimeline,
-  { profileId, today }: { profileId: string; today: string },
+  { profileId, today, hasUnsentApplication }: Options,
 ): Reminder[] {
   const reminders: Reminder[] = [];
   function addReminder(name: string, dueOn: string | null | undefined, fields: Partial<Reminder> = {}): void {
@@ -41,7 +49,11 @@ export function listTimelineReminders(
       },
     );
   }
-  addReminder('visit', timeline.applications[0]?.visitOn, { kind: 'appointment' });
+  const [latest] = timeline.applications;
+  if (hasUnsentApplication && (!latest || latest.noticeOn))
+    addReminder('applyBy', getApplyByDate(timeline, today));
+  addReminder('suspensionEnd', latest && getSuspensionEnd(latest), { leadDays: [0] });
+  addReminder('visit', latest?.visitOn, { kind: 'appointment' });
   addReminder('adviceVisit', timeline.adviceVisit?.deadline?.dueOn);
   return reminders;
 }

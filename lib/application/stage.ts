@@ -46,6 +46,16 @@ export function isDecisionOverdue({ noticeOn, deadlines }: CareApplication, toda
   return !noticeOn && !!dueOn && dueOn < today;
 }
 
+/** The last day of the suspension that the pending decision falls under. */
+export function getSuspensionEnd({ noticeOn, deadlines: { decision } }: CareApplication): string | null {
+  return !noticeOn && decision?.isSuspended ? decision.suspensionEndsOn : null;
+}
+
+/** Whether the answer to the objection grants a higher level than the notice. */
+export function isLevelRaisedByAnswer({ answeredCareLevel, decidedCareLevel }: CareApplication): boolean {
+  return (answeredCareLevel ?? 0) > (decidedCareLevel ?? 0);
+}
+
 /** True also while no level is decided, since there is nothing to record then. */
 export function isLevelInProfile(
   { finalCareLevel }: CareApplication,

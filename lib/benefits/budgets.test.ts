@@ -105,7 +105,39 @@ describe('a close relative as substitute at level 3', () => {
 });
 
 test('Beihilfe halves the budget', () => {
-  const result = settle(createFacts(2, { hasBeihilfe: true }), [{ amountCents: 30000 }]);
+  const result = settle(createFacts(2, { hasBeihilfe: true }), [{ amountCents: 45000 }]);
 
-  expect(result.coveredCents).toEqual([19650]);
+  expect(result.settlements[0]).toMatchObject({ coveredCents: 19650, ownShareCents: 5700 });
+});
+
+test('with Beihilfe the fund pays its share of each invoice', () => {
+  const { settlements, getBalance } = settle(createFacts(2, { hasBeihilfe: true }), [{ amountCents: 30000 }]);
+
+  expect(settlements[0]).toMatchObject({ coveredCents: 15000, ownShareCents: 0 });
+  expect(getBalance('relief_amount').remainingCents).toBe(4650);
+});
+
+test.each([
+  ['relief_amount_transitional', 2, 'relief_amount'],
+  ['relief_amount', 1, 'relief_amount_transitional'],
+])('an expense on %s follows a level corrected to %i', (benefitCode, careLevel, expectedCode) => {
+  const result = settle(createFacts(careLevel), [{ benefitCode, amountCents: 12000 }]);
+
+  expect(result.coveredCents).toEqual([12000]);
+  expect(result.getBalance(expectedCode).remainingCents).toBe(27300);
+});
+
+test('an expense stays covered after a move into a care home', () => {
+  const facts = createFacts(3, { livingSituation: 'facility' });
+
+  expect(settle(facts, [{ amountCents: 12000 }]).coveredCents).toEqual([12000]);
+});
+
+test('an older receipt gets only what a claimed one has left', () => {
+  const expenses = [
+    { serviceDate: '2027-02-01', amountCents: 35000, isClaimed: true },
+    { amountCents: 12000 },
+  ];
+
+  expect(settle(createFacts(2), expenses).coveredCents).toEqual([4300, 35000]);
 });

@@ -1,6 +1,6 @@
-import { findEntitlement, listEntitlements, type Entitlement } from './entitlements';
+import { findEntitlement, findExpenseEntitlement, listEntitlements, type Entitlement } from './entitlements';
 import { getPeriodEnd } from './periods';
-import { ALLOWANCE_CODE, findBenefit, findParameter, getFundAmountCents } from './rules';
+import { ALLOWANCE_CODE, findBenefit, findParameter, getFundAmountCents, getFundShareCents } from './rules';
 import type { Benefit, BenefitRules, CareFacts, Expense } from './types';
 
 /** A ceiling on the expenses of one period. Limits with the same `key` draw on the same money. */
@@ -11,6 +11,7 @@ export type Settlement = {
   /** The row that was valid on the service date. */
   benefit: Benefit | undefined;
   coveredCents: number;
+  /** What exceeds the benefit. With Beihilfe, its share is part of neither amount. */
   ownShareCents: number;
 };
 
@@ -92,39 +93,61 @@ export function isCloseRelative(expense: Pick<Expense, 'substituteKind'>): boole
   return expense.substituteKind === 'close_relative' || expense.substituteKind === 'household_member';
 }
 
-/** Returns what the fund covers of `expense`, and adds that amount to `usedCents`. */
+export function getCostCents({ amountCents, extraExpensesCents }: Expense): number {
+  return amountCents + extraExpensesCents;
+}
+
+/** Splits `expense`, and adds what the fund covers to `usedCents`. */
 function chargeExpense(
   rules: BenefitRules,
   facts: CareFacts,
   expense: Expense,
   usedCents: Map<string, number>,
-): number {
+): Settlement {
   const { benefitCode, serviceDate } = expense;
-  const entitlement = findEntitlement(rules, facts, benefitCode, serviceDate);
-  if (!entitlement || entitlement.eligibility === 'ineligible') return 0;
+  const costCents = getCostCents(expense);
+  const benefit = findExpenseEntitlement(rules, facts, expense)?.benefit;
+  const fundCostCents = getFundShareCents(rules, facts, costCents, serviceDate);
+  if (!benefit || !fundCostCents) {
+    return {
+      expense,
+      benefit: findBenefit(rules, benefitCode, serviceDate),
+      coveredCents: 0,
+      ownShareCents: costCents,
+    };
+  }
 
-  const limits = listLimits(rules, facts, entitlement.benefit, serviceDate);
+  const limits = listLimits(rules, facts, benefit, serviceDate);
   const relativeLimit = isCloseRelative(expense)
-    ? findRelativeLimit(rules, facts, entitlement.benefit, serviceDate)
+    ? findRelativeLimit(rules, facts, benefit, serviceDate)
     : undefined;
   const feeLimits = relativeLimit ? [...limits, relativeLimit] : limits;
-  const feeCents = Math.min(expense.amountCents, getRemainingCents(usedCents, feeLimits));
-  const coveredCents = Math.min(feeCents + expense.extraExpensesCents, getRemainingCents(usedCents, limits));
+  const fundFeeCents = getFundShareCents(rules, facts, expense.amountCents, serviceDate) ?? 0;
+  const feeCents = Math.min(fundFeeCents, getRemainingCents(usedCents, feeLimits));
+  const coveredCents = Math.min(
+    feeCents + fundCostCents - fundFeeCents,
+    getRemainingCents(usedCents, limits),
+  );
 
   limits.forEach((limit) => addUsage(usedCents, limit, coveredCents));
   if (relativeLimit) addUsage(usedCents, relativeLimit, feeCents);
-  return coveredCents;
+  const ownShareCents = Math.round((costCents * (fundCostCents - coveredCents)) / fundCostCents);
+  return { expense, benefit, coveredCents, ownShareCents };
 }
 
 /** Splits each expense into the fund's and the family's share, by the level and rates of its service date. */
 export function settleExpenses(rules: BenefitRules, facts: CareFacts, expenses: readonly Expense[]): Ledger {
+  // What is claimed already goes first, except from an accruing amount, whose limit grows with the date.
+  const hasPrecedence = ({ isClaimed, benefitCode, serviceDate }: Expense) =>
+    isClaimed && !findBenefit(rules, benefitCode, serviceDate)?.isAccruing;
+  const sorted = [...expenses].sort(compareExpenses);
   const usedCentsByLimitKey = new Map<string, number>();
-  const settlements = [...expenses].sort(compareExpenses).map((expense) => {
-    const coveredCents = chargeExpense(rules, facts, expense, usedCentsByLimitKey);
-    const ownShareCents = expense.amountCents + expense.extraExpensesCents - coveredCents;
-    const benefit = findBenefit(rules, expense.benefitCode, expense.serviceDate);
-    return { expense, benefit, coveredCents, ownShareCents };
-  });
+  const settlements = [
+    ...sorted.filter(hasPrecedence),
+    ...sorted.filter((expense) => !hasPrecedence(expense)),
+  ]
+    .map((expense) => chargeExpense(rules, facts, expense, usedCentsByLimitKey))
+    .sort((left, right) => compareExpenses(left.expense, right.expense));
   return { settlements, usedCentsByLimitKey };
 }
 

@@ -2,6 +2,7 @@ import { createExpense, createFacts, rules } from '@/test/benefitContent';
 
 import { getLetterPrefill } from './claims';
 import { getBudgetOverview } from './overview';
+import { getClaimPriority } from './reminders';
 
 const SUBSTITUTE = {
   benefitCode: 'substitute_care',
@@ -47,4 +48,13 @@ test('the prefill for substitute care names the substitute and each expense', ()
     substituteKind: 'other_private',
     periods: [{ expenseId: 'expense-1', startDate: '2027-01-07', amountCents: 12000 }],
   });
+});
+
+test.each([
+  ['2027-11-30', 'upcoming'],
+  ['2027-12-10', 'urgent'],
+])('on %s a claim that expires with the year has the priority %s', (today, expected) => {
+  const [claim] = getClaims([{ ...SUBSTITUTE, serviceDate: '2026-08-01' }]);
+
+  expect(getClaimPriority(claim, today)).toBe(expected);
 });

@@ -21,7 +21,7 @@ export function isClaimable(benefit: Benefit | undefined): benefit is Benefit & 
 }
 
 /** A letter names one substitute and one year, or the receipts of one quarter. */
-function getClaimKey({ benefitCode, providerName, substituteKind, serviceDate }: Expense): string {
+function getClaimKey(benefitCode: string, { providerName, substituteKind, serviceDate }: Expense): string {
   return benefitCode === SUBSTITUTE_CARE_CODE
     ? [benefitCode, getPeriodEnd('year', serviceDate), providerName.toLowerCase(), substituteKind].join('/')
     : [benefitCode, getPeriodEnd('quarter', serviceDate)].join('/');
@@ -37,7 +37,7 @@ export function listClaims(rules: BenefitRules, settlements: readonly Settlement
   const claimsByKey = new Map<string, Claim>();
   for (const { expense, benefit, coveredCents } of settlements) {
     if (expense.isClaimed || !isClaimable(benefit)) continue;
-    const key = getClaimKey(expense);
+    const key = getClaimKey(benefit.code, expense);
     const claim = claimsByKey.get(key) ?? {
       key,
       benefit,

@@ -2,7 +2,7 @@ import { differenceInYears } from 'date-fns/differenceInYears';
 import { parseISO } from 'date-fns/parseISO';
 
 import { coversCareLevel, findBenefit, getCareLevelOn, getFundAmountCents } from './rules';
-import type { Benefit, BenefitRules, CareFacts } from './types';
+import type { Benefit, BenefitRules, CareFacts, Expense } from './types';
 
 export type MissingFact = 'birthDate' | 'careLevelStartDate';
 export type IneligibilityReason = 'livingSituation' | 'ageLimit' | 'careLevelStartDate';
@@ -60,6 +60,37 @@ export function listEntitlements(rules: BenefitRules, facts: CareFacts, date: st
   return [...codes]
     .flatMap((code) => findEntitlement(rules, facts, code, date) ?? [])
     .sort((left, right) => left.benefit.sortIndex - right.benefit.sortIndex);
+}
+
+/** The living situation has no dates, so an expense on a home benefit shows that care was at home then. */
+function assumeCareAtHome(facts: CareFacts): CareFacts {
+  return { ...facts, livingSituation: 'home' };
+}
+
+function acceptsExpenses({ benefit, eligibility }: Entitlement): boolean {
+  return benefit.acceptsExpenses && eligibility !== 'ineligible';
+}
+
+export function listExpenseEntitlements(rules: BenefitRules, facts: CareFacts, date: string): Entitlement[] {
+  return listEntitlements(rules, assumeCareAtHome(facts), date).filter(acceptsExpenses);
+}
+
+/**
+ * Returns the entitlement that pays `expense`. After a backdated change of level, that can be another
+ * benefit with the same reimbursement letter, as with the regular and the transitional relief amount.
+ */
+export function findExpenseEntitlement(
+  rules: BenefitRules,
+  facts: CareFacts,
+  { benefitCode, serviceDate }: Pick<Expense, 'benefitCode' | 'serviceDate'>,
+): Entitlement | undefined {
+  const entitlement = findEntitlement(rules, assumeCareAtHome(facts), benefitCode, serviceDate);
+  if (entitlement) return acceptsExpenses(entitlement) ? entitlement : undefined;
+  const letterType = findBenefit(rules, benefitCode, serviceDate)?.letterType;
+  if (!letterType) return undefined;
+  return listExpenseEntitlements(rules, facts, serviceDate).find(
+    ({ benefit }) => benefit.letterType === letterType,
+  );
 }
 
 /** Lists this year's changes in the law. A benefit lost to one is included; one of another setting is not. */

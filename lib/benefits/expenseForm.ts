@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { formatDateInput, formatEuro } from '@/lib/format/formatters';
+import { formatDateInput, formatEuroInput } from '@/lib/format/formatters';
 import type { Parser } from '@/lib/input/parseResult';
 import { parseEuro } from '@/lib/input/parsers';
 import {
@@ -12,7 +12,7 @@ import {
 import { zReliefServiceType, zSubstituteKind } from '@/services/api/generated/zod.gen';
 
 import { isCloseRelative, SUBSTITUTE_CARE_CODE } from './budgets';
-import { findEntitlement, listEntitlements } from './entitlements';
+import { findExpenseEntitlement, listExpenseEntitlements } from './entitlements';
 import type { Benefit, BenefitRules, CareFacts, Expense } from './types';
 
 const MAX_PROVIDER_NAME_LENGTH = 80;
@@ -44,8 +44,8 @@ export function createExpenseSchema(rules: BenefitRules, facts: CareFacts) {
       isClaimed: z.boolean(),
     })
     .transform((values, context) => {
-      const entitlement = findEntitlement(rules, facts, values.benefitCode, values.serviceDate);
-      if (!entitlement || entitlement.eligibility === 'ineligible') {
+      const entitlement = findExpenseEntitlement(rules, facts, values);
+      if (!entitlement) {
         context.addIssue({ code: 'custom', path: ['serviceDate'], message: 'no_entitlement_on_date' });
       }
       const isSubstituteCare = values.benefitCode === SUBSTITUTE_CARE_CODE;
@@ -65,10 +65,6 @@ export function createExpenseSchema(rules: BenefitRules, facts: CareFacts) {
 export type ExpenseFormInput = z.input<ReturnType<typeof createExpenseSchema>>;
 export type ExpenseFormOutput = z.output<ReturnType<typeof createExpenseSchema>>;
 
-export function formatEuroInput(cents: number | undefined): string {
-  return cents ? formatEuro(cents).replace(/\s€$/, '') : '';
-}
-
 export function getExpenseFormValues(expense: Partial<Expense>): ExpenseFormInput {
   return {
     benefitCode: expense.benefitCode ?? '',
@@ -77,16 +73,14 @@ export function getExpenseFormValues(expense: Partial<Expense>): ExpenseFormInpu
     amountCents: formatEuroInput(expense.amountCents),
     serviceType: expense.serviceType ?? 'everyday_support',
     substituteKind: expense.substituteKind ?? null,
-    extraExpensesCents: formatEuroInput(expense.extraExpensesCents),
+    extraExpensesCents: formatEuroInput(expense.extraExpensesCents || null),
     isClaimed: expense.isClaimed ?? false,
   };
 }
 
 /** Lists the benefits that take an expense on `date`. */
 export function listExpenseBenefits(rules: BenefitRules, facts: CareFacts, date: string): Benefit[] {
-  return listEntitlements(rules, facts, date)
-    .filter(({ benefit, eligibility }) => benefit.acceptsExpenses && eligibility !== 'ineligible')
-    .map(({ benefit }) => benefit);
+  return listExpenseEntitlements(rules, facts, date).map(({ benefit }) => benefit);
 }
 
 /** Returns the latest expense of each recent provider of `benefitCode`. `expenses` is oldest first. */

@@ -3,6 +3,7 @@ import type { NextStepPriority } from '@/lib/home/nextStep';
 import { DEADLINE_LEAD_DAYS, type Reminder } from '@/lib/reminders/types';
 
 import type { Balance } from './budgets';
+import type { Claim } from './claims';
 import { getBudgetOverview, selectRootBalances } from './overview';
 import { getPeriodEnd } from './periods';
 import { getBenefitTarget } from './targets';
@@ -11,6 +12,8 @@ import type { BenefitRules, BenefitTracking, CareFacts, Expense } from './types'
 
 /** Early enough to find help and use it. Monthly amounts recur too often for a reminder. */
 const LAPSE_LEAD_DAYS: Record<string, readonly [number, number]> = { quarter: [30, 10], year: [60, 21] };
+
+const URGENT_CLAIM_DAY_COUNT = 30;
 
 export type Lapse = { balance: Balance; leadDays: readonly number[]; priority: NextStepPriority };
 
@@ -28,6 +31,10 @@ export function listLapses(
     const priority = dayCount <= leadDays[1] ? 'urgent' : dayCount <= leadDays[0] ? 'upcoming' : 'suggestion';
     return { balance, leadDays, priority };
   });
+}
+
+export function getClaimPriority({ dueOn }: Claim, today: string): NextStepPriority {
+  return dueOn !== null && countDaysBetween(today, dueOn) <= URGENT_CLAIM_DAY_COUNT ? 'urgent' : 'upcoming';
 }
 
 /** Lists the dates that the family has chosen. */

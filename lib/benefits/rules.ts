@@ -38,7 +38,19 @@ export function getCareLevelOn(facts: CareFacts, date: string): number {
   return facts.careLevelHistory.findLast((entry) => (entry.startDate ?? '') <= date)?.careLevel ?? 0;
 }
 
-/** Returns the part of the statutory amount on `date` that the fund pays (§ 28(2) SGB XI: less with Beihilfe). */
+/** Returns the part of a benefit of `amountCents` that the fund pays (§ 28(2) SGB XI: less with Beihilfe). */
+export function getFundShareCents(
+  rules: BenefitRules,
+  facts: CareFacts,
+  amountCents: number,
+  date: string,
+): number | null {
+  if (!facts.hasBeihilfe) return amountCents;
+  const fundPercent = findParameter(rules, 'beihilfe_fund_percent', date);
+  return fundPercent === undefined ? null : Math.round((amountCents * fundPercent) / 100);
+}
+
+/** Returns the fund's share of the statutory amount on `date`. */
 export function getFundAmountCents(
   rules: BenefitRules,
   facts: CareFacts,
@@ -46,7 +58,5 @@ export function getFundAmountCents(
   date: string,
 ): number | null {
   const amountCents = getAmountCents(benefit, getCareLevelOn(facts, date));
-  if (amountCents === null || !facts.hasBeihilfe) return amountCents;
-  const fundPercent = findParameter(rules, 'beihilfe_fund_percent', date);
-  return fundPercent === undefined ? null : Math.round((amountCents * fundPercent) / 100);
+  return amountCents === null ? null : getFundShareCents(rules, facts, amountCents, date);
 }

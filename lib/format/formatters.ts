@@ -53,3 +53,8 @@ export function formatNumber(value: number, language: Language): string {
 export function formatDateInput(date: string | null | undefined): string {
   return date ? formatDate(date, 'de', 'numeric') : '';
 }
+
+/** Returns the text of an amount field for `cents`. */
+export function formatEuroInput(cents: number | null | undefined): string {
+  return cents === null || cents === undefined ? '' : formatEuro(cents).replace(/\s€$/, '');
+}

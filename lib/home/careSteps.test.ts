@@ -11,16 +11,23 @@ import { listCareSteps } from './careSteps';
 import { chooseNextStep } from './nextStep';
 
 const UNASSESSED = { profile: createProfile({ careLevel: 'none' }) };
+const APPLIED = { profile: createProfile({ careLevel: 'applied' }) };
+const SUSPENDED = createApplication({
+  deadlines: { decision: { dueOn: null, isSuspended: true, suspensionEndsOn: '2027-04-30' } },
+});
 const DECIDED = { timeline: createTimeline(createDecidedApplication()) };
 const adviceVisit = {
   lastVisitOn: null,
   receivesCareAllowance: true,
   deadline: createDeadline('2027-06-30'),
 };
-const stubLetter = (readyType) => (letterType) => ({
-  status: letterType === readyType ? 'ready' : 'none',
-  target: { screen: 'Letter' },
-});
+const stubLetter =
+  (readyType, arriveBy = '2027-01-29') =>
+  (letterType) => ({
+    status: letterType === readyType ? 'ready' : 'none',
+    arriveBy,
+    target: { screen: 'Letter' },
+  });
 
 function findNextStep(facts) {
   return chooseNextStep(
@@ -46,13 +53,29 @@ test.each([
     'sendApplication',
     { ...UNASSESSED, estimateStatus: 'finished', getUnsentLetter: stubLetter('initial_application') },
   ],
+  [
+    'sendApplicationNow',
+    { ...UNASSESSED, estimateStatus: 'finished', getUnsentLetter: stubLetter('initial_application', null) },
+  ],
+  ['sendApplicationNow', { getUnsentLetter: stubLetter('upgrade_request', null) }],
   ['recordApplication', { profile: createProfile({ careLevel: 'applied' }) }],
-  ['awaitVisit', { timeline: createTimeline(createApplication()) }],
-  ['prepareVisit', { timeline: createTimeline(createApplication({ visitOn: '2027-01-20' })) }],
-  ['awaitNotice', { timeline: createTimeline(createApplication({ visitOn: '2027-01-08' })) }],
+  ['awaitVisit', { ...APPLIED, timeline: createTimeline(createApplication()) }],
+  ['prepareVisit', { ...APPLIED, timeline: createTimeline(createApplication({ visitOn: '2027-01-20' })) }],
+  ['awaitNotice', { ...APPLIED, timeline: createTimeline(createApplication({ visitOn: '2027-01-08' })) }],
   [
     'overdueDecision',
-    { timeline: createTimeline(createApplication({ deadlines: { decision: { dueOn: '2026-12-21' } } })) },
+    {
+      ...APPLIED,
+      timeline: createTimeline(createApplication({ deadlines: { decision: { dueOn: '2026-12-21' } } })),
+    },
+  ],
+  ['recordNotice', { timeline: createTimeline(createApplication()) }],
+  ['askAfterSuspension', { ...APPLIED, timeline: createTimeline(SUSPENDED), today: '2027-05-01' }],
+  ['awaitVisit', { ...APPLIED, timeline: createTimeline(SUSPENDED), today: '2027-04-30' }],
+  ['recordLevel', { ...APPLIED, timeline: createTimeline(createDecidedApplication({ isAccepted: true })) }],
+  [
+    'levelEnded',
+    { timeline: createTimeline(createDecidedApplication({ isAccepted: true, levelEndsOn: '2027-01-09' })) },
   ],
   ['compareReport', { ...DECIDED, estimateStatus: 'unfinished' }],
   ['decideOnObjection', { ...DECIDED, hasReportComparison: true }],

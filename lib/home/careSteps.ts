@@ -9,12 +9,13 @@ import {
   type CareApplication,
   getLateArrivalDueOn,
   getStage,
+  getSuspensionEnd,
   isDecisionOverdue,
 } from '@/lib/application/stage';
 import { BENEFITS_TARGET, getApplicationTarget, TIMELINE_TARGET } from '@/lib/application/targets';
 import { countDaysBetween } from '@/lib/dates/berlin';
 import type { NavigationTarget } from '@/lib/navigation/target';
-import type { Profile } from '@/lib/profiles/profile';
+import { getCareLevelNumber, type Profile } from '@/lib/profiles/profile';
 import type { CareTimeline } from '@/services/api/generated/types.gen';
 
 import type { NextStep, NextStepPriority } from './nextStep';
@@ -29,6 +30,8 @@ export type TimelineLetterType =
 
 export interface UnsentLetter {
   status: 'none' | 'draft' | 'ready';
+  /** Null for a draft, and for a finished letter without a last day, where each day counts. */
+  arriveBy: string | null;
   target: NavigationTarget;
 }
 
@@ -77,7 +80,7 @@ export function listCareSteps(facts: CareStepFacts): NextStep[] {
     ...timeline.applications.map((application, index) =>
       index === 0 ? findApplicationStep(facts, application) : findRemedyStep(facts, application),
     ),
-    findDistantDeadlineStep(facts, 'levelEnd', findLevelEndEntry(timeline)?.dueOn),
+    findLevelEndStep(facts),
     findDistantDeadlineStep(facts, 'adviceVisit', timeline.adviceVisit?.deadline?.dueOn),
     ...(profile.role === 'owner' ? listPreparationSteps(facts) : []),
   ].filter((step) => step !== undefined);
@@ -87,7 +90,17 @@ function findApplicationStep(facts: CareStepFacts, application: CareApplication)
   const { profile, today, getUnsentLetter, hasReportComparison } = facts;
   const stage = getStage(application, today);
   const preparation: NavigationTarget = { screen: 'VisitPreparation', params: { profileId: profile.id } };
+  const suspensionEndsOn = getSuspensionEnd(application);
 
+  // A level in the profile means that a notice has come, and its objection period runs unseen.
+  if (
+    application.kind === 'initial' &&
+    !application.noticeOn &&
+    getCareLevelNumber(profile.careLevel) !== null &&
+    stage !== 'visitScheduled'
+  ) {
+    return createStep(facts, 'recordNotice', { priority: 'urgent', target: TIMELINE_TARGET });
+  }
   if (stage === 'visitScheduled' && application.visitOn) {
     const dueOn = application.visitOn;
     const priority = countDaysBetween(today, dueOn) <= URGENT_DAY_COUNT ? 'urgent' : 'upcoming';
@@ -95,6 +108,12 @@ function findApplicationStep(facts: CareStepFacts, application: CareApplication)
   }
   if (isDecisionOverdue(application, today)) {
     return createStep(facts, 'overdueDecision', { priority: 'upcoming', target: TIMELINE_TARGET });
+  }
+  if (suspensionEndsOn && suspensionEndsOn < today) {
+    return createStep(facts, 'askAfterSuspension', {
+      priority: 'upcoming',
+      target: facts.getUnsentLetter('overdue_decision_reminder').target,
+    });
   }
   if (stage === 'sent')
     return createStep(facts, 'awaitVisit', { priority: 'upcoming', target: TIMELINE_TARGET });
@@ -157,6 +176,16 @@ function findRemedyStep(facts: CareStepFacts, application: CareApplication): Nex
     : createStep(facts, 'decideOnObjection', { priority: 'urgent', dueOn, target });
 }
 
+function findLevelEndStep(facts: CareStepFacts): NextStep | undefined {
+  const { timeline, today } = facts;
+  const dueOn = findLevelEndEntry(timeline)?.dueOn;
+  if (!dueOn || today <= dueOn) return findDistantDeadlineStep(facts, 'levelEnd', dueOn);
+  const hasLevel = getCareLevelNumber(facts.profile.careLevel) !== null;
+  return hasLevel && countDaysBetween(dueOn, today) <= UPCOMING_DAY_COUNT
+    ? createStep(facts, 'levelEnded', { priority: 'upcoming', dueOn, target: TIMELINE_TARGET })
+    : undefined;
+}
+
 /** A deadline that is months away stays off Home until it approaches. */
 function findDistantDeadlineStep(
   facts: CareStepFacts,
@@ -175,13 +204,14 @@ function listPreparationSteps(facts: CareStepFacts): NextStep[] {
   const steps: NextStep[] = [];
   const estimate: NavigationTarget = { screen: 'Assessment', params: { profileId: profile.id } };
   const hasApplication = timeline.applications.length > 0;
-  const hasLevel = profile.careLevel !== 'none' && profile.careLevel !== 'applied';
+  const hasLevel = getCareLevelNumber(profile.careLevel) !== null;
   const letter = getUnsentLetter(hasLevel ? 'upgrade_request' : 'initial_application');
   const isAwaitingNotice = timeline.applications.some(({ noticeOn }) => !noticeOn);
   const applyByDate = getApplyByDate(timeline, today);
 
   if (letter.status !== 'none' && !isAwaitingNotice) {
-    const id = letter.status === 'ready' ? 'sendApplication' : 'finishApplication';
+    const sendingId = letter.arriveBy ? 'sendApplication' : 'sendApplicationNow';
+    const id = letter.status === 'ready' ? sendingId : 'finishApplication';
     steps.push(
       createStep(facts, id, {
         priority: hasLevel ? 'upcoming' : 'urgent',
@@ -207,6 +237,9 @@ function listPreparationSteps(facts: CareStepFacts): NextStep[] {
   }
   if (profile.careLevel === 'applied' && !hasApplication) {
     steps.push(createStep(facts, 'recordApplication', { priority: 'upcoming', target: TIMELINE_TARGET }));
+  }
+  if (profile.careLevel === 'applied' && timeline.applications[0]?.finalCareLevel) {
+    steps.push(createStep(facts, 'recordLevel', { priority: 'upcoming', target: TIMELINE_TARGET }));
   }
   if (estimateStatus === 'unfinished') {
     steps.push(createStep(facts, 'finishEstimate', { priority: 'upcoming', target: estimate }));

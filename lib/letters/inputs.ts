@@ -1,5 +1,5 @@
 /** Converts canonical values to what a form shows. `parseStep` converts back. */
-import { formatDateInput, formatEuro, formatNumber } from '@/lib/format/formatters';
+import { formatDateInput, formatEuroInput, formatNumber } from '@/lib/format/formatters';
 import { formatPhoneNumber } from '@/lib/format/phoneNumber';
 import type { LetterField, LetterItemField } from '@/services/api/generated/types.gen';
 
@@ -36,7 +36,7 @@ export function formatTypedValue({ kind }: LetterItemField, value: LetterValue):
     case 'date':
       return formatDateInput(String(value));
     case 'euro':
-      return formatEuro(Number(value)).replace(/\s€$/, '');
+      return formatEuroInput(Number(value));
     case 'decimal':
       return formatNumber(Number(value), 'de');
     case 'iban':

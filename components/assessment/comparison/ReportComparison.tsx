@@ -16,6 +16,7 @@ import { CompleteAnswersButton } from '../CompleteAnswersButton';
 import { PendingScreen } from '../PendingScreen';
 import { UploadNotice } from '../UploadNotice';
 import { ComparisonResult } from './ComparisonResult';
+import { MissingApplicationDate } from './MissingApplicationDate';
 import { ModuleSumsForm } from './ModuleSumsForm';
 import { ReportModuleForm } from './ReportModuleForm';
 import { SumsMismatchNotice } from './SumsMismatchNotice';
@@ -35,10 +36,11 @@ export function ReportComparison({ instrument, profile, application }: Props) {
   const { data: estimate } = editor;
   const { data: report, changeReport } = reportQuery;
   const { modules } = instrument;
-  const ruleSet = getRuleSet(instrument.ruleSets, application.appliedOn ?? application.noticeOn ?? today);
+  const ruleSet = getRuleSet(instrument.ruleSets, application.appliedOn ?? today);
   const rules = { modules, ruleSet };
   const title = t('assessment.comparison.title');
 
+  if (!application.appliedOn) return <MissingApplicationDate profile={profile} application={application} />;
   if (estimate === undefined) return <PendingScreen title={title} query={editor} />;
   if (!estimate || countUnanswered(modules, estimate.answers) > 0) {
     return (

@@ -12,6 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useAssessmentTexts } from '@/hooks/assessment/useAssessmentTexts';
 import type { CurrentEstimate } from '@/hooks/assessment/useCurrentEstimate';
 import { useDeleteEstimate } from '@/hooks/assessment/useDeleteEstimate';
+import { usePlaceholderFiller } from '@/hooks/benefits/usePlaceholderFiller';
 import { useAction } from '@/hooks/useAction';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useFormat } from '@/hooks/useFormat';
@@ -39,6 +40,7 @@ interface Props {
 export function EstimateResult({ profile, rules, estimate, editor }: Props) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
+  const monthCount = usePlaceholderFiller()('{{number:care_need_min_months}}');
   const { formatLevel, formatPoints, formatRuleSet } = useAssessmentTexts();
   const { shareText } = useAdapters();
   const deletion = useDeleteEstimate(profile, estimate.id);
@@ -102,7 +104,11 @@ export function EstimateResult({ profile, rules, estimate, editor }: Props) {
         </>
       )}
       <Note
-        text={t('assessment.result.source', { source: ruleSet.source, date: formatDate(ruleSet.reviewedOn) })}
+        text={t('assessment.result.source', {
+          source: ruleSet.source,
+          date: formatDate(ruleSet.reviewedOn),
+          monthCount,
+        })}
       />
       <Button variant="dangerText" label={t('assessment.result.delete')} onPress={deletion.run} />
       {isShowingAnswers && (

@@ -24,7 +24,7 @@ export const application = {
   unassessed: {
     label: 'Noch kein Pflegegrad',
     title: 'Beantragen Sie ihn bis {{date}}',
-    text: 'Die Kasse zahlt erst ab dem Antrag. War schon vor diesem Monat Hilfe nötig, zählt der ganze Monat, in dem er ankommt.',
+    text: 'Die Kasse zahlt erst ab dem Antrag. War schon vor diesem Monat Hilfe nötig, zählt der ganze Monat, in dem er ankommt. Sonst zählt jeder Tag.',
     letterActions: {
       none: 'Antrag schreiben',
       draft: 'Antrag fertigstellen',
@@ -130,7 +130,7 @@ export const application = {
     },
     decidedPrivately: {
       title: 'Passt die Entscheidung?',
-      text: 'Bei einer privaten Versicherung gibt es keinen förmlichen Widerspruch. Schreiben Sie ihr bald, was nicht stimmt, und bitten Sie um ein zweites Gutachten. Bleibt es beim Streit, entscheidet das Sozialgericht.',
+      text: 'Bei einer privaten Versicherung gibt es in der Regel keinen förmlichen Widerspruch. Nennt sie eine Frist, halten Sie diese ein. Schreiben Sie ihr bald, was nicht stimmt, und bitten Sie um ein zweites Gutachten. Bleibt es beim Streit, entscheidet das Sozialgericht.',
     },
     objectionMissed: {
       title: 'Die Frist ist vorbei',

@@ -33,7 +33,7 @@ export const deadlines = {
     date: 'Fällig frühestens am {{date}}',
     why: 'Die Kasse hat {{length}} Arbeitstage Zeit für den Bescheid, gerechnet vom {{date}}.',
     suspension:
-      'Sonst muss die Kasse binnen {{length}} Arbeitstagen entscheiden. Das Gesetz setzt diese Frist bis zum {{date}} aus. Für das Warten auf den Bescheid gibt es deshalb auch kein Geld.',
+      'Sonst muss die Kasse binnen {{length}} Arbeitstagen entscheiden. Das Gesetz setzt diese Frist bis zum {{date}} aus. Für das Warten in dieser Zeit gibt es deshalb auch kein Geld.',
     urgency:
       'Für besonders dringende Fälle gilt die Frist weiter. Wenn es eilt, schreiben Sie das der Kasse.',
     afterSuspension:

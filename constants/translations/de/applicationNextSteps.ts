@@ -26,6 +26,26 @@ export const nextSteps = {
       title: 'Antrag abschicken: Er sollte bis {{date}} ankommen',
       action: 'Zum Antrag',
     },
+    sendApplicationNow: {
+      title: 'Antrag abschicken: Jeder Tag kann Geld kosten',
+      action: 'Zum Antrag',
+    },
+    recordNotice: {
+      title: 'Tragen Sie den Bescheid ein. Mit ihm beginnt eine Frist.',
+      action: 'Zum Verlauf',
+    },
+    recordLevel: {
+      title: 'Der bewilligte Pflegegrad fehlt noch im Profil',
+      action: 'Zum Verlauf',
+    },
+    askAfterSuspension: {
+      title: 'Noch kein Bescheid? Fragen Sie jetzt bei der Kasse nach.',
+      action: 'Brief schreiben',
+    },
+    levelEnded: {
+      title: 'Der Pflegegrad war bis {{date}} befristet. Gilt er weiter?',
+      action: 'Das können Sie tun',
+    },
     recordApplication: {
       title: 'Wann haben Sie den Antrag gestellt? Wir rechnen die Fristen aus.',
       action: 'Datum eintragen',

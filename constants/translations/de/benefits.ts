@@ -164,6 +164,7 @@ export const benefits = {
     extraExpenses: 'Auslagen in Euro',
     extraExpensesHint: 'Nachgewiesene Fahrtkosten oder Verdienstausfall.',
     isClaimed: 'Schon bei der Kasse eingereicht',
+    claimedHint: 'Von einer Änderung hier erfährt die Kasse nichts. Teilen Sie sie ihr bitte mit.',
     delete: 'Ausgabe löschen',
     deleteTitle: 'Ausgabe löschen?',
     deleteText: '{{amount}} für {{provider}} zählen dann nicht mehr zum Budget.',

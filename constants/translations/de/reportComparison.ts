@@ -52,7 +52,7 @@ export const reportComparison = {
     others_other: '{{count}} weitere Unterschiede',
     change: 'Laut Gutachten: {{report}}. Ihre Antwort: {{own}}.',
     privateInsurance:
-      'Bei einer privaten Versicherung gibt es keinen förmlichen Widerspruch. Bitten Sie schriftlich um eine neue Prüfung, und nennen Sie diese Fragen.',
+      'Bei einer privaten Versicherung gibt es in der Regel keinen förmlichen Widerspruch. Bitten Sie schriftlich um eine neue Prüfung, und nennen Sie diese Fragen.',
     edit: 'Eingaben ändern',
     writeReasons: 'Begründung schreiben',
   },

@@ -35,7 +35,7 @@ export const visitPreparation = {
     appointmentText: 'Das kann die Leistungen kosten. Wenn er nicht passt, bitten Sie um einen anderen.',
     withdrawal: 'Den Antrag nicht vorschnell zurücknehmen',
     withdrawalText:
-      'Seit 2027 kann man Ihnen das vorab anbieten. Sie müssen nicht zustimmen, und Ihr Antragsdatum ginge verloren.',
+      'Seit 2027 kann man Ihnen das vorab anbieten. Sie müssen nicht zustimmen, und Ihr Antragsdatum ginge wohl verloren.',
   },
   source: 'Quelle: §§ 18, 18a, 142a SGB XI. Stand: 10. Januar 2027.',
 };

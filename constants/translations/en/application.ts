@@ -25,7 +25,7 @@ export const application: typeof de = {
   unassessed: {
     label: 'Not yet assessed',
     title: 'Apply by {{date}}',
-    text: 'The fund only pays from the application. If help was needed before this month, the whole month in which it arrives counts.',
+    text: 'The fund only pays from the application. If help was needed before this month, the whole month in which it arrives counts. Otherwise every day does.',
     letterActions: {
       none: 'Write the application',
       draft: 'Finish the application',
@@ -130,7 +130,7 @@ export const application: typeof de = {
     },
     decidedPrivately: {
       title: 'Is the decision right?',
-      text: 'With a private insurer there is no formal objection. Write to it soon about what is wrong and ask for a second assessment. If you still disagree, the social court decides.',
+      text: 'With a private insurer there is normally no formal objection. If it names a time limit, keep to it. Write to it soon about what is wrong and ask for a second assessment. If you still disagree, the social court decides.',
     },
     objectionMissed: {
       title: 'The deadline has passed',

@@ -34,7 +34,7 @@ export const deadlines: typeof de = {
     date: 'Due on {{date}} at the earliest',
     why: 'The fund has {{length}} working days for its notice, counted from {{date}}.',
     suspension:
-      'Normally the fund must decide within {{length}} working days. The law suspends this limit until {{date}}. So there is no payment for the wait for the notice either.',
+      'Normally the fund must decide within {{length}} working days. The law suspends this limit until {{date}}. So there is no payment for waiting during that time either.',
     urgency:
       'The limit still applies to particularly urgent cases. If yours is one, tell the fund in writing.',
     afterSuspension: 'The law does not say how the count continues afterwards. Ask the fund then.',

@@ -28,6 +28,26 @@ export const nextSteps: typeof de = {
       title: 'Send the application: it should arrive by {{date}}',
       action: 'Open the application',
     },
+    sendApplicationNow: {
+      title: 'Send the application: each day can cost money',
+      action: 'Open the application',
+    },
+    recordNotice: {
+      title: 'Record the notice. It starts a deadline.',
+      action: 'Open the timeline',
+    },
+    recordLevel: {
+      title: 'The granted care level is not in the profile yet',
+      action: 'Open the timeline',
+    },
+    askAfterSuspension: {
+      title: 'Still no notice? Ask the fund now.',
+      action: 'Write the letter',
+    },
+    levelEnded: {
+      title: 'The care level was limited until {{date}}. Does it still apply?',
+      action: 'See what you can do',
+    },
     recordApplication: {
       title: 'When did you apply? We will work out the deadlines.',
       action: 'Enter the date',

@@ -165,6 +165,7 @@ export const benefits: typeof de = {
     extraExpenses: 'Their expenses in euros',
     extraExpensesHint: 'Proven travel costs or lost earnings.',
     isClaimed: 'Already sent to the fund',
+    claimedHint: 'The fund does not learn of a change made here. Please tell it.',
     delete: 'Delete expense',
     deleteTitle: 'Delete this expense?',
     deleteText: '{{amount}} for {{provider}} will no longer count towards the budget.',

@@ -53,7 +53,7 @@ export const reportComparison: typeof de = {
     others_other: '{{count}} more differences',
     change: 'In the report: {{report}}. Your answer: {{own}}.',
     privateInsurance:
-      'Private insurance has no formal objection. Ask in writing for a review, and name these questions.',
+      'Private insurance normally has no formal objection. Ask in writing for a review, and name these questions.',
     edit: 'Change your entries',
     writeReasons: 'Write the reasons',
   },

@@ -37,7 +37,7 @@ export const visitPreparation: typeof de = {
     appointmentText: 'That can cost the benefits. If it does not suit you, ask for another one.',
     withdrawal: 'Do not withdraw in haste',
     withdrawalText:
-      'Since 2027 you may be offered this beforehand. You do not have to agree, and you would lose your application date.',
+      'Since 2027 you may be offered this beforehand. You do not have to agree, and you would probably lose your application date.',
   },
   source: 'Source: §§ 18, 18a, 142a SGB XI. As of 10 January 2027.',
 };

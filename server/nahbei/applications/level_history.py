@@ -32,7 +32,7 @@ def get_decision(application: CareApplication) -> Decision | None:
 def move_recorded_start(
     session: Session, *, profile: CareProfile, decision: Decision, start_date: date
 ) -> None:
-    """Move the period that `decision` recorded to `start_date`, unless that reorders the history."""
+    """Move the period that `decision` recorded to `start_date`, unless that changes the order."""
     history = get_care_level_history(session, profile_id=profile.id)
     for index, period in enumerate(history):
         if (period.care_level, period.start_date) != decision:

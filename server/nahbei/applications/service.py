@@ -5,7 +5,6 @@ from sqlmodel import Session, select
 
 from nahbei.applications.advice_visits import build_advice_visit
 from nahbei.applications.application_deadlines import calculate_application_deadlines
-from nahbei.applications.deadline_schemas import ApplicationDeadlines
 from nahbei.applications.deadlines import calculate_apply_by_date
 from nahbei.applications.level_history import (
     get_decision,
@@ -37,19 +36,6 @@ def list_applications(session: Session, *, profile_id: UUID) -> list[CareApplica
     rows = session.exec(select(CareApplication).where(CareApplication.profile_id == profile_id))
     return sorted(
         rows, key=lambda row: (row.sent_on or row.notice_on, row.created_at), reverse=True
-    )
-
-
-def get_latest_application(session: Session, *, profile_id: UUID) -> CareApplication | None:
-    return next(iter(list_applications(session, profile_id=profile_id)), None)
-
-
-def get_deadlines(
-    session: Session, *, profile: CareProfile, application: CareApplication, today: date
-) -> ApplicationDeadlines:
-    """Calculate the deadlines of `application`, which need not be stored."""
-    return calculate_application_deadlines(
-        get_legal_parameters(session), application=application, profile=profile, today=today
     )
 
 

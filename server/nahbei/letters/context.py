@@ -108,7 +108,12 @@ def is_applicable(
 
 def _get_known_values(session: Session, situation: Situation) -> LetterValues:
     remembered = get_remembered_values(session, profile=situation.profile)
-    values = {**remembered, **_get_application_values(situation.application)}
+    decided = next((row for row in situation.applications if row.notice_on), None)
+    values = {
+        **remembered,
+        **_get_application_values(situation.application),
+        **_get_notice_values(decided),
+    }
     # A reference belongs to the notice with which it was entered.
     if values.get("noticeOn") != remembered.get("noticeOn"):
         values.pop("noticeReference", None)
@@ -118,16 +123,23 @@ def _get_known_values(session: Session, situation: Situation) -> LetterValues:
 def _get_application_values(application: CareApplication | None) -> LetterValues:
     if application is None:
         return {}
-    dates = {
-        "appliedOn": application.applied_on,
-        "receivedOn": application.applied_on,
-        "visitOn": application.visit_on,
-        "noticeOn": application.notice_on,
-        "objectionSentOn": application.objection_sent_on,
-    }
-    values: LetterValues = {name: day.isoformat() for name, day in dates.items() if day}
+    values = _format_dates(receivedOn=application.applied_on, visitOn=application.visit_on)
     # The urgency of a decided application says nothing about the next one.
     if application.notice_on is None:
         values["isUrgent"] = application.is_urgent
         values["shortLimitReason"] = application.short_limit_reason.value
     return values
+
+
+def _get_notice_values(application: CareApplication | None) -> LetterValues:
+    if application is None:
+        return {}
+    return _format_dates(
+        appliedOn=application.applied_on,
+        noticeOn=application.notice_on,
+        objectionSentOn=application.objection_sent_on,
+    )
+
+
+def _format_dates(**dates: date | None) -> LetterValues:
+    return {name: day.isoformat() for name, day in dates.items() if day}

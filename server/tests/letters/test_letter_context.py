@@ -109,3 +109,12 @@ def test_objection_to_an_earlier_notice_without_instruction_has_a_year(
         owner_client.patch(f"/profiles/{profile.id}/care-applications/{uuid4()}", json=fields)
 
     assert save_letter("objection").json()["arriveBy"] == "2027-12-27"
+
+
+def test_pending_upgrade_leaves_the_dates_of_the_notice(owner_client, get_context, profile):
+    notice = {"noticeOn": "2026-12-21", "objectionSentOn": "2026-12-28"}
+    for fields in ({"sentOn": "2026-11-16", **notice}, {"kind": "upgrade", "sentOn": "2027-01-04"}):
+        owner_client.patch(f"/profiles/{profile.id}/care-applications/{uuid4()}", json=fields)
+
+    expected = {**notice, "appliedOn": "2026-11-16", "receivedOn": "2027-01-04"}
+    assert get_context(profile)["knownValues"].items() >= expected.items()

@@ -171,9 +171,12 @@ def test_answers_are_encrypted_in_the_database(table_name, save_letter, session)
     assert "Erika" not in str(row)
 
 
-def test_deleting_the_profile_deletes_its_letters(save_letter, owner_client, profile, session):
+def test_deleting_the_profile_deletes_its_letters(
+    save_letter, owner_client, profile, session, run_jobs
+):
     save_letter("objection")
 
     owner_client.delete(f"/profiles/{profile.id}")
+    run_jobs()
 
     assert session.exec(select(Letter)).all() == []
