@@ -6,7 +6,6 @@ import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { RoundButton } from '@/components/ui/RoundButton';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useExternalLinks } from '@/hooks/useExternalLinks';
@@ -59,17 +58,15 @@ export function BookingDetail({ booking }: { booking: Booking }) {
       <List>
         <ListRow
           title={booking.providerName}
-          subtitle={formatPhoneNumber(booking.providerPhone)}
           {...CATEGORY_BADGES[booking.category]}
           onPress={() => navigation.navigate('Provider', { providerId, profileId })}
-          action={
-            <RoundButton
-              icon="phone"
-              label={t('bookings.detail.call')}
-              color="primary"
-              onPress={() => callPhoneNumber(booking.providerPhone)}
-            />
-          }
+        />
+        <ListRow
+          icon="phone-outline"
+          tint="visit"
+          title={t('bookings.detail.call')}
+          subtitle={formatPhoneNumber(booking.providerPhone)}
+          onPress={() => callPhoneNumber(booking.providerPhone)}
         />
         <BookingCosts booking={booking} />
       </List>

@@ -1,7 +1,9 @@
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceField } from '@/components/sheets/ChoiceField';
+import { FieldError, FieldFrame } from '@/components/sheets/FieldFrame';
 import { Button } from '@/components/ui/Button';
+import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Note } from '@/components/ui/Note';
 import { Notice } from '@/components/ui/Notice';
@@ -28,6 +30,7 @@ export function PaymentForm({ booking }: { booking: Booking }) {
   const { openUrl } = useExternalLinks();
   const methodsQuery = usePaymentMethods();
   const form = usePaymentForm(booking);
+  const method = useController({ control: form.control, name: 'paymentMethodToken' });
   const listedCents = booking.unitPriceCents * booking.quantity;
 
   // The payment is pending during the call too; the form stays until the call has answered.
@@ -39,6 +42,8 @@ export function PaymentForm({ booking }: { booking: Booking }) {
       isRefreshable
       footer={
         <>
+          {/* On a small screen, the end of the method list is hidden behind this footer. */}
+          <FieldError code={method.fieldState.error?.message} />
           <Text variant="bodyStrong" isCentered>
             {t('bookings.payment.totalLine', { amount: formatEuro(booking.amountCents) })}
           </Text>
@@ -59,19 +64,23 @@ export function PaymentForm({ booking }: { booking: Booking }) {
       {listedCents !== booking.amountCents && (
         <Notice text={t('bookings.payment.priceChanged', { amount: formatEuro(listedCents) })} />
       )}
-      {booking.paymentStatus === 'failed' && !form.formState.errors.paymentMethodToken && (
+      {booking.paymentStatus === 'failed' && !method.fieldState.error && (
         <Notice text={t('bookings.detail.chargeFailed')} />
       )}
       <QueryBoundary query={methodsQuery} skeleton={<Skeleton cardHeights={[56, 56]} rowCount={0} />}>
         {({ items, setupUrl }) => (
           <>
-            <ChoiceField
-              control={form.control}
-              name="paymentMethodToken"
+            <FieldFrame
               label={t('bookings.payment.method')}
               hint={items.length === 0 ? t('bookings.payment.noMethod') : undefined}
-              choices={items.map(({ token, label }) => ({ value: token, label }))}
-            />
+            >
+              <ChoiceGroup
+                label={t('bookings.payment.method')}
+                choices={items.map(({ token, label }) => ({ value: token, label }))}
+                value={method.field.value}
+                onChange={method.field.onChange}
+              />
+            </FieldFrame>
             {setupUrl !== null && (
               <LinkButton
                 icon="plus"

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { captureScreen } from './support/captureScreen';
 import {
   confirmRequest,
   createBooking,
@@ -17,7 +18,6 @@ import { expect, test } from '../e2e/support/fixtures';
 import { pressButton } from '../e2e/support/letters';
 import { openProvidersTab } from '../e2e/support/providers';
 import { signIn } from '../e2e/support/signIn';
-import { captureScreen } from './support/captureScreen';
 
 async function captureWithText(page: Page, text: string, name: string): Promise<void> {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();

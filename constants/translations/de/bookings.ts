@@ -8,12 +8,12 @@ export const bookings = {
   quantities: {
     once_one: 'einmalig',
     once_other: '{{count}}-mal',
-    hour_one: '1 Stunde',
-    hour_other: '{{count}} Stunden',
-    day_one: '1 Tag',
-    day_other: '{{count}} Tage',
-    month_one: '1 Monat',
-    month_other: '{{count}} Monate',
+    hour_one: '1\u00a0Stunde',
+    hour_other: '{{count}}\u00a0Stunden',
+    day_one: '1\u00a0Tag',
+    day_other: '{{count}}\u00a0Tage',
+    month_one: '1\u00a0Monat',
+    month_other: '{{count}}\u00a0Monate',
   },
   statuses: {
     requested: 'Angefragt',
@@ -248,7 +248,6 @@ export const bookings = {
     payment_not_configured: 'Bezahlen in der App ist zurzeit nicht möglich. Bitte rufen Sie den Anbieter an.',
     payment_service_unavailable: 'Der Zahlungsdienst antwortet gerade nicht. Es wurde nichts abgebucht.',
     payment_method_required: 'Bitte wählen Sie eine Zahlungsart.',
-    payment_declined:
-      'Die Zahlung wurde abgelehnt. Es wurde nichts abgebucht. Bitte wählen Sie eine andere Zahlungsart.',
+    payment_declined: 'Die Zahlung wurde abgelehnt, nichts ist abgebucht. Bitte zahlen Sie anders.',
   },
 };

@@ -10,12 +10,12 @@ export const bookings: typeof de = {
   quantities: {
     once_one: 'one-off',
     once_other: '{{count}} times',
-    hour_one: '1 hour',
-    hour_other: '{{count}} hours',
-    day_one: '1 day',
-    day_other: '{{count}} days',
-    month_one: '1 month',
-    month_other: '{{count}} months',
+    hour_one: '1\u00a0hour',
+    hour_other: '{{count}}\u00a0hours',
+    day_one: '1\u00a0day',
+    day_other: '{{count}}\u00a0days',
+    month_one: '1\u00a0month',
+    month_other: '{{count}}\u00a0months',
   },
   statuses: {
     requested: 'Requested',
@@ -249,6 +249,6 @@ export const bookings: typeof de = {
     payment_not_configured: 'Paying in the app is not possible at the moment. Please call the provider.',
     payment_service_unavailable: 'The payment service is not answering. Nothing was charged.',
     payment_method_required: 'Please choose a payment method.',
-    payment_declined: 'The payment was declined. Nothing was charged. Please choose another payment method.',
+    payment_declined: 'The payment was declined, and nothing was charged. Please pay another way.',
   },
 };

@@ -15,7 +15,8 @@ from nahbei.core.errors import AppError, InvalidInputError
 SECURITY_HEADERS = {
     "Cache-Control": "no-store",
     "Content-Security-Policy": (
-        "default-src 'none'; style-src 'self'; form-action 'self'; frame-ancestors 'none'"
+        "default-src 'none'; style-src 'self'; font-src 'self'; "
+        "form-action 'self'; frame-ancestors 'none'"
     ),
     # The addresses of some pages hold a token.
     "Referrer-Policy": "no-referrer",

@@ -1,4 +1,4 @@
-"""Renders the pages, and owns their cookie, CSRF token and response headers."""
+"""Renders the pages, and owns their cookie and CSRF token."""
 
 import hmac
 from collections.abc import Mapping
@@ -17,16 +17,6 @@ from nahbei.provider_portal.formatting import format_day, format_slot
 
 BASE_PATH = "/provider"
 COOKIE_NAME = "nahbei_provider"
-RESPONSE_HEADERS = {
-    "Cache-Control": "no-store",
-    "Content-Security-Policy": (
-        "default-src 'none'; style-src 'self'; font-src 'self'; "
-        "form-action 'self'; frame-ancestors 'none'"
-    ),
-    # The address of the password page holds its token.
-    "Referrer-Policy": "no-referrer",
-    "X-Content-Type-Options": "nosniff",
-}
 
 _templates = Jinja2Templates(Path(__file__).parent / "templates")
 _templates.env.filters.update(
@@ -70,7 +60,6 @@ def render_page(
         f"{name}.html",
         template_values,
         status_code=HTTPStatus.UNPROCESSABLE_ENTITY if errors else status_code,
-        headers=RESPONSE_HEADERS,
     )
     set_cookie_token(request, response, token=cookie_token)
     return response

@@ -28,8 +28,14 @@ def test_mail_is_signed_with_the_operators_details(client, owner, run_jobs, mail
     assert settings.operator.name in mailbox.messages[0].text
 
 
-def test_every_mail_template_exists_in_english():
-    german_paths = list(SERVER_DIRECTORY.glob(f"nahbei/*/templates/*.{Language.GERMAN}.txt"))
+def test_every_mail_to_users_exists_in_english():
+    # Providers and the organisation's staff are always mailed in German.
+    staff_patterns = ("provider_portal/templates/*", "withdrawal_declaration.*")
+    german_paths = [
+        path
+        for path in SERVER_DIRECTORY.glob(f"nahbei/*/templates/*.{Language.GERMAN}.txt")
+        if not any(path.match(pattern) for pattern in staff_patterns)
+    ]
     english_paths = [path.with_name(path.name.replace(".de.", ".en.")) for path in german_paths]
 
     assert german_paths
