@@ -10,6 +10,9 @@ import { getPersonOptions, type Profile } from '@/lib/profiles/profile';
 
 import { MemberAvatar } from './MemberAvatar';
 
+// As many as fit into one row on a narrow phone.
+const MAX_AVATAR_COUNT = 5;
+
 export function CircleHero({ profile, members }: { profile: Profile; members: Member[] }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -18,11 +21,16 @@ export function CircleHero({ profile, members }: { profile: Profile; members: Me
   return (
     <HeroCard>
       <View style={styles.avatars}>
-        {members.map(({ userId, displayName }, index) => (
+        {members.slice(0, MAX_AVATAR_COUNT).map(({ userId, displayName }, index) => (
           <View key={userId} style={styles.avatar}>
             <MemberAvatar name={displayName} index={index} />
           </View>
         ))}
+        {members.length > MAX_AVATAR_COUNT && (
+          <Text aria-hidden variant="row" color="onHero" style={styles.remainder}>
+            +{members.length - MAX_AVATAR_COUNT}
+          </Text>
+        )}
       </View>
       <View>
         <Text role="heading" variant="headline" color="onHero">
@@ -37,6 +45,7 @@ export function CircleHero({ profile, members }: { profile: Profile; members: Me
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  avatars: { flexDirection: 'row', flexWrap: 'wrap' },
+  avatars: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  remainder: { marginLeft: spacing.md },
   avatar: { marginRight: -spacing.sm, borderWidth: 2, borderRadius: radius.round, borderColor: colors.hero },
 }));

@@ -7,7 +7,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Section } from '@/components/ui/Section';
 import { Row } from '@/components/ui/Stack';
 import { useValidityText } from '@/hooks/circle/useCircleTexts';
-import type { Invite } from '@/lib/circle/circle';
+import { getAssignableRole, type Invite } from '@/lib/circle/circle';
 import type { InviteLink } from '@/services/api/generated/types.gen';
 
 import { OpenInviteSheet } from './OpenInviteSheet';
@@ -37,7 +37,7 @@ export function InviteList({ profileId, invites, onLinkCreated }: Props) {
             subtitle={
               invite.isExpired
                 ? undefined
-                : `${t(`circle.roleChoices.${invite.role === 'editor' ? 'editor' : 'viewer'}`)} · ${getValidityText(invite)}`
+                : `${t(`circle.roleChoices.${getAssignableRole(invite)}`)} · ${getValidityText(invite)}`
             }
             onPress={() => setOpenInviteId(invite.id)}
           >
@@ -54,7 +54,7 @@ export function InviteList({ profileId, invites, onLinkCreated }: Props) {
           profileId={profileId}
           invite={openInvite}
           onLinkCreated={onLinkCreated}
-          onClose={() => setOpenInviteId(undefined)}
+          onClose={() => setOpenInviteId((id) => (id === openInvite.id ? undefined : id))}
         />
       )}
     </Section>

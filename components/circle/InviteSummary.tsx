@@ -6,6 +6,7 @@ import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
 import { Note } from '@/components/ui/Note';
 import { useValidityText } from '@/hooks/circle/useCircleTexts';
+import { getAssignableRole } from '@/lib/circle/circle';
 import type { InvitePreview } from '@/services/api/generated/types.gen';
 
 /** What an invitee learns before accepting. */
@@ -13,7 +14,7 @@ export function InviteSummary({ invite }: { invite: InvitePreview }) {
   const { t } = useTranslation();
   const getValidityText = useValidityText();
   const { inviterName: ownerName, maskedEmail } = invite;
-  const role = invite.role === 'editor' ? 'editor' : 'viewer';
+  const role = getAssignableRole(invite);
 
   return (
     <>

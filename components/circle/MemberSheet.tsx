@@ -11,7 +11,7 @@ import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useFormat } from '@/hooks/useFormat';
 import { useToast } from '@/hooks/useToast';
-import type { AssignableRole, Member } from '@/lib/circle/circle';
+import { getAssignableRole, type Member } from '@/lib/circle/circle';
 import { getBerlinDate } from '@/lib/dates/berlin';
 import type { Profile } from '@/lib/profiles/profile';
 
@@ -30,7 +30,7 @@ export function MemberSheet({ profile, member, onClose, children }: Props) {
   const { showToast } = useToast();
   const roleChoices = useRoleChoices();
   const { changeRole, removeMember } = useMemberActions(profile.id);
-  const [role, setRole] = useState<AssignableRole>(member.role === 'editor' ? 'editor' : 'viewer');
+  const [role, setRole] = useState(getAssignableRole(member));
   const name = member.displayName;
 
   const save = useAction(async () => {

@@ -9,7 +9,8 @@ import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useOpenTarget } from '@/hooks/useOpenTarget';
 import { useToast } from '@/hooks/useToast';
-import { getCapabilities, type Profile } from '@/lib/profiles/profile';
+import { getAssignableRole } from '@/lib/circle/circle';
+import type { Profile } from '@/lib/profiles/profile';
 
 /** A member's own role, and the way to leave the circle. */
 export function MembershipSection({ profile, ownerName }: { profile: Profile; ownerName: string }) {
@@ -19,7 +20,7 @@ export function MembershipSection({ profile, ownerName }: { profile: Profile; ow
   const { showToast } = useToast();
   const { removeMember } = useMemberActions(profile.id);
   const ownUserId = useMe().data?.id;
-  const role = getCapabilities(profile).canWriteEntries ? 'editor' : 'viewer';
+  const role = getAssignableRole(profile);
 
   const leave = useAction(async (userId: string) => {
     const isConfirmed = await confirm({

@@ -12,7 +12,7 @@ import { useNextStep } from '@/hooks/home/useNextStep';
 import { useCareLevelLabel } from '@/hooks/profiles/useProfileChoices';
 import { useOpenTarget } from '@/hooks/useOpenTarget';
 import { createThemedStyles } from '@/hooks/useTheme';
-import type { Profile } from '@/lib/profiles/profile';
+import { getCapabilities, type Profile } from '@/lib/profiles/profile';
 
 export function HomeHero({ profile }: { profile: Profile }) {
   const styles = useStyles();
@@ -41,7 +41,7 @@ function NextStepView({ profile }: { profile: Profile }) {
     <>
       <View>
         <Text variant="secondary" color="onHeroVariant">
-          {t('home.nextStep')}
+          {t(getCapabilities(profile).canManage ? 'home.nextStep' : 'home.memberNextStep')}
         </Text>
         <Text role="heading" variant="headline" color="onHero">
           {nextStep.title}

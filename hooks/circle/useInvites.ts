@@ -28,10 +28,20 @@ export function useInviteActions(profileId: string): InviteActions {
   const queryClient = useQueryClient();
   const path = { profile_id: profileId };
 
-  // Also after a failure, because the call may have succeeded with only its response lost.
-  function refetchAfter<Result>(call: Promise<Result>): Promise<Result> {
-    const { queryKey } = listInvitesOptions({ path });
-    return call.finally(() => void queryClient.invalidateQueries({ queryKey }));
+  const refetchInvites = () =>
+    queryClient.invalidateQueries({ queryKey: listInvitesOptions({ path }).queryKey });
+
+  async function refetchAfter<Result>(call: Promise<Result>): Promise<Result> {
+    try {
+      const result = await call;
+      // Renewing replaces an invite's id, so the old row must be gone before the user can tap it.
+      await refetchInvites();
+      return result;
+    } catch (error) {
+      // The call may have succeeded with only its response lost.
+      void refetchInvites();
+      throw error;
+    }
   }
 
   return {

@@ -1,4 +1,4 @@
-import type { InvitePublic, MemberPublic } from '@/services/api/generated/types.gen';
+import type { CircleRole, InvitePublic, MemberPublic } from '@/services/api/generated/types.gen';
 
 export type Member = MemberPublic;
 export type Invite = InvitePublic;
@@ -6,6 +6,11 @@ export type Invite = InvitePublic;
 export const MAX_CIRCLE_SIZE = 10;
 export const ASSIGNABLE_ROLES = ['viewer', 'editor'] as const;
 export type AssignableRole = (typeof ASSIGNABLE_ROLES)[number];
+
+/** Narrows the role of an invite, or of a member other than the owner. */
+export function getAssignableRole({ role }: { role: CircleRole }): AssignableRole {
+  return role === 'editor' ? 'editor' : 'viewer';
+}
 
 const INVITE_REFUSALS = [
   'invite_expired',

@@ -123,6 +123,7 @@ test('the owner resends an invite and then revokes it', async ({ page, api, mail
   await page.getByRole('button', { name: email }).click();
   await pressButton(page, 'Erneut senden');
   await expect.poll(() => mailbox.listMails(email)).toHaveLength(2);
+  await expect(page.getByRole('dialog')).toBeHidden();
   await page.getByRole('button', { name: email }).click();
   await pressButton(page, 'Zurückziehen');
   await page.getByRole('dialog', { name: 'Einladung zurückziehen?' }).waitFor();

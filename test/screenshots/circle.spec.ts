@@ -53,7 +53,7 @@ test('a new circle, its link, and a full circle', async ({ page, api }) => {
 
 test("a viewer's app", async ({ page, api }) => {
   await signIn(page, await api.getDemoAccount('viewer'));
-  await page.getByText('Ihr nächster Schritt').waitFor();
+  await page.getByText('Das steht an').waitFor();
   await captureScreen(page, '09-viewer-home');
   await openCircle(page);
   await captureScreen(page, '10-viewer-circle');

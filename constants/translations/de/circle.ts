@@ -86,7 +86,7 @@ export const circle = {
   },
   code: {
     open: 'Ich habe eine Einladung',
-    openDescription: 'Mit Code einem Pflegekreis beitreten',
+    openDescription: 'Code eingeben',
     label: 'Einladungscode',
     hint: '16 Buchstaben und Ziffern. Sie können auch den ganzen Link einfügen.',
     submit: 'Einladung ansehen',

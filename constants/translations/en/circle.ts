@@ -90,7 +90,7 @@ export const circle: typeof de = {
   },
   code: {
     open: 'I have an invite',
-    openDescription: 'Join a care circle with a code',
+    openDescription: 'Enter its code',
     label: 'Invite code',
     hint: '16 letters and digits. You can also paste the whole link.',
     submit: 'View invite',

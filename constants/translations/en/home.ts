@@ -3,6 +3,7 @@ import type { home as de } from '../de/home';
 export const home: typeof de = {
   greeting: 'Hello, {{name}}',
   nextStep: 'Your next step',
+  memberNextStep: 'Coming up',
   tiles: {
     estimate: 'Estimate care level',
     letter: 'Write an application',
