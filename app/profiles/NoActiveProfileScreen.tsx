@@ -7,6 +7,7 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useProfiles } from '@/hooks/profiles/useProfiles';
+import { getCapabilities } from '@/lib/profiles/profile';
 
 /** Stands in for the tabs while the profiles load or fail to load, and when all are archived. */
 export function NoActiveProfileScreen() {
@@ -27,11 +28,15 @@ export function NoActiveProfileScreen() {
       }
     >
       <QueryBoundary query={profiles} skeleton={<Skeleton cardHeights={[206, 110]} />}>
-        {() => (
+        {(archivedProfiles) => (
           <EmptyState
             icon="archive-outline"
             title={t('profiles.allArchived.title')}
-            text={t('profiles.allArchived.text')}
+            text={t(
+              archivedProfiles.some((profile) => getCapabilities(profile).canManage)
+                ? 'profiles.allArchived.text'
+                : 'circle.allArchived',
+            )}
             action={{ label: t('profiles.switcher.manage'), onPress: () => navigation.navigate('Profiles') }}
           />
         )}

@@ -3,6 +3,7 @@ export const circle = {
   invite: 'Einladung',
   full: 'Der Kreis ist mit {{limit}} Personen und Einladungen voll. Entfernen Sie jemanden oder ziehen Sie eine Einladung zurück.',
   archived: '{{ownerName}} hat dieses Profil ins Archiv gelegt. Es ruht, bis es zurückgeholt wird.',
+  allArchived: 'Zurückholen kann ein Profil nur, wer es verwaltet. Sie können auch ein eigenes anlegen.',
   historyNote: '{{ownerName}} sieht, an welchen Tagen Sie das Profil öffnen.',
   hero: {
     title: 'Gemeinsam für {{name}}',

@@ -5,6 +5,7 @@ export const circle: typeof de = {
   invite: 'Invite',
   full: 'With {{limit}} people and invites, the circle is full. Remove someone or withdraw an invite.',
   archived: '{{ownerName}} has archived this profile. It is paused until it is restored.',
+  allArchived: 'Only the person who manages a profile can restore it. You can also create your own.',
   historyNote: '{{ownerName}} sees on which days you open the profile.',
   hero: {
     title: 'Together for {{name}}',
