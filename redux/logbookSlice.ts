@@ -11,7 +11,7 @@ const SEEN_COUNTERS_KEY = 'seenLogbookCounters';
 
 interface LogbookState {
   /** By profile id. */
-  replicas: Record<string, Replica & { isStored?: false }>;
+  replicas: Record<string, Replica & { hasWriteFailed?: boolean }>;
   /** The profile's sync counter when the user last looked at its logbook. */
   seenCounters: Record<string, number>;
 }
@@ -38,24 +38,48 @@ export async function loadLogbook(storage: EncryptedStorage): Promise<LogbookSta
   };
 }
 
-export function storePage(page: LogbookPage): AppThunk<Promise<void>> {
+function replaceReplica(
+  profileId: string,
+  replica: Replica,
+  { isReset }: { isReset: boolean },
+): AppThunk<Promise<void>> {
   return async (dispatch, getState, { storage }) => {
-    const { profileId } = page.cursor;
     const previous = getState().logbook.replicas[profileId];
-    const previousMonths = previous?.months ?? {};
-    const replica: LogbookState['replicas'][string] = {
-      cursor: page.cursor,
-      months: applyPage(previousMonths, page),
-    };
+    const storedMonths = isReset || previous?.hasWriteFailed ? undefined : previous?.months;
+    let hasWriteFailed = false;
     try {
-      const isRewrite = page.isReset || previous?.isStored === false;
-      if (isRewrite) await removeReplica(storage, profileId);
-      await writeReplica(storage, profileId, replica, isRewrite ? {} : previousMonths);
+      if (!storedMonths) await removeReplica(storage, profileId);
+      await writeReplica(storage, profileId, replica, storedMonths ?? {});
     } catch {
       // On a full phone the entries still show. The next page or launch stores them again.
-      replica.isStored = false;
+      hasWriteFailed = true;
     }
-    dispatch(setLogbook({ replicas: { ...getState().logbook.replicas, [profileId]: replica } }));
+    dispatch(
+      setLogbook({
+        replicas: { ...getState().logbook.replicas, [profileId]: { ...replica, hasWriteFailed } },
+      }),
+    );
+  };
+}
+
+export function storePage(page: LogbookPage): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const { cursor } = page;
+    const months = applyPage(getState().logbook.replicas[cursor.profileId]?.months ?? {}, page);
+    return dispatch(replaceReplica(cursor.profileId, { cursor, months }, page));
+  };
+}
+
+export function dropHealthEntries(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    for (const [profileId, { months }] of Object.entries(getState().logbook.replicas)) {
+      const deletedEntryIds = Object.values(months)
+        .flat()
+        .flatMap(({ id, healthKind }) => (healthKind ? id : []));
+      if (deletedEntryIds.length === 0) continue;
+      const keptMonths = applyPage(months, { isReset: false, entries: [], deletedEntryIds });
+      await dispatch(replaceReplica(profileId, { cursor: null, months: keptMonths }, { isReset: true }));
+    }
   };
 }
 
@@ -71,9 +95,11 @@ export function retainReplicas(profileIds: string[]): AppThunk<Promise<void>> {
   };
 }
 
-export function markLogbookSeen(profileId: string, syncCounter: number): AppThunk {
+export function markLogbookSeen(profileId: string): AppThunk {
   return (dispatch, getState, { storage }) => {
-    const seenCounters = { ...getState().logbook.seenCounters, [profileId]: syncCounter };
+    const cursor = getState().logbook.replicas[profileId]?.cursor;
+    if (!cursor) return;
+    const seenCounters = { ...getState().logbook.seenCounters, [profileId]: cursor.syncCounter };
     dispatch(setLogbook({ seenCounters }));
     // After a failed write some entries are marked as new once more.
     storage.setItem(SEEN_COUNTERS_KEY, JSON.stringify(seenCounters)).catch(() => undefined);

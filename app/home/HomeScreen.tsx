@@ -7,6 +7,7 @@ import { PendingBookingsSection } from '@/components/bookings/PendingBookingsSec
 import { RecommendedArticleSection } from '@/components/guidance/RecommendedArticleSection';
 import { HomeHero } from '@/components/home/HomeHero';
 import { HomeTiles } from '@/components/home/HomeTiles';
+import { LogbookSections } from '@/components/logbook/LogbookSections';
 import { Avatar } from '@/components/ui/Avatar';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { TabScreen } from '@/components/ui/TabScreen';
@@ -51,6 +52,7 @@ export function HomeScreen({ profile }: TabProps) {
       <HomeHero profile={profile} />
       <HomeTiles profile={profile} />
       <VerificationNotice />
+      <LogbookSections profile={profile} />
       <PendingBookingsSection profile={profile} />
       <RecommendedArticleSection profile={profile} />
     </TabScreen>

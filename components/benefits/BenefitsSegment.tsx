@@ -42,7 +42,7 @@ function BenefitOverview({ profile, entitlements }: { profile: Profile; entitlem
   const { formatEuro } = useFormat();
   const navigation = useNavigation();
   const today = useToday();
-  const trackings = useBenefitTrackings(profile.id) ?? [];
+  const trackings = useBenefitTrackings(profile.id);
   const { balances = [], claims = [], settlements = [] } = useBudgets(profile).data ?? {};
   const profileId = profile.id;
   const [featured] = selectGroup(entitlements, 'featured');

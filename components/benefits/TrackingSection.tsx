@@ -25,7 +25,7 @@ export function TrackingSection({ profile, benefit }: { profile: Profile; benefi
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const today = useToday();
-  const trackings = useBenefitTrackings(profile.id) ?? [];
+  const trackings = useBenefitTrackings(profile.id);
   const saving = useAction(useSaveBenefitTracking(profile.id));
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const status = getStatus(trackings, benefit, today);

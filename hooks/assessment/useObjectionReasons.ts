@@ -12,10 +12,18 @@ interface Options {
   rules: Rules;
   estimate: Estimate;
   comparison: Comparison;
+  /** Returns the logbook entries that the user selected for a criterion, as German text. */
+  formatEvidence: (criterionNumber: string) => string;
 }
 
 /** Returns a function that opens the letter `objection_reasons` with every difference in the family's favour. */
-export function useObjectionReasons({ profileId, rules, estimate, comparison }: Options): () => void {
+export function useObjectionReasons({
+  profileId,
+  rules,
+  estimate,
+  comparison,
+  formatEvidence,
+}: Options): () => void {
   const navigation = useNavigation();
   const { formatOfficialAnswer } = useAssessmentTexts();
 
@@ -42,6 +50,7 @@ export function useObjectionReasons({ profileId, rules, estimate, comparison }: 
         assessorRating: formatOfficialAnswer(criterion, reportAnswer),
         ownRating: formatOfficialAnswer(criterion, ownAnswer),
         example: estimate.notes[criterion.number] ?? '',
+        evidence: formatEvidence(criterion.number),
       }));
     const soughtCareLevel = comparison.isSpecialNeedDisputed
       ? rules.ruleSet.careLevelThresholds.length

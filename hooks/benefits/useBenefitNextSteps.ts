@@ -15,7 +15,7 @@ export function useBenefitNextSteps(profile: Profile): NextStep[] {
   const { t } = useTranslation();
   const { localize, formatEuro, formatDate } = useFormat();
   const today = useToday();
-  const trackings = useBenefitTrackings(profile.id) ?? [];
+  const trackings = useBenefitTrackings(profile.id);
   const { balances = [], claims = [] } = useBudgets(profile).data ?? {};
 
   const lapseSteps = listLapses(balances, trackings, today)

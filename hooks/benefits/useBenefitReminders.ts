@@ -2,9 +2,11 @@ import { useQueries } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useProfiles } from '@/hooks/profiles/useProfiles';
+import { usePendingMutations } from '@/hooks/sync/useMutationQueue';
 import { useToday } from '@/hooks/useToday';
 import { getCareFacts } from '@/lib/benefits/facts';
 import { listBudgetReminders, listTrackingReminders } from '@/lib/benefits/reminders';
+import { applyTrackingMutations } from '@/lib/benefits/tracking';
 import { getCapabilities } from '@/lib/profiles/profile';
 import type { Reminder } from '@/lib/reminders/types';
 
@@ -21,6 +23,7 @@ export function useBenefitReminders(): Reminder[] {
   const allProfiles = useProfiles().data;
   const profiles = useMemo(() => (allProfiles ?? []).filter((profile) => !profile.archived), [allProfiles]);
   const rules = useBenefitRules().data;
+  const mutations = usePendingMutations();
   const today = useToday();
   const trackingLists = useQueries({
     queries: profiles.map((profile) => getTrackingsOptions(profile.id)),
@@ -37,7 +40,7 @@ export function useBenefitReminders(): Reminder[] {
   return useMemo(
     () =>
       profiles.flatMap((profile, index) => {
-        const trackings = trackingLists[index] ?? [];
+        const trackings = applyTrackingMutations(trackingLists[index] ?? [], mutations, profile.id);
         const expenses = expenseLists[index];
         const facts = getCareFacts(profile);
         return [
@@ -47,6 +50,6 @@ export function useBenefitReminders(): Reminder[] {
             : []),
         ];
       }),
-    [profiles, trackingLists, expenseLists, rules, today],
+    [profiles, trackingLists, mutations, expenseLists, rules, today],
   );
 }

@@ -1,11 +1,15 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 
+import { useMe } from '@/hooks/account/useMe';
+import { cacheAppliedTrackings } from '@/hooks/benefits/useBenefitTracking';
 import { cacheAppliedProgress } from '@/hooks/guidance/useArticleProgress';
+import { useProfiles } from '@/hooks/profiles/useProfiles';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLiveEvents } from '@/hooks/useLiveEvents';
 import { getRetryDelayMs, type QueuedMutation } from '@/lib/sync/mutations';
 import { useAppDispatch } from '@/redux/hooks';
+import { dropHealthEntries } from '@/redux/logbookSlice';
 import { synchronize } from '@/redux/synchronize';
 import { TRANSIENT_QUERY } from '@/services/api/queryCache';
 import { createTaskQueue } from '@/services/storage/taskQueue';
@@ -24,9 +28,14 @@ export function useSyncLoop(): void {
   const [runExclusively] = useState(createTaskQueue);
   const failureCountRef = useRef(0);
   const newestMutationId = usePendingMutations().at(-1)?.mutationId;
+  const profileIds = useProfiles()
+    .data?.map(({ id }) => id)
+    .join();
+  const lacksHealthConsent = useMe().data?.healthConsentAt === null;
 
   async function onApplied(mutations: QueuedMutation[]): Promise<void> {
     await cacheAppliedProgress(queryClient, mutations);
+    await cacheAppliedTrackings(queryClient, mutations);
   }
 
   const { refetch } = useQuery({
@@ -41,6 +50,7 @@ export function useSyncLoop(): void {
     // Without data, a refetch would join the running sync instead of following it.
     initialData: null,
     staleTime: 0,
+    refetchOnMount: false,
     refetchInterval: ({ state }) => state.status === 'error' && getRetryDelayMs(failureCountRef.current),
   });
 
@@ -51,6 +61,13 @@ export function useSyncLoop(): void {
   useEffect(() => {
     if (newestMutationId) void refetch();
   }, [newestMutationId, refetch]);
+
+  useEffect(() => void refetch(), [profileIds, refetch]);
+
+  // A withdrawal takes effect on this phone even if the connection ends right after it.
+  useEffect(() => {
+    if (lacksHealthConsent) void runExclusively(() => dispatch(dropHealthEntries()));
+  }, [lacksHealthConsent, runExclusively, dispatch]);
 }
 
 /** True while the phone is offline or its last sync has failed. */

@@ -1,3 +1,5 @@
+import type { QueuedMutation } from '@/lib/sync/mutations';
+
 import { getPeriodEnd } from './periods';
 import type { Benefit, BenefitTracking, TrackingStatus } from './types';
 
@@ -20,4 +22,17 @@ export function getStatus(
   if (!tracking) return 'open';
   const periodEnd = getPeriodEnd(benefit.period, tracking.statusSetOn);
   return tracking.status === 'used' && periodEnd !== null && periodEnd < date ? 'open' : tracking.status;
+}
+
+/** Applies those of `mutations` that track a benefit of `profileId`. */
+export function applyTrackingMutations(
+  trackings: BenefitTracking[],
+  mutations: readonly QueuedMutation[],
+  profileId: string,
+): BenefitTracking[] {
+  return mutations.reduce((result, { change }) => {
+    if (change.kind !== 'save_benefit_tracking' || change.profileId !== profileId) return result;
+    const { benefitCode, value } = change;
+    return [...result.filter((tracking) => tracking.benefitCode !== benefitCode), { benefitCode, ...value }];
+  }, trackings);
 }

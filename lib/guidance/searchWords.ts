@@ -1,3 +1,5 @@
+import { foldText } from '@/lib/input/foldText';
+
 /** Words that say nothing about the subject, including the names of the person in care. */
 const STOP_WORDS = new Set(
   splitWords(`
@@ -14,15 +16,8 @@ const STOP_WORDS = new Set(
   `),
 );
 
-/** Splits `text` into lower-case words in which `ü`, `ue` and `u` are equal, and so are `ß` and `ss`. */
 export function splitWords(text: string): string[] {
-  const foldedText = text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f\u00ad]/g, '')
-    .replaceAll('ß', 'ss')
-    .replace(/([aou])e/g, '$1');
-  return foldedText.match(/[a-z0-9]+/g) ?? [];
+  return foldText(text).match(/[a-z0-9]+/g) ?? [];
 }
 
 export function removeStopWords(words: readonly string[]): string[] {

@@ -14,7 +14,7 @@ export function compareEntries(first: LogEntry, second: LogEntry): number {
 }
 
 /** Returns `months` with `page` applied. A month that the page does not change keeps its array. */
-export function applyPage(months: EntriesByMonth, page: LogbookPage): EntriesByMonth {
+export function applyPage(months: EntriesByMonth, page: Omit<LogbookPage, 'cursor'>): EntriesByMonth {
   const changedIds = new Set([...page.entries.map(({ id }) => id), ...page.deletedEntryIds]);
   const isChanged = ({ id }: LogEntry) => changedIds.has(id);
   const result: Record<string, readonly LogEntry[]> = {};

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EvidenceChoices } from '@/components/logbook/EvidenceChoices';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { LinkButton } from '@/components/ui/LinkButton';
@@ -14,6 +15,7 @@ import { Section } from '@/components/ui/Section';
 import { useAssessmentTexts } from '@/hooks/assessment/useAssessmentTexts';
 import { getExampleDraftKey } from '@/hooks/assessment/useEstimateDraft';
 import { useObjectionReasons } from '@/hooks/assessment/useObjectionReasons';
+import { useEvidenceSelection } from '@/hooks/logbook/useEvidence';
 import { useFormat } from '@/hooks/useFormat';
 import { compareWithReport, type Difference, type Report } from '@/lib/assessment/comparison';
 import type { Estimate } from '@/lib/assessment/estimate';
@@ -42,7 +44,14 @@ export function ComparisonResult({ profile, rules, estimate, report, notices, on
   const [isExpanded, setIsExpanded] = useState(false);
   const comparison = compareWithReport(rules, estimate.answers, report);
   const { decisiveOutcome, bestOutcome, otherDifferences, isSpecialNeedDisputed } = comparison;
-  const openObjectionReasons = useObjectionReasons({ profileId: profile.id, rules, estimate, comparison });
+  const evidence = useEvidenceSelection(profile.id);
+  const openObjectionReasons = useObjectionReasons({
+    profileId: profile.id,
+    rules,
+    estimate,
+    comparison,
+    formatEvidence: evidence.formatSelected,
+  });
   const hasGrounds = decisiveOutcome !== null || isSpecialNeedDisputed;
   const isPrivatelyInsured = profile.insuranceType === 'private';
 
@@ -72,13 +81,16 @@ export function ComparisonResult({ profile, rules, estimate, report, notices, on
     return (
       <DifferenceRow key={number} difference={difference}>
         {difference.scoreGain > 0 && (
-          <ExampleNote
-            title={localize(title)}
-            text={estimate.notes[number]}
-            addLabel={t('assessment.example.addShort')}
-            draftKey={getExampleDraftKey(profile.id, estimate.id, number)}
-            onSave={(text) => onSaveNote(number, text)}
-          />
+          <>
+            <EvidenceChoices criterionNumber={number} selection={evidence} />
+            <ExampleNote
+              title={localize(title)}
+              text={estimate.notes[number]}
+              addLabel={t('assessment.example.addShort')}
+              draftKey={getExampleDraftKey(profile.id, estimate.id, number)}
+              onSave={(text) => onSaveNote(number, text)}
+            />
+          </>
         )}
       </DifferenceRow>
     );

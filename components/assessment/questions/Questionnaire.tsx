@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { EvidenceCard } from '@/components/logbook/EvidenceCard';
 import { Button } from '@/components/ui/Button';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { SegmentedProgress } from '@/components/ui/ProgressBar';
@@ -104,6 +105,14 @@ export function Questionnaire({
         answers={answers}
         onChange={(nextAnswers) => void onChange({ ...draft, answers: nextAnswers })}
       />
+      {profileId && (
+        <EvidenceCard
+          profileId={profileId}
+          criterionNumbers={(step.kind === 'criterion' ? [step.criterion] : module.criteria).map(
+            ({ number }) => number,
+          )}
+        />
+      )}
       <View>
         <ExampleNote
           title={localize(step.kind === 'criterion' ? step.criterion.title : module.title)}

@@ -13,6 +13,7 @@ from nahbei.assessments.instrument import get_instrument
 from nahbei.core.clock import BERLIN, get_berlin_date
 from nahbei.core.errors import InvalidInputError
 from nahbei.logbook.access import IS_READABLE
+from nahbei.logbook.errors import DiaryTooLongError
 from nahbei.logbook.models import EntryType, EntryVisibility, HealthKind, LogEntry
 from nahbei.logbook.schemas import DiaryRequest
 from nahbei.pdf.blocks import create_heading, create_paragraph, create_table
@@ -84,7 +85,7 @@ def _list_entries(
         statement = statement.where(col(LogEntry.criterion_number).is_not(None))
     rows = session.exec(statement, params={"reader_id": user_id, "profile_id": profile_id}).all()
     if len(rows) > MAX_ENTRY_COUNT:
-        raise InvalidInputError({"startDate": "diary_too_long"})
+        raise DiaryTooLongError(MAX_ENTRY_COUNT)
     return rows
 
 

@@ -1,0 +1,33 @@
+import { useMemo } from 'react';
+
+import { usePendingMutations } from '@/hooks/sync/useMutationQueue';
+import { useIsSyncStalled } from '@/hooks/sync/useSyncLoop';
+import { createLogbook, type Logbook } from '@/lib/logbook/logbook';
+import type { EntriesByMonth } from '@/lib/logbook/types';
+import { useAppSelector } from '@/redux/hooks';
+
+export const NO_MONTHS: EntriesByMonth = {};
+
+/** Empty for a guest, who has no logbook. */
+export function useUserId(): string {
+  return useAppSelector((state) => state.auth.userId ?? '');
+}
+
+/** The entries on this phone, with its queued changes applied. */
+export function useLogbook(profileId: string): Logbook {
+  const months = useAppSelector((state) => state.logbook.replicas[profileId]?.months ?? NO_MONTHS);
+  const mutations = usePendingMutations();
+  const userId = useUserId();
+  return useMemo(
+    () => createLogbook(months, mutations, { profileId, userId }),
+    [months, mutations, profileId, userId],
+  );
+}
+
+/** Tells an empty logbook from one that has not reached this phone yet. */
+export function useLogbookStatus(profileId: string): 'ready' | 'loading' | 'unavailable' {
+  const hasReplica = useAppSelector((state) => profileId in state.logbook.replicas);
+  const isStalled = useIsSyncStalled();
+  if (hasReplica) return 'ready';
+  return isStalled ? 'unavailable' : 'loading';
+}
