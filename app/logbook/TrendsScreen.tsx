@@ -32,7 +32,10 @@ function Trends({ profile }: { profile: Profile }) {
       <ChoiceGroup
         label={t('logbook.trends.period')}
         layout="chips"
-        choices={PERIOD_DAY_COUNTS.map((value) => ({ value, label: t(`logbook.trends.periods.${value}`) }))}
+        choices={PERIOD_DAY_COUNTS.map((value) => ({
+          value,
+          label: t(`logbook.trends.periods.days${value}`),
+        }))}
         value={dayCount}
         onChange={setDayCount}
       />

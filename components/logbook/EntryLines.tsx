@@ -1,3 +1,6 @@
+import { useTranslation } from 'react-i18next';
+
+import { useUserId } from '@/hooks/logbook/useLogbook';
 import { Text } from '@/components/ui/Text';
 import { useEntryTexts, useEntryTimes } from '@/hooks/logbook/useEntryTexts';
 import { useMemberNames } from '@/hooks/logbook/useMemberNames';
@@ -12,17 +15,22 @@ interface Props {
   entry: LogEntry;
   /** When it happened, where the list does not show that. */
   time?: string;
+  isInTimeline?: boolean;
 }
 
 /** An entry in a list: its title, the start of its text, who and when, and its marks. */
-export function EntryLines({ profileId, entry, time }: Props) {
+export function EntryLines({ profileId, entry, time, isInTimeline }: Props) {
+  const { t } = useTranslation();
   const { formatTitle } = useEntryTexts();
   const { formatDue } = useEntryTimes();
   const { getName } = useMemberNames(profileId);
   const isTask = entry.type === 'task';
+  const isFromOther = entry.authorId !== useUserId();
+  const due = entry.dueAt && formatDue(entry.dueAt);
+  // In the timeline a bare due date would read as the day of the entry.
   const facts = isTask
-    ? [entry.dueAt && formatDue(entry.dueAt), getName(entry.assigneeId)]
-    : [time, entry.visibility === 'circle' && getName(entry.authorId)];
+    ? [due && isInTimeline ? t('logbook.details.due', { time: due }) : due, getName(entry.assigneeId)]
+    : [time, isFromOther && getName(entry.authorId)];
   const factsLine = facts.filter(Boolean).join(' · ');
 
   return (

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import { useLogbook } from '@/hooks/logbook/useLogbook';
@@ -26,22 +25,18 @@ export function Timeline({ profile, filter, header, emptyState, bottomPadding, o
   const rows = listTimelineRows(useLogbook(profile.id), filter, limit);
 
   return (
-    <View style={styles.list}>
-      <FlashList
+    <FlatList style={styles.list}
         data={rows}
         keyExtractor={({ entry }) => entry.id}
         renderItem={({ item }) => <TimelineEntry {...item} profile={profile} onOpen={onOpen} />}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
-        // By default the list would scroll a new entry at its top out of view.
-        maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={() => setLimit(rows.length + TIMELINE_PAGE_SIZE)}
         refreshing={isRefreshing}
         onRefresh={refresh}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom: bottomPadding }}
       />
-    </View>
   );
 }
 

@@ -90,7 +90,7 @@ export function TimelineHeader({ profile, selection, onChange }: Props) {
       {selection.type === 'health' && hidesHealthEntries && (
         <Note
           icon="eye-off-outline"
-          text={t(hasHealthConsent ? 'errors.owner_health_consent_required' : 'logbook.healthHidden')}
+          text={t(hasHealthConsent ? 'common.errors.owner_health_consent_required' : 'logbook.healthHidden')}
         />
       )}
       {!getCapabilities(profile).canWriteEntries && <Note icon="eye-outline" text={t('logbook.readOnly')} />}

@@ -53,7 +53,7 @@ export function TrendCard({
         tint={badge.tint}
         start={{ timeMs: createBerlinInstant(firstDate, '00:00').getTime(), label: formatDate(firstDate) }}
         end={{ timeMs: createBerlinInstant(lastDate, END_OF_DAY).getTime(), label: t('common.today') }}
-        formatTick={kind === 'mood' ? (mood) => t(`logbook.moods.${mood as Mood}`) : formatNumber}
+        formatTick={kind === 'mood' ? (mood) => t(`logbook.moods.level${mood as Mood}`) : formatNumber}
         label={`${title}: ${summary}`}
       />
       {visibleItems.map((entry) => (

@@ -22,7 +22,7 @@ export function useEntryTexts(language?: Language) {
 
   /** The mood or the measured value, such as "gut" or "72,5 kg". */
   function formatValue({ mood, healthKind, healthValue }: EntryContent): string {
-    if (mood) return t(`logbook.moods.${mood as Mood}`);
+    if (mood) return t(`logbook.moods.level${mood as Mood}`);
     if (!healthKind || !healthValue) return '';
     const value = formatHealthValue(healthKind, healthValue, (number) =>
       formatNumber(number, language ?? appLanguage),

@@ -6,5 +6,10 @@ import type { Reminder } from '@/lib/reminders/types';
 
 /** The reminders of all features, for all unarchived profiles. */
 export function useReminders(): Reminder[] {
-  return [...useTimelineReminders(), ...useBenefitReminders(), ...useBookingReminders(), ...useTaskReminders()];
+  return [
+    ...useTimelineReminders(),
+    ...useBenefitReminders(),
+    ...useBookingReminders(),
+    ...useTaskReminders(),
+  ];
 }

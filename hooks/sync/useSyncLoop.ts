@@ -11,6 +11,7 @@ import { getRetryDelayMs, type QueuedMutation } from '@/lib/sync/mutations';
 import { useAppDispatch } from '@/redux/hooks';
 import { dropHealthEntries } from '@/redux/logbookSlice';
 import { synchronize } from '@/redux/synchronize';
+import { listProfilesQueryKey } from '@/services/api/generated/@tanstack/react-query.gen';
 import { TRANSIENT_QUERY } from '@/services/api/queryCache';
 import { createTaskQueue } from '@/services/storage/taskQueue';
 
@@ -54,8 +55,11 @@ export function useSyncLoop(): void {
     refetchInterval: ({ state }) => state.status === 'error' && getRetryDelayMs(failureCountRef.current),
   });
 
-  // Every change of access comes with a profile event.
-  useLiveEvents('profile', (profileId) => void (profileId && refetch()));
+  // Every change of access comes with a profile event. A new connection may have missed one.
+  useLiveEvents('profile', (profileId) => {
+    if (profileId === null) void queryClient.invalidateQueries({ queryKey: listProfilesQueryKey() });
+    else void refetch();
+  });
   useLiveEvents('logbook', () => void refetch());
 
   useEffect(() => {

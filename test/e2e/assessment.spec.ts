@@ -11,6 +11,7 @@ import { openTimeline } from './support/careApplication';
 import { downloadPdfText } from './support/downloads';
 import { expect, test } from './support/fixtures';
 import { answerDetails, answerStep, pressButton } from './support/letters';
+import { sendEntry } from './support/logbook';
 import { goOffline, goOnline } from './support/network';
 import { signIn } from './support/signIn';
 import { completeOnboarding, signUp } from './support/signUp';
@@ -101,6 +102,8 @@ test('the comparison finds the decisive differences and carries them into the le
   const profile = await api.createProfile(account, { careLevel: '2', insuranceType: 'statutory' });
   await saveEstimate(api, account, profile.id);
   await saveDecidedApplication(api, account, profile.id);
+  for (const text of ['Kam nicht in die Wanne.', 'Nicht ausgewählt.'])
+    await sendEntry(api, account, profile.id, { text, criterionNumber: '4.4' });
   await signIn(page, account);
   await openTimeline(page);
   await pressButton(page, /45 Punkte/);
@@ -124,6 +127,7 @@ test('the comparison finds the decisive differences and carries them into the le
   await page.getByLabel('Was passiert an einem normalen Tag?').fill(EXAMPLE);
   await pressButton(page, 'Speichern');
   await expect(page.getByText(EXAMPLE)).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Kam nicht in die Wanne.' }).click();
   await pressButton(page, 'Begründung schreiben');
   await pressButton(page, 'Brief beginnen');
   await answerDetails(page);
@@ -134,5 +138,7 @@ test('the comparison finds the decisive differences and carries them into the le
   expect(text).toMatch(
     /4\.4 Duschen und Baden.*selbständig.*überwiegend unselbständig.*Ich wasche Rücken.*1\.4 Fortbewegen/,
   );
+  expect(text).toContain('Pflegetagebuch vom 10.01.2027: Kam nicht in die Wanne.');
+  expect(text).not.toContain('Nicht ausgewählt.');
   expect(text).toContain('57,5 statt 41,25 Gesamtpunkte');
 });

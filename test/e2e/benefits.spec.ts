@@ -3,7 +3,7 @@ import { getPendingReminders, pickDateTime } from './support/device';
 import { downloadPdfText } from './support/downloads';
 import { expect, test } from './support/fixtures';
 import { answerDetails, answerStep, fillFields, markLetterSent, pressButton } from './support/letters';
-import { goOffline } from './support/network';
+import { goOffline, goOnline } from './support/network';
 import { signIn } from './support/signIn';
 
 const getRow = (page, name) => page.getByRole('button', { name });
@@ -111,6 +111,20 @@ test('a status and a reminder are kept, and stay readable offline', async ({ pag
 
   await expect(getRow(page, /^Tagespflege/)).toContainText('Beantragt');
   await expect(page.getByText('393 € übrig')).toBeVisible();
+});
+
+test('a status set offline syncs after reconnecting', async ({ page, api }) => {
+  const { account, profile } = await openNewProfileBenefits(page, api, { careLevel: '2' });
+  await pressButton(page, /^Tagespflege/);
+  await goOffline(page);
+  await page.getByRole('radio', { name: 'Beantragt' }).click();
+  await expect(page.getByRole('radio', { name: 'Beantragt' })).toBeChecked();
+
+  await goOnline(page);
+
+  await expect
+    .poll(() => api.send(account, 'GET', `/profiles/${profile.id}/benefit-tracking`))
+    .toMatchObject([{ status: 'applied' }]);
 });
 
 test('level 1 is asked since when it holds, and then gets the relief amount', async ({ page, api }) => {

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
 import { getStep, openArticle, searchGuidance } from './support/guidance';
-import { goOffline } from './support/network';
+import { goOffline, goOnline } from './support/network';
 import { signIn } from './support/signIn';
 import type { TestAccount } from './support/testApi';
 
@@ -68,6 +68,18 @@ test('an article that was never opened is found and read offline, with its amoun
   await getButton(page, /^Eine Auszeit planen/).click();
 
   await expect(page.getByText(/Pflegegrad 2: 1\.100\s€ im Jahr/)).toBeVisible();
+});
+
+test('a step ticked offline survives a restart and then syncs', async ({ page, api }) => {
+  await openArticle(page, 'Genug trinken');
+  await goOffline(page);
+  await getStep(page, 2).click();
+  await expect(getStep(page, 2)).toBeChecked();
+  await page.reload();
+
+  await goOnline(page);
+
+  await expect.poll(() => api.send(account, 'GET', '/article-progress')).toMatchObject([{ stepsDone: [2] }]);
 });
 
 test('a topic chosen on the tab changes the recommendation on Home', async ({ page }) => {

@@ -47,7 +47,7 @@ function CriterionSheet({ value, onSelect, onClose }: SheetProps) {
         {isOpen && (
           <ChoiceGroup
             label={localize(title)}
-            layout="chips"
+            
             choices={choices}
             value={value}
             onChange={onSelect}

@@ -7,7 +7,6 @@ import { FieldFrame } from '@/components/sheets/FieldFrame';
 import { FormSheet } from '@/components/sheets/FormSheet';
 import { TextField } from '@/components/sheets/TextField';
 import { TimeField } from '@/components/sheets/TimeField';
-import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { type EntryForm, type EntryFormOptions, useEntryForm } from '@/hooks/logbook/useEntryForm';
 import { useUserId } from '@/hooks/logbook/useLogbook';
@@ -18,6 +17,7 @@ import { getPersonOptions, type Profile } from '@/lib/profiles/profile';
 
 import { TYPE_ICONS } from '../badges';
 import { MoodPicker } from '../MoodPicker';
+import { TileChoices } from '../TileChoices';
 import { CriterionField } from './CriterionField';
 import { DateTimeColumns } from './DateTimeColumns';
 import { HealthFields } from './HealthFields';
@@ -69,7 +69,7 @@ export function EntrySheet(options: EntryFormOptions) {
   const type = useWatch({ control, name: 'type' });
   const typeChoices = ENTRY_TYPES.map((value) => ({
     value,
-    icon: TYPE_ICONS[value],
+    icon: TYPE_ICONS[value], tint: value,
     label: t(`logbook.types.${value}`),
   }));
 
@@ -80,9 +80,9 @@ export function EntrySheet(options: EntryFormOptions) {
       onClose={onClose}
     >
       {!entry && (
-        <ChoiceGroup
+        <TileChoices
           label={t('logbook.editor.type')}
-          layout="chips"
+          
           choices={typeChoices}
           value={type}
           onChange={(value) => {

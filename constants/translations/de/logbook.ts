@@ -28,11 +28,11 @@ export const logbook = {
     note: 'Notizen',
   },
   moods: {
-    1: 'sehr schlecht',
-    2: 'schlecht',
-    3: 'mittel',
-    4: 'gut',
-    5: 'sehr gut',
+    level1: 'sehr schlecht',
+    level2: 'schlecht',
+    level3: 'mittel',
+    level4: 'gut',
+    level5: 'sehr gut',
   },
   healthKinds: {
     blood_pressure: 'Blutdruck',
@@ -56,7 +56,7 @@ export const logbook = {
     done: 'Erledigt',
     conflict: 'Andere Fassung',
     private: 'Nur für Sie',
-    evidence: 'Für die Begutachtung: {{activity}}',
+    evidence: 'Begutachtung: {{activity}}',
   },
   empty: {
     title: 'Schreiben Sie Ihren ersten Eintrag',
@@ -177,9 +177,9 @@ export const logbook = {
     title: 'Verlauf',
     period: 'Zeitraum',
     periods: {
-      28: '4 Wochen',
-      91: '3 Monate',
-      365: '1 Jahr',
+      days28: '4 Wochen',
+      days91: '3 Monate',
+      days365: '1 Jahr',
     },
     summary_one: 'Ein Wert: {{last}}',
     summary_other: 'Zuerst {{first}}, zuletzt {{last}}',

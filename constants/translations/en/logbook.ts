@@ -30,11 +30,11 @@ export const logbook: typeof de = {
     note: 'Notes',
   },
   moods: {
-    1: 'very low',
-    2: 'low',
-    3: 'so-so',
-    4: 'good',
-    5: 'very good',
+    level1: 'very low',
+    level2: 'low',
+    level3: 'so-so',
+    level4: 'good',
+    level5: 'very good',
   },
   healthKinds: {
     blood_pressure: 'Blood pressure',
@@ -58,7 +58,7 @@ export const logbook: typeof de = {
     done: 'Done',
     conflict: 'Other version',
     private: 'Only for you',
-    evidence: 'For the assessment: {{activity}}',
+    evidence: 'Assessment: {{activity}}',
   },
   empty: {
     title: 'Create your first log entry',
@@ -178,9 +178,9 @@ export const logbook: typeof de = {
     title: 'Trends',
     period: 'Period',
     periods: {
-      28: '4 weeks',
-      91: '3 months',
-      365: '1 year',
+      days28: '4 weeks',
+      days91: '3 months',
+      days365: '1 year',
     },
     summary_one: 'One value: {{last}}',
     summary_other: 'First {{first}}, latest {{last}}',

@@ -18,7 +18,7 @@ def resolve_conflict(stored: Revision, incoming: Revision) -> Resolution:
     """The later `updated_at` wins, and the result is private if either revision is."""
     is_incoming_later = incoming.updated_at >= stored.updated_at
     winner, loser = (incoming, stored) if is_incoming_later else (stored, incoming)
-    if loser.content.visibility == EntryVisibility.PRIVATE != winner.content.visibility:
+    if loser.is_private and not winner.is_private:
         content = winner.content.model_copy(update={"visibility": EntryVisibility.PRIVATE})
         # With the winner's own version, its next edit would share the entry again unawares.
         winner = replace(winner, content=content, version=uuid4())

@@ -42,6 +42,10 @@ class Revision:
         content = EntryContent.model_validate(entry)
         return cls(content, entry.version, entry.updated_by_id, entry.updated_at)
 
+    @property
+    def is_private(self) -> bool:
+        return self.content.visibility == EntryVisibility.PRIVATE
+
     def get_column_values(self) -> dict[str, object]:
         return {
             **self.content.model_dump(by_alias=False),

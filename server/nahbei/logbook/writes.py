@@ -164,7 +164,7 @@ def _update_entry(
             )
     entry.sqlmodel_update(revision.get_column_values())
     record_entry_write(session, profile=profile, entry=entry)
-    if entry.visibility == EntryVisibility.PRIVATE != stored.content.visibility:
+    if revision.is_private and not stored.is_private:
         record_access_change(session, profile_id=profile.id)
     if entry.assignee_id != stored.content.assignee_id:
         _notify_assignee(session, entry, context)

@@ -1,0 +1,64 @@
+import { View } from 'react-native';
+
+import { ChoiceGroup, type ChoiceGroupProps } from '@/components/ui/ChoiceGroup';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { radius, size, spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { createThemedStyles, useTheme } from '@/hooks/useTheme';
+
+const ICON_SIZE = 30;
+
+interface Props<Value> extends Omit<ChoiceGroupProps<Value>, 'layout'> {
+  /** Otherwise each tile is as wide as its label needs. */
+  hasEqualWidths?: boolean;
+}
+
+/** A few choices in one line, each an icon above a word. With large text they are chips. */
+export function TileChoices<Value extends string | number>({ hasEqualWidths, ...groupProps }: Props<Value>) {
+  const { label, choices, value, onChange } = groupProps;
+  const { tints } = useTheme();
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+
+  if (isLargeText) return <ChoiceGroup {...groupProps} layout="chips" />;
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.tiles}>
+      {choices.map(({ icon, tint = 'primary', ...choice }) => {
+        const isSelected = choice.value === value;
+        const selectedColors = { borderColor: tints[tint].foreground, backgroundColor: tints[tint].background };
+        return (
+          <Touchable
+            key={choice.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(choice.value)}
+            style={[styles.tile, hasEqualWidths && styles.equalTile, isSelected && selectedColors]}
+          >
+            {icon && <Icon name={icon} size={ICON_SIZE} tint={tint} />}
+            <Text variant="tab" isCentered>
+              {choice.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 2,
+    minWidth: size.touchTarget,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.answer,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.surface,
+  },
+  equalTile: { flexBasis: 0 },
+}));
