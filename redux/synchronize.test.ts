@@ -3,7 +3,13 @@ import { StorageWriteError } from '@/services/api/errors';
 import { createProfile, createSignInResult, createUser } from '@/test/factories';
 import { createFakeAdapters } from '@/test/fakeAdapters';
 import { API_URL, createErrorResponse, createFakeApi, failWithNetworkError } from '@/test/fakeApi';
-import { createEntry, createMutation, createPage, createSaveChange, LOGBOOK_IDS } from '@/test/logbookFactories';
+import {
+  createEntry,
+  createMutation,
+  createPage,
+  createSaveChange,
+  LOGBOOK_IDS,
+} from '@/test/logbookFactories';
 
 import { dropHealthEntries } from './logbookSlice';
 import { enqueueMutation } from './mutationQueueSlice';
@@ -34,8 +40,10 @@ function serveSync({ pages = [], profileIds = [profileId] } = {}) {
 
 const dispatch = (action) => manager.getScope().store.dispatch(action);
 const getState = () => manager.getScope().store.getState();
-const runSync = (signal = new AbortController().signal) => dispatch(synchronize({ signal, onApplied: async () => {} }));
-const enqueueTexts = (...texts) => Promise.all(texts.map((text) => dispatch(enqueueMutation(createMutation(createSaveChange({ text }))))));
+const runSync = (signal = new AbortController().signal) =>
+  dispatch(synchronize({ signal, onApplied: async () => {} }));
+const enqueueTexts = (...texts) =>
+  Promise.all(texts.map((text) => dispatch(enqueueMutation(createMutation(createSaveChange({ text }))))));
 const getTexts = (mutations) => mutations.map(({ change }) => change.content.text);
 const listSentBatches = () => api.getRequests('POST /sync').map(({ body }) => getTexts(body.mutations));
 const listReplicaEntries = () => Object.values(getState().logbook.replicas[profileId]?.months ?? {}).flat();
@@ -133,7 +141,10 @@ test('the replica of a profile that is no longer listed is erased', async () => 
 });
 
 test('a withdrawn consent erases health entries without the network', async () => {
-  await pullEntries(createEntry({ text: 'secret', healthKind: 'pain', healthValue: '3' }), createEntry({ text: 'note' }));
+  await pullEntries(
+    createEntry({ text: 'secret', healthKind: 'pain', healthValue: '3' }),
+    createEntry({ text: 'note' }),
+  );
 
   await dispatch(dropHealthEntries());
 
@@ -144,7 +155,10 @@ test('a withdrawn consent erases health entries without the network', async () =
 test('a corrupt month makes the next sync start from the beginning', async () => {
   await pullEntries(createEntry());
   const { items } = adapters.keyValueStore;
-  items.set([...items.keys()].find((key) => key.endsWith('/2027-01')), 'corrupt');
+  items.set(
+    [...items.keys()].find((key) => key.endsWith('/2027-01')),
+    'corrupt',
+  );
 
   await launchApp();
   await runSync();

@@ -47,6 +47,10 @@ export function createMutation(change: Change) {
 }
 
 export function createTestLogbook(entries: LogEntry[], changes: Change[] = []): Logbook {
-  const mutations = changes.map((change, sequence) => ({ ...createMutation(change), sequence, errorCode: null }));
+  const mutations = changes.map((change, sequence) => ({
+    ...createMutation(change),
+    sequence,
+    errorCode: null,
+  }));
   return createLogbook(applyPage({}, createPage(entries)), mutations, LOGBOOK_IDS);
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useUserId } from '@/hooks/logbook/useLogbook';
 import { Text } from '@/components/ui/Text';
 import { useEntryTexts, useEntryTimes } from '@/hooks/logbook/useEntryTexts';
+import { useUserId } from '@/hooks/logbook/useLogbook';
 import { useMemberNames } from '@/hooks/logbook/useMemberNames';
 import type { LogEntry } from '@/lib/logbook/types';
 

@@ -13,6 +13,11 @@ interface Props {
 
 export function MoodPicker(props: Props) {
   const { t } = useTranslation();
-  const choices = MOODS.map((mood) => ({ value: mood, label: t(`logbook.moods.level${mood}`), icon: MOOD_ICONS[mood], tint: 'mood' as const }));
+  const choices = MOODS.map((mood) => ({
+    value: mood,
+    label: t(`logbook.moods.level${mood}`),
+    icon: MOOD_ICONS[mood],
+    tint: 'mood' as const,
+  }));
   return <TileChoices<number> {...props} choices={choices} hasEqualWidths />;
 }

@@ -27,7 +27,10 @@ export function TileChoices<Value extends string | number>({ hasEqualWidths, ...
     <View role="radiogroup" aria-label={label} style={styles.tiles}>
       {choices.map(({ icon, tint = 'primary', ...choice }) => {
         const isSelected = choice.value === value;
-        const selectedColors = { borderColor: tints[tint].foreground, backgroundColor: tints[tint].background };
+        const selectedColors = {
+          borderColor: tints[tint].foreground,
+          backgroundColor: tints[tint].background,
+        };
         return (
           <Touchable
             key={choice.value}

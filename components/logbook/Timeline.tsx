@@ -25,18 +25,19 @@ export function Timeline({ profile, filter, header, emptyState, bottomPadding, o
   const rows = listTimelineRows(useLogbook(profile.id), filter, limit);
 
   return (
-    <FlatList style={styles.list}
-        data={rows}
-        keyExtractor={({ entry }) => entry.id}
-        renderItem={({ item }) => <TimelineEntry {...item} profile={profile} onOpen={onOpen} />}
-        ListHeaderComponent={header}
-        ListEmptyComponent={emptyState}
-        onEndReached={() => setLimit(rows.length + TIMELINE_PAGE_SIZE)}
-        refreshing={isRefreshing}
-        onRefresh={refresh}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom: bottomPadding }}
-      />
+    <FlatList
+      style={styles.list}
+      data={rows}
+      keyExtractor={({ entry }) => entry.id}
+      renderItem={({ item }) => <TimelineEntry {...item} profile={profile} onOpen={onOpen} />}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      onEndReached={() => setLimit(rows.length + TIMELINE_PAGE_SIZE)}
+      refreshing={isRefreshing}
+      onRefresh={refresh}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom: bottomPadding }}
+    />
   );
 }
 

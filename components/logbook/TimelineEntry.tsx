@@ -48,7 +48,12 @@ export function TimelineEntry({
           )}
           <View style={styles.item}>
             <TimelineItem {...getEntryBadge(entry)} isLast={isLastOfDay}>
-              <EntryLines isInTimeline profileId={profile.id} entry={entry} time={isLargeText ? time : undefined} />
+              <EntryLines
+                isInTimeline
+                profileId={profile.id}
+                entry={entry}
+                time={isLargeText ? time : undefined}
+              />
             </TimelineItem>
           </View>
         </Touchable>

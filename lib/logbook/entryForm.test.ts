@@ -12,7 +12,13 @@ function parseForm(values, initial = createEmptyContent(NOW)) {
 }
 
 test('values typed for another type are not saved', () => {
-  const { data } = parseForm({ type: 'mood', mood: 4, healthKind: 'weight', healthValue: '72', visitor: 'Maria' });
+  const { data } = parseForm({
+    type: 'mood',
+    mood: 4,
+    healthKind: 'weight',
+    healthValue: '72',
+    visitor: 'Maria',
+  });
 
   expect(data).toMatchObject({ mood: 4, healthKind: null, healthValue: null, visitor: null });
 });
@@ -22,11 +28,15 @@ test('an untouched time keeps its seconds', () => {
 });
 
 test('a due date without a time means the end of that day in Berlin', () => {
-  expect(parseForm({ type: 'task', text: 'a', dueDate: '1.7.2027' }).data.dueAt).toBe('2027-07-01T21:59:00.000Z');
+  expect(parseForm({ type: 'task', text: 'a', dueDate: '1.7.2027' }).data.dueAt).toBe(
+    '2027-07-01T21:59:00.000Z',
+  );
 });
 
 test('a private task has no assignee', () => {
-  expect(parseForm({ type: 'task', text: 'a', assigneeId: 'jonas', visibility: 'private' }).data.assigneeId).toBeNull();
+  expect(
+    parseForm({ type: 'task', text: 'a', assigneeId: 'jonas', visibility: 'private' }).data.assigneeId,
+  ).toBeNull();
 });
 
 test('editing a conflict note keeps its health value', () => {

@@ -1,4 +1,10 @@
-import { createEntry, createPage, createSaveChange, createTestLogbook, LOGBOOK_IDS } from '@/test/logbookFactories';
+import {
+  createEntry,
+  createPage,
+  createSaveChange,
+  createTestLogbook,
+  LOGBOOK_IDS,
+} from '@/test/logbookFactories';
 
 import { iterateEntries } from './logbook';
 import { getEntryPermissions } from './permissions';
@@ -33,7 +39,11 @@ describe('queue on top of the replica', () => {
   test('a pending entry is sorted in by its time', () => {
     const change = createSaveChange({ text: 'between', occurredAt: '2026-12-31T10:00:00.000Z' });
 
-    expect(getTexts(iterateEntries(createTestLogbook([december, january], [change])))).toEqual(['january', 'between', 'december']);
+    expect(getTexts(iterateEntries(createTestLogbook([december, january], [change])))).toEqual([
+      'january',
+      'between',
+      'december',
+    ]);
   });
 
   test('an entry that is both pulled and still queued appears once', () => {
@@ -46,7 +56,9 @@ describe('queue on top of the replica', () => {
     const task = createEntry({ type: 'task', authorId: 'jonas', done: true });
     const logbook = createTestLogbook([task], [createSaveChange({ type: 'task', text: 'edited' }, task)]);
 
-    expect([...iterateEntries(logbook)]).toMatchObject([{ text: 'edited', authorId: 'jonas', done: true, isPending: true }]);
+    expect([...iterateEntries(logbook)]).toMatchObject([
+      { text: 'edited', authorId: 'jonas', done: true, isPending: true },
+    ]);
   });
 
   test('a pending delete hides the entry', () => {
@@ -74,7 +86,15 @@ describe('timeline', () => {
   test('the week runs from Monday and lists the types of each day', () => {
     const days = listWeekDays(logbook, '2027-01-03');
 
-    expect(days.map(({ date, types }) => `${date.slice(-2)}${types}`)).toEqual(['28', '29', '30', '31mood', '01visit', '02', '03']);
+    expect(days.map(({ date, types }) => `${date.slice(-2)}${types}`)).toEqual([
+      '28',
+      '29',
+      '30',
+      '31mood',
+      '01visit',
+      '02',
+      '03',
+    ]);
   });
 
   test.each(['hausaerztin', 'ANRUFEN haus', 'їсти'])('the search finds "%s"', (query) => {
@@ -100,7 +120,9 @@ describe('tasks', () => {
     const logbook = createTestLogbook([createTask('a', '2027-01-11T15:00:00Z', { assigneeId: 'jonas' })]);
 
     expect(listTaskReminders(logbook, LOGBOOK_IDS)).toEqual([]);
-    expect(listTaskReminders(logbook, { profileId, userId: 'jonas' })).toMatchObject([{ dueOn: '2027-01-11', time: '16:00' }]);
+    expect(listTaskReminders(logbook, { profileId, userId: 'jonas' })).toMatchObject([
+      { dueOn: '2027-01-11', time: '16:00' },
+    ]);
   });
 
   test.each([

@@ -47,7 +47,7 @@ function CriterionSheet({ value, onSelect, onClose }: SheetProps) {
         {isOpen && (
           <ChoiceGroup
             label={localize(title)}
-            
+
             choices={choices}
             value={value}
             onChange={onSelect}

@@ -69,7 +69,8 @@ export function EntrySheet(options: EntryFormOptions) {
   const type = useWatch({ control, name: 'type' });
   const typeChoices = ENTRY_TYPES.map((value) => ({
     value,
-    icon: TYPE_ICONS[value], tint: value,
+    icon: TYPE_ICONS[value],
+    tint: value,
     label: t(`logbook.types.${value}`),
   }));
 
@@ -82,7 +83,7 @@ export function EntrySheet(options: EntryFormOptions) {
       {!entry && (
         <TileChoices
           label={t('logbook.editor.type')}
-          
+
           choices={typeChoices}
           value={type}
           onChange={(value) => {
