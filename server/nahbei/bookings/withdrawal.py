@@ -23,7 +23,7 @@ def get_withdrawal_days(session: Session, *, on: date) -> int:
 
 
 def get_withdrawal_deadline(session: Session, *, paid_on: date) -> date:
-    # § 193 BGB: a period that ends on a weekend or a holiday runs to the next working day.
+    # In the user's favour, a period that ends on a day off runs to the next working day.
     return roll_to_working_day(paid_on + timedelta(days=get_withdrawal_days(session, on=paid_on)))
 
 
