@@ -1,6 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
-import { type ComponentType, useEffect, useSyncExternalStore } from 'react';
+import { type ComponentType, useEffect, useState, useSyncExternalStore } from 'react';
 
 import { ErrorBoundary } from '@/components/privacy/ErrorBoundary';
 import { useLaunch } from '@/hooks/useLaunch';
@@ -8,6 +8,7 @@ import { createAccountManager } from '@/services/account/accountManager';
 import type { DeviceAdapters } from '@/services/device/types';
 
 import { LaunchErrorScreen } from './LaunchErrorScreen';
+import { createLinking } from './navigation/linking';
 import { RootNavigator } from './navigation/RootNavigator';
 import { AccountProviders, DeviceProviders } from './Providers';
 
@@ -27,6 +28,7 @@ export function createApp({ adapters, apiUrl }: AppOptions): ComponentType {
 
   return function App() {
     const { hasFailed, retry } = useLaunch(adapters, accountManager);
+    const [linking] = useState(createLinking);
     const scope = useSyncExternalStore(accountManager.subscribe, accountManager.getScope);
     const hasContent = scope !== null || hasFailed;
 
@@ -39,7 +41,7 @@ export function createApp({ adapters, apiUrl }: AppOptions): ComponentType {
         {scope && (
           <AccountProviders key={scope.userId} accountManager={accountManager} scope={scope}>
             <ErrorBoundary onError={adapters.crashReporter.reportError}>
-              <RootNavigator />
+              <RootNavigator linking={linking} />
             </ErrorBoundary>
           </AccountProviders>
         )}

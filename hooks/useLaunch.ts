@@ -17,7 +17,8 @@ export function useLaunch(
   const [hasFailed, setHasFailed] = useState(false);
 
   useEffect(() => {
-    if (hasFailed) return;
+    // Android remounts the app in the running process when it recreates the activity, as for a new text size.
+    if (hasFailed || accountManager.getScope()) return;
     Promise.all([
       initializeTranslations(adapters),
       loadFonts({ Figtree_400Regular, Figtree_600SemiBold, Figtree_700Bold, MaterialDesignIcons }),

@@ -1,6 +1,5 @@
-import { type LinkingOptions, NavigationContainer, type ParamListBase } from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
 
 import { FEATURES } from '@/app/features';
 import { ConfirmProvider } from '@/components/overlays/ConfirmProvider';
@@ -8,24 +7,13 @@ import { useIsSignedIn } from '@/hooks/account/useAuthState';
 import { useConnectionToast } from '@/hooks/useConnectionToast';
 import { useTheme } from '@/hooks/useTheme';
 
+import type { AppLinking } from './linking';
 import { MainScreen } from './MainScreen';
-import type { RouteDefinition } from './types';
-
-type AnyRoute = Omit<RouteDefinition<'Main'>, 'component'> & { component: ComponentType };
+import { ROUTES } from './routes';
 
 const Stack = createNativeStackNavigator();
-const ROUTES = FEATURES.flatMap(({ routes }) => Object.entries<AnyRoute>(routes));
 
-const linking: LinkingOptions<ParamListBase> = {
-  prefixes: ['nahbei://'],
-  config: {
-    // Puts Main under a linked screen, so that going back has a destination.
-    initialRouteName: 'Main',
-    screens: Object.fromEntries(ROUTES.flatMap(([name, { path }]) => (path ? [[name, path]] : []))),
-  },
-};
-
-export function RootNavigator() {
+export function RootNavigator({ linking }: { linking: AppLinking }) {
   const theme = useTheme();
   const isSignedIn = useIsSignedIn();
   const hiddenAccess = isSignedIn ? 'signedOut' : 'signedIn';

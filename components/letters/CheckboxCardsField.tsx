@@ -14,10 +14,13 @@ interface Props extends FieldTexts {
 
 /** A multiple choice whose labels are too long for the chips of `MultiChoiceField`. */
 export function CheckboxCardsField({ control, name, choices, ...texts }: Props) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const selectedValues: string[] = field.value;
   return (
-    <FieldFrame {...texts} errorCode={fieldState.error?.message}>
+    <FieldFrame {...texts} ref={ref} errorCode={fieldState.error?.message}>
       <Stack role="group" aria-label={texts.label} gap="sm">
         {choices.map(({ value, ...choice }) => {
           const isSelected = selectedValues.includes(value);

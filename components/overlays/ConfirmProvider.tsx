@@ -1,4 +1,5 @@
-import { type ReactNode, useCallback, useState } from 'react';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { type ReactNode, use, useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '@/components/sheets/Sheet';
@@ -13,6 +14,7 @@ type ConfirmationRequest = Confirmation & { resolve: (isConfirmed: boolean) => v
 /** Provides `useConfirm` to screens and to sheets, which is why it encloses the sheet host. */
 export function ConfirmProvider({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
+  const navigation = use(NavigationContainerRefContext);
   const [request, setRequest] = useState<ConfirmationRequest | null>(null);
   const confirm = useCallback(
     (confirmation: Confirmation) =>
@@ -24,6 +26,16 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
     request?.resolve(isConfirmed);
     setRequest(null);
   }
+
+  // A link or a notification can open another screen, to which the question does not belong.
+  const declineRequest = useEffectEvent(() => answerRequest(false));
+  useEffect(() => {
+    if (!request || !navigation) return;
+    const routeKey = navigation.getCurrentRoute()?.key;
+    return navigation.addListener('state', () => {
+      if (navigation.getCurrentRoute()?.key !== routeKey) declineRequest();
+    });
+  }, [navigation, request]);
 
   return (
     <ConfirmContext value={confirm}>

@@ -14,7 +14,8 @@ export function SheetHost({ children }: { children: ReactNode }) {
     <SetSheetIdsContext value={setSheetIds}>
       <SheetIdsContext value={sheetIds}>
         <Portal.Host>
-          <View aria-hidden={sheetIds.length > 0} style={styles.content}>
+          {/* A collapsable view exists natively only while hidden, which would reattach the native stack. */}
+          <View aria-hidden={sheetIds.length > 0} collapsable={false} style={styles.content}>
             {children}
           </View>
         </Portal.Host>

@@ -1,8 +1,8 @@
 import { type FieldValues, useController } from 'react-hook-form';
 
 import { ChoiceCard } from '@/components/ui/ChoiceCard';
-import { Stack } from '@/components/ui/Stack';
 
+import { FieldContainer } from './FieldContainer';
 import { type FieldBinding, FieldError } from './FieldFrame';
 
 interface Props<Values extends FieldValues, Output> extends FieldBinding<Values, Output> {
@@ -15,10 +15,13 @@ export function CheckboxField<Values extends FieldValues, Output>({
   name,
   ...texts
 }: Props<Values, Output>) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const isChecked = Boolean(field.value);
   return (
-    <Stack gap="xs">
+    <FieldContainer ref={ref}>
       <ChoiceCard
         {...texts}
         role="checkbox"
@@ -26,6 +29,6 @@ export function CheckboxField<Values extends FieldValues, Output>({
         onPress={() => field.onChange(!isChecked)}
       />
       <FieldError code={fieldState.error?.message} />
-    </Stack>
+    </FieldContainer>
   );
 }

@@ -15,9 +15,12 @@ export function ChoiceField<Values extends FieldValues, Output>({
   layout,
   ...texts
 }: Props<Values, Output>) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   return (
-    <FieldFrame {...texts} errorCode={fieldState.error?.message}>
+    <FieldFrame {...texts} ref={ref} errorCode={fieldState.error?.message}>
       <ChoiceGroup
         label={texts.label}
         choices={choices}

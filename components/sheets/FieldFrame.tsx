@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useChangeAnnouncement } from '@/hooks/useChangeAnnouncement';
 import { useErrorText } from '@/hooks/useErrorText';
+
+import { FieldContainer, type FieldContainerProps } from './FieldContainer';
 
 /** Binds a field to a form of `useDraftForm`. */
 export interface FieldBinding<Values extends FieldValues, Output> {
@@ -20,16 +22,15 @@ export interface FieldTexts {
   isOptional?: boolean;
 }
 
-interface Props extends FieldTexts {
+interface Props extends FieldTexts, FieldContainerProps {
   errorCode?: string;
-  children: ReactNode;
 }
 
 /** The label and hint above a control, and its error under it. */
-export function FieldFrame({ label, hint, isOptional, errorCode, children }: Props) {
+export function FieldFrame({ label, hint, isOptional, errorCode, children, ...refs }: Props) {
   const { t } = useTranslation();
   return (
-    <View style={styles.frame}>
+    <FieldContainer {...refs}>
       <View>
         <Text variant="bodyStrong">
           {label}
@@ -43,25 +44,26 @@ export function FieldFrame({ label, hint, isOptional, errorCode, children }: Pro
       </View>
       {children}
       <FieldError code={errorCode} />
-    </View>
+    </FieldContainer>
   );
 }
 
 export function FieldError({ code }: { code?: string }) {
   const { getFieldErrorText } = useErrorText();
-  if (code === undefined) return null;
+  const text = code === undefined ? undefined : getFieldErrorText(code);
+  useChangeAnnouncement(text);
+  if (text === undefined) return null;
   return (
-    <View role="alert" aria-live="polite" style={styles.error}>
+    <View role="alert" style={styles.error}>
       <Icon name="alert-circle" size={20} color="error" />
       <Text variant="label" color="error" style={styles.errorText}>
-        {getFieldErrorText(code)}
+        {text}
       </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { gap: 6 },
   error: { flexDirection: 'row', gap: 6 },
   errorText: { flex: 1 },
 });

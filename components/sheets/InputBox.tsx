@@ -1,9 +1,12 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, use, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { radius, size, spacing, typography } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
+
+import { InputFocusContext } from './FieldContainer';
 
 export interface InputBoxProps extends TextInputProps {
   /** Names the input for screen readers. */
@@ -17,9 +20,17 @@ export interface InputBoxProps extends TextInputProps {
 
 /** A text input without a visible label, as for a search. In a form, use `TextField`. */
 export function InputBox({ label, icon, trailing, hasError, onFocus, onBlur, ...inputProps }: InputBoxProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const reportFocus = use(InputFocusContext);
+
+  function updateFocus(hasFocus: boolean) {
+    setIsFocused(hasFocus);
+    reportFocus(hasFocus);
+  }
+
   return (
     <View style={[styles.box, isFocused && styles.focused, hasError && styles.invalid]}>
       {icon && <Icon name={icon} color="onSurfaceVariant" />}
@@ -28,12 +39,14 @@ export function InputBox({ label, icon, trailing, hasError, onFocus, onBlur, ...
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.onSurfaceVariant}
         cursorColor={colors.primary}
+        // The number pads of iOS have no return key. This adds a button above them.
+        inputAccessoryViewButtonLabel={t(inputProps.returnKeyType === 'next' ? 'common.next' : 'common.done')}
         onFocus={(event) => {
-          setIsFocused(true);
+          updateFocus(true);
           onFocus?.(event);
         }}
         onBlur={(event) => {
-          setIsFocused(false);
+          updateFocus(false);
           onBlur?.(event);
         }}
         style={[styles.input, inputProps.multiline && styles.multiline]}
@@ -70,5 +83,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: size.button * 2 + spacing.lg, textAlignVertical: 'top' },
+  // A longer text scrolls inside the input, so that the caret stays visible above the keyboard.
+  multiline: {
+    minHeight: size.button * 2 + spacing.lg,
+    maxHeight: size.button * 3 + spacing.lg,
+    textAlignVertical: 'top',
+  },
 }));

@@ -16,7 +16,10 @@ export function MultiChoiceField<Values extends FieldValues, Output>({
   choices,
   ...texts
 }: Props<Values, Output>) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   const values: string[] = field.value ?? [];
 
   function toggleValue(value: string) {
@@ -24,7 +27,7 @@ export function MultiChoiceField<Values extends FieldValues, Output>({
   }
 
   return (
-    <FieldFrame {...texts} errorCode={fieldState.error?.message}>
+    <FieldFrame {...texts} ref={ref} errorCode={fieldState.error?.message}>
       <Row isWrapping>
         {choices.map(({ value, label }) => (
           <Chip

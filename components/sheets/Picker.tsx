@@ -1,4 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { useAdapters } from '@/hooks/useAdapters';
 import { useFormat } from '@/hooks/useFormat';
@@ -9,6 +11,8 @@ export function Picker(props: Omit<DateTimePickerProps, 'confirmLabel' | 'cancel
   const { t } = useTranslation();
   const { language } = useFormat();
   const { DateTimePicker } = useAdapters();
+  // Otherwise the keyboard covers the picker's buttons, or returns after it.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <DateTimePicker
       {...props}

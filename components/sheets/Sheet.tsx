@@ -1,11 +1,14 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsSheetCovered } from '@/components/overlays/SheetHost';
+import { FieldScrollView } from '@/components/ui/FieldScrollView';
 import { Footer } from '@/components/ui/Footer';
+import { KeyboardAvoidingFrame } from '@/components/ui/KeyboardAvoidingFrame';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -23,8 +26,16 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet, open while it is mounted. Its children render outside the screen's route context. */
+/**
+ * A bottom sheet, open while it is mounted and its screen has the focus. Its children render outside the
+ * screen's route context.
+ */
 export function Sheet(props: SheetProps) {
+  const isScreenFocused = useIsFocused();
+  // A keyboard that is already open would cover the sheet.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
+  if (!isScreenFocused) return null;
   return (
     <Portal>
       <SheetPanel {...props} />
@@ -42,7 +53,12 @@ function SheetPanel({ title, onClose, footer, children }: SheetProps) {
   useBackHandler(onClose);
 
   return (
-    <KeyboardAvoidingView aria-hidden={isCovered} behavior="padding" style={styles.overlay}>
+    <KeyboardAvoidingFrame
+      aria-hidden={isCovered}
+      collapsable={false}
+      hasFooter={Boolean(footer)}
+      style={styles.overlay}
+    >
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
       <Animated.View
         role="dialog"
@@ -58,18 +74,17 @@ function SheetPanel({ title, onClose, footer, children }: SheetProps) {
           </Text>
           <RoundButton icon="close" label={t('common.close')} onPress={onClose} />
         </Row>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FieldScrollView
           contentContainerStyle={[
             styles.content,
             { paddingBottom: spacing.xl + (footer ? 0 : insets.bottom) },
           ]}
         >
           {children}
-        </ScrollView>
+        </FieldScrollView>
         {footer && <Footer>{footer}</Footer>}
       </Animated.View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingFrame>
   );
 }
 

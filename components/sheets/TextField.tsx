@@ -1,5 +1,6 @@
+import { useRef } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
-import type { TextInputProps } from 'react-native';
+import type { TextInput, TextInputProps } from 'react-native';
 
 import { type FieldBinding, FieldFrame, type FieldTexts } from './FieldFrame';
 import { InputBox, type InputBoxProps } from './InputBox';
@@ -42,10 +43,18 @@ export function TextField<Values extends FieldValues, Output>({
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
+  const inputRef = useRef<TextInput>(null);
   return (
-    <FieldFrame label={label} hint={hint} isOptional={isOptional} errorCode={error?.message}>
+    <FieldFrame
+      ref={ref}
+      inputRef={inputRef}
+      label={label}
+      hint={hint}
+      isOptional={isOptional}
+      errorCode={error?.message}
+    >
       <InputBox
-        ref={ref}
+        ref={inputRef}
         label={label}
         value={value ?? ''}
         onChangeText={onChange}

@@ -7,12 +7,16 @@ import { createThemedStyles } from '@/hooks/useTheme';
 
 import { contentColumn } from './ScreenBody';
 
+export function useFooterBottomPadding(): number {
+  return Math.max(useSafeAreaInsets().bottom, spacing.lg);
+}
+
 /** The sticky bar that holds the main action of a screen or sheet. */
 export function Footer({ children }: { children: ReactNode }) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const paddingBottom = useFooterBottomPadding();
   return (
-    <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
+    <View style={[styles.footer, { paddingBottom }]}>
       <View style={[contentColumn, styles.actions]}>{children}</View>
     </View>
   );

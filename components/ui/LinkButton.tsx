@@ -13,12 +13,25 @@ interface Props {
   trailingIcon?: IconName;
   /** For screen readers, when `label` is ambiguous without its surroundings. */
   accessibilityLabel?: string;
+  /** Puts a label that is narrower than the touch target at its right edge. */
+  isAlignedRight?: boolean;
 }
 
 /** A left-aligned green action inside running content. */
-export function LinkButton({ label, onPress, icon, trailingIcon, accessibilityLabel }: Props) {
+export function LinkButton({
+  label,
+  onPress,
+  icon,
+  trailingIcon,
+  accessibilityLabel,
+  isAlignedRight,
+}: Props) {
   return (
-    <Touchable aria-label={accessibilityLabel ?? label} onPress={() => onPress()} style={styles.button}>
+    <Touchable
+      aria-label={accessibilityLabel ?? label}
+      onPress={() => onPress()}
+      style={[styles.button, isAlignedRight && styles.alignedRight]}
+    >
       {icon && <Icon name={icon} size={22} color="primary" />}
       <Text variant="bodyStrong" color="primary" style={styles.label}>
         {label}
@@ -38,5 +51,6 @@ const styles = StyleSheet.create({
     minWidth: size.touchTarget,
     maxWidth: '100%',
   },
+  alignedRight: { justifyContent: 'flex-end' },
   label: { flexShrink: 1 },
 });

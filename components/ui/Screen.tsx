@@ -1,14 +1,16 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/theme';
-import { useBackHandler } from '@/hooks/useBackHandler';
+import { useChangeAnnouncement } from '@/hooks/useChangeAnnouncement';
+import { useStepBack } from '@/hooks/useStepBack';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { Footer } from './Footer';
+import { KeyboardAvoidingFrame } from './KeyboardAvoidingFrame';
 import { OfflineBanner } from './OfflineBanner';
 import { RoundButton } from './RoundButton';
 import { contentColumn, ScreenBody, type ScreenBodyProps } from './ScreenBody';
@@ -48,12 +50,13 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const goBack = onBack ?? (() => navigation.goBack());
-  useBackHandler(goBack, isFocused && onBack !== undefined);
+  useStepBack(onBack);
+  // The screen reader's focus stays on the footer's button while the content is replaced.
+  useChangeAnnouncement(stepLabel, contentKey);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingFrame hasFooter={Boolean(footer)} style={styles.screen}>
       <Stack style={[contentColumn, styles.header, { paddingTop: insets.top + spacing.md }]}>
         <Row gap="md">
           {backButton !== 'none' && (
@@ -80,7 +83,7 @@ export function Screen({
       </Stack>
       <ScreenBody key={contentKey} bottomPadding={spacing.xl + (footer ? 0 : insets.bottom)} {...bodyProps} />
       {footer && <Footer>{footer}</Footer>}
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingFrame>
   );
 }
 

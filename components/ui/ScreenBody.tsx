@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { RefreshControl, ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { RefreshControl, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { size, spacing } from '@/constants/theme';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useTheme } from '@/hooks/useTheme';
+
+import { FieldScrollView } from './FieldScrollView';
 
 export interface ScreenBodyProps {
   children: ReactNode;
@@ -24,8 +26,7 @@ export function ScreenBody({
 
   if (!isScrollable) return <View style={[contentColumn, styles.content, styles.fill]}>{children}</View>;
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FieldScrollView
       style={styles.fill}
       contentContainerStyle={[contentColumn, styles.content, { paddingBottom: bottomPadding }]}
       refreshControl={
@@ -40,7 +41,7 @@ export function ScreenBody({
       }
     >
       {children}
-    </ScrollView>
+    </FieldScrollView>
   );
 }
 

@@ -23,7 +23,7 @@ export function Section({ title, description, action, gap = 'xs', children }: Pr
         </Text>
         {action && (
           <View style={styles.action}>
-            <LinkButton {...action} />
+            <LinkButton {...action} isAlignedRight />
           </View>
         )}
       </View>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { size } from '@/constants/theme';
+import { useChangeAnnouncement } from '@/hooks/useChangeAnnouncement';
 
 import { RoundButton } from './RoundButton';
 import { Row } from './Stack';
@@ -18,6 +19,7 @@ interface Props {
 /** A small whole number with a minus and a plus button. */
 export function Stepper({ label, value, min = 0, max, onChange }: Props) {
   const { t } = useTranslation();
+  useChangeAnnouncement(String(value));
   return (
     <Row isWrapping>
       <Text variant="row" style={styles.label}>
@@ -30,7 +32,7 @@ export function Stepper({ label, value, min = 0, max, onChange }: Props) {
           color={value > min ? 'primary' : 'divider'}
           onPress={() => onChange(Math.max(min, value - 1))}
         />
-        <Text aria-live="polite" variant="headline" isCentered style={styles.value}>
+        <Text variant="headline" isCentered style={styles.value}>
           {value}
         </Text>
         <RoundButton

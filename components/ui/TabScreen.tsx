@@ -7,6 +7,7 @@ import { useTabBarInset } from '@/hooks/useTabBarInset';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { Button, type ButtonProps } from './Button';
+import { KeyboardAvoidingFrame } from './KeyboardAvoidingFrame';
 import { OfflineBanner } from './OfflineBanner';
 import { contentColumn, ScreenBody, type ScreenBodyProps } from './ScreenBody';
 import { Row, Stack } from './Stack';
@@ -40,7 +41,7 @@ export function TabScreen({
   const bottomPadding = tabBarInset + spacing.md + (floatingAction ? size.button : 0);
 
   return (
-    <View style={styles.screen}>
+    <KeyboardAvoidingFrame style={styles.screen}>
       <Stack gap="sm" style={[contentColumn, styles.header, { paddingTop: insets.top + spacing.md }]}>
         <Row gap="md">
           {leading}
@@ -62,7 +63,7 @@ export function TabScreen({
       {floatingAction && (
         <Button {...floatingAction} style={[styles.floatingAction, { bottom: tabBarInset }]} />
       )}
-    </View>
+    </KeyboardAvoidingFrame>
   );
 }
 

@@ -1,4 +1,11 @@
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 
 interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -6,7 +13,11 @@ interface Props extends Omit<PressableProps, 'style'> {
 
 /** The base of every control: a button that shows that it is pressed. */
 export function Touchable({ style, role = 'button', ...props }: Props) {
-  return <Pressable role={role} style={({ pressed }) => [style, pressed && styles.pressed]} {...props} />;
+  // iOS has no trait for a tab, so VoiceOver would read it as plain text.
+  const platformRole = role === 'tab' && Platform.OS === 'ios' ? 'button' : role;
+  return (
+    <Pressable role={platformRole} style={({ pressed }) => [style, pressed && styles.pressed]} {...props} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -8,8 +8,8 @@ import { SegmentedProgress } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { Columns } from '@/components/ui/Stack';
 import { getExampleDraftKey } from '@/hooks/assessment/useEstimateDraft';
-import { useBackHandler } from '@/hooks/useBackHandler';
 import { useFormat } from '@/hooks/useFormat';
+import { useStepBack } from '@/hooks/useStepBack';
 import { setNoHelpNeeded } from '@/lib/assessment/answers';
 import { setNote, type EstimateDraft } from '@/lib/assessment/estimate';
 import {
@@ -62,7 +62,7 @@ export function Questionnaire({
   const noteKey = getNoteKey(step);
   const previousPosition = moveBack(position);
   const goBack = () => void onChange({ ...draft, position: previousPosition });
-  useBackHandler(goBack, previousPosition !== null);
+  useStepBack(previousPosition ? goBack : undefined);
 
   function advance(nextAnswers: Answers, move = moveForward) {
     const nextPosition = move(rules, nextAnswers, position);
