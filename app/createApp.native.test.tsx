@@ -24,8 +24,12 @@ const HELP_TITLE = 'Notruf und Hilfe';
 const SIGN_UP_LABEL = 'Konto anlegen';
 const HELP_URL = 'nahbei://help';
 
-/** Leaves every request pending. */
-const createSilentApi = () => createFakeApi(new Proxy({}, { get: () => () => new Promise(() => {}) }));
+/** Leaves every request pending, except for signing out. */
+function createSilentApi() {
+  const getAnswer = (route: string | symbol) =>
+    route === 'POST /auth/logout' ? { status: 204 } : () => new Promise(() => {});
+  createFakeApi(new Proxy({}, { get: (_routes, route) => getAnswer(route) }));
+}
 
 beforeAll(() => {
   // Hermes lacks these.
@@ -91,7 +95,6 @@ test('signing out does not open the launch link again', async () => {
   await pressButton('Einstellungen');
   await pressButton('Abmelden');
   await screen.findByRole('button', { name: 'Schließen' });
-  createFakeApi();
 
   await pressButton('Abmelden');
 

@@ -25,6 +25,7 @@ export function InputBox({ label, icon, trailing, hasError, onFocus, onBlur, ...
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const reportFocus = use(InputFocusContext);
+  const hasNextKey = inputProps.returnKeyType === 'next';
 
   function updateFocus(hasFocus: boolean) {
     setIsFocused(hasFocus);
@@ -40,7 +41,9 @@ export function InputBox({ label, icon, trailing, hasError, onFocus, onBlur, ...
         placeholderTextColor={colors.onSurfaceVariant}
         cursorColor={colors.primary}
         // The number pads of iOS have no return key. This adds a button above them.
-        inputAccessoryViewButtonLabel={t(inputProps.returnKeyType === 'next' ? 'common.next' : 'common.done')}
+        inputAccessoryViewButtonLabel={t(hasNextKey ? 'common.next' : 'common.done')}
+        // Keeps the keyboard open while the focus moves on.
+        submitBehavior={hasNextKey ? 'submit' : undefined}
         onFocus={(event) => {
           updateFocus(true);
           onFocus?.(event);
