@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Note } from '@/components/ui/Note';
 import { Screen } from '@/components/ui/Screen';
+import { Stack } from '@/components/ui/Stack';
 import { useMe } from '@/hooks/account/useMe';
 import { useExport } from '@/hooks/privacy/useExport';
 
@@ -19,7 +20,7 @@ export function DataExportScreen() {
       title={t('privacy.export.title')}
       contentKey={result ?? undefined}
       footer={
-        <>
+        <Stack gap="sm">
           <Button
             icon="tray-arrow-down"
             label={t('privacy.export.save')}
@@ -34,7 +35,7 @@ export function DataExportScreen() {
             isDisabled={!user?.emailVerifiedAt}
             onPress={mailLink.run}
           />
-        </>
+        </Stack>
       }
     >
       {result ? (

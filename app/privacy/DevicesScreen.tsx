@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Note } from '@/components/ui/Note';
 import { Pill } from '@/components/ui/Pill';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
-import { RoundButton } from '@/components/ui/RoundButton';
+import { LinkButton } from '@/components/ui/LinkButton';
 import { Screen } from '@/components/ui/Screen';
 import { useSignOutDevices } from '@/hooks/privacy/useAccessActions';
 import { useDayPhrase } from '@/hooks/privacy/useDayPhrase';
@@ -72,16 +72,9 @@ function DeviceRow({ device, onSignOut }: { device: DevicePublic; onSignOut: () 
       icon="cellphone"
       tint="visit"
       title={name}
-      subtitle={`${signedInText}\n${t('privacy.devices.lastUsed', { day: getDayPhrase(device.lastUsedAt) })}`}
-      action={
-        <RoundButton
-          icon="logout"
-          label={t('privacy.devices.signOut', { name })}
-          color="error"
-          isPlain
-          onPress={onSignOut}
-        />
-      }
-    />
+      subtitle={t('privacy.devices.lastUsed', { day: getDayPhrase(device.lastUsedAt) })}
+    >
+      <LinkButton icon="logout" label={t('settings.signOut')} accessibilityLabel={t('privacy.devices.signOut', { name })} onPress={onSignOut} />
+    </ListRow>
   );
 }

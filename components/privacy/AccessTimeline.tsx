@@ -23,6 +23,9 @@ const BADGES: Record<AccessKind, { icon: IconName; tint: TintName }> = {
   provider_removed: { icon: 'eye-off-outline', tint: 'neutral' },
 };
 
+/** Of these, the server keeps the day and not the time. */
+const VISIT_KINDS: AccessKind[] = ['profile_opened', 'booking_opened'];
+
 /** `events`, which are newest first, under a heading for each day. */
 export function AccessTimeline({ events }: { events: AccessEventPublic[] }) {
   const { t } = useTranslation();
@@ -59,7 +62,8 @@ function EventItem({ event, isLast }: { event: AccessEventPublic; isLast: boolea
         {isOwnEvent ? t('common.you') : (event.name ?? t('privacy.history.formerMember'))}
       </Text>
       <Text variant="secondary" color="onSurfaceVariant">
-        {getBerlinTime(event.occurredAt)} · {t(`privacy.history.kinds.${event.kind}`)}
+        {!VISIT_KINDS.includes(event.kind) && `${getBerlinTime(event.occurredAt)} · `}
+        {t(`privacy.history.kinds.${event.kind}`)}
         {event.role && `\n${t(`circle.roles.${event.role}`)}`}
       </Text>
     </TimelineItem>

@@ -15,7 +15,7 @@ export const legal = {
     sections: {
       account: {
         title: 'Ihr Konto',
-        text: 'Wir speichern Ihren Namen, Ihre E-Mail-Adresse, Ihre Sprache, einen Prüfwert Ihres Passworts, Ihre Einwilligungen und die Geräte, auf denen Sie angemeldet sind. Das ist nötig, um Ihnen Nahbei anzubieten (Art. 6 Abs. 1 b DSGVO).',
+        text: 'Wir speichern Ihren Namen, Ihre E-Mail-Adresse, Ihre Sprache, einen Prüfwert Ihres Passworts, Ihre Einwilligungen und die Geräte, auf denen Sie angemeldet sind. Grundlage ist unser Vertrag mit Ihnen: Ohne diese Daten können wir Nahbei nicht anbieten.',
       },
       care: {
         title: 'Angaben zur Pflege',
@@ -23,7 +23,7 @@ export const legal = {
       },
       health: {
         title: 'Gesundheitsdaten',
-        text: 'Einschätzungen, Briefe mit Angaben zur Gesundheit und Messwerte speichern wir nur mit Ihrer eigenen Einwilligung (Art. 9 Abs. 2 a DSGVO). Widerrufen Sie sie, blenden wir diese Daten sofort aus, und Sie können sie löschen. Eine Einschätzung ohne Konto bleibt auf Ihrem Handy.',
+        text: 'Einschätzungen, Briefe mit Angaben zur Gesundheit und Messwerte speichern wir nur mit Ihrer eigenen Einwilligung. Widerrufen Sie sie, blenden wir diese Daten sofort aus, und Sie können sie löschen. Eine Einschätzung ohne Konto bleibt auf Ihrem Handy.',
       },
       recipients: {
         title: 'Wer etwas sieht',

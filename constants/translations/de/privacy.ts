@@ -13,7 +13,7 @@ export const privacy = {
     visible: 'Sieht',
     hidden: 'Sieht nicht',
     items: {
-      profile: 'Profil, Pflegegrad und Ansprüche',
+      profile: 'Alle Angaben im Profil und die Ansprüche',
       timeline: 'Stand des Antrags und Fristen',
       logbook: 'Geteilte Einträge im Tagebuch',
       healthEntries: 'Geteilte Messwerte, wenn Sie beide eingewilligt haben',
@@ -67,7 +67,7 @@ export const privacy = {
     description: 'Nur Sie sehen diese Liste. Ihr Pflegekreis weiß, dass es sie gibt.',
     emptyTitle: 'Noch niemand außer Ihnen',
     emptyText: 'Sobald ein Mitglied oder ein Anbieter etwas öffnet, steht es hier.',
-    note: 'Als geöffnet zählt, wenn die App eines Mitglieds das Profil lädt. Wir vermerken das erste Mal am Tag, nie, was gelesen wurde. Nach zwölf Monaten wird der Vermerk gelöscht.',
+    note: 'Als geöffnet zählt, wenn die App eines Mitglieds das Profil lädt. Wir vermerken nur den Tag und nie, was gelesen wurde. Nach zwölf Monaten wird der Vermerk gelöscht.',
     loadMore: 'Ältere anzeigen',
     formerMember: 'Ein früheres Mitglied',
     kinds: {
@@ -129,7 +129,7 @@ export const privacy = {
     granted: 'Zugestimmt',
     declined: 'Abgelehnt',
     withdrawn: 'Widerrufen',
-    record: '{{date}}, {{time}} Uhr · Textfassung {{version}}',
+    record: '{{date}}, {{time}} Uhr\nTextfassung {{version}}',
   },
   export: {
     title: 'Meine Daten exportieren',
@@ -158,7 +158,7 @@ export const privacy = {
     circles: 'Sie verlassen jeden Pflegekreis',
     circlesText: '{{names}}: Das Profil bleibt, Ihre Einträge darin verschwinden.',
     bookings: 'Buchungen werden storniert',
-    bookingsText: 'Bezahltes wird erstattet. Ein Termin in den nächsten 48 Stunden bleibt bestehen.',
+    bookingsText: 'Was dafür bezahlt war, wird erstattet. Ein Termin in den nächsten 48 Stunden bleibt bestehen.',
     purge: 'Binnen 30 Tagen ist alles gelöscht',
     purgeText: 'Es bleiben nur ein Vermerk über die Löschung und Zahlungsbelege, beide ohne Ihren Namen.',
     exportFirst: 'Möchten Sie Briefe und Tagebuch behalten?',

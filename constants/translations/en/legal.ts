@@ -17,7 +17,7 @@ export const legal: typeof de = {
     sections: {
       account: {
         title: 'Your account',
-        text: 'We store your name, your e-mail address, your language, a hash of your password, your consents and the devices on which you are signed in. We need this to offer you Nahbei (Art. 6(1)(b) GDPR).',
+        text: 'We store your name, your e-mail address, your language, a hash of your password, your consents and the devices on which you are signed in. The basis is our contract with you: without this data we cannot offer Nahbei.',
       },
       care: {
         title: 'Details about the care',
@@ -25,7 +25,7 @@ export const legal: typeof de = {
       },
       health: {
         title: 'Health data',
-        text: 'We store estimates, letters with health details and measurements only with your separate consent (Art. 9(2)(a) GDPR). If you withdraw it, we hide this data at once, and you can delete it. An estimate without an account stays on your phone.',
+        text: 'We store estimates, letters with health details and measurements only with your separate consent. If you withdraw it, we hide this data at once, and you can delete it. An estimate without an account stays on your phone.',
       },
       recipients: {
         title: 'Who sees what',

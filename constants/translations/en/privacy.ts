@@ -15,7 +15,7 @@ export const privacy: typeof de = {
     visible: 'Sees',
     hidden: 'Does not see',
     items: {
-      profile: 'Profile, care level and entitlements',
+      profile: 'All details of the profile, and the entitlements',
       timeline: 'State of the application and deadlines',
       logbook: 'Shared logbook entries',
       healthEntries: 'Shared measurements, if you have both consented',
@@ -69,7 +69,7 @@ export const privacy: typeof de = {
     description: 'Only you see this list. Your care circle knows that it exists.',
     emptyTitle: 'Nobody but you so far',
     emptyText: 'As soon as a member or a provider opens something, it appears here.',
-    note: 'It counts as opened when a member’s app loads the profile. We note the first time each day, never what was read. The note is deleted after twelve months.',
+    note: 'It counts as opened when a member’s app loads the profile. We note only the day, never what was read. The note is deleted after twelve months.',
     loadMore: 'Show older',
     formerMember: 'A former member',
     kinds: {
@@ -128,7 +128,7 @@ export const privacy: typeof de = {
     granted: 'Agreed',
     declined: 'Declined',
     withdrawn: 'Withdrawn',
-    record: '{{date}}, {{time}} · text version {{version}}',
+    record: '{{date}}, {{time}}\nText version {{version}}',
   },
   export: {
     title: 'Export my data',
@@ -157,7 +157,7 @@ export const privacy: typeof de = {
     circles: 'You leave every care circle',
     circlesText: '{{names}}: the profile stays, and your entries in it disappear.',
     bookings: 'Bookings are cancelled',
-    bookingsText: 'What you paid is refunded. An appointment in the next 48 hours stands.',
+    bookingsText: 'What you paid for them is refunded. An appointment in the next 48 hours stands.',
     purge: 'Everything is deleted within 30 days',
     purgeText: 'Only a note of the deletion and payment records remain, both without your name.',
     exportFirst: 'Would you like to keep your letters and logbook?',

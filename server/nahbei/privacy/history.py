@@ -92,7 +92,11 @@ def delete_expired_access_events(session: Session, context: AppContext) -> None:
 def _record_visits(
     session: Session, profile_ids: Collection[UUID], now: datetime, **visit: Any
 ) -> None:
-    missing_ids = _find_unrecorded(session, profile_ids, now, visit) if profile_ids else []
+    if not profile_ids:
+        return
+    # Members are told that the owner sees the day, so the time is not stored.
+    day_start = datetime.combine(get_berlin_date(now), time.min, BERLIN)
+    missing_ids = _find_unrecorded(session, profile_ids, day_start, visit)
 
     # In the request's transaction, the insert's foreign keys would take shared locks that
     # deadlock with the exclusive ones that a handler takes later.
@@ -103,18 +107,17 @@ def _record_visits(
             locked_ids = own_session.exec(
                 select(CareProfile.id).where(col(CareProfile.id).in_(missing_ids)).with_for_update()
             ).all()
-            for profile_id in _find_unrecorded(own_session, locked_ids, now, visit):
-                record_access_event(own_session, profile_id=profile_id, now=now, **visit)
+            for profile_id in _find_unrecorded(own_session, locked_ids, day_start, visit):
+                record_access_event(own_session, profile_id=profile_id, now=day_start, **visit)
 
     if missing_ids:
         run_after_commit(session, insert_visits)
 
 
 def _find_unrecorded(
-    session: Session, profile_ids: Collection[UUID], now: datetime, visit: dict[str, Any]
+    session: Session, profile_ids: Collection[UUID], day_start: datetime, visit: dict[str, Any]
 ) -> list[UUID]:
     """Return those of `profile_ids` that have no event today with the column values `visit`."""
-    day_start = datetime.combine(get_berlin_date(now), time.min, BERLIN)
     recorded_ids = session.exec(
         select(AccessEvent.profile_id)
         .filter_by(**visit)

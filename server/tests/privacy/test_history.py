@@ -27,6 +27,14 @@ def test_each_berlin_day_gets_its_own_event(editor_client, clock, list_history):
     assert list_history() == [EDITOR_VISIT, EDITOR_VISIT]
 
 
+def test_visit_keeps_the_day_and_not_the_time(editor_client, owner_client, profile):
+    editor_client.get("/profiles")
+
+    [event] = owner_client.get(f"/profiles/{profile.id}/access-history").json()["items"]
+
+    assert event["occurredAt"] == "2027-01-09T23:00:00Z"
+
+
 def test_sync_counts_as_a_visit(editor_phone, list_history):
     editor_phone.sync()
 
