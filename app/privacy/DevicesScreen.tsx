@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Heading } from '@/components/ui/Heading';
+import { LinkButton } from '@/components/ui/LinkButton';
 import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
 import { Note } from '@/components/ui/Note';
 import { Pill } from '@/components/ui/Pill';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
-import { LinkButton } from '@/components/ui/LinkButton';
 import { Screen } from '@/components/ui/Screen';
 import { useSignOutDevices } from '@/hooks/privacy/useAccessActions';
 import { useDayPhrase } from '@/hooks/privacy/useDayPhrase';
@@ -74,7 +74,12 @@ function DeviceRow({ device, onSignOut }: { device: DevicePublic; onSignOut: () 
       title={name}
       subtitle={t('privacy.devices.lastUsed', { day: getDayPhrase(device.lastUsedAt) })}
     >
-      <LinkButton icon="logout" label={t('settings.signOut')} accessibilityLabel={t('privacy.devices.signOut', { name })} onPress={onSignOut} />
+      <LinkButton
+        icon="logout"
+        label={t('settings.signOut')}
+        accessibilityLabel={t('privacy.devices.signOut', { name })}
+        onPress={onSignOut}
+      />
     </ListRow>
   );
 }

@@ -158,7 +158,8 @@ export const privacy = {
     circles: 'Sie verlassen jeden Pflegekreis',
     circlesText: '{{names}}: Das Profil bleibt, Ihre Einträge darin verschwinden.',
     bookings: 'Buchungen werden storniert',
-    bookingsText: 'Was dafür bezahlt war, wird erstattet. Ein Termin in den nächsten 48 Stunden bleibt bestehen.',
+    bookingsText:
+      'Was dafür bezahlt war, wird erstattet. Ein Termin in den nächsten 48 Stunden bleibt bestehen.',
     purge: 'Binnen 30 Tagen ist alles gelöscht',
     purgeText: 'Es bleiben nur ein Vermerk über die Löschung und Zahlungsbelege, beide ohne Ihren Namen.',
     exportFirst: 'Möchten Sie Briefe und Tagebuch behalten?',

@@ -12,6 +12,11 @@ ExceptionInfo = (
 class RedactingFormatter(logging.Formatter):
     """Prints the types and stack frames of exceptions. Their messages may quote input."""
 
+    def format(self, record: logging.LogRecord) -> str:
+        # Another handler's formatter may have cached the full text of the exception here.
+        record.exc_text = None
+        return super().format(record)
+
     def formatException(self, exception_info: ExceptionInfo) -> str:  # noqa: N802
         lines = []
         error = exception_info[1]

@@ -92,3 +92,12 @@ def test_ending_provider_access_hides_the_contact_of_an_imminent_appointment(
 
     assert fetch_booking(booking)["state"] == "confirmed"
     assert "Anna Berger" not in provider_browser.get(f"/provider/bookings/{booking.id}").text
+
+
+def test_provider_sees_the_request_and_nothing_of_the_profile(create_booking, provider_browser):
+    booking = create_booking(note="Bitte klingeln")
+
+    page = provider_browser.get(f"/provider/bookings/{booking.id}").text
+
+    texts = ["Anna Berger", "Bitte klingeln", "Oma", "Pflegegrad", "anna@example.org"]
+    assert [text for text in texts if text in page] == ["Anna Berger", "Bitte klingeln"]
