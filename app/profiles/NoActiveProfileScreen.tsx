@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { UnsentNotice } from '@/components/sync/UnsentNotice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { RoundButton } from '@/components/ui/RoundButton';
@@ -27,6 +28,7 @@ export function NoActiveProfileScreen() {
         />
       }
     >
+      <UnsentNotice />
       <QueryBoundary query={profiles} skeleton={<Skeleton cardHeights={[206, 110]} />}>
         {(archivedProfiles) => (
           <EmptyState

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { Note } from '@/components/ui/Note';
 import { Notice } from '@/components/ui/Notice';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Screen } from '@/components/ui/Screen';
@@ -32,10 +31,9 @@ export function CircleView({ profile }: { profile: Profile }) {
   const openNewLink = useAction(async () => setLink(await createLink()));
   const { canManage } = getCapabilities(profile);
   const ownerName = membersQuery.data?.find(({ role }) => role === 'owner')?.displayName ?? '';
+  const isFull = isCircleFull(membersQuery.data ?? [], invitesQuery.data ?? []);
 
-  const footer = isCircleFull(membersQuery.data ?? [], invitesQuery.data ?? []) ? (
-    <Note text={t('circle.full', { limit: MAX_CIRCLE_SIZE })} />
-  ) : (
+  const footer = (
     <>
       <Button icon="email-outline" label={t('circle.form.title')} onPress={() => setIsInviting(true)} />
       <Button
@@ -49,7 +47,7 @@ export function CircleView({ profile }: { profile: Profile }) {
   );
 
   return (
-    <Screen title={t('circle.title')} isRefreshable footer={canManage ? footer : undefined}>
+    <Screen title={t('circle.title')} isRefreshable footer={canManage && !isFull ? footer : undefined}>
       <QueryBoundary query={membersQuery} skeleton={<Skeleton cardHeights={[150, 200]} />}>
         {(members) => (
           <>
@@ -57,6 +55,7 @@ export function CircleView({ profile }: { profile: Profile }) {
             {profile.archived && (
               <Notice icon="archive-outline" tint="neutral" text={t('circle.archived', { ownerName })} />
             )}
+            {canManage && isFull && <Notice text={t('circle.full', { limit: MAX_CIRCLE_SIZE })} />}
             <MemberList profile={profile} members={members} />
             {canManage && (
               <QueryBoundary query={invitesQuery} skeleton={null}>

@@ -88,7 +88,13 @@ export function HomeTiles({ profile }: { profile: Profile }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, gap: spacing.sm, padding: spacing.md, paddingRight: 0, borderRadius: radius.answer },
+  tile: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    padding: spacing.md,
+    paddingRight: spacing.xs,
+    borderRadius: radius.answer,
+  },
   wideTile: { flexDirection: 'row', alignItems: 'center' },
   label: { flexShrink: 1 },
 });

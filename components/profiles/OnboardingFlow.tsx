@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { InviteCodeButton } from '@/components/circle/InviteCodeButton';
 import { TextField } from '@/components/sheets/TextField';
+import { UnsentNotice } from '@/components/sync/UnsentNotice';
 import { Button } from '@/components/ui/Button';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { Heading } from '@/components/ui/Heading';
@@ -60,6 +61,7 @@ export function OnboardingFlow({ onCreated }: { onCreated?: () => void }) {
       }
       footer={footer}
     >
+      {isFirstScreen && <UnsentNotice />}
       {isFirstScreen && <InviteCodeButton />}
       <Heading title={question} description={t(`profiles.onboarding.${step}Description`)} />
       {step === 'relation' && (

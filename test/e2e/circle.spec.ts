@@ -1,6 +1,7 @@
 import { addMember, createCircle, openCircle, waitForInvitePath } from './support/circle';
 import { expect, test } from './support/fixtures';
 import { pressButton } from './support/letters';
+import { getEntry, openLogbook, sendEntry } from './support/logbook';
 import { goOffline, goOnline } from './support/network';
 import { signIn } from './support/signIn';
 import { signUp } from './support/signUp';
@@ -14,7 +15,8 @@ test('acceptance 4: an invitee accepts with the link, becomes a viewer and canno
   mailbox,
   openDevice,
 }) => {
-  const { owner } = await createCircle(api);
+  const { owner, profileId } = await createCircle(api);
+  await sendEntry(api, owner, profileId, { text: 'Gut geschlafen' });
   const email = createEmailAddress();
   await signIn(page, owner);
   await openCircle(page);
@@ -32,6 +34,13 @@ test('acceptance 4: an invitee accepts with the link, becomes a viewer and canno
   await expect(getProfileSwitcher(inviteePage)).toBeVisible();
   await expect(page.getByRole('button', { name: /Liest im Tagebuch mit/ })).toBeVisible();
   await expect(page.getByText('Offene Einladungen')).toBeHidden();
+
+  await openLogbook(inviteePage);
+  const entry = getEntry(inviteePage, /Gut geschlafen/).last();
+  await expect(entry).toBeVisible();
+  await expect(inviteePage.getByRole('button', { name: 'Neuer Eintrag' })).toHaveCount(0);
+  await entry.click();
+  await expect(inviteePage.getByRole('dialog').getByRole('button')).toHaveAccessibleName('Schließen');
 });
 
 test('acceptance 6: an invite that is 15 days old shows "Invite expired"', async ({

@@ -3,10 +3,10 @@ export const home = {
   nextStep: 'Ihr nächster Schritt',
   memberNextStep: 'Das steht an',
   tiles: {
-    estimate: 'Pflegegrad einschätzen',
-    letter: 'Antrag schreiben',
-    logbook: 'Tagebuch mitlesen',
-    benefits: 'Leistungen ansehen',
-    providers: 'Hilfe finden',
+    estimate: 'Pflegegrad\neinschätzen',
+    letter: 'Antrag\nschreiben',
+    logbook: 'Tagebuch\nmitlesen',
+    benefits: 'Leistungen\nansehen',
+    providers: 'Hilfe\nfinden',
   },
 };

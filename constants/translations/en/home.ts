@@ -5,10 +5,10 @@ export const home: typeof de = {
   nextStep: 'Your next step',
   memberNextStep: 'Coming up',
   tiles: {
-    estimate: 'Estimate care level',
-    letter: 'Write an application',
-    logbook: 'Read the logbook',
-    benefits: 'See the benefits',
-    providers: 'Find help',
+    estimate: 'Estimate\ncare level',
+    letter: 'Write an\napplication',
+    logbook: 'Read the\nlogbook',
+    benefits: 'See the\nbenefits',
+    providers: 'Find\nhelp',
   },
 };
