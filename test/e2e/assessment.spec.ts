@@ -23,6 +23,14 @@ async function listEstimates(api, account) {
   return (await api.send(account, 'GET', `/profiles/${profile.id}/assessments`)).estimates;
 }
 
+async function finishReasons(page) {
+  await pressButton(page, 'Brief beginnen');
+  await answerDetails(page);
+  for (const title of [/Bescheid/, /schon widersprochen/, /vom Alltag ab/, /für richtig/, /legen Sie bei/])
+    await answerStep(page, title);
+  return downloadPdfText(page, () => pressButton(page, 'PDF drucken oder teilen'));
+}
+
 test("a guest's estimate works offline, survives a restart and moves into a new account", async ({
   page,
   api,
@@ -129,11 +137,7 @@ test('the comparison finds the decisive differences and carries them into the le
   await expect(page.getByText(EXAMPLE)).toBeVisible();
   await page.getByRole('checkbox', { name: 'Kam nicht in die Wanne.' }).click();
   await pressButton(page, 'Begründung schreiben');
-  await pressButton(page, 'Brief beginnen');
-  await answerDetails(page);
-  for (const title of [/Bescheid/, /schon widersprochen/, /vom Alltag ab/, /für richtig/, /legen Sie bei/])
-    await answerStep(page, title);
-  const text = await downloadPdfText(page, () => pressButton(page, 'PDF drucken oder teilen'));
+  const text = await finishReasons(page);
 
   expect(text).toMatch(
     /4\.4 Duschen und Baden.*selbständig.*überwiegend unselbständig.*Ich wasche Rücken.*1\.4 Fortbewegen/,
@@ -141,4 +145,38 @@ test('the comparison finds the decisive differences and carries them into the le
   expect(text).toContain('Pflegetagebuch vom 10.01.2027: Kam nicht in die Wanne.');
   expect(text).not.toContain('Nicht ausgewählt.');
   expect(text).toContain('57,5 statt 41,25 Gesamtpunkte');
+});
+
+test.describe('with a special need constellation that the report omits', () => {
+  async function compareReport(page, api, insuranceType) {
+    const account = await api.createAccount();
+    const profile = await api.createProfile(account, { careLevel: '2', insuranceType });
+    const answers = {
+      criteria: { ...FAMILY_ANSWERS.criteria, '1.5': 3 },
+      conditions: { ...FAMILY_ANSWERS.conditions, special_need: true },
+    };
+    await saveEstimate(api, account, profile.id, { answers });
+    await saveDecidedApplication(api, account, profile.id);
+    await signIn(page, account);
+    await openTimeline(page);
+    await pressButton(page, 'Gutachten vergleichen');
+    await enterModuleSums(page, [7, 6, 3, 19, 1, 4]);
+  }
+
+  test('the reasons name it and seek level 5', async ({ page, api }) => {
+    await compareReport(page, api, 'statutory');
+
+    await pressButton(page, 'Begründung schreiben');
+    const text = await finishReasons(page);
+
+    expect(text).toMatch(/§ 15 Abs\. 4 .*Laut Gutachten: nicht anerkannt\. Zutreffend ist: liegt vor/);
+    expect(text).toContain('Pflegegrad 5 ab dem frühestmöglichen Zeitpunkt');
+  });
+
+  test('private insurance gets guidance in place of the reasons', async ({ page, api }) => {
+    await compareReport(page, api, 'private');
+
+    await expect(page.getByText(/Bitten Sie schriftlich um eine neue Prüfung/)).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Begründung schreiben' })).toHaveCount(0);
+  });
 });

@@ -1,3 +1,6 @@
+import { answerShortQuestionnaire } from './support/assessment';
+import { openTimeline } from './support/careApplication';
+import { getPendingReminders } from './support/device';
 import { downloadPdfText } from './support/downloads';
 import { expect, test } from './support/fixtures';
 import {
@@ -19,11 +22,17 @@ async function startLetter(page, title) {
   await pressButton(page, 'Brief beginnen');
 }
 
-test('a newcomer goes from sign-up to a sent first application', async ({ page }) => {
+test('a newcomer goes from sign-up over the estimate to a sent first application', async ({ page }) => {
   await page.goto('/');
   await signUp(page, { hasHealthConsent: false });
   await completeOnboarding(page);
-  await startLetter(page, /^Erstantrag/);
+  await pressButton(page, 'Einschätzung starten');
+  await pressButton(page, 'Los geht’s');
+  await answerShortQuestionnaire(page);
+  await expect(page.getByRole('heading', { name: 'Pflegegrad 2' })).toBeVisible();
+
+  await pressButton(page, 'Antrag vorbereiten');
+  await pressButton(page, 'Brief beginnen');
   await answerDetails(page);
   await answerFirstApplication(page);
   // The stay in hospital is a health detail.
@@ -47,9 +56,25 @@ test('a newcomer goes from sign-up to a sent first application', async ({ page }
   }
 
   await markLetterSent(page);
-  await pressButton(page, 'Zurück');
+  await pressButton(page, 'So geht es weiter');
+  await openLetters(page);
   await expect(page.getByText('Abgeschickt am 10.01.2027')).toBeVisible();
   await expect(page.getByText(/^Oma · .*beantragt/i)).toBeVisible();
+});
+
+test('a begun first application reminds before the end of the month', async ({ page, api }) => {
+  const account = await api.createAccount();
+  await api.createProfile(account, { relation: 'parent' });
+  await signIn(page, account);
+  await startLetter(page, /^Erstantrag/);
+  await page.reload();
+
+  await openTimeline(page);
+  await pressButton(page, 'Erinnerungen erlauben');
+
+  const listDates = async () =>
+    (await getPendingReminders(page)).map(({ triggerAt }) => triggerAt.toISOString().slice(0, 10));
+  await expect.poll(listDates).toEqual(['2027-01-15', '2027-01-22', '2027-01-27', '2027-01-29']);
 });
 
 test.describe('with a profile at level 2', () => {
