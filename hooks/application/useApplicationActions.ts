@@ -5,12 +5,11 @@ import { useOpenTarget } from '@/hooks/useOpenTarget';
 import { useToast } from '@/hooks/useToast';
 import type { ActionId } from '@/lib/application/actions';
 import type { Step } from '@/lib/application/forms';
-import { getNoticePrefill } from '@/lib/application/letterPrefill';
 import type { CareApplication } from '@/lib/application/stage';
 import { BENEFITS_TARGET } from '@/lib/application/targets';
 import type { TimelineLetterType } from '@/lib/home/careSteps';
 
-import { useCareTimeline } from './useCareTimeline';
+import { useNoticePrefill } from './useNoticePrefill';
 import { useTimelineWrites } from './useTimelineWrites';
 import { useUnsentLetters } from './useUnsentLetters';
 
@@ -31,7 +30,7 @@ export function useApplicationActions(
   const getUnsentLetter = useUnsentLetters(profileId);
   const { saveApplication } = useTimelineWrites(profileId);
   const openLetter = (letterType: TimelineLetterType) => () => openTarget(getUnsentLetter(letterType).target);
-  const noticePrefill = getNoticePrefill(application, useCareTimeline(profileId).data?.applications ?? []);
+  const noticePrefill = useNoticePrefill(profileId, application);
   const openNoticeLetter = (letterType: TimelineLetterType) => () =>
     openTarget(getUnsentLetter(letterType, noticePrefill).target);
 

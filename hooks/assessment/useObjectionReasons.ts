@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { useNoticePrefill } from '@/hooks/application/useNoticePrefill';
+import type { CareApplication } from '@/lib/application/stage';
 import type { Comparison } from '@/lib/assessment/comparison';
 import type { Estimate } from '@/lib/assessment/estimate';
 import { findCondition } from '@/lib/assessment/instrument';
@@ -9,6 +11,7 @@ import { useAssessmentTexts } from './useAssessmentTexts';
 
 interface Options {
   profileId: string;
+  application: CareApplication;
   rules: Rules;
   estimate: Estimate;
   comparison: Comparison;
@@ -19,6 +22,7 @@ interface Options {
 /** Returns a function that opens the letter `objection_reasons` with every difference in the family's favour. */
 export function useObjectionReasons({
   profileId,
+  application,
   rules,
   estimate,
   comparison,
@@ -26,6 +30,7 @@ export function useObjectionReasons({
 }: Options): () => void {
   const navigation = useNavigation();
   const { formatOfficialAnswer } = useAssessmentTexts();
+  const noticePrefill = useNoticePrefill(profileId, application);
 
   function listSpecialNeedRows() {
     if (!comparison.isSpecialNeedDisputed) return [];
@@ -59,6 +64,7 @@ export function useObjectionReasons({
       profileId,
       letterType: 'objection_reasons',
       prefill: {
+        ...noticePrefill,
         assessorPoints: reportResult.totalPoints,
         ownPoints: bestOutcome.totalPoints,
         soughtCareLevel: String(soughtCareLevel),

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useDraftActions } from '@/hooks/forms/useDraft';
 import { useAdapters } from '@/hooks/useAdapters';
-import { applyPrefill, getDraftKey, type LetterDraft } from '@/lib/letters/draft';
+import { applyPrefill, getDraftKey, getResumableDraft, type LetterDraft } from '@/lib/letters/draft';
 import { findStepOfField, type FlowStep, getAskedSteps, isAnswered, resolveFlow } from '@/lib/letters/flow';
 import type { LetterValues } from '@/lib/letters/values';
 import { isRefusal } from '@/services/api/errors';
@@ -10,6 +10,7 @@ import type { LetterContext, LetterTypePublic } from '@/services/api/generated/t
 
 import { useLetterActions } from './useLetterActions';
 import { useDiscardLetterDraft } from './useLetterDrafts';
+import { useLetters } from './useLetters';
 
 export interface LetterFlowOptions {
   profileId: string;
@@ -52,11 +53,20 @@ export function useLetterFlow({
   const { getDraft, saveDraft } = useDraftActions<LetterDraft>(draftKey);
   const discardDraft = useDiscardLetterDraft(profileId);
   const { saveLetter } = useLetterActions(profileId);
+  const letters = useLetters(profileId).data ?? [];
   const [fieldErrors, setFieldErrors] = useState<Record<string, string>>({});
   const [draft, setDraft] = useState<LetterDraft>(() =>
     edit
       ? { ...edit, prefill, answers: {} }
-      : applyPrefill(getDraft() ?? { letterId: createUuid(), stepId: null, prefill, answers: {} }, prefill),
+      : applyPrefill(
+          getResumableDraft(getDraft(), letters) ?? {
+            letterId: createUuid(),
+            stepId: null,
+            prefill,
+            answers: {},
+          },
+          prefill,
+        ),
   );
 
   function resolveDraft(answers: LetterValues) {

@@ -15,7 +15,7 @@ export type Settlement = {
   ownShareCents: number;
 };
 
-export type Ledger = {
+export type SettlementResult = {
   /** In order of service date. */
   settlements: Settlement[];
   usedCentsByLimitKey: ReadonlyMap<string, number>;
@@ -136,7 +136,11 @@ function chargeExpense(
 }
 
 /** Splits each expense into the fund's and the family's share, by the level and rates of its service date. */
-export function settleExpenses(rules: BenefitRules, facts: CareFacts, expenses: readonly Expense[]): Ledger {
+export function settleExpenses(
+  rules: BenefitRules,
+  facts: CareFacts,
+  expenses: readonly Expense[],
+): SettlementResult {
   // What is claimed already goes first, except from an accruing amount, whose limit grows with the date.
   const hasPrecedence = ({ isClaimed, benefitCode, serviceDate }: Expense) =>
     isClaimed && !findBenefit(rules, benefitCode, serviceDate)?.isAccruing;
@@ -167,14 +171,19 @@ function isBudget({ benefit, eligibility }: Entitlement, entitlements: readonly 
 }
 
 /** Lists what is left of each eligible budget in the period that holds `date`. */
-export function listBalances(rules: BenefitRules, facts: CareFacts, ledger: Ledger, date: string): Balance[] {
+export function listBalances(
+  rules: BenefitRules,
+  facts: CareFacts,
+  settlementResult: SettlementResult,
+  date: string,
+): Balance[] {
   const entitlements = listEntitlements(rules, facts, date);
   return entitlements.flatMap((entitlement) => {
     const { benefit } = entitlement;
     const periodEnd = getBudgetPeriodEnd(benefit, date);
     if (periodEnd === null || !entitlement.amountCents || !isBudget(entitlement, entitlements)) return [];
 
-    const usedCents = ledger.usedCentsByLimitKey;
+    const usedCents = settlementResult.usedCentsByLimitKey;
     const ownLimit = getOwnLimit(rules, facts, benefit, date);
     const limits = listLimits(rules, facts, benefit, date);
     const relativeLimit = findRelativeLimit(rules, facts, benefit, date);

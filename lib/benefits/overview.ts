@@ -10,11 +10,11 @@ export function getBudgetOverview(
   expenses: readonly Expense[],
   today: string,
 ): BudgetOverview {
-  const ledger = settleExpenses(rules, facts, expenses);
+  const settlementResult = settleExpenses(rules, facts, expenses);
   return {
-    balances: listBalances(rules, facts, ledger, today),
-    settlements: ledger.settlements,
-    claims: listClaims(rules, ledger.settlements, today),
+    balances: listBalances(rules, facts, settlementResult, today),
+    settlements: settlementResult.settlements,
+    claims: listClaims(rules, settlementResult.settlements, today),
   };
 }
 

@@ -1,4 +1,4 @@
-import { applyPrefill, getDraftKey } from './draft';
+import { applyPrefill, getDraftKey, getResumableDraft } from './draft';
 
 const draft = {
   letterId: 'l1',
@@ -22,4 +22,11 @@ test('a changed prefill replaces only its own answers, and restarts the review',
 
 test("deleting by a type's draft key spares a type whose code begins the same", () => {
   expect(getDraftKey('p1', 'objection_reasons')).not.toContain(getDraftKey('p1', 'objection'));
+});
+
+test.each([
+  [null, draft],
+  ['2027-01-10', undefined],
+])('a draft whose saved letter has sentOn=%s resumes as %j', (sentOn, expected) => {
+  expect(getResumableDraft(draft, [{ id: 'l1', sentOn }])).toEqual(expected);
 });

@@ -1,3 +1,5 @@
+import type { LetterSummary } from '@/services/api/generated/types.gen';
+
 import type { LetterValues } from './values';
 
 /** An unfinished letter on the phone. The text typed in the current step is a draft of its own. */
@@ -15,6 +17,14 @@ export interface LetterDraft {
 export function getDraftKey(profileId: string, subject: string): string {
   // The closing slash keeps the key of `objection` from matching that of `objection_reasons`.
   return `letter/${profileId}/${subject}/`;
+}
+
+/** Returns `draft`, unless it is left over from a letter that was saved and then sent. */
+export function getResumableDraft(
+  draft: LetterDraft | undefined,
+  letters: readonly Pick<LetterSummary, 'id' | 'sentOn'>[],
+): LetterDraft | undefined {
+  return letters.some(({ id, sentOn }) => id === draft?.letterId && sentOn) ? undefined : draft;
 }
 
 /** Returns the names whose value in `prefill` is new to `draft`. */

@@ -7,10 +7,10 @@ import {
   saveDecidedApplication,
   saveEstimate,
 } from './support/assessment';
-import { openTimeline } from './support/careApplication';
+import { openTimeline, startOnTimeline } from './support/careApplication';
 import { downloadPdfText } from './support/downloads';
 import { expect, test } from './support/fixtures';
-import { answerDetails, answerStep, pressButton } from './support/letters';
+import { answerDetails, answerStep, fillFields, pressButton } from './support/letters';
 import { sendEntry } from './support/logbook';
 import { goOffline, goOnline } from './support/network';
 import { signIn } from './support/signIn';
@@ -179,4 +179,21 @@ test.describe('with a special need constellation that the report omits', () => {
     await expect(page.getByText(/Bitten Sie schriftlich um eine neue Prüfung/)).toBeVisible();
     await expect(page.getByRole('button', { name: 'Begründung schreiben' })).toHaveCount(0);
   });
+});
+
+test('the comparison asks for a missing application date, which selects the rule set', async ({
+  page,
+  api,
+}) => {
+  await startOnTimeline(page, api, {
+    careLevel: '2',
+    applications: [{ noticeOn: '2027-01-05', decidedCareLevel: 2 }],
+  });
+  await pressButton(page, 'Gutachten vergleichen');
+
+  await pressButton(page, 'Datum eintragen');
+  await fillFields(page, { 'Antrag gestellt am': '16.11.2026' });
+  await pressButton(page, 'Speichern');
+
+  await expect(page.getByText('Zuerst Ihre Sicht')).toBeVisible();
 });

@@ -17,6 +17,7 @@ import { getExampleDraftKey } from '@/hooks/assessment/useEstimateDraft';
 import { useObjectionReasons } from '@/hooks/assessment/useObjectionReasons';
 import { useEvidenceSelection } from '@/hooks/logbook/useEvidence';
 import { useFormat } from '@/hooks/useFormat';
+import type { CareApplication } from '@/lib/application/stage';
 import { compareWithReport, type Difference, type Report } from '@/lib/assessment/comparison';
 import type { Estimate } from '@/lib/assessment/estimate';
 import type { Rules } from '@/lib/assessment/types';
@@ -28,6 +29,7 @@ import { ResultCards } from './ResultCards';
 
 interface Props {
   profile: Profile;
+  application: CareApplication;
   rules: Rules;
   estimate: Estimate;
   report: Report;
@@ -36,7 +38,16 @@ interface Props {
   onEdit: () => void;
 }
 
-export function ComparisonResult({ profile, rules, estimate, report, notices, onSaveNote, onEdit }: Props) {
+export function ComparisonResult({
+  profile,
+  application,
+  rules,
+  estimate,
+  report,
+  notices,
+  onSaveNote,
+  onEdit,
+}: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { localize, formatNumber } = useFormat();
@@ -47,6 +58,7 @@ export function ComparisonResult({ profile, rules, estimate, report, notices, on
   const evidence = useEvidenceSelection(profile.id);
   const openObjectionReasons = useObjectionReasons({
     profileId: profile.id,
+    application,
     rules,
     estimate,
     comparison,

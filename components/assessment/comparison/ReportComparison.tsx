@@ -114,6 +114,7 @@ export function ReportComparison({ instrument, profile, application }: Props) {
 
   return (
     <ComparisonResult
+      application={application}
       profile={profile}
       rules={rules}
       estimate={estimate}
