@@ -53,3 +53,18 @@ def test_removed_member_gets_no_role(member, owner_client, profile):
     owner_client.delete(f"/profiles/{profile.id}/members/{member.id}")
 
     assert set_role(owner_client, profile, member, "editor").status_code == 404
+
+
+def test_access_history_lists_the_join_and_each_new_role(
+    mailed_token, invitee, invitee_client, owner_client, profile
+):
+    invitee_client.post("/invites/accept", json={"token": mailed_token})
+    for _ in range(2):
+        set_role(owner_client, profile, invitee, "editor")
+
+    events = owner_client.get(f"/profiles/{profile.id}/access-history").json()["items"]
+
+    assert [(event["kind"], event["name"], event["role"]) for event in events] == [
+        ("role_changed", "Jonas", "editor"),
+        ("member_joined", "Jonas", "viewer"),
+    ]
