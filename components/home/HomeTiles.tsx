@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
@@ -11,6 +11,9 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useOpenTarget } from '@/hooks/useOpenTarget';
 import type { NavigationTarget } from '@/lib/navigation/target';
 import { getCapabilities, type Profile } from '@/lib/profiles/profile';
+
+// Below this window width, the longest label needs the tile's padding to stay on one line.
+const NARROW_WIDTH = 360;
 
 interface Tile {
   name: 'estimate' | 'letter' | 'providers' | 'logbook' | 'benefits';
@@ -68,6 +71,7 @@ export function HomeTiles({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
   const openTarget = useOpenTarget();
   const isLargeText = useIsLargeText();
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   const tiles = getCapabilities(profile).canManage ? listOwnerTiles(profile) : MEMBER_TILES;
   return (
     <Columns>
@@ -75,7 +79,7 @@ export function HomeTiles({ profile }: { profile: Profile }) {
         <Card
           key={name}
           onPress={() => openTarget(target)}
-          style={[styles.tile, isLargeText && styles.wideTile]}
+          style={[styles.tile, isNarrow && styles.narrowTile, isLargeText && styles.wideTile]}
         >
           <IconBadge icon={icon} tint={tint} />
           <Text variant="secondaryStrong" style={styles.label}>
@@ -95,6 +99,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     borderRadius: radius.answer,
   },
+  narrowTile: { paddingLeft: spacing.sm, paddingRight: 0 },
   wideTile: { flexDirection: 'row', alignItems: 'center' },
   label: { flexShrink: 1 },
 });
