@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useCriterionTitle } from '@/hooks/logbook/useCriterionTitle';
 import { useEntryTexts } from '@/hooks/logbook/useEntryTexts';
 import { useMemberNames } from '@/hooks/logbook/useMemberNames';
-import { createSearchMatcher } from '@/lib/logbook/timeline';
+import { createSearch } from '@/lib/logbook/timeline';
 import type { LogEntry } from '@/lib/logbook/types';
 import type { Profile } from '@/lib/profiles/profile';
 
@@ -23,20 +23,21 @@ function LogbookSearch({ profile }: { profile: Profile }) {
   const { getName } = useMemberNames(profile.id);
   const getCriterionTitle = useCriterionTitle();
   const { sheet, openEntry } = useEntrySheets(profile);
-  const [typedQuery, setTypedQuery] = useState('');
-  const query = useDeferredValue(typedQuery).trim();
+  const [query, setQuery] = useState('');
 
   function getSearchText(entry: LogEntry): string {
     const activity = entry.criterionNumber ? getCriterionTitle(entry.criterionNumber) : '';
     return `${formatSummary(entry)} ${getName(entry.assigneeId ?? entry.authorId)} ${activity}`;
   }
 
+  const [createMatcher] = useState(() => createSearch(getSearchText));
+
   return (
     <Screen title={t('logbook.search.title')} isScrollable={false}>
-      <SearchBox label={t('logbook.search.label')} query={typedQuery} onChange={setTypedQuery} />
+      <SearchBox label={t('logbook.search.label')} query={query} onChange={setQuery} />
       <Timeline
         profile={profile}
-        filter={{ matches: createSearchMatcher(query, getSearchText) }}
+        filter={{ matches: createMatcher(query) }}
         emptyState={
           <EmptyState
             icon="magnify"

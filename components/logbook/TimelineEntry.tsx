@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -15,7 +16,7 @@ import { TaskCheckbox } from './TaskCheckbox';
 
 const TIME_COLUMN_WIDTH = 48;
 
-export function TimelineEntry({
+export const TimelineEntry = memo(function TimelineEntry({
   profile,
   entry,
   date,
@@ -61,7 +62,7 @@ export function TimelineEntry({
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   day: { marginBottom: spacing.sm },

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 
 import type { EntryFormOptions } from '@/hooks/logbook/useEntryForm';
 import { getCapabilities, type Profile } from '@/lib/profiles/profile';
@@ -18,6 +18,7 @@ interface EntrySheets {
 
 export function useEntrySheets(profile: Profile): EntrySheets {
   const [request, setRequest] = useState<{ entryId?: string; preset?: Preset }>();
+  const openEntry = useCallback((entryId: string) => setRequest({ entryId }), []);
   const sheetProps = { profile, onClose: () => setRequest(undefined) };
 
   return {
@@ -28,7 +29,7 @@ export function useEntrySheets(profile: Profile): EntrySheets {
       ) : (
         <EntrySheet {...sheetProps} preset={request.preset} />
       )),
-    openEntry: (entryId) => setRequest({ entryId }),
+    openEntry,
     createEntry: getCapabilities(profile).canWriteEntries ? (preset) => setRequest({ preset }) : undefined,
   };
 }

@@ -11,7 +11,7 @@ import { getEntryPermissions } from './permissions';
 import { applyPage } from './replica';
 import { listSeries } from './series';
 import { listOpenTasks, listTaskReminders } from './tasks';
-import { createSearchMatcher, listTimelineRows, listWeekDays } from './timeline';
+import { createSearch, listTimelineRows, listWeekDays } from './timeline';
 
 const { profileId, userId } = LOGBOOK_IDS;
 const december = createEntry({ text: 'december', occurredAt: '2026-12-24T10:00:00Z' });
@@ -98,7 +98,7 @@ describe('timeline', () => {
   });
 
   test.each(['hausaerztin', 'ANRUFEN haus', 'їсти'])('the search finds "%s"', (query) => {
-    expect(createSearchMatcher(query, () => 'Hausärztin anrufen, їсти')(january)).toBe(true);
+    expect(createSearch(() => 'Hausärztin anrufen, їсти')(query)(january)).toBe(true);
   });
 });
 

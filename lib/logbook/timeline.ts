@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import { addCalendarDays, createBerlinInstant, getBerlinDate } from '@/lib/dates/berlin';
 import { foldText } from '@/lib/input/foldText';
 
@@ -20,9 +22,9 @@ export interface TimelineRow {
   isLastOfDay: boolean;
 }
 
-function getDayStart(date: string): string {
-  return createBerlinInstant(date, '00:00').toISOString();
-}
+// A time zone conversion is a native call on Android, so each is done once and not at every render.
+const getDayStart = weakMapMemoize((date: string) => createBerlinInstant(date, '00:00').toISOString());
+const getEntryDate = weakMapMemoize(({ occurredAt }: LogEntry) => getBerlinDate(occurredAt));
 
 /** Returns the newest `limit` matches. */
 export function listTimelineRows(
@@ -33,7 +35,7 @@ export function listTimelineRows(
   const rows: TimelineRow[] = [];
   for (const entry of iterateEntries(logbook, lastDate && getDayStart(addCalendarDays(lastDate, 1)))) {
     if (matches && !matches(entry)) continue;
-    const date = getBerlinDate(entry.occurredAt);
+    const date = getEntryDate(entry);
     const previousRow = rows.at(-1);
     if (previousRow?.date === date) previousRow.isLastOfDay = false;
     rows.push({ entry, date, isFirstOfDay: previousRow?.date !== date, isLastOfDay: true });
@@ -62,21 +64,21 @@ export interface WeekDay {
 export function listWeekDays(logbook: Logbook, date: string): WeekDay[] {
   const monday = addCalendarDays(date, -((new Date(date).getUTCDay() + 6) % 7));
   const entries = listEntriesBetween(logbook, monday, addCalendarDays(monday, 6));
-  const dateTypePairs = new Set(entries.map(({ occurredAt, type }) => getBerlinDate(occurredAt) + type));
+  const dateTypePairs = new Set(entries.map((entry) => getEntryDate(entry) + entry.type));
   return Array.from({ length: 7 }, (_, index) => {
     const day = addCalendarDays(monday, index);
     return { date: day, types: ENTRY_TYPES.filter((type) => dateTypePairs.has(day + type)) };
   });
 }
 
-/** Matches an entry whose text, as `getText` returns it, contains every word of `query`. */
-export function createSearchMatcher(
-  query: string,
-  getText: (entry: LogEntry) => string,
-): (entry: LogEntry) => boolean {
-  const words = foldText(query).split(/\s+/);
-  return (entry) => {
-    const text = foldText(getText(entry));
-    return words.every((word) => text.includes(word));
+/**
+ * Returns a function from a query to a matcher for the entries whose `getText` contains all its words.
+ * It keeps each entry's text, so that a keystroke does not word the whole logbook again.
+ */
+export function createSearch(getText: (entry: LogEntry) => string): (query: string) => (entry: LogEntry) => boolean {
+  const getFoldedText = weakMapMemoize((entry: LogEntry) => foldText(getText(entry)));
+  return (query) => {
+    const words = foldText(query).split(' ').filter(Boolean);
+    return (entry) => words.every((word) => getFoldedText(entry).includes(word));
   };
 }

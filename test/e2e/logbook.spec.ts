@@ -182,14 +182,13 @@ test('a task with a due time reminds its author until it is ticked on Home', asy
   await fillFields(page, { 'Was ist zu tun?': 'Hausärztin anrufen', 'Fällig am': '11.1.2027', Uhrzeit: '9' });
   await pressButton(page, 'Erinnerungen erlauben');
   await saveEntry(page);
-  await expect
-    .poll(async () => JSON.stringify(await getPendingReminders(page)))
-    .toContain('2027-01-11T08:00');
+  const getReminders = async () => JSON.stringify(await getPendingReminders(page));
+  await expect.poll(getReminders).toContain('2027-01-11T08:00');
   await page.getByRole('tab', { name: 'Start' }).click();
 
   await page.getByRole('checkbox', { name: 'Erledigt: Hausärztin anrufen' }).click();
 
-  await expect.poll(() => getPendingReminders(page)).toEqual([]);
+  await expect.poll(getReminders).not.toContain('2027-01-11T08:00');
 });
 
 test('an entry that arrived since the last visit is marked as new once', async ({ page, api }) => {

@@ -1,8 +1,9 @@
 import { captureScreen } from './support/captureScreen';
+import { openTimeline } from '../e2e/support/careApplication';
 import { addMember, createCircle } from '../e2e/support/circle';
 import { expect, test } from '../e2e/support/fixtures';
 import { fillFields, pressButton } from '../e2e/support/letters';
-import { getEntry, openLogbook, saveEntry, selectChoice, startEntry } from '../e2e/support/logbook';
+import { getEntry, openLogbook, saveEntry, selectChoice, sendEntry, startEntry } from '../e2e/support/logbook';
 import { goOffline, goOnline } from '../e2e/support/network';
 import { signIn } from '../e2e/support/signIn';
 
@@ -68,4 +69,24 @@ test('empty, pending and refused', async ({ page, api }) => {
   await captureScreen(page, '15-viewer');
   await pressButton(page, 'Ansehen');
   await captureScreen(page, '16-unsent');
+});
+
+test('evidence at a question', async ({ page, api }) => {
+  const { owner, profileId } = await createCircle(api);
+  await sendEntry(api, owner, profileId, { text: 'Nachts zweimal beim Umdrehen geholfen.', criterionNumber: '1.1' });
+  await signIn(page, owner);
+  await getEntry(page, 'beim Umdrehen').waitFor();
+  await pressButton(page, 'Pflegegrad einschätzen');
+  await pressButton(page, 'Los geht’s');
+  await page.getByText('Aus dem Tagebuch').scrollIntoViewIfNeeded();
+  await captureScreen(page, '17-question');
+});
+
+test('evidence in the comparison', async ({ page, api }) => {
+  await signIn(page, await api.getDemoAccount());
+  await openTimeline(page);
+  await pressButton(page, /57,5 Punkte/);
+  await pressButton(page, 'Gutachten vergleichen');
+  await page.getByRole('checkbox', { name: 'Beim Duschen fast alles' }).click();
+  await captureScreen(page, '18-comparison');
 });

@@ -27,11 +27,11 @@ type FieldProps = Pick<EntryForm, 'control'> & { profile: Profile };
 
 function MoodField({ control, profile }: FieldProps) {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name: 'mood' });
+  const { field: { ref, value, onChange }, fieldState } = useController({ control, name: 'mood' });
   const label = t('logbook.editor.mood', getPersonOptions(profile));
   return (
-    <FieldFrame label={label} errorCode={fieldState.error?.message}>
-      <MoodPicker label={label} value={field.value} onChange={field.onChange} />
+    <FieldFrame ref={ref} label={label} errorCode={fieldState.error?.message}>
+      <MoodPicker label={label} value={value} onChange={onChange} />
     </FieldFrame>
   );
 }

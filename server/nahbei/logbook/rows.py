@@ -39,7 +39,9 @@ class Revision:
 
     @classmethod
     def from_entry(cls, entry: LogEntry) -> "Revision":
-        content = EntryContent.model_validate(entry)
+        # Not validated: a limit that is tightened later must not make an old entry unchangeable.
+        values = {name: getattr(entry, name) for name in EntryContent.model_fields}
+        content = EntryContent.model_construct(**values)
         return cls(content, entry.version, entry.updated_by_id, entry.updated_at)
 
     @property

@@ -50,9 +50,7 @@ def test_evidence_only_leaves_out_untagged_entries(owner_phone):
     assert "keine Einträge" in read_diary(owner_phone, isEvidenceOnly=True)
 
 
-def test_too_many_entries_are_refused(
-    owner_phone, session, profile, owner, clock
-):
+def test_too_many_entries_are_refused(owner_phone, session, profile, owner, clock):
     count = MAX_ENTRY_COUNT + 1
     insert_notes(session, profile=profile, author=owner, count=count, now=clock.get_now())
     session.commit()
