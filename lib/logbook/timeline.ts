@@ -75,7 +75,9 @@ export function listWeekDays(logbook: Logbook, date: string): WeekDay[] {
  * Returns a function from a query to a matcher for the entries whose `getText` contains all its words.
  * It keeps each entry's text, so that a keystroke does not word the whole logbook again.
  */
-export function createSearch(getText: (entry: LogEntry) => string): (query: string) => (entry: LogEntry) => boolean {
+export function createSearch(
+  getText: (entry: LogEntry) => string,
+): (query: string) => (entry: LogEntry) => boolean {
   const getFoldedText = weakMapMemoize((entry: LogEntry) => foldText(getText(entry)));
   return (query) => {
     const words = foldText(query).split(' ').filter(Boolean);

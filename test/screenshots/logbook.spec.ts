@@ -3,7 +3,14 @@ import { openTimeline } from '../e2e/support/careApplication';
 import { addMember, createCircle } from '../e2e/support/circle';
 import { expect, test } from '../e2e/support/fixtures';
 import { fillFields, pressButton } from '../e2e/support/letters';
-import { getEntry, openLogbook, saveEntry, selectChoice, sendEntry, startEntry } from '../e2e/support/logbook';
+import {
+  getEntry,
+  openLogbook,
+  saveEntry,
+  selectChoice,
+  sendEntry,
+  startEntry,
+} from '../e2e/support/logbook';
 import { goOffline, goOnline } from '../e2e/support/network';
 import { signIn } from '../e2e/support/signIn';
 
@@ -73,7 +80,10 @@ test('empty, pending and refused', async ({ page, api }) => {
 
 test('evidence at a question', async ({ page, api }) => {
   const { owner, profileId } = await createCircle(api);
-  await sendEntry(api, owner, profileId, { text: 'Nachts zweimal beim Umdrehen geholfen.', criterionNumber: '1.1' });
+  await sendEntry(api, owner, profileId, {
+    text: 'Nachts zweimal beim Umdrehen geholfen.',
+    criterionNumber: '1.1',
+  });
   await signIn(page, owner);
   await getEntry(page, 'beim Umdrehen').waitFor();
   await pressButton(page, 'Pflegegrad einschätzen');

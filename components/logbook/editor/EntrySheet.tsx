@@ -27,7 +27,10 @@ type FieldProps = Pick<EntryForm, 'control'> & { profile: Profile };
 
 function MoodField({ control, profile }: FieldProps) {
   const { t } = useTranslation();
-  const { field: { ref, value, onChange }, fieldState } = useController({ control, name: 'mood' });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: 'mood' });
   const label = t('logbook.editor.mood', getPersonOptions(profile));
   return (
     <FieldFrame ref={ref} label={label} errorCode={fieldState.error?.message}>
