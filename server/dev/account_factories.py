@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import datetime, timedelta
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from sqlmodel import Session, delete
 
@@ -14,14 +14,15 @@ from nahbei.benefits.expenses import save_expense
 from nahbei.benefits.profile_models import ReliefServiceType
 from nahbei.benefits.schemas import ExpenseValue
 from nahbei.bookings.models import BookingEvent
+from nahbei.bookings.schemas import BookingCreate
 from nahbei.bookings.transitions import accept_booking, apply_event
 from nahbei.core.jobs import Job
 from nahbei.letters.schemas import LetterSave
 from nahbei.letters.service import save_letter
-from nahbei.logbook.schemas import LogbookCursor
+from nahbei.logbook.schemas import EntryContent, EntrySave, LogbookCursor
 from nahbei.profiles.models import CareProfile
 from nahbei.providers.models import Offer
-from nahbei.sync.schemas import SyncRequest
+from nahbei.sync.schemas import Mutation, SyncRequest
 
 USUAL_ROW_COUNT = 20
 ENTRIES_PER_ROW = 50
@@ -98,3 +99,34 @@ def build_sync_body(
         for index, profile in enumerate(profiles)
     ]
     return SyncRequest(sent_at=now, mutations=[], cursors=cursors).model_dump(mode="json")
+
+
+def build_note_mutation(profile_id: UUID, *, entry_id: UUID, now: datetime) -> dict[str, object]:
+    """Return the mutation of `POST /sync` that creates a shared note."""
+    content = dict.fromkeys(EntryContent.model_fields) | {
+        "type": "note",
+        "occurred_at": now,
+        "text": "Gut geschlafen, zum Frühstück zwei Tassen Tee getrunken.",
+        "visibility": "circle",
+    }
+    change = EntrySave(
+        kind="save_entry",
+        profile_id=profile_id,
+        entry_id=entry_id,
+        base_version=None,
+        content=content,
+    )
+    return Mutation(mutation_id=uuid4(), updated_at=now, change=change).model_dump(mode="json")
+
+
+def build_booking_body(
+    booking_id: UUID, *, profile_id: UUID, offer_id: UUID, slot: datetime
+) -> dict[str, object]:
+    return BookingCreate(
+        id=booking_id,
+        profile_id=profile_id,
+        offer_id=offer_id,
+        slots=[slot],
+        contact_name="Anna Berger",
+        contact_phone="+491713920099",
+    ).model_dump(mode="json")

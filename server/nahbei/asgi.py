@@ -7,7 +7,7 @@ from fastapi import FastAPI
 
 from nahbei.core.commands import load_settings
 from nahbei.main import create_app
-from nahbei.production.adapters import create_production_adapters
+from nahbei.production.adapters import AdapterFactory, create_production_adapters
 from nahbei.production.logs import configure_logging
 from nahbei.production.settings import ProductionSettings
 
@@ -19,10 +19,14 @@ ALLOCATIONS_PER_GARBAGE_COLLECTION = 50_000
 
 def run_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 2) -> None:
     """Serve the API until the process is stopped."""
+    serve_app("nahbei.asgi:create_production_app", host=host, port=port, workers=workers)
+
+
+def serve_app(app_factory: str, *, host: str, port: int, workers: int) -> None:
     # uvicorn would restart forever a worker process that exits because of a bad setting.
     load_settings(ProductionSettings)
     uvicorn.run(
-        "nahbei.asgi:create_production_app",
+        app_factory,
         factory=True,
         host=host,
         port=port,
@@ -32,10 +36,10 @@ def run_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 2) -> None
     )
 
 
-def create_production_app() -> FastAPI:
+def create_production_app(create_adapters: AdapterFactory = create_production_adapters) -> FastAPI:
     configure_logging()
     settings = load_settings(ProductionSettings)
-    app = create_app(settings, create_production_adapters(settings))
+    app = create_app(settings, create_adapters(settings))
     configure_garbage_collector()
     return app
 

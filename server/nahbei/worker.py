@@ -16,7 +16,7 @@ from nahbei.core.adapters import AppContext
 from nahbei.core.commands import load_settings
 from nahbei.core.jobs import run_due_jobs, run_scheduled_tasks
 from nahbei.features import JOB_HANDLERS, SCHEDULED_TASKS
-from nahbei.production.adapters import create_production_adapters
+from nahbei.production.adapters import AdapterFactory, create_production_adapters
 from nahbei.production.job_queue import RUN_JOBS_FUNCTION, ArqJobQueue, serialize_message
 from nahbei.production.logs import configure_logging
 from nahbei.production.settings import ProductionSettings
@@ -32,9 +32,13 @@ ArqContext = dict[Any, Any]
 
 def run_worker() -> None:
     """Run jobs and scheduled tasks until the process is stopped."""
+    work_until_stopped(create_production_adapters)
+
+
+def work_until_stopped(create_adapters: AdapterFactory) -> None:
     configure_logging()
     settings = load_settings(ProductionSettings)
-    context = AppContext(settings, create_production_adapters(settings))
+    context = AppContext(settings, create_adapters(settings))
     # Both signals cancel the loop, after which asyncio waits for the running jobs.
     signal.signal(signal.SIGTERM, lambda *_: signal.raise_signal(signal.SIGINT))
     with suppress(KeyboardInterrupt):

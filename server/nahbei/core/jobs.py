@@ -16,8 +16,9 @@ from nahbei.core.tables import TableModel, create_id_field
 
 logger = logging.getLogger(__name__)
 
-# A claimed job becomes due again after this time, which covers a worker that was killed.
-LEASE_DURATION = timedelta(minutes=5)
+# A claimed job becomes due again after this time, which covers a killed worker and a restart
+# of the database. A job that runs longer is not claimed twice, because its row stays locked.
+LEASE_DURATION = timedelta(minutes=1)
 FIRST_RETRY_DELAY = timedelta(seconds=30)
 MAX_RETRY_DELAY = timedelta(hours=1)
 # For a job that holds an address. Shorter than the delay of an account's purge, which it must
@@ -72,7 +73,7 @@ def run_due_jobs(context: AppContext, handlers: Mapping[str, JobHandler]) -> Non
     while job := _claim_next_job(context.adapters):
         try:
             with open_transaction(context.adapters) as session:
-                payload = session.get_one(Job, job.id).payload
+                payload = session.get_one(Job, job.id, with_for_update=True).payload
                 handlers[job.kind](session, context, payload)
                 session.exec(delete(Job).where(col(Job.id) == job.id))
         except Exception:

@@ -1,5 +1,7 @@
 """The one place where an operator passes in a push service or a payment gateway."""
 
+from collections.abc import Callable
+
 from limits.storage import RedisStorage
 from redis import Redis
 
@@ -14,6 +16,8 @@ from nahbei.production.smtp import SmtpMailSender
 
 REDIS_TIMEOUT_SECONDS = 1
 REDIS_HEALTH_CHECK_SECONDS = 30
+
+AdapterFactory = Callable[[ProductionSettings], Adapters]
 
 
 def create_production_adapters(settings: ProductionSettings) -> Adapters:

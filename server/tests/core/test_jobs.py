@@ -102,6 +102,20 @@ def test_job_of_a_killed_worker_runs_again_after_its_lease(enqueue, run, handler
     assert handler.call_count == 2
 
 
+def test_job_that_outlasts_its_lease_is_not_claimed_again(enqueue, run, handler, clock):
+    def start_second_runner(*arguments):
+        handler.side_effect = None
+        clock.set_now(clock.get_now() + LEASE_DURATION)
+        run()
+
+    handler.side_effect = start_second_runner
+    enqueue()
+
+    run()
+
+    assert handler.call_count == 1
+
+
 def test_parallel_runners_run_each_job_once(enqueue, run, handler):
     for index in range(20):
         enqueue({"index": index})
