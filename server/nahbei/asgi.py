@@ -13,6 +13,9 @@ from nahbei.production.settings import ProductionSettings
 
 # A phone sends nothing over the WebSocket but its access token.
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
+# uvicorn silently replaces a process that has not finished its imports within this time. With
+# its default of 5 seconds, no process ever starts on a busy machine.
+PROCESS_HEALTH_TIMEOUT_SECONDS = 30
 # One sync page allocates thousands of objects; the default is 700 in Python 3.11.
 ALLOCATIONS_PER_GARBAGE_COLLECTION = 50_000
 
@@ -31,6 +34,7 @@ def serve_app(app_factory: str, *, host: str, port: int, workers: int) -> None:
         host=host,
         port=port,
         workers=workers,
+        timeout_worker_healthcheck=PROCESS_HEALTH_TIMEOUT_SECONDS,
         log_level="warning",
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
     )
