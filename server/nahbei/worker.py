@@ -9,7 +9,6 @@ from datetime import UTC
 from typing import Any
 
 from arq import Worker, cron, func
-from redis import RedisError
 from sqlalchemy.exc import SQLAlchemyError
 
 from nahbei.core.adapters import AppContext
@@ -17,6 +16,7 @@ from nahbei.core.commands import load_settings
 from nahbei.core.jobs import run_due_jobs, run_scheduled_tasks
 from nahbei.features import JOB_HANDLERS, SCHEDULED_TASKS
 from nahbei.production.adapters import AdapterFactory, create_production_adapters
+from nahbei.production.circuit_breaker import REDIS_ERRORS
 from nahbei.production.job_queue import RUN_JOBS_FUNCTION, ArqJobQueue, serialize_message
 from nahbei.production.logs import configure_logging
 from nahbei.production.settings import ProductionSettings
@@ -25,7 +25,6 @@ logger = logging.getLogger(__name__)
 
 POLL_INTERVAL_SECONDS = 10
 MAX_CONCURRENT_RUNNERS = 4
-REDIS_ERRORS = (RedisError, OSError)
 
 ArqContext = dict[Any, Any]
 
@@ -47,6 +46,19 @@ def work_until_stopped(create_adapters: AdapterFactory) -> None:
 
 async def _work_forever(context: AppContext, queue: ArqJobQueue) -> None:
     arq_context = {"app_context": context}
+    async with asyncio.TaskGroup() as tasks:
+        tasks.create_task(_poll_jobs(arq_context))
+        tasks.create_task(_run_arq_worker(queue, arq_context))
+
+
+async def _poll_jobs(arq_context: ArqContext) -> None:
+    """Not an arq cron job, because arq waits without limit for a Redis that does not answer."""
+    while True:
+        await _run_jobs(arq_context)
+        await asyncio.sleep(POLL_INTERVAL_SECONDS)
+
+
+async def _run_arq_worker(queue: ArqJobQueue, arq_context: ArqContext) -> None:
     while True:
         worker = _create_arq_worker(queue, arq_context)
         try:
@@ -57,18 +69,13 @@ async def _work_forever(context: AppContext, queue: ArqJobQueue) -> None:
             with suppress(*REDIS_ERRORS):
                 await worker.close()
         await _run_tasks(arq_context)
-        await _run_jobs(arq_context)
         await asyncio.sleep(POLL_INTERVAL_SECONDS)
 
 
 def _create_arq_worker(queue: ArqJobQueue, arq_context: ArqContext) -> Worker:
-    poll_seconds = set(range(0, 60, POLL_INTERVAL_SECONDS))
     return Worker(
         functions=[func(_run_jobs, name=RUN_JOBS_FUNCTION)],
-        cron_jobs=[
-            cron(_run_jobs, name=f"{queue.name}:poll", second=poll_seconds, run_at_startup=True),
-            cron(_run_tasks, name=f"{queue.name}:tasks", second=0),
-        ],
+        cron_jobs=[cron(_run_tasks, name=f"{queue.name}:tasks", second=0)],
         queue_name=queue.name,
         redis_settings=queue.redis_settings,
         ctx=arq_context,

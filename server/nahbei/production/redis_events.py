@@ -7,6 +7,7 @@ from uuid import UUID
 from redis import Redis, RedisError
 
 from nahbei.core.event_bus import EventListener, InProcessEventBus, LiveEvent
+from nahbei.production.circuit_breaker import RedisCircuitBreaker
 
 logger = logging.getLogger(__name__)
 
@@ -20,11 +21,12 @@ class RedisEventBus:
     def __init__(self, redis: Redis, *, channel: str) -> None:
         self._redis = redis
         self._channel = channel
+        self._breaker = RedisCircuitBreaker()
         self._local_bus = InProcessEventBus()
         threading.Thread(target=self._relay_forever, name="event-relay", daemon=True).start()
 
     def publish(self, event: LiveEvent) -> None:
-        self._redis.publish(self._channel, event.model_dump_json())
+        self._breaker.call(lambda: self._redis.publish(self._channel, event.model_dump_json()))
 
     def subscribe(self, user_id: UUID, listener: EventListener) -> AbstractContextManager[None]:
         return self._local_bus.subscribe(user_id, listener)
