@@ -5,7 +5,7 @@ import { DateField } from '@/components/sheets/DateField';
 import { FormSheet } from '@/components/sheets/FormSheet';
 import { Button } from '@/components/ui/Button';
 import { type StepSheetProps, useStepForm } from '@/hooks/application/useStepForm';
-import { createAnswerSchema, getDateInputs, objectionSchema, visitSchema } from '@/lib/application/forms';
+import { answerSchema, getDateInputs, objectionSchema, visitSchema } from '@/lib/application/forms';
 
 import { CareLevelField, PastDateField } from './StepFields';
 
@@ -49,7 +49,7 @@ export function AnswerSheet(props: StepSheetProps) {
   const form = useStepForm({
     ...props,
     step: 'answer',
-    schema: createAnswerSchema(application?.decidedCareLevel ?? 0),
+    schema: answerSchema,
     defaultValues: {
       ...getDateInputs(application, ['answerOn']),
       answeredCareLevel: application?.answeredCareLevel ?? null,

@@ -53,12 +53,7 @@ export const objectionSchema = z.object({
   objectionReasonsSentOn: optionalPastDate,
 });
 
-/** An answer that raises `decidedCareLevel` counts as accepted, so that no court deadline is pressed. */
-export function createAnswerSchema(decidedCareLevel: number) {
-  return z
-    .object({ answerOn: pastDate, answeredCareLevel: careLevel })
-    .transform((answer) => ({ ...answer, isAccepted: answer.answeredCareLevel > decidedCareLevel }));
-}
+export const answerSchema = z.object({ answerOn: pastDate, answeredCareLevel: careLevel });
 
 export const adviceVisitSchema = z.object({
   lastVisitOn: optionalPastDate,

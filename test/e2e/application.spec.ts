@@ -227,7 +227,7 @@ test('a reminder names nobody, opens its profile and can be switched off', async
   await expect(page.getByRole('heading', { name: 'Passt der Bescheid?' })).toBeVisible();
 });
 
-test('an answered objection closes the application, and wrong entries can be taken back', async ({
+test('an accepted answer closes the application, and wrong entries can be taken back', async ({
   page,
   api,
 }) => {
@@ -241,6 +241,9 @@ test('an answered objection closes the application, and wrong entries can be tak
   await saveSheet(page, { 'Datum der Antwort': '8.1.2027' });
   await pressButton(page, 'Ja, übernehmen');
   await expect(page.getByText('Mama · Pflegegrad 3')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Passt die Antwort?' })).toBeVisible();
+  await pressButton(page, 'Bescheid passt');
+  await pressButton(page, 'Meldung ausblenden');
   await expect(page.getByRole('heading', { name: 'Geschafft' })).toBeVisible();
 
   await pressButton(page, 'Neuen Antrag eintragen');
