@@ -51,7 +51,8 @@ export function TileChoices<Value extends string | number>({ hasEqualWidths, ...
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  // On the narrowest phones long labels reach a few points into both gutters.
+  tiles: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xs },
   tile: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import { useLogbook } from '@/hooks/logbook/useLogbook';
@@ -25,19 +25,20 @@ export function Timeline({ profile, filter, header, emptyState, bottomPadding, o
   const rows = listTimelineRows(useLogbook(profile.id), filter, limit);
 
   return (
-    <FlatList
-      style={styles.list}
-      data={rows}
-      keyExtractor={({ entry }) => entry.id}
-      renderItem={({ item }) => <TimelineEntry {...item} profile={profile} onOpen={onOpen} />}
-      ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
-      onEndReached={() => setLimit(rows.length + TIMELINE_PAGE_SIZE)}
-      refreshing={isRefreshing}
-      onRefresh={refresh}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom: bottomPadding }}
-    />
+    <View style={styles.list}>
+      <FlatList
+        data={rows}
+        keyExtractor={({ entry }) => entry.id}
+        renderItem={({ item }) => <TimelineEntry {...item} profile={profile} onOpen={onOpen} />}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyState}
+        onEndReached={() => setLimit(rows.length + TIMELINE_PAGE_SIZE)}
+        refreshing={isRefreshing}
+        onRefresh={refresh}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom: bottomPadding }}
+      />
+    </View>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { use, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useHealthConsent } from '@/hooks/account/useHealthConsent';
@@ -6,7 +6,7 @@ import { useAction } from '@/hooks/useAction';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useOpenTarget } from '@/hooks/useOpenTarget';
-import { useToast } from '@/hooks/useToast';
+import { ToastContext } from '@/hooks/useToast';
 import type { QueuedMutation } from '@/lib/sync/mutations';
 import { useAppDispatch, useAppSelector } from '@/redux/hooks';
 import { deleteMutations, enqueueMutation } from '@/redux/mutationQueueSlice';
@@ -19,14 +19,18 @@ export function useRefusedMutations(): QueuedMutation[] {
 /** Tells the user of a refusal on whichever screen they are. Mount it once. */
 export function useRefusalToast(): void {
   const { t } = useTranslation();
-  const { showToast } = useToast();
+  const setToast = use(ToastContext);
   const openTarget = useOpenTarget();
   const refusedCount = useRefusedMutations().length;
   const previousCountRef = useRef(refusedCount);
   const showRefusal = useEffectEvent(() =>
-    showToast(t('logbook.unsent.notice', { count: refusedCount }), {
-      label: t('logbook.unsent.open'),
-      onPress: () => openTarget({ screen: 'UnsentChanges' }),
+    setToast({
+      text: t('logbook.unsent.notice', { count: refusedCount }),
+      isError: true,
+      action: {
+        label: t('logbook.unsent.open'),
+        onPress: () => openTarget({ screen: 'UnsentChanges' }),
+      },
     }),
   );
 
