@@ -60,7 +60,7 @@ test('withdrawing the health consent hides the data and offers its deletion', as
   await expect(page.getByText(/62\skg/)).toBeVisible();
   await pressButton(page, 'Ihre Daten');
 
-  await page.getByRole('switch', { name: /Gesundheitsdaten/ }).click();
+  await page.getByRole('switch', { name: /Gesundheits/ }).click();
   await pressButton(page, 'Widerrufen');
   await pressButton(page, 'Nur ausblenden');
   await expect(page.getByText(/62\skg/)).toHaveCount(0);

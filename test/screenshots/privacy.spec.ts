@@ -25,7 +25,7 @@ test('the owner of the demo family', async ({ page, api }) => {
     await captureScreen(page, name);
     await pressButton(page, exit);
   }
-  await page.getByRole('switch', { name: /Gesundheitsdaten/ }).click();
+  await page.getByRole('switch', { name: /Gesundheits/ }).click();
   await captureScreen(page, '12-withdrawal');
 });
 

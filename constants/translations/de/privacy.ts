@@ -40,7 +40,7 @@ export const privacy = {
   protection: 'Schutz für Ihr Konto',
   information: 'Zum Nachlesen',
   health: {
-    title: 'Gesundheitsdaten',
+    title: 'Gesundheits\u00addaten',
     granted: 'Eingewilligt {{day}}',
     notGranted: 'Nicht eingewilligt',
     withdrawTitle: 'Einwilligung widerrufen?',
