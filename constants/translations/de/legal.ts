@@ -19,7 +19,7 @@ export const legal = {
       },
       care: {
         title: 'Angaben zur Pflege',
-        text: 'Profile, Anträge, Briefe, Ausgaben, Buchungen, Lesezeichen und das Tagebuch speichern wir, um sie Ihnen wieder zu zeigen und Fristen zu berechnen. Namen, Geburtsdatum, freie Texte, Stimmung, Messwerte, Einschätzungen und alle Angaben in Briefen liegen verschlüsselt in der Datenbank. Pflegegrad, Punktzahl, Postleitzahl, Termine, Beträge und E-Mail-Adressen liegen dort unverschlüsselt. Den Schlüssel hat unser Server, damit er etwa Ihre Briefe setzen kann.',
+        text: 'Profile, Anträge, Briefe, Ausgaben, Buchungen, Lesezeichen und das Tagebuch speichern wir, um sie Ihnen wieder zu zeigen und Fristen zu berechnen. Namen, Geburtsdatum, freie Texte, Stimmung, Messwerte, Einschätzungen und alle Angaben in Briefen liegen verschlüsselt in der Datenbank. Pflegegrad, Punktzahl, der Grund einer Eilfrist (etwa Krankenhaus), Postleitzahl, Termine, Beträge und E-Mail-Adressen liegen dort unverschlüsselt. Den Schlüssel hat unser Server, damit er etwa Ihre Briefe setzen kann.',
       },
       health: {
         title: 'Gesundheitsdaten',

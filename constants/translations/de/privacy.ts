@@ -14,7 +14,7 @@ export const privacy = {
     hidden: 'Sieht nicht',
     items: {
       profile: 'Alle Angaben im Profil und die Ansprüche',
-      timeline: 'Stand des Antrags und Fristen',
+      timeline: 'Stand des Antrags, Fristen und ihre Gründe',
       logbook: 'Geteilte Einträge im Tagebuch',
       healthEntries: 'Geteilte Messwerte, wenn Sie beide eingewilligt haben',
       privateEntries: 'Ihre privaten Einträge',

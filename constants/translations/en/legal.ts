@@ -21,7 +21,7 @@ export const legal: typeof de = {
       },
       care: {
         title: 'Details about the care',
-        text: 'We store profiles, applications, letters, expenses, bookings, bookmarks and the logbook to show them to you again and to work out deadlines. Names, date of birth, free text, mood, measurements, estimates and all details in letters are encrypted in the database. Care level, points, postcode, dates, amounts and e-mail addresses are stored there unencrypted. Our server holds the key, so that it can lay out your letters, for instance.',
+        text: 'We store profiles, applications, letters, expenses, bookings, bookmarks and the logbook to show them to you again and to work out deadlines. Names, date of birth, free text, mood, measurements, estimates and all details in letters are encrypted in the database. Care level, points, the ground for a short time limit (such as hospital), postcode, dates, amounts and e-mail addresses are stored there unencrypted. Our server holds the key, so that it can lay out your letters, for instance.',
       },
       health: {
         title: 'Health data',

@@ -16,7 +16,7 @@ export const privacy: typeof de = {
     hidden: 'Does not see',
     items: {
       profile: 'All details of the profile, and the entitlements',
-      timeline: 'State of the application and deadlines',
+      timeline: 'State of the application, deadlines and their grounds',
       logbook: 'Shared logbook entries',
       healthEntries: 'Shared measurements, if you have both consented',
       privateEntries: 'Your private entries',
