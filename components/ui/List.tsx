@@ -9,7 +9,7 @@ export function Divider() {
   return <PaperDivider bold style={{ backgroundColor: colors.divider }} />;
 }
 
-/** Separates its children with hairlines. For long lists use FlashList with `Divider`. */
+/** Separates its children with hairlines. For long lists use FlatList with `Divider`. */
 export function List({ children }: { children: ReactNode }) {
   return (
     <View>
