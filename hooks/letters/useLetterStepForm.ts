@@ -33,7 +33,9 @@ export function useLetterStepForm(
   const { setError } = form;
   const { fieldErrors } = flow;
   useEffect(() => {
-    for (const [path, message] of Object.entries(fieldErrors)) setError(path, { message });
+    Object.entries(fieldErrors).forEach(([path, message], index) =>
+      setError(path, { message }, { shouldFocus: index === 0 }),
+    );
   }, [fieldErrors, setError]);
 
   return form;
