@@ -58,7 +58,7 @@ def create_booking(
     context.adapters.rate_limiter.enforce(BOOKING_LIMIT, action="create_booking", subject=user.id)
     lock_user(session, user_id=user.id)
     profile = lock_profile(session, profile_id=body.profile_id)
-    if profile.owner_id != user.id:
+    if profile.owner_id != user.id or profile.deletion_requested_at is not None:
         raise NotFoundError("profile", profile.id)
     service.create_booking(
         session,

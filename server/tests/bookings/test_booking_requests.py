@@ -77,6 +77,12 @@ def test_member_cannot_book(editor_client, body):
     assert editor_client.post("/bookings", json=body).status_code == 404
 
 
+def test_deleted_profile_cannot_be_booked_before_its_purge(owner_client, profile, body):
+    owner_client.delete(f"/profiles/{profile.id}")
+
+    assert owner_client.post("/bookings", json=body).status_code == 404
+
+
 def test_member_sees_and_changes_no_booking(editor_client, create_booking):
     path = f"/bookings/{create_booking('in_app', is_accepted=True).id}"
 
