@@ -61,6 +61,7 @@ def get_letter_document(
         select(col(Letter.document))
         .join(CareProfile)
         .where(col(Letter.id) == letter_id, col(CareProfile.owner_id) == owner_id)
+        .where(col(CareProfile.deletion_requested_at).is_(None))
         .where(*_get_visibility_filters(profile_id, has_health_consent))
     )
     if document is None:

@@ -128,6 +128,16 @@ def test_circle_member_sees_nothing(save_letter, editor_client, get_letter_path,
     assert {editor_client.get(path).status_code for path in paths} == {404}
 
 
+def test_pdf_of_a_deleted_profile_is_hidden_before_its_purge(
+    save_letter, owner_client, get_letter_path, profile
+):
+    path = get_letter_path(save_letter("objection"))
+
+    owner_client.delete(f"/profiles/{profile.id}")
+
+    assert owner_client.get(f"{path}/pdf").status_code == 404
+
+
 def test_letter_of_another_profile_cannot_be_replaced(save_letter, create_profile):
     letter_id = save_letter("objection").json()["id"]
 
