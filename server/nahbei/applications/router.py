@@ -14,7 +14,7 @@ router = APIRouter(prefix="/profiles/{profile_id}", tags=["applications"])
 
 @router.get("/care-timeline")
 def get_care_timeline(access: MemberAccess, session: DatabaseSession, today: Today) -> CareTimeline:
-    return service.build_timeline(session, profile=access.profile, today=today)
+    return service.build_timeline(session, access=access, today=today)
 
 
 @router.patch("/care-applications/{application_id}")
@@ -30,7 +30,7 @@ def save_care_application(
     service.save_application(
         session, profile=access.profile, application_id=application_id, changes=body, now=now
     )
-    return service.build_timeline(session, profile=access.profile, today=today)
+    return service.build_timeline(session, access=access, today=today)
 
 
 @router.delete("/care-applications/{application_id}")
@@ -38,7 +38,7 @@ def delete_care_application(
     application_id: UUID, access: OwnerAccess, session: DatabaseSession, today: Today
 ) -> CareTimeline:
     service.delete_application(session, profile=access.profile, application_id=application_id)
-    return service.build_timeline(session, profile=access.profile, today=today)
+    return service.build_timeline(session, access=access, today=today)
 
 
 @router.put("/advice-visit")
@@ -46,4 +46,4 @@ def save_advice_visit(
     body: AdviceVisitChanges, access: OwnerAccess, session: DatabaseSession, today: Today
 ) -> CareTimeline:
     advice_visits.save_advice_visit(session, profile=access.profile, changes=body, today=today)
-    return service.build_timeline(session, profile=access.profile, today=today)
+    return service.build_timeline(session, access=access, today=today)

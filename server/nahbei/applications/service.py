@@ -12,14 +12,15 @@ from nahbei.applications.level_history import (
     record_earlier_answer,
     record_latest_decision,
 )
-from nahbei.applications.models import ApplicationKind, CareApplication
+from nahbei.applications.models import ApplicationKind, CareApplication, ShortLimitReason
 from nahbei.applications.schemas import CareApplicationChanges, CareApplicationPublic, CareTimeline
 from nahbei.applications.validation import validate_application
 from nahbei.core.clock import get_berlin_date
 from nahbei.core.errors import ConflictError, NotFoundError
 from nahbei.legal_parameters.service import get_legal_parameters
+from nahbei.profiles.access import ProfileAccess
 from nahbei.profiles.changes import lock_profile, publish_profile_change
-from nahbei.profiles.models import CareLevel, CareProfile
+from nahbei.profiles.models import CareLevel, CareProfile, CircleRole
 
 MAX_APPLICATIONS_PER_PROFILE = 50
 
@@ -39,7 +40,8 @@ def list_applications(session: Session, *, profile_id: UUID) -> list[CareApplica
     )
 
 
-def build_timeline(session: Session, *, profile: CareProfile, today: date) -> CareTimeline:
+def build_timeline(session: Session, *, access: ProfileAccess, today: date) -> CareTimeline:
+    profile = access.profile
     parameters = get_legal_parameters(session)
     applications = [
         CareApplicationPublic(
@@ -52,6 +54,10 @@ def build_timeline(session: Session, *, profile: CareProfile, today: date) -> Ca
         )
         for application in list_applications(session, profile_id=profile.id)
     ]
+    # The reason is a health detail, such as palliative care. Members get only its deadline.
+    if access.role != CircleRole.OWNER:
+        for public_application in applications:
+            public_application.short_limit_reason = ShortLimitReason.NONE
     advice_visit = build_advice_visit(session, parameters, profile=profile, today=today)
     return CareTimeline(
         applications=applications,

@@ -254,3 +254,15 @@ def test_query_count_does_not_grow_with_applications(
         query_counts.add(len(queries))
 
     assert len(query_counts) == 1
+
+
+def test_only_the_owner_gets_the_reason_for_a_shortened_limit(
+    save_application, list_applications, viewer_client, profile
+):
+    save_application(sentOn="2027-01-04", shortLimitReason="palliative_care")
+
+    [shared] = viewer_client.get(f"/profiles/{profile.id}/care-timeline").json()["applications"]
+
+    [own] = list_applications()
+    assert own["shortLimitReason"] == "palliative_care"
+    assert shared == {**own, "shortLimitReason": "none"}
