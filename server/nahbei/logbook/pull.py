@@ -21,6 +21,8 @@ _SELECT_CHANGES = (
         col(LogEntry.deleted),
         col(LogEntry.sync_sequence),
     )
+    # Without the hint MariaDB scans the profile's index entries from the first one for each page.
+    .with_hint(LogEntry, "FORCE INDEX (ix_log_entry_profile_id_sync_sequence)", "mysql")
     .where(IS_READABLE, col(LogEntry.sync_sequence).between(bindparam("first"), bindparam("last")))
     .order_by(col(LogEntry.sync_sequence))
     .limit(PAGE_SIZE)
