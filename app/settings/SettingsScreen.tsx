@@ -12,7 +12,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useSignOut } from '@/hooks/account/useSignOut';
-import { useProfiles } from '@/hooks/profiles/useProfiles';
+import { useUnarchivedProfiles } from '@/hooks/profiles/useProfiles';
 import { useFormat } from '@/hooks/useFormat';
 
 const LEGAL_ICONS = {
@@ -25,9 +25,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();
   const { language } = useFormat();
   const signOut = useSignOut();
-  const profileNames = (useProfiles().data ?? [])
-    .filter(({ archived }) => !archived)
-    .map(({ displayName }) => displayName);
+  const profileNames = useUnarchivedProfiles().map(({ displayName }) => displayName);
   const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
 
   return (

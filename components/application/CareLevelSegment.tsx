@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { EstimatesSection } from '@/components/assessment/EstimatesSection';
 import { GlossaryLink } from '@/components/guidance/GlossaryLink';
 import { List } from '@/components/ui/List';
@@ -41,7 +43,7 @@ export function CareLevelSegment({ profile }: { profile: Profile }) {
 }
 
 function CareLevelOverview({ profile, timeline }: { profile: Profile; timeline: CareTimeline }) {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const today = useToday();
   const [latest, ...earlier] = timeline.applications;
   const careLevel = getCareLevelNumber(profile.careLevel);
@@ -106,7 +108,7 @@ function KnownLevelState({ profile, careLevel }: { profile: Profile; careLevel: 
 }
 
 function LevelMismatchNotice({ profile, application }: { profile: Profile; application: CareApplication }) {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const today = useToday();
   const recordLevel = useRecordLevel(profile);
   // After a closed application, another level in the profile is a later change and no oversight.
@@ -126,7 +128,7 @@ function LevelMismatchNotice({ profile, application }: { profile: Profile; appli
 }
 
 function InsuranceNotice({ topic }: { topic: 'private' | 'beihilfe' }) {
-  const { t } = useWording();
+  const { t } = useTranslation();
   return (
     <Notice
       tint="visit"

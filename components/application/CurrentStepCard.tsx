@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Trans } from 'react-i18next';
+import { Trans, useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -90,7 +90,7 @@ export function CurrentStepCard({ application, actions }: Props) {
 }
 
 function StatusPill({ step: { variant, date, deadlineKind } }: { step: CurrentStep }) {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const today = useToday();
   const count = date ? countDaysBetween(today, date) : -1;
 

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PermissionNotice } from '@/components/reminders/PermissionNotice';
@@ -29,7 +30,7 @@ const PROCESS_STEPS = [
 
 /** For a profile without a care level: how to apply, why the month's end matters, and what helps meanwhile. */
 export function NotAssessedState({ profile }: { profile: Profile }) {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const hasApplication = (useCareTimeline(profile.id).data?.applications.length ?? 0) > 0;
   return (
     <>
@@ -86,7 +87,7 @@ function ApplyHero({ profile }: { profile: Profile }) {
 }
 
 function AppliedHero({ profile, hasApplication }: { profile: Profile; hasApplication: boolean }) {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const openTarget = useOpenTarget();
   const [isRecording, setIsRecording] = useState(false);
   const showTimeline = {
@@ -113,7 +114,7 @@ function AppliedHero({ profile, hasApplication }: { profile: Profile; hasApplica
 }
 
 export function ImmediateHelpSection() {
-  const { t } = useWording();
+  const { t } = useTranslation();
   const openTarget = useOpenTarget();
   const dayCount = usePlaceholderFiller()('{{number:care_support_allowance_days}}');
   const getTexts = (key: 'hospital' | 'leave' | 'counselling') => ({

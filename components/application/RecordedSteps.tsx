@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -27,7 +28,7 @@ interface Props {
 
 /** The ticked part of the timeline. */
 export function RecordedSteps({ application, onEdit }: Props) {
-  const { t } = useWording();
+  const { t } = useTranslation();
   return useRecordedSteps(application).map(({ step, title, details }) => {
     const summary = details.filter(Boolean).join(' · ');
     const texts = (

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { radius, spacing, type TintName } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useOpenTarget } from '@/hooks/useOpenTarget';
+import { BENEFITS_TARGET } from '@/lib/application/targets';
 import type { NavigationTarget } from '@/lib/navigation/target';
 import { getCapabilities, type Profile } from '@/lib/profiles/profile';
 
@@ -40,7 +41,7 @@ const MEMBER_TILES: Tile[] = [
     name: 'benefits',
     icon: 'hand-coin-outline',
     tint: 'primary',
-    target: { screen: 'Main', params: { screen: 'Entitlements', params: { segment: 'benefits' } } },
+    target: BENEFITS_TARGET,
   },
   PROVIDERS_TILE,
 ];

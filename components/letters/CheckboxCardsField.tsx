@@ -5,6 +5,7 @@ import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import type { Choice } from '@/components/ui/ChoiceGroup';
 import { Stack } from '@/components/ui/Stack';
 import type { LetterFormControl } from '@/hooks/letters/useLetterStepForm';
+import { toggleValue } from '@/lib/input/toggleValue';
 
 interface Props extends FieldTexts {
   control: LetterFormControl;
@@ -22,19 +23,15 @@ export function CheckboxCardsField({ control, name, choices, ...texts }: Props) 
   return (
     <FieldFrame {...texts} ref={ref} errorCode={fieldState.error?.message}>
       <Stack role="group" aria-label={texts.label} gap="sm">
-        {choices.map(({ value, ...choice }) => {
-          const isSelected = selectedValues.includes(value);
-          const otherValues = selectedValues.filter((other) => other !== value);
-          return (
-            <ChoiceCard
-              key={value}
-              {...choice}
-              role="checkbox"
-              isSelected={isSelected}
-              onPress={() => field.onChange(isSelected ? otherValues : [...otherValues, value])}
-            />
-          );
-        })}
+        {choices.map(({ value, ...choice }) => (
+          <ChoiceCard
+            key={value}
+            {...choice}
+            role="checkbox"
+            isSelected={selectedValues.includes(value)}
+            onPress={() => field.onChange(toggleValue(selectedValues, value))}
+          />
+        ))}
       </Stack>
     </FieldFrame>
   );

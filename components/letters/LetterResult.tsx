@@ -11,6 +11,7 @@ import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useFormat } from '@/hooks/useFormat';
 import { useOpenTarget } from '@/hooks/useOpenTarget';
+import { TIMELINE_TARGET } from '@/lib/application/targets';
 import { getBerlinDate } from '@/lib/dates/berlin';
 import type { LetterPublic, LetterTypePublic } from '@/services/api/generated/types.gen';
 
@@ -67,14 +68,7 @@ export function LetterResult({ profileId, letterType, letter, stepCount, onEdit 
     <>
       <Button
         label={t(isOnTimeline ? 'letters.sent.openTimeline' : 'common.done')}
-        onPress={() =>
-          isOnTimeline
-            ? openTarget({
-                screen: 'Main',
-                params: { screen: 'Entitlements', params: { segment: 'careLevel' } },
-              })
-            : navigation.goBack()
-        }
+        onPress={() => (isOnTimeline ? openTarget(TIMELINE_TARGET) : navigation.goBack())}
       />
       {shareButton}
     </>

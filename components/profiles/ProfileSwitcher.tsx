@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { size, spacing } from '@/constants/theme';
 import { useCareLevelLabel } from '@/hooks/profiles/useProfileChoices';
-import { useActivateProfile, useProfiles } from '@/hooks/profiles/useProfiles';
+import { useActivateProfile, useUnarchivedProfiles } from '@/hooks/profiles/useProfiles';
 import type { Profile } from '@/lib/profiles/profile';
 
 /** The active profile's name on the hero. It opens the list of profiles. */
@@ -40,13 +40,11 @@ function ProfileSheet({ activeProfileId, onClose }: { activeProfileId: string; o
   const navigation = useNavigation();
   const activateProfile = useActivateProfile();
   const getCareLevelLabel = useCareLevelLabel();
-  const choices = (useProfiles().data ?? [])
-    .filter((profile) => !profile.archived)
-    .map(({ id, displayName, careLevel }) => ({
-      value: id,
-      label: displayName,
-      description: getCareLevelLabel(careLevel),
-    }));
+  const choices = useUnarchivedProfiles().map(({ id, displayName, careLevel }) => ({
+    value: id,
+    label: displayName,
+    description: getCareLevelLabel(careLevel),
+  }));
 
   function selectProfile(profileId: string) {
     onClose();

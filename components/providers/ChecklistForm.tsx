@@ -20,6 +20,7 @@ import { type Checklist, type ChecklistKey, useChecklistForm } from '@/hooks/pro
 import { useProviderWithFallback } from '@/hooks/providers/useShortlist';
 import { useFormat } from '@/hooks/useFormat';
 import { useToast } from '@/hooks/useToast';
+import { toggleValue } from '@/lib/input/toggleValue';
 import { countCheckedQuestions } from '@/lib/providers/checklist';
 import type { ChecklistTemplate } from '@/lib/providers/types';
 
@@ -78,20 +79,15 @@ function Questions({ template, checkedCodes, onChange }: QuestionsProps) {
       <Text variant="secondaryStrong" color="onSurfaceVariant">
         {t('providers.checklist.progress', { checkedCount, questionCount })}
       </Text>
-      {template.questions.map(({ code, text }) => {
-        const isChecked = checkedCodes.includes(code);
-        return (
-          <ChoiceCard
-            key={code}
-            role="checkbox"
-            label={localize(text)}
-            isSelected={isChecked}
-            onPress={() =>
-              onChange(isChecked ? checkedCodes.filter((other) => other !== code) : [...checkedCodes, code])
-            }
-          />
-        );
-      })}
+      {template.questions.map(({ code, text }) => (
+        <ChoiceCard
+          key={code}
+          role="checkbox"
+          label={localize(text)}
+          isSelected={checkedCodes.includes(code)}
+          onPress={() => onChange(toggleValue(checkedCodes, code))}
+        />
+      ))}
     </Stack>
   );
 }

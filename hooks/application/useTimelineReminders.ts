@@ -1,7 +1,7 @@
 import { useQueries } from '@tanstack/react-query';
 import { shallowEqual } from 'react-redux';
 
-import { useProfiles } from '@/hooks/profiles/useProfiles';
+import { useUnarchivedProfiles } from '@/hooks/profiles/useProfiles';
 import { useToday } from '@/hooks/useToday';
 import { listTimelineReminders } from '@/lib/application/reminders';
 import { getDraftKey } from '@/lib/letters/draft';
@@ -17,7 +17,7 @@ const LETTER_TYPE = 'initial_application';
 /** Also keeps the timeline of each unarchived profile cached for offline use. */
 export function useTimelineReminders(): Reminder[] {
   const today = useToday();
-  const profiles = (useProfiles().data ?? []).filter(({ archived }) => !archived);
+  const profiles = useUnarchivedProfiles();
   const queries = useQueries({ queries: profiles.map(({ id }) => getTimelineOptions(id)) });
   const unsentProfileIds = useUnsentApplicationProfileIds(profiles);
   return profiles.flatMap(({ id: profileId }, index) => {

@@ -1,13 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import { listProfilesOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+import { invalidateProfile } from '@/hooks/profiles/invalidateProfile';
 import * as api from '@/services/api/generated/sdk.gen';
 import type {
   AdviceVisitChanges,
   CareApplicationChanges,
   CareTimeline,
 } from '@/services/api/generated/types.gen';
-import { matchProfileQueries } from '@/services/api/queryCache';
 
 import { getTimelineOptions } from './useCareTimeline';
 
@@ -26,8 +25,7 @@ export function useTimelineWrites(profileId: string): TimelineWrites {
     await queryClient.cancelQueries({ queryKey });
     queryClient.setQueryData(queryKey, data);
     // The profile's level, the fitting letters and their prefilled dates follow the timeline.
-    void queryClient.invalidateQueries(matchProfileQueries(profileId));
-    void queryClient.invalidateQueries({ queryKey: listProfilesOptions().queryKey });
+    invalidateProfile(queryClient, profileId);
     return data;
   }
 

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/hooks/useFormat';
 import { FREQUENCY_PERIODS, getDefiniteAnswer, isUnknown } from '@/lib/assessment/answers';
+import { getLastValidDate } from '@/lib/assessment/instrument';
 import { isExact } from '@/lib/assessment/scoring';
 import type { Answers, Criterion, DefiniteAnswer, Person, Range, RuleSet } from '@/lib/assessment/types';
-import { addCalendarDays } from '@/lib/dates/berlin';
 
 interface AssessmentTexts {
   formatQuestion: (content: Pick<Criterion, 'question' | 'selfQuestion'>, person: Person) => string;
@@ -74,8 +74,7 @@ export function useAssessmentTexts(): AssessmentTexts {
       return min === 0 ? t('assessment.noLevel') : t('common.careLevel', { level: min });
     },
     formatRuleSet: ({ validFrom, validTo }) => {
-      if (validTo)
-        return t('assessment.result.rulesUntil', { date: formatDate(addCalendarDays(validTo, -1)) });
+      if (validTo) return t('assessment.result.rulesUntil', { date: formatDate(getLastValidDate(validTo)) });
       return validFrom ? t('assessment.result.rulesFrom', { date: formatDate(validFrom) }) : '';
     },
   };

@@ -1,7 +1,7 @@
 import { useQueries } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { useProfiles } from '@/hooks/profiles/useProfiles';
+import { useUnarchivedProfiles } from '@/hooks/profiles/useProfiles';
 import { usePendingMutations } from '@/hooks/sync/useMutationQueue';
 import { useToday } from '@/hooks/useToday';
 import { getCareFacts } from '@/lib/benefits/facts';
@@ -20,8 +20,7 @@ function selectData<Data>(results: { data: Data }[]): Data[] {
 
 /** The reminders of all unarchived profiles. Reading them also keeps their benefits available offline. */
 export function useBenefitReminders(): Reminder[] {
-  const allProfiles = useProfiles().data;
-  const profiles = useMemo(() => (allProfiles ?? []).filter((profile) => !profile.archived), [allProfiles]);
+  const profiles = useUnarchivedProfiles();
   const rules = useBenefitRules().data;
   const mutations = usePendingMutations();
   const today = useToday();

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import type { QueryState } from '@/components/ui/QueryBoundary';
+import { combineQueryStates } from '@/hooks/combineQueryStates';
 import type { BenefitRules } from '@/lib/benefits/types';
 import {
   listBenefitsOptions,
@@ -13,9 +14,6 @@ export function useBenefitRules(): QueryState<BenefitRules> {
   const parametersQuery = useQuery(listLegalParametersOptions());
   const benefits = benefitsQuery.data;
   const parameters = parametersQuery.data;
-  return {
-    data: useMemo(() => benefits && parameters && { benefits, parameters }, [benefits, parameters]),
-    error: benefitsQuery.error ?? parametersQuery.error,
-    refetch: () => Promise.all([benefitsQuery.refetch(), parametersQuery.refetch()]),
-  };
+  const data = useMemo(() => benefits && parameters && { benefits, parameters }, [benefits, parameters]);
+  return combineQueryStates(data, benefitsQuery, parametersQuery);
 }

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import type { QueryState } from '@/components/ui/QueryBoundary';
+import { combineQueryStates } from '@/hooks/combineQueryStates';
 import { useToday } from '@/hooks/useToday';
 import { getCareFacts } from '@/lib/benefits/facts';
 import { type BudgetOverview, getBudgetOverview } from '@/lib/benefits/overview';
@@ -20,12 +21,9 @@ export function useBudgets(profile: Profile): QueryState<BudgetOverview> {
   const rules = rulesQuery.data;
   const expenses = expensesQuery.data;
   const today = useToday();
-  return {
-    data: useMemo(
-      () => rules && expenses && getBudgetOverview(rules, getCareFacts(profile), expenses, today),
-      [rules, expenses, profile, today],
-    ),
-    error: rulesQuery.error ?? expensesQuery.error,
-    refetch: () => Promise.all([rulesQuery.refetch(), expensesQuery.refetch()]),
-  };
+  const data = useMemo(
+    () => rules && expenses && getBudgetOverview(rules, getCareFacts(profile), expenses, today),
+    [rules, expenses, profile, today],
+  );
+  return combineQueryStates(data, rulesQuery, expensesQuery);
 }

@@ -1,4 +1,6 @@
-import { useWording } from '@/hooks/application/useWording';
+import { useTranslation } from 'react-i18next';
+
+import { useNearDateFormatter } from '@/hooks/useNearDateFormatter';
 import { useToday } from '@/hooks/useToday';
 import { getBookingStatus, getMainSlot } from '@/lib/bookings/booking';
 import { countDaysBetween, getBerlinDate } from '@/lib/dates/berlin';
@@ -10,7 +12,8 @@ const URGENT_DAY_COUNT = 7;
 
 /** One step for each booking of `profileId` that lapses unless it is paid. */
 export function useBookingNextSteps(profileId: string): NextStep[] {
-  const { t, formatNearDate } = useWording();
+  const { t } = useTranslation();
+  const formatNearDate = useNearDateFormatter();
   const today = useToday();
   return (useOpenBookings().data ?? [])
     .filter((booking) => booking.profileId === profileId && getBookingStatus(booking) === 'awaiting_payment')

@@ -1,4 +1,4 @@
-import { useProfiles } from '@/hooks/profiles/useProfiles';
+import { useUnarchivedProfiles } from '@/hooks/profiles/useProfiles';
 import { getMainSlot } from '@/lib/bookings/booking';
 import { getBerlinDate } from '@/lib/dates/berlin';
 import type { Reminder } from '@/lib/reminders/types';
@@ -9,10 +9,10 @@ import { useOpenBookings } from './useBookings';
 const APPOINTMENT_LEAD_DAYS = [3, 1];
 
 export function useBookingReminders(): Reminder[] {
-  const profiles = useProfiles().data ?? [];
+  const profiles = useUnarchivedProfiles();
   return (useOpenBookings().data ?? [])
     .filter(({ confirmedSlot }) => confirmedSlot !== null)
-    .filter(({ profileId }) => profiles.some(({ id, archived }) => id === profileId && !archived))
+    .filter(({ profileId }) => profiles.some(({ id }) => id === profileId))
     .map((booking) => ({
       id: `booking/${booking.id}`,
       kind: 'appointment',

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useWording } from '@/hooks/application/useWording';
+import { useNearDateFormatter } from '@/hooks/useNearDateFormatter';
 import { type Booking, getBookingStatus, getMainSlot } from '@/lib/bookings/booking';
 import { getBerlinDate, getBerlinTime } from '@/lib/dates/berlin';
 
@@ -17,7 +17,7 @@ interface BookingTexts {
 
 export function useBookingTexts(): BookingTexts {
   const { t } = useTranslation();
-  const { formatNearDate } = useWording();
+  const formatNearDate = useNearDateFormatter();
 
   function formatInstant(instant: string): string {
     const date = formatNearDate(getBerlinDate(instant), { hasWeekday: true });

@@ -1,8 +1,8 @@
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import type { QueryState } from '@/components/ui/QueryBoundary';
-import { useAction } from '@/hooks/useAction';
 import { useLiveEvents } from '@/hooks/useLiveEvents';
+import { usePagedList } from '@/hooks/usePagedList';
 import { type Booking, sortOpenBookings } from '@/lib/bookings/booking';
 import { isRefusal } from '@/services/api/errors';
 import { getBooking, listBookings } from '@/services/api/generated/sdk.gen';
@@ -23,15 +23,14 @@ export function useOpenBookings() {
 }
 
 export function useClosedBookings() {
-  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey: [BOOKINGS_KEY, 'closed'],
     queryFn: async ({ pageParam: cursor, signal }) =>
       (await listBookings({ query: { group: 'closed', cursor }, signal })).data,
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
   });
-  const loadMore = useAction(() => fetchNextPage({ throwOnError: true }));
-  return { data: data?.pages.flatMap((page) => page.items), error, refetch, hasNextPage, loadMore };
+  return usePagedList(query);
 }
 
 /** The newest known version of a booking. The stored lists provide it at once, also offline. */

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { useProfileActions } from '@/hooks/profiles/useProfileActions';
 import { useAction } from '@/hooks/useAction';
+import { toggleValue } from '@/lib/input/toggleValue';
 import type { Profile } from '@/lib/profiles/profile';
 import type { Topic } from '@/services/api/generated/types.gen';
 
@@ -16,9 +17,7 @@ export function useTopicToggle(profile: Profile): { topics: Topic[]; toggleTopic
   const topics = saveTopics.isPending ? pendingTopics : profile.topics;
 
   function toggleTopic(topic: Topic): void {
-    void saveTopics.run(
-      topics.includes(topic) ? topics.filter((other) => other !== topic) : [...topics, topic],
-    );
+    void saveTopics.run(toggleValue(topics, topic));
   }
 
   return { topics, toggleTopic };

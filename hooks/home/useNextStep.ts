@@ -1,10 +1,12 @@
+import { useTranslation } from 'react-i18next';
+
 import { useCareTimeline } from '@/hooks/application/useCareTimeline';
 import { useUnsentLetters } from '@/hooks/application/useUnsentLetters';
-import { useWording } from '@/hooks/application/useWording';
 import { useEstimateStatus } from '@/hooks/assessment/useEstimateStatus';
 import { useHasReportComparison } from '@/hooks/assessment/useHasReportComparison';
 import { useBenefitNextSteps } from '@/hooks/benefits/useBenefitNextSteps';
 import { useBookingNextSteps } from '@/hooks/bookings/useBookingNextSteps';
+import { useNearDateFormatter } from '@/hooks/useNearDateFormatter';
 import { useToday } from '@/hooks/useToday';
 import { createIdleStep, createUnavailableStep, listCareSteps } from '@/lib/home/careSteps';
 import { chooseNextStep, type NextStep } from '@/lib/home/nextStep';
@@ -12,7 +14,8 @@ import type { Profile } from '@/lib/profiles/profile';
 
 /** The one most urgent step for `profile`. Undefined while its timeline loads for the first time. */
 export function useNextStep(profile: Profile): NextStep | undefined {
-  const { t, formatNearDate } = useWording();
+  const { t } = useTranslation();
+  const formatNearDate = useNearDateFormatter();
   const { data: timeline, isError } = useCareTimeline(profile.id);
   const facts = {
     profile,

@@ -1,16 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import { useHealthConsent } from '@/hooks/account/useHealthConsent';
+import { invalidateProfile } from '@/hooks/profiles/invalidateProfile';
 import { useSharePdf } from '@/hooks/useSharePdf';
 import { getErrorCode } from '@/services/api/errors';
-import {
-  getLetterOptions,
-  listLettersOptions,
-  listProfilesOptions,
-} from '@/services/api/generated/@tanstack/react-query.gen';
+import { getLetterOptions, listLettersOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import * as api from '@/services/api/generated/sdk.gen';
 import type { LetterPublic, LetterSave, LetterSummary } from '@/services/api/generated/types.gen';
-import { matchProfileQueries } from '@/services/api/queryCache';
 
 interface LetterActions {
   /** Asks for the health consent if the answers need it. */
@@ -36,8 +32,7 @@ export function useLetterActions(profileId: string): LetterActions {
     queryClient.setQueryData(getLetterOptions({ path: getPath(letter.id) }).queryKey, letter);
     updateList((letters) => [letter, ...letters.filter(({ id }) => id !== letter.id)]);
     // A letter changes the profile and the known answers, and once sent the timeline and the expenses.
-    void queryClient.invalidateQueries(matchProfileQueries(profileId));
-    void queryClient.invalidateQueries({ queryKey: listProfilesOptions().queryKey });
+    invalidateProfile(queryClient, profileId);
   }
 
   return {

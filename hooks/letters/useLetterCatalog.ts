@@ -1,4 +1,5 @@
 import type { QueryState } from '@/components/ui/QueryBoundary';
+import { combineQueryStates } from '@/hooks/combineQueryStates';
 import type { LetterContext, LetterTypePublic } from '@/services/api/generated/types.gen';
 
 import { useLetterContext, useLetterTypes } from './useLetters';
@@ -12,9 +13,6 @@ export interface LetterCatalog {
 export function useLetterCatalog(profileId: string): QueryState<LetterCatalog> {
   const letterTypes = useLetterTypes();
   const context = useLetterContext(profileId);
-  return {
-    data: letterTypes.data && context.data && { letterTypes: letterTypes.data, context: context.data },
-    error: letterTypes.error ?? context.error,
-    refetch: () => Promise.all([letterTypes.refetch(), context.refetch()]),
-  };
+  const data = letterTypes.data && context.data && { letterTypes: letterTypes.data, context: context.data };
+  return combineQueryStates(data, letterTypes, context);
 }

@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
-import { useAction } from '@/hooks/useAction';
+import { usePagedList } from '@/hooks/usePagedList';
 import {
   getDataSummaryOptions,
   getSharingOptions,
@@ -19,7 +19,7 @@ export function useSharing(profileId: string) {
 
 export function useAccessHistory(profileId: string) {
   const path = { profile_id: profileId };
-  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const query = useInfiniteQuery({
     ...ALWAYS_REFETCH,
     queryKey: ['accessHistory', profileId],
     queryFn: async ({ pageParam: cursor, signal }) =>
@@ -27,8 +27,7 @@ export function useAccessHistory(profileId: string) {
     initialPageParam: null as number | null,
     getNextPageParam: (page) => page.nextCursor,
   });
-  const loadMore = useAction(() => fetchNextPage({ throwOnError: true }));
-  return { data: data?.pages.flatMap(({ items }) => items), error, refetch, hasNextPage, loadMore };
+  return usePagedList(query);
 }
 
 export function useDataSummary() {

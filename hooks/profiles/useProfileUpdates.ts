@@ -4,9 +4,9 @@ import { useEffect, useRef } from 'react';
 import { useLiveEvents } from '@/hooks/useLiveEvents';
 import { deleteMatchingDrafts } from '@/redux/draftsSlice';
 import { useAppDispatch } from '@/redux/hooks';
-import { listProfilesQueryKey } from '@/services/api/generated/@tanstack/react-query.gen';
 import { matchProfileQueries } from '@/services/api/queryCache';
 
+import { invalidateProfile } from './invalidateProfile';
 import { useProfiles } from './useProfiles';
 
 /** Refetches a profile that changed elsewhere, and erases the cache and drafts of one that left the list. */
@@ -18,8 +18,7 @@ export function useProfileUpdates(): void {
 
   useLiveEvents('profile', (profileId) => {
     if (profileId === null) return;
-    void queryClient.invalidateQueries({ queryKey: listProfilesQueryKey() });
-    void queryClient.invalidateQueries(matchProfileQueries(profileId));
+    invalidateProfile(queryClient, profileId);
   });
 
   useEffect(() => {

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import { useIsSignedIn } from '@/hooks/account/useAuthState';
 import { type Profile, selectActiveProfile } from '@/lib/profiles/profile';
@@ -9,6 +10,11 @@ import { listProfilesOptions } from '@/services/api/generated/@tanstack/react-qu
 /** Own and shared profiles, archived ones included. A guest has none. */
 export function useProfiles() {
   return useQuery({ ...listProfilesOptions(), enabled: useIsSignedIn() });
+}
+
+export function useUnarchivedProfiles(): Profile[] {
+  const profiles = useProfiles().data;
+  return useMemo(() => (profiles ?? []).filter(({ archived }) => !archived), [profiles]);
 }
 
 export function useProfile(profileId: string | undefined): Profile | undefined {

@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import type { QueryState } from '@/components/ui/QueryBoundary';
+import { combineQueryStates } from '@/hooks/combineQueryStates';
 import { useDraft } from '@/hooks/forms/useDraft';
 import { useDraftForm } from '@/hooks/forms/useDraftForm';
 import { getCapabilities, type Profile } from '@/lib/profiles/profile';
@@ -46,15 +47,12 @@ export function useChecklistQueries(profile: Profile) {
 export function useChecklist({ profile, providerId, category }: ChecklistKey): QueryState<Checklist> {
   const { templates, checklists } = useChecklistQueries(profile);
   const saved = checklists.data?.find((row) => row.providerId === providerId && row.category === category);
-  return {
-    data: templates.data &&
-      checklists.data && {
-        template: templates.data.find((template) => template.category === category),
-        savedValues: { checkedCodes: saved?.checkedCodes ?? [], note: saved?.note ?? '' },
-      },
-    error: templates.error ?? checklists.error,
-    refetch: () => Promise.all([templates.refetch(), checklists.refetch()]),
-  };
+  const data = templates.data &&
+    checklists.data && {
+      template: templates.data.find((template) => template.category === category),
+      savedValues: { checkedCodes: saved?.checkedCodes ?? [], note: saved?.note ?? '' },
+    };
+  return combineQueryStates(data, templates, checklists);
 }
 
 /** The ticks and the note, including changes that are only on this phone so far. */

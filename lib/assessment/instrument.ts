@@ -1,3 +1,5 @@
+import { addCalendarDays } from '@/lib/dates/berlin';
+
 import type { AssessmentModule, Condition, ConditionCode, Criterion, RuleSet } from './types';
 
 /** § 142b(1) SGB XI: the date of the application selects the rule set. Dates are `YYYY-MM-DD`. */
@@ -21,4 +23,9 @@ export function findCondition(module: AssessmentModule, code: ConditionCode): Co
 /** Returns `modules` in the order of the questionnaire, which differs from the assessor's order. */
 export function sortByPosition(modules: AssessmentModule[]): AssessmentModule[] {
   return [...modules].sort((first, second) => first.position - second.position);
+}
+
+/** Returns the last day on which a rule set applies, given its exclusive `validTo`. */
+export function getLastValidDate(validTo: string): string {
+  return addCalendarDays(validTo, -1);
 }

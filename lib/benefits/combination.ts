@@ -1,10 +1,9 @@
 import type { LetterValues } from '@/lib/letters/values';
 
 import type { Entitlement } from './entitlements';
-import { ALLOWANCE_CODE } from './rules';
+import { ALLOWANCE_CODE, IN_KIND_CODE } from './rules';
 import type { Benefit } from './types';
 
-const IN_KIND_CODE = 'home_care_in_kind';
 const FULL_BASIS_POINTS = 10_000;
 
 export type CombinationInput = {

@@ -3,6 +3,7 @@ import type { Benefit, BenefitRules, CareFacts } from './types';
 
 export const CARE_LEVELS = [1, 2, 3, 4, 5] as const;
 export const ALLOWANCE_CODE = 'care_allowance';
+export const IN_KIND_CODE = 'home_care_in_kind';
 
 /** Of overlapping rows the newest wins, so a row that an editor forgot to end does no harm. */
 function findValidRow<Row extends { code: string; validFrom: string; validTo: string | null }>(

@@ -3,7 +3,6 @@ import type { Entitlement } from '@/lib/benefits/entitlements';
 import { findBalance } from '@/lib/benefits/overview';
 import type { Benefit, BenefitRules } from '@/lib/benefits/types';
 
-export const IN_KIND_CODE = 'home_care_in_kind';
 export const CONVERSION_CODE = 'in_kind_conversion';
 export const RELIEF_CODE = 'relief_amount';
 export const TRANSITIONAL_RELIEF_CODE = 'relief_amount_transitional';

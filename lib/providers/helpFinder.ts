@@ -1,4 +1,6 @@
-import { IN_KIND_CODE, RELIEF_CODE, TRANSITIONAL_RELIEF_CODE } from './funding';
+import { IN_KIND_CODE } from '@/lib/benefits/rules';
+
+import { RELIEF_CODE, TRANSITIONAL_RELIEF_CODE } from './funding';
 import type { ProviderCategory } from './types';
 
 /** The kinds of help, each with the benefits that can pay for it. */

@@ -1,5 +1,5 @@
 import { calculateCombination, findCombinationLimits } from '@/lib/benefits/combination';
-import { findBenefit, findParameter } from '@/lib/benefits/rules';
+import { findBenefit, findParameter, IN_KIND_CODE } from '@/lib/benefits/rules';
 import type { Benefit } from '@/lib/benefits/types';
 
 import {
@@ -7,7 +7,6 @@ import {
   findFundingSource,
   type Funding,
   type FundingSource,
-  IN_KIND_CODE,
   RELIEF_CODE,
   TRANSITIONAL_RELIEF_CODE,
 } from './funding';

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
+import { IN_KIND_CODE } from '@/lib/benefits/rules';
 import { parsePostcode } from '@/lib/input/parsers';
 import { createOptionalSchema, createTextParser } from '@/lib/input/schemas';
 
-import { IN_KIND_CODE, RELIEF_CODE, TRANSITIONAL_RELIEF_CODE } from './funding';
+import { RELIEF_CODE, TRANSITIONAL_RELIEF_CODE } from './funding';
 import { type PriceFilter, PROVIDER_CATEGORIES, type ProviderCategory } from './types';
 
 export const RADII_KM = [5, 10, 25, 50, 100] as const;

@@ -4,8 +4,8 @@ import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { Section } from '@/components/ui/Section';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
+import { getLastValidDate } from '@/lib/assessment/instrument';
 import type { RuleSet } from '@/lib/assessment/types';
-import { addCalendarDays } from '@/lib/dates/berlin';
 
 interface Props {
   ruleSets: RuleSet[];
@@ -25,7 +25,7 @@ export function RuleSetChoice({ ruleSets, value, onChange }: Props) {
     value: code,
     label:
       validTo && validTo <= today
-        ? t('assessment.intro.earlierRules', { date: formatDate(addCalendarDays(validTo, -1)) })
+        ? t('assessment.intro.earlierRules', { date: formatDate(getLastValidDate(validTo)) })
         : t('assessment.intro.currentRules', { date: formatDate(validFrom ?? today) }),
   }));
 

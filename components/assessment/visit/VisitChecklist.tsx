@@ -4,6 +4,7 @@ import { ChoiceCard } from '@/components/ui/ChoiceCard';
 import { Section } from '@/components/ui/Section';
 import { useOpenApplication } from '@/hooks/assessment/useOpenApplication';
 import { useDraft } from '@/hooks/forms/useDraft';
+import { toggleValue } from '@/lib/input/toggleValue';
 
 const ITEMS = ['companion', 'diary', 'medication', 'reports', 'aids', 'careRecords'] as const;
 
@@ -16,9 +17,7 @@ export function VisitChecklist({ profileId }: { profileId: string }) {
   );
 
   function toggleItem(item: string) {
-    void saveDraft(
-      doneItems.includes(item) ? doneItems.filter((doneItem) => doneItem !== item) : [...doneItems, item],
-    );
+    void saveDraft(toggleValue(doneItems, item));
   }
 
   return (
