@@ -44,7 +44,18 @@ module.exports = defineConfig([
     },
   },
   { files: ['*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
-  { files: PRODUCT_FILES, ignores: TEST_FILES, rules: restrictImports() },
+  {
+    files: PRODUCT_FILES,
+    ignores: TEST_FILES,
+    rules: {
+      ...restrictImports(),
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks it. Use [...items].sort().' },
+        { property: 'groupBy', message: 'Hermes lacks it.' },
+      ],
+    },
+  },
   {
     files: ['lib/**/*.ts'],
     ignores: TEST_FILES,

@@ -3,14 +3,12 @@ const ES_MODULE_PACKAGES = [
   '@react-native',
   '@react-navigation',
   '@sentry',
-  '@shopify/flash-list',
   'expo',
   '@expo',
   '@reduxjs/toolkit',
   'react-redux',
   'immer',
   'marked',
-  'github-slugger',
   'standard-navigation',
 ];
 

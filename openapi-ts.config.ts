@@ -9,6 +9,12 @@ export default defineConfig({
     '@hey-api/typescript',
     { name: 'zod', dates: { offset: true }, requests: false },
     { name: '@hey-api/sdk', validator: { response: true } },
-    '@tanstack/react-query',
+    // Writes call the SDK functions directly, so these options would only enlarge the bundle.
+    {
+      name: '@tanstack/react-query',
+      mutationOptions: false,
+      infiniteQueryKeys: false,
+      infiniteQueryOptions: false,
+    },
   ],
 });

@@ -1,6 +1,6 @@
+import { lexer, type Token, type Tokens } from 'marked';
 import { Fragment, type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
-import { MarkedLexer, type Token, type Tokens } from 'react-native-marked';
 
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -17,7 +17,7 @@ interface TokenProps {
 
 /** Shows headings, paragraphs, lists, quotes, emphasis and links. HTML, images and all else are left out. */
 export function Markdown({ text, onOpenLink }: { text: string; onOpenLink: OpenLink }) {
-  const tokens = useMemo(() => MarkedLexer(text, { gfm: false }), [text]);
+  const tokens = useMemo(() => lexer(text, { gfm: false }), [text]);
   return tokens.length > 0 && <Blocks tokens={tokens} onOpenLink={onOpenLink} />;
 }
 
