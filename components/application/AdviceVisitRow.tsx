@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { CheckboxField } from '@/components/sheets/CheckboxField';
+import { PastDateField } from '@/components/sheets/DateField';
 import { FormSheet } from '@/components/sheets/FormSheet';
 import { Sheet } from '@/components/sheets/Sheet';
 import { ListRow } from '@/components/ui/ListRow';
@@ -14,7 +15,6 @@ import { getCapabilities, type Profile } from '@/lib/profiles/profile';
 import type { AdviceVisitPublic } from '@/services/api/generated/types.gen';
 
 import { ExplanationText } from './ExplanationSheet';
-import { PastDateField } from './StepFields';
 
 interface Props {
   profile: Profile;

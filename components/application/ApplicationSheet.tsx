@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { CheckboxField } from '@/components/sheets/CheckboxField';
 import { ChoiceField } from '@/components/sheets/ChoiceField';
+import { PastDateField } from '@/components/sheets/DateField';
 import { FormSheet } from '@/components/sheets/FormSheet';
 import { Button } from '@/components/ui/Button';
 import { type StepSheetProps, useStepForm } from '@/hooks/application/useStepForm';
 import { applicationSchema, getDateInputs, SHORT_LIMIT_REASONS } from '@/lib/application/forms';
 import { getCareLevelNumber } from '@/lib/profiles/profile';
 
-import { KindField, PastDateField } from './StepFields';
+import { KindField } from './StepFields';
 
 export function ApplicationSheet(props: StepSheetProps) {
   const { t } = useTranslation();

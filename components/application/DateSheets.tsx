@@ -1,13 +1,13 @@
 /** The steps that need little more than a date. */
 import { useTranslation } from 'react-i18next';
 
-import { DateField } from '@/components/sheets/DateField';
+import { DateField, PastDateField } from '@/components/sheets/DateField';
 import { FormSheet } from '@/components/sheets/FormSheet';
 import { Button } from '@/components/ui/Button';
 import { type StepSheetProps, useStepForm } from '@/hooks/application/useStepForm';
 import { answerSchema, getDateInputs, objectionSchema, visitSchema } from '@/lib/application/forms';
 
-import { CareLevelField, PastDateField } from './StepFields';
+import { CareLevelField } from './StepFields';
 
 export function VisitSheet(props: StepSheetProps) {
   const { t } = useTranslation();

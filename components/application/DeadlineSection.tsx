@@ -1,17 +1,16 @@
 import { type ReactNode, useState } from 'react';
 
-import type { IconName } from '@/components/ui/Icon';
+import type { Badge } from '@/components/ui/IconBadge';
 import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import type { TintName } from '@/constants/theme';
 import { useWording } from '@/hooks/application/useWording';
 import type { DeadlineEntry, DeadlineKind } from '@/lib/application/deadlineEntries';
 import { describeDueDate } from '@/lib/application/explanations';
 
 import { ExplanationSheet } from './ExplanationSheet';
 
-const BADGES: Record<DeadlineKind, { icon: IconName; tint: TintName }> = {
+const BADGES: Record<DeadlineKind, Badge> = {
   benefitStart: { icon: 'hand-coin-outline', tint: 'primary' },
   latePayment: { icon: 'cash-clock', tint: 'primary' },
   assessment: { icon: 'account-clock-outline', tint: 'visit' },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { GlossaryLink } from '@/components/guidance/GlossaryLink';
 import { CheckboxField } from '@/components/sheets/CheckboxField';
-import { DateField } from '@/components/sheets/DateField';
+import { DateField, PastDateField } from '@/components/sheets/DateField';
 import { FormSheet } from '@/components/sheets/FormSheet';
 import { TextField } from '@/components/sheets/TextField';
 import { Button } from '@/components/ui/Button';
@@ -12,7 +12,7 @@ import { type StepSheetProps, useStepForm } from '@/hooks/application/useStepFor
 import { useFormat } from '@/hooks/useFormat';
 import { getDateInputs, noticeSchema } from '@/lib/application/forms';
 
-import { CareLevelField, KindField, PastDateField } from './StepFields';
+import { CareLevelField, KindField } from './StepFields';
 
 const DETAIL_FIELDS = ['noticeReceivedOn', 'levelStartsOn', 'levelEndsOn'] as const;
 

@@ -2,16 +2,10 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@/components/sheets/ChoiceField';
-import { DateField } from '@/components/sheets/DateField';
 import type { FieldBinding, FieldTexts } from '@/components/sheets/FieldFrame';
-import { useToday } from '@/hooks/useToday';
 import { APPLICATION_KINDS, CARE_LEVELS } from '@/lib/application/forms';
 
 type Props<Values extends FieldValues, Output> = FieldBinding<Values, Output> & FieldTexts;
-
-export function PastDateField<Values extends FieldValues, Output>(props: Props<Values, Output>) {
-  return <DateField {...props} maximumDate={useToday()} />;
-}
 
 export function CareLevelField<Values extends FieldValues, Output>(props: Props<Values, Output>) {
   const { t } = useTranslation();

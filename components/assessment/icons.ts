@@ -1,7 +1,5 @@
 import type { IconName } from '@/components/ui/Icon';
-import type { TintName } from '@/constants/theme';
-
-type Badge = { icon: IconName; tint: TintName };
+import type { Badge } from '@/components/ui/IconBadge';
 
 const FALLBACK_BADGE: Badge = { icon: 'clipboard-text-outline', tint: 'primary' };
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CheckboxField } from '@/components/sheets/CheckboxField';
 import { ChoiceField } from '@/components/sheets/ChoiceField';
-import { DateField } from '@/components/sheets/DateField';
+import { PastDateField } from '@/components/sheets/DateField';
 import { FormSheet } from '@/components/sheets/FormSheet';
 import { TextField } from '@/components/sheets/TextField';
 import { Button } from '@/components/ui/Button';
@@ -16,7 +16,6 @@ import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useFormat } from '@/hooks/useFormat';
 import { useToast } from '@/hooks/useToast';
-import { useToday } from '@/hooks/useToday';
 import { isCloseRelative, SUBSTITUTE_CARE_CODE } from '@/lib/benefits/budgets';
 import { isClaimable } from '@/lib/benefits/claims';
 import {
@@ -44,7 +43,6 @@ function ExpenseForm({ profile, expense, rules, onClose }: Props & { rules: Bene
   const { t } = useTranslation();
   const { localize } = useFormat();
   const { showToast } = useToast();
-  const today = useToday();
   const { form, benefits, benefit, substituteKind } = useExpenseForm(profile, rules, expense, () => {
     showToast(t('common.saved'));
     onClose();
@@ -95,12 +93,11 @@ function ExpenseForm({ profile, expense, rules, onClose }: Props & { rules: Bene
         label={t('benefits.expenses.amount')}
         hint={benefit?.paymentMode === 'provider_billed' ? t('benefits.expenses.careCostsOnly') : undefined}
       />
-      <DateField
+      <PastDateField
         control={control}
         name="serviceDate"
         label={t('benefits.expenses.serviceDate')}
         hint={t('benefits.expenses.serviceDateHint')}
-        maximumDate={today}
       />
       {needsServiceType(benefit) && (
         <ChoiceField

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DateField } from '@/components/sheets/DateField';
+import { PastDateField } from '@/components/sheets/DateField';
 import { FormSheet } from '@/components/sheets/FormSheet';
 import { Notice } from '@/components/ui/Notice';
 import { useMissingFactForm } from '@/hooks/benefits/useMissingFactForm';
 import { useFormat } from '@/hooks/useFormat';
-import { useToday } from '@/hooks/useToday';
 import type { MissingFact } from '@/lib/benefits/entitlements';
 import type { Benefit } from '@/lib/benefits/types';
 import { getCapabilities, getPersonOptions, type Profile } from '@/lib/profiles/profile';
@@ -53,16 +52,10 @@ interface SheetProps {
 
 function MissingFactSheet({ profileId, fact, title, onClose }: SheetProps) {
   const { t } = useTranslation();
-  const today = useToday();
   const form = useMissingFactForm(profileId, fact, onClose);
   return (
     <FormSheet title={title} form={form} onClose={onClose}>
-      <DateField
-        control={form.control}
-        name={fact}
-        label={t(`benefits.missingFact.${fact}.label`)}
-        maximumDate={today}
-      />
+      <PastDateField control={form.control} name={fact} label={t(`benefits.missingFact.${fact}.label`)} />
     </FormSheet>
   );
 }

@@ -1,8 +1,5 @@
-import type { IconName } from '@/components/ui/Icon';
-import type { TintName } from '@/constants/theme';
+import type { Badge } from '@/components/ui/IconBadge';
 import type { Benefit } from '@/lib/benefits/types';
-
-type Badge = { icon: IconName; tint: TintName };
 
 const DEFAULT_BADGE: Badge = { icon: 'hand-heart-outline', tint: 'primary' };
 const RELIEF_BADGE: Badge = { icon: 'broom', tint: 'mood' };

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import type { IconName } from '@/components/ui/Icon';
+import type { Badge } from '@/components/ui/IconBadge';
 import { Pill } from '@/components/ui/Pill';
 import type { TintName } from '@/constants/theme';
 import { type Booking, type BookingStatus, getBookingStatus } from '@/lib/bookings/booking';
 
-export const STATUS_BADGES: Record<BookingStatus, { icon: IconName; tint: TintName }> = {
+export const STATUS_BADGES: Record<BookingStatus, Badge> = {
   requested: { icon: 'send-clock-outline', tint: 'visit' },
   awaiting_payment: { icon: 'credit-card-outline', tint: 'task' },
   payment_pending: { icon: 'timer-sand', tint: 'task' },

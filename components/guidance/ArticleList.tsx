@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import type { Badge } from '@/components/ui/IconBadge';
 import { List } from '@/components/ui/List';
-import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
+import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Stack';
 import { spacing } from '@/constants/theme';
@@ -19,7 +20,7 @@ import { ReadingTimePill } from './ReadingTimePill';
 
 const PAGE_SIZE = 15;
 
-const CATEGORY_BADGES: Record<Article['category'], Pick<ListRowProps, 'icon' | 'tint'>> = {
+const CATEGORY_BADGES: Record<Article['category'], Badge> = {
   everyday: { icon: 'hand-heart-outline', tint: 'note' },
   nutrition: { icon: 'food-apple-outline', tint: 'task' },
   activities: { icon: 'flower-tulip-outline', tint: 'mood' },

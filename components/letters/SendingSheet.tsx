@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { DateField } from '@/components/sheets/DateField';
+import { PastDateField } from '@/components/sheets/DateField';
 import { FormSheet } from '@/components/sheets/FormSheet';
 import { Note } from '@/components/ui/Note';
 import { useSendingForm } from '@/hooks/letters/useSendingForm';
-import { getBerlinDate, getToday } from '@/lib/dates/berlin';
+import { getBerlinDate } from '@/lib/dates/berlin';
 import type { LetterSummary } from '@/services/api/generated/types.gen';
 
 interface Props {
@@ -23,12 +23,11 @@ export function SendingSheet({ profileId, letter, onClose }: Props) {
       form={form}
       onClose={onClose}
     >
-      <DateField
+      <PastDateField
         control={form.control}
         name="sentOn"
         label={t('letters.sending.date')}
         minimumDate={getBerlinDate(letter.createdAt)}
-        maximumDate={getToday()}
       />
       <Note icon="lock-outline" text={t('letters.sending.note')} />
     </FormSheet>

@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { IconName } from '@/components/ui/Icon';
+import type { Badge } from '@/components/ui/IconBadge';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { TimelineItem } from '@/components/ui/TimelineItem';
-import type { TintName } from '@/constants/theme';
 import { useUserId } from '@/hooks/account/useAuthState';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { countDaysBetween, getBerlinDate, getBerlinTime } from '@/lib/dates/berlin';
 import type { AccessEventPublic, AccessKind } from '@/services/api/generated/types.gen';
 
-const BADGES: Record<AccessKind, { icon: IconName; tint: TintName }> = {
+const BADGES: Record<AccessKind, Badge> = {
   profile_opened: { icon: 'eye-outline', tint: 'visit' },
   booking_opened: { icon: 'domain', tint: 'task' },
   data_exported: { icon: 'tray-arrow-down', tint: 'mood' },

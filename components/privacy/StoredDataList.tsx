@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import type { IconName } from '@/components/ui/Icon';
+import type { Badge } from '@/components/ui/IconBadge';
 import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import type { TintName } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import type { CategoryCount, DataCategory } from '@/services/api/generated/types.gen';
 
 type Retention = 'untilDeleted' | 'withProfile' | 'withAccount' | 'twelveMonths' | 'untilIdle';
 
-const CATEGORIES: Record<DataCategory, { icon: IconName; tint: TintName; retention: Retention }> = {
+const CATEGORIES: Record<DataCategory, Badge & { retention: Retention }> = {
   profiles: { icon: 'account-heart-outline', tint: 'primary', retention: 'untilDeleted' },
   applications: { icon: 'calendar-clock-outline', tint: 'task', retention: 'untilDeleted' },
   assessments: { icon: 'clipboard-pulse-outline', tint: 'health', retention: 'untilDeleted' },

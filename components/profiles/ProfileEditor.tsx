@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CheckboxField } from '@/components/sheets/CheckboxField';
 import { ChoiceField } from '@/components/sheets/ChoiceField';
-import { DateField } from '@/components/sheets/DateField';
+import { PastDateField } from '@/components/sheets/DateField';
 import { MultiChoiceField } from '@/components/sheets/MultiChoiceField';
 import { TextField } from '@/components/sheets/TextField';
 import { Button } from '@/components/ui/Button';
@@ -12,7 +12,6 @@ import { Section } from '@/components/ui/Section';
 import { useProfileChoices } from '@/hooks/profiles/useProfileChoices';
 import { useProfileForm } from '@/hooks/profiles/useProfileForm';
 import { useToast } from '@/hooks/useToast';
-import { useToday } from '@/hooks/useToday';
 import { getCareLevelNumber, type Profile } from '@/lib/profiles/profile';
 
 import { ProfileManagement } from './ProfileManagement';
@@ -20,7 +19,6 @@ import { ProfileManagement } from './ProfileManagement';
 export function ProfileEditor({ profile, onDone }: { profile: Profile; onDone: () => void }) {
   const { t } = useTranslation();
   const { showToast } = useToast();
-  const today = useToday();
   const choices = useProfileChoices();
   const form = useProfileForm(profile, () => {
     showToast(t('common.saved'));
@@ -48,13 +46,7 @@ export function ProfileEditor({ profile, onDone }: { profile: Profile; onDone: (
           label={t('profiles.fields.relation')}
           choices={choices.relations}
         />
-        <DateField
-          control={control}
-          name="birthDate"
-          isOptional
-          maximumDate={today}
-          label={t('profiles.fields.birthDate')}
-        />
+        <PastDateField control={control} name="birthDate" isOptional label={t('profiles.fields.birthDate')} />
         <TextField
           control={control}
           name="postcode"
@@ -80,11 +72,10 @@ export function ProfileEditor({ profile, onDone }: { profile: Profile; onDone: (
           choices={choices.careLevels}
         />
         {careLevel && getCareLevelNumber(careLevel) !== null && (
-          <DateField
+          <PastDateField
             control={control}
             name="careLevelStartDate"
             isOptional
-            maximumDate={today}
             label={t('profiles.fields.careLevelStartDate')}
             hint={t('profiles.fields.careLevelStartDateHint')}
           />

@@ -1,8 +1,7 @@
-import type { IconName } from '@/components/ui/Icon';
-import type { TintName } from '@/constants/theme';
+import type { Badge } from '@/components/ui/IconBadge';
 import type { ProviderCategory } from '@/lib/providers/types';
 
-export const CATEGORY_BADGES: Record<ProviderCategory, { icon: IconName; tint: TintName }> = {
+export const CATEGORY_BADGES: Record<ProviderCategory, Badge> = {
   day_care: { icon: 'white-balance-sunny', tint: 'task' },
   home_care: { icon: 'hand-heart-outline', tint: 'visit' },
   household_help: { icon: 'basket-outline', tint: 'note' },

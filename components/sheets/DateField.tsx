@@ -3,6 +3,7 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { RoundButton } from '@/components/ui/RoundButton';
+import { useToday } from '@/hooks/useToday';
 import { getToday } from '@/lib/dates/berlin';
 import { formatDateInput } from '@/lib/format/formatters';
 import { parseDate } from '@/lib/input/parsers';
@@ -60,4 +61,12 @@ export function DateField<Values extends FieldValues, Output>({
       )}
     </>
   );
+}
+
+/** A `DateField` whose picker ends at today. */
+export function PastDateField<Values extends FieldValues, Output>(
+  props: Omit<Props<Values, Output>, 'maximumDate'>,
+) {
+  const today = useToday();
+  return <DateField {...props} maximumDate={today} />;
 }

@@ -3,6 +3,7 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { Chip } from '@/components/ui/Chip';
 import type { Choice } from '@/components/ui/ChoiceGroup';
 import { Row } from '@/components/ui/Stack';
+import { toggleValue } from '@/lib/input/toggleValue';
 
 import { type FieldBinding, FieldFrame, type FieldTexts } from './FieldFrame';
 
@@ -22,10 +23,6 @@ export function MultiChoiceField<Values extends FieldValues, Output>({
   } = useController({ control, name });
   const values: string[] = field.value ?? [];
 
-  function toggleValue(value: string) {
-    field.onChange(values.includes(value) ? values.filter((other) => other !== value) : [...values, value]);
-  }
-
   return (
     <FieldFrame {...texts} ref={ref} errorCode={fieldState.error?.message}>
       <Row isWrapping>
@@ -35,7 +32,7 @@ export function MultiChoiceField<Values extends FieldValues, Output>({
             label={label}
             icon={values.includes(value) ? 'check' : 'plus'}
             isSelected={values.includes(value)}
-            onPress={() => toggleValue(value)}
+            onPress={() => field.onChange(toggleValue(values, value))}
           />
         ))}
       </Row>

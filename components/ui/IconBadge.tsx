@@ -5,6 +5,11 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
 
+export interface Badge {
+  icon: IconName;
+  tint: TintName;
+}
+
 interface Props {
   icon: IconName;
   tint?: TintName;

@@ -1,16 +1,10 @@
 import { enterModuleSums, enterReportAnswer, FAMILY_ANSWERS, saveEstimate } from './support/assessment';
 import { DECEMBER_NOTICE, openTimeline, startOnTimeline } from './support/careApplication';
+import { fillFields, openTab, pressButton } from './support/controls';
 import { getPendingReminders, tapNotification } from './support/device';
 import { downloadPdfText } from './support/downloads';
 import { expect, test } from './support/fixtures';
-import {
-  answerDetails,
-  answerFirstApplication,
-  answerStep,
-  fillFields,
-  markLetterSent,
-  pressButton,
-} from './support/letters';
+import { answerDetails, answerFirstApplication, answerStep, markLetterSent } from './support/letters';
 import { goOffline, goOnline } from './support/network';
 import { signIn } from './support/signIn';
 import { completeOnboarding, signUp } from './support/signUp';
@@ -21,7 +15,7 @@ const DAUGHTER_ANSWERS = {
   criteria: { ...FAMILY_ANSWERS.criteria, '4.7': 2, '4.8': 2, '4.9': 2 },
 };
 
-const openHome = (page) => page.getByRole('tab', { name: 'Start' }).click();
+const openHome = (page) => openTab(page, 'Start');
 
 async function saveSheet(page, texts) {
   await fillFields(page, texts);

@@ -8,9 +8,10 @@ import {
   saveEstimate,
 } from './support/assessment';
 import { openTimeline, startOnTimeline } from './support/careApplication';
+import { fillFields, pressButton } from './support/controls';
 import { downloadPdfText } from './support/downloads';
 import { expect, test } from './support/fixtures';
-import { answerDetails, answerStep, fillFields, pressButton } from './support/letters';
+import { answerDetails, answerStep } from './support/letters';
 import { sendEntry } from './support/logbook';
 import { goOffline, goOnline } from './support/network';
 import { signIn } from './support/signIn';

@@ -1,8 +1,9 @@
 import { openBenefits, openNewProfileBenefits } from './support/benefits';
+import { fillFields, openTab, pressButton } from './support/controls';
 import { getPendingReminders, pickDateTime } from './support/device';
 import { downloadPdfText } from './support/downloads';
 import { expect, test } from './support/fixtures';
-import { answerDetails, answerStep, fillFields, markLetterSent, pressButton } from './support/letters';
+import { answerDetails, answerStep, markLetterSent } from './support/letters';
 import { goOffline, goOnline } from './support/network';
 import { signIn } from './support/signIn';
 
@@ -13,7 +14,7 @@ test('acceptance 7: level 1 instead of 3 leaves only the benefits of level 1', a
   await expect(getRow(page, /^Pflegegeld Kommt/)).toContainText('599 €');
   const benefits = await api.send(account, 'GET', '/benefits');
 
-  await page.getByRole('tab', { name: 'Start' }).click();
+  await openTab(page, 'Start');
   await pressButton(page, 'Einstellungen');
   await pressButton(page, /^Pflegeprofile/);
   await pressButton(page, new RegExp(`^${profile.displayName}`));
@@ -169,7 +170,7 @@ test('money that is about to lapse is the next step on Home', async ({ page, api
   await clock.setNow('2027-03-25T09:00:00Z');
   await openNewProfileBenefits(page, api, { careLevel: '2' }, [{ amountCents: 12000, isClaimed: true }]);
 
-  await page.getByRole('tab', { name: 'Start' }).click();
+  await openTab(page, 'Start');
 
   await expect(page.getByText('Entlastungsbetrag: 273 € verfallen nach dem 31. März')).toBeVisible();
 });

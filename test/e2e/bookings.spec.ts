@@ -14,8 +14,8 @@ import {
   payWithCard,
   signInProvider,
 } from './support/bookings';
+import { openTab, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { pressButton } from './support/letters';
 import { goOffline, goOnline } from './support/network';
 import { signIn } from './support/signIn';
 
@@ -100,13 +100,13 @@ test('a declined request shows the reason, also offline after a restart', async 
   const closedList = page.waitForResponse(/bookings\?group=closed/);
   await signIn(page, owner.account);
   await closedList;
-  await page.getByRole('tab', { name: 'Anbieter' }).click();
+  await openTab(page, 'Anbieter');
 
   await goOffline(page);
   await page.reload();
-  await page.getByRole('tab', { name: 'Anbieter' }).click();
+  await openTab(page, 'Anbieter');
   await pressButton(page, 'Buchungen');
-  await page.getByRole('tab', { name: 'Vergangen' }).click();
+  await openTab(page, 'Vergangen');
   await page.getByRole('button', { name: /Abgelehnt/ }).click();
 
   await expect(page.getByText('Im Januar sind wir ausgebucht.')).toBeVisible();

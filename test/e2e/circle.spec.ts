@@ -1,6 +1,6 @@
 import { addMember, createCircle, openCircle, waitForInvitePath } from './support/circle';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { pressButton } from './support/letters';
 import { getEntry, openLogbook, sendEntry } from './support/logbook';
 import { goOffline, goOnline } from './support/network';
 import { signIn } from './support/signIn';

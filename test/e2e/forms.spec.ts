@@ -1,3 +1,4 @@
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 // About the space that a keyboard leaves on a small phone.
@@ -24,7 +25,7 @@ test('submitting scrolls to the error of a field that is no text input', async (
   await page.getByRole('button', { name: 'Weiter' }).click();
   await page.setViewportSize(SHORT_VIEWPORT);
 
-  await page.getByRole('button', { name: 'Konto anlegen' }).last().click();
+  await pressButton(page, 'Konto anlegen');
 
   await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
 });

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { openTab } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { getStep, openArticle, searchGuidance } from './support/guidance';
 import { goOffline, goOnline } from './support/network';
@@ -22,7 +23,7 @@ test('acceptance 10: a ticked step stays ticked after the app is reopened', asyn
   await expect(getStep(page, 2)).toBeChecked();
 
   await page.goto('/');
-  await page.getByRole('tab', { name: 'Ratgeber' }).click();
+  await openTab(page, 'Ratgeber');
   await getButton(page, /^Weitermachen.*Genug trinken/).click();
 
   await expect(getStep(page, 2)).toBeChecked();
@@ -83,10 +84,10 @@ test('a step ticked offline survives a restart and then syncs', async ({ page, a
 });
 
 test('a topic chosen on the tab changes the recommendation on Home', async ({ page }) => {
-  await page.getByRole('tab', { name: 'Ratgeber' }).click();
+  await openTab(page, 'Ratgeber');
   await page.getByRole('checkbox', { name: 'Demenz' }).click();
 
-  await page.getByRole('tab', { name: 'Start' }).click();
+  await openTab(page, 'Start');
 
   await expect(getButton(page, /Mit Menschen mit Demenz sprechen.*Zum Thema „Demenz“/)).toBeVisible();
 });

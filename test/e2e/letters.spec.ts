@@ -1,5 +1,6 @@
 import { answerShortQuestionnaire } from './support/assessment';
 import { openTimeline } from './support/careApplication';
+import { fillFields, pressButton } from './support/controls';
 import { getPendingReminders } from './support/device';
 import { downloadPdfText } from './support/downloads';
 import { expect, test } from './support/fixtures';
@@ -7,10 +8,8 @@ import {
   answerDetails,
   answerFirstApplication,
   answerStep,
-  fillFields,
   markLetterSent,
   openLetters,
-  pressButton,
 } from './support/letters';
 import { goOffline, goOnline } from './support/network';
 import { signIn } from './support/signIn';

@@ -1,8 +1,8 @@
 import { addMember, createCircle } from './support/circle';
+import { fillFields, openTab, pressButton } from './support/controls';
 import { getPendingReminders } from './support/device';
 import { downloadPdfText } from './support/downloads';
 import { expect, test } from './support/fixtures';
-import { fillFields, pressButton } from './support/letters';
 import { sendEntry, getEntry, openLogbook, saveEntry, selectChoice, startEntry } from './support/logbook';
 import { goOffline, goOnline } from './support/network';
 import { signIn } from './support/signIn';
@@ -184,7 +184,7 @@ test('a task with a due time reminds its author until it is ticked on Home', asy
   await saveEntry(page);
   const getReminders = async () => JSON.stringify(await getPendingReminders(page));
   await expect.poll(getReminders).toContain('2027-01-11T08:00');
-  await page.getByRole('tab', { name: 'Start' }).click();
+  await openTab(page, 'Start');
 
   await page.getByRole('checkbox', { name: 'Erledigt: Hausärztin anrufen' }).click();
 
@@ -195,12 +195,12 @@ test('an entry that arrived since the last visit is marked as new once', async (
   const { owner, editor, profileId } = await createSiblings(api);
   await signInToLogbook(page, owner);
   await page.getByRole('heading', { name: EMPTY_PROMPT }).waitFor();
-  await page.getByRole('tab', { name: 'Start' }).click();
+  await openTab(page, 'Start');
   await sendEntry(api, editor, profileId, { text: 'War spazieren' });
 
   await openLogbook(page);
   await expect(getEntry(page, 'War spazieren')).toContainText('Neu');
-  await page.getByRole('tab', { name: 'Start' }).click();
+  await openTab(page, 'Start');
 
   await expect(getEntry(page, 'War spazieren')).not.toContainText('Neu');
 });

@@ -1,7 +1,7 @@
 import { addMember, createCircle } from './support/circle';
+import { pressButton } from './support/controls';
 import { downloadFile } from './support/downloads';
 import { expect, test } from './support/fixtures';
-import { pressButton } from './support/letters';
 import { sendEntry } from './support/logbook';
 import { answerUnlockPrompt, openPrivacy } from './support/privacy';
 import { signIn } from './support/signIn';

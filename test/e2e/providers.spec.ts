@@ -1,4 +1,5 @@
 import { sendBookingRequest } from './support/bookings';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { goOffline, goOnline } from './support/network';
 import {
@@ -12,8 +13,6 @@ import {
   startOnProvidersTab,
 } from './support/providers';
 import { signIn } from './support/signIn';
-
-const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
 
 test('a husband who does not know the word Tagespflege finds two, compares, visits and books', async ({
   page,

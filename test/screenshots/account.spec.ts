@@ -1,10 +1,9 @@
 import { captureScreen } from './support/captureScreen';
+import { pressButton } from '../e2e/support/controls';
 import { test } from '../e2e/support/fixtures';
 import { goOffline } from '../e2e/support/network';
 import { signIn } from '../e2e/support/signIn';
 import { createEmailAddress } from '../e2e/support/testApi';
-
-const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
 
 test('welcome, legal pages and sign-in', async ({ page }) => {
   await page.goto('/');

@@ -9,8 +9,8 @@ import {
   saveEstimate,
 } from '../e2e/support/assessment';
 import { openTimeline } from '../e2e/support/careApplication';
+import { pressButton } from '../e2e/support/controls';
 import { test } from '../e2e/support/fixtures';
-import { pressButton } from '../e2e/support/letters';
 import { goOffline } from '../e2e/support/network';
 import { signIn } from '../e2e/support/signIn';
 

@@ -1,7 +1,7 @@
 import { captureScreen } from './support/captureScreen';
 import { openBenefits, openNewProfileBenefits } from '../e2e/support/benefits';
+import { fillFields, pressButton } from '../e2e/support/controls';
 import { test } from '../e2e/support/fixtures';
-import { fillFields, pressButton } from '../e2e/support/letters';
 import { goOffline } from '../e2e/support/network';
 import { signIn } from '../e2e/support/signIn';
 

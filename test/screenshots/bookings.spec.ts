@@ -14,8 +14,8 @@ import {
   payWithCard,
   signInProvider,
 } from '../e2e/support/bookings';
+import { openTab, pressButton } from '../e2e/support/controls';
 import { expect, test } from '../e2e/support/fixtures';
-import { pressButton } from '../e2e/support/letters';
 import { openProvidersTab } from '../e2e/support/providers';
 import { signIn } from '../e2e/support/signIn';
 
@@ -91,7 +91,7 @@ test('an imminent and a declined booking', async ({ page, api, servers }) => {
   await expect(page.getByText('Ihr Widerruf liegt uns vor')).toBeVisible();
   await pressButton(page, 'Zurück');
   await pressButton(page, 'Alle Buchungen');
-  await page.getByRole('tab', { name: 'Vergangen' }).click();
+  await openTab(page, 'Vergangen');
   await page.getByRole('button', { name: /Abgelehnt/ }).click();
   await captureWithText(page, 'Der Anbieter schreibt', 'detail-declined');
 });

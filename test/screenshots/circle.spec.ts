@@ -1,7 +1,7 @@
 import { captureScreen } from './support/captureScreen';
 import { addMember, createCircle, openCircle, waitForInvitePath } from '../e2e/support/circle';
+import { pressButton } from '../e2e/support/controls';
 import { test } from '../e2e/support/fixtures';
-import { pressButton } from '../e2e/support/letters';
 import { signIn } from '../e2e/support/signIn';
 import { createEmailAddress } from '../e2e/support/testApi';
 

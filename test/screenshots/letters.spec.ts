@@ -1,13 +1,12 @@
 import { captureScreen } from './support/captureScreen';
+import { fillFields, pressButton } from '../e2e/support/controls';
 import { test } from '../e2e/support/fixtures';
 import {
   answerDetails,
   answerFirstApplication,
   answerStep,
-  fillFields,
   markLetterSent,
   openLetters,
-  pressButton,
 } from '../e2e/support/letters';
 import { goOffline } from '../e2e/support/network';
 import { signIn } from '../e2e/support/signIn';

@@ -1,8 +1,8 @@
 import { captureScreen } from './support/captureScreen';
 import { openTimeline } from '../e2e/support/careApplication';
 import { addMember, createCircle } from '../e2e/support/circle';
+import { fillFields, pressButton } from '../e2e/support/controls';
 import { expect, test } from '../e2e/support/fixtures';
-import { fillFields, pressButton } from '../e2e/support/letters';
 import {
   getEntry,
   openLogbook,

@@ -1,6 +1,6 @@
 import { captureScreen } from './support/captureScreen';
+import { pressButton } from '../e2e/support/controls';
 import { expect, test } from '../e2e/support/fixtures';
-import { pressButton } from '../e2e/support/letters';
 import { goOffline } from '../e2e/support/network';
 import { answerUnlockPrompt, openPrivacy } from '../e2e/support/privacy';
 

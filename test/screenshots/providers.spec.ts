@@ -1,4 +1,5 @@
 import { captureScreen } from './support/captureScreen';
+import { pressButton } from '../e2e/support/controls';
 import { test } from '../e2e/support/fixtures';
 import {
   answerHelpFinder,
@@ -9,8 +10,6 @@ import {
   startOnProvidersTab,
 } from '../e2e/support/providers';
 import { signIn } from '../e2e/support/signIn';
-
-const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
 
 test('search, map, comparison, checklist and provider', async ({ page, api }) => {
   await signIn(page, await api.getDemoAccount());

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import type { Answers } from '@/lib/assessment/types';
 
 import { DECEMBER_NOTICE } from './careApplication';
-import { pressButton } from './letters';
+import { pressButton } from './controls';
 import type { TestAccount, TestApi } from './testApi';
 import { createAnswers } from '../../assessment/cases';
 

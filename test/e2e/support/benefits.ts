@@ -3,11 +3,12 @@ import { randomUUID } from 'node:crypto';
 
 import type { ExpenseValue, ProfileCreate } from '@/services/api/generated/types.gen';
 
+import { openTab } from './controls';
 import { signIn } from './signIn';
 import type { TestApi } from './testApi';
 
 export async function openBenefits(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Ansprüche' }).click();
+  await openTab(page, 'Ansprüche');
   await page.getByRole('heading', { name: 'Kostenlos für Sie' }).waitFor();
 }
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { BookingCreate, BookingPublic, ProviderPage } from '@/services/api/generated/types.gen';
 
-import { pressButton } from './letters';
+import { pressButton } from './controls';
 import { getProviderRow, openProvidersTab } from './providers';
 import type { TestAccount, TestApi } from './testApi';
 

@@ -3,14 +3,15 @@ import { randomUUID } from 'node:crypto';
 
 import type { CareApplicationChanges, ProfileCreate } from '@/services/api/generated/types.gen';
 
+import { openTab } from './controls';
 import { signIn } from './signIn';
 import type { TestApi } from './testApi';
 
 export const DECEMBER_NOTICE = { sentOn: '2026-11-16', noticeOn: '2026-12-21', decidedCareLevel: 2 };
 
 export async function openTimeline(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Ansprüche' }).click();
-  await page.getByRole('tab', { name: 'Pflegegrad' }).click();
+  await openTab(page, 'Ansprüche');
+  await openTab(page, 'Pflegegrad');
 }
 
 /** Signs in to a new account whose profile "Mama" has `applications`, and opens its timeline. */

@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { openTab } from './controls';
+
 export async function searchGuidance(page: Page, query: string): Promise<void> {
-  await page.getByRole('tab', { name: 'Ratgeber' }).click();
+  await openTab(page, 'Ratgeber');
   await page.getByRole('searchbox', { name: 'Im Ratgeber suchen' }).fill(query);
 }
 

@@ -1,19 +1,12 @@
 import type { Page } from '@playwright/test';
 
-export const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name }).last().click();
+import { fillFields, openTab, pressButton } from './controls';
 
-const choose = (page: Page, name: string | RegExp) => page.getByRole('radio', { name }).last().click();
-
-export async function fillFields(page: Page, texts: Record<string, string>): Promise<void> {
-  for (const [label, text] of Object.entries(texts)) {
-    await page.getByRole('textbox', { name: label, exact: true }).last().fill(text);
-  }
-}
+const selectRadio = (page: Page, name: string | RegExp) => page.getByRole('radio', { name }).last().click();
 
 export async function openLetters(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Ansprüche' }).click();
-  await page.getByRole('tab', { name: 'Briefe' }).click();
+  await openTab(page, 'Ansprüche');
+  await openTab(page, 'Briefe');
 }
 
 /** Waits for the question `title`, runs `answer` and presses the main button. */
@@ -45,7 +38,7 @@ async function answerSteps(
 /** Answers the questions that a profile's first letter asks once: Anna signs for Erika Muster. */
 export async function answerDetails(page: Page, beforeSubmit?: StepCallback): Promise<void> {
   await answerSteps(page, beforeSubmit, {
-    signer: ['Wer unterschreibt?', () => choose(page, /^Ich mit Vollmacht/)],
+    signer: ['Wer unterschreibt?', () => selectRadio(page, /^Ich mit Vollmacht/)],
     insured: [
       /mit vollem Namen/,
       () => fillFields(page, { 'Vor- und Nachname': 'Erika Muster', Geburtsdatum: '2.3.1941' }),
@@ -62,7 +55,7 @@ export async function answerDetails(page: Page, beforeSubmit?: StepCallback): Pr
     insurance: [
       /versichert\?/,
       async () => {
-        await choose(page, /^Gesetzlich/);
+        await selectRadio(page, /^Gesetzlich/);
         await fillFields(page, { Versichertennummer: 'a 123 456 780' });
       },
     ],
@@ -94,7 +87,7 @@ export async function answerDetails(page: Page, beforeSubmit?: StepCallback): Pr
 export async function answerFirstApplication(page: Page, beforeSubmit?: StepCallback): Promise<void> {
   await answerSteps(page, beforeSubmit, {
     need: ['Seit wann ist Hilfe nötig?', () => fillFields(page, { 'Hilfe nötig seit': '15.11.2026' })],
-    benefitType: ['Wer soll zu Hause pflegen?', () => choose(page, /^Familie oder Freunde/)],
+    benefitType: ['Wer soll zu Hause pflegen?', () => selectRadio(page, /^Familie oder Freunde/)],
     caregivers: [
       'Wer hilft regelmäßig?',
       async () => {
@@ -113,8 +106,8 @@ export async function answerFirstApplication(page: Page, beforeSubmit?: StepCall
     urgency: [
       'Muss es besonders schnell gehen?',
       async () => {
-        await choose(page, /^Im Krankenhaus/);
-        await choose(page, 'Nein');
+        await selectRadio(page, /^Im Krankenhaus/);
+        await selectRadio(page, 'Nein');
       },
     ],
     bank: [/Auf welches Konto/, () => fillFields(page, { IBAN: 'de79 0000 0000 1234 5678 90' })],

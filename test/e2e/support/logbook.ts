@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { EntryContent, LogEntry } from '@/lib/logbook/types';
 
-import { fillFields, pressButton } from './letters';
+import { fillFields, openTab, pressButton } from './controls';
 import type { TestAccount, TestApi } from './testApi';
 
 const MORNING = '2027-01-10T08:00:00Z';
@@ -14,7 +14,7 @@ export const selectChoice = (page: Page, name: string) =>
   page.getByRole('radio', { name, exact: true }).last().click();
 
 export async function openLogbook(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Tagebuch' }).click();
+  await openTab(page, 'Tagebuch');
   await page.getByRole('radio', { name: 'Besuche' }).waitFor();
 }
 

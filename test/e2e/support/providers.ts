@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { openTab } from './controls';
 import { signIn } from './signIn';
 import type { TestApi } from './testApi';
 
@@ -7,7 +8,7 @@ export const AUWALD = 'Tagespflege am Auwald';
 export const SILBERSEE = 'Tagestreff am Silbersee';
 
 export function openProvidersTab(page: Page): Promise<void> {
-  return page.getByRole('tab', { name: 'Anbieter' }).click();
+  return openTab(page, 'Anbieter');
 }
 
 /** Signs in a new owner whose wife has care level 2 and lives in Leipzig, and opens the tab. */

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { pressButton } from './controls';
 import { createEmailAddress, type TestAccount } from './testApi';
 
 /** Creates an account through the form, starting on Welcome. */
@@ -8,14 +9,14 @@ export async function signUp(
   { email = createEmailAddress(), hasHealthConsent = true } = {},
 ): Promise<TestAccount> {
   const account = { email, password: 'Kaffee und Kuchen um drei' };
-  await page.getByRole('button', { name: 'Konto anlegen' }).last().click();
+  await pressButton(page, 'Konto anlegen');
   await page.getByLabel('Ihr Vorname').fill('Anna');
   await page.getByLabel('E-Mail-Adresse').fill(account.email);
   await page.getByLabel('Passwort', { exact: true }).fill(account.password);
   await page.getByRole('button', { name: 'Weiter' }).click();
   await page.getByRole('checkbox', { name: /Datenschutzhinweise/ }).click();
   if (hasHealthConsent) await page.getByRole('checkbox', { name: /Gesundheitsdaten/ }).click();
-  await page.getByRole('button', { name: 'Konto anlegen' }).last().click();
+  await pressButton(page, 'Konto anlegen');
   return account;
 }
 
