@@ -76,9 +76,9 @@ def calculate_decision_deadline(
         parameters, code="decision_working_days", starts_on=received_on
     )
     # A limit escapes the suspension only if its first overdue day lies before it.
-    suspension = parameters.find_row("decision_suspension", on=received_on) or parameters.find_row(
-        "decision_suspension", on=regular.due_on + ONE_DAY
-    )
+    suspension = parameters.find_row("decision_suspension", on=received_on)
+    if suspension is None:
+        suspension = parameters.find_row("decision_suspension", on=regular.due_on + ONE_DAY)
     is_suspended = suspension is not None and not is_urgent
     resumes_on = suspension.valid_to if suspension else None
     source = suspension or regular

@@ -8,6 +8,7 @@ from sqlmodel import Session
 from nahbei.applications.models import ApplicationKind, CareApplication, ShortLimitReason
 from nahbei.applications.service import add_application, list_applications, mark_profile_applied
 from nahbei.letters.events import LetterSentEvent
+from nahbei.letters.values import parse_optional_date
 from nahbei.profiles.changes import publish_profile_change
 
 APPLICATION_KINDS = {
@@ -29,8 +30,7 @@ def advance_timeline(session: Session, event: LetterSentEvent) -> None:
 
 
 def get_date_value(event: LetterSentEvent, name: str) -> date | None:
-    value = event.values.get(name)
-    return date.fromisoformat(str(value)) if value else None
+    return parse_optional_date(event.values.get(name))
 
 
 def add_letter_application(

@@ -63,10 +63,10 @@ def validate_application(
     today: date,
 ) -> None:
     """Raise InvalidInputError with the first error of each field."""
-    errors = list(find_range_errors(application, parameters=parameters, today=today)) or [
-        *find_order_errors(application, changed_fields=changed_fields),
-        *find_missing_fields(application),
-    ]
+    errors = list(find_range_errors(application, parameters=parameters, today=today))
+    if not errors:
+        errors += find_order_errors(application, changed_fields=changed_fields)
+        errors += find_missing_fields(application)
     if errors:
         raise InvalidInputError({to_camel(field): code for field, code in reversed(errors)})
 

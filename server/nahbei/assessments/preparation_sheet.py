@@ -11,6 +11,7 @@ from nahbei.assessments.instrument_schemas import (
     Criterion,
 )
 from nahbei.assessments.schemas import AssessmentAnswers, EstimateContent, Frequency
+from nahbei.core.formatting import format_date
 from nahbei.pdf.blocks import CAPTION, create_heading, create_paragraph, create_table
 from nahbei.pdf.report import render_report
 
@@ -87,6 +88,6 @@ def render_preparation_sheet(
     ]
     return render_report(
         title="Unsere Angaben zur Begutachtung",
-        subtitle=f"{name} · Stand {today:%d.%m.%Y}",
+        subtitle=f"{name} · Stand {format_date(today)}",
         flowables=[create_paragraph(INTRODUCTION), *module_blocks],
     )

@@ -5,9 +5,10 @@ from sqlmodel import Session, col, delete, func, select
 
 from nahbei.benefits.models import Benefit, PaymentMode
 from nahbei.benefits.profile_models import Expense
-from nahbei.benefits.schemas import ExpensePage, ExpensePublic, ExpenseValue
+from nahbei.benefits.schemas import ExpensePage, ExpenseValue
 from nahbei.core.clock import get_berlin_date
 from nahbei.core.errors import ConflictError, InvalidInputError, NotFoundError
+from nahbei.core.pagination import split_page
 from nahbei.profiles.changes import lock_profile
 
 PAGE_SIZE = 100
@@ -27,8 +28,8 @@ def get_expense_page(session: Session, *, profile_id: UUID, cursor: UUID | None)
     if cursor is not None:
         statement = statement.where(Expense.id > cursor)
     rows = session.exec(statement.limit(PAGE_SIZE + 1)).all()
-    items = [ExpensePublic.model_validate(row) for row in rows[:PAGE_SIZE]]
-    return ExpensePage(items=items, next_cursor=items[-1].id if len(rows) > PAGE_SIZE else None)
+    items, next_cursor = split_page(rows, page_size=PAGE_SIZE, get_cursor=lambda row: row.id)
+    return ExpensePage.model_validate({"items": items, "next_cursor": next_cursor})
 
 
 def list_claimable_letter_types(session: Session, *, profile_id: UUID) -> set[str]:

@@ -12,12 +12,11 @@ from nahbei.accounts.models import User
 from nahbei.accounts.push import enqueue_push
 from nahbei.bookings.models import Booking, BookingEvent
 from nahbei.bookings.rules import get_booking_number
-from nahbei.core.clock import BERLIN
 from nahbei.core.events import publish_event
+from nahbei.core.formatting import format_date, format_euro, format_instant
 from nahbei.core.jobs import enqueue_job
 from nahbei.core.mail import enqueue_mail
 from nahbei.core.schemas import LocalizedText
-from nahbei.letters.formatting import format_euro
 
 BOOKING_TOPIC = "booking"
 NOTIFY_PROVIDER_JOB = "notify_provider"
@@ -122,9 +121,5 @@ def build_mail_values(booking: Booking) -> dict[str, str | None]:
         "slot": format_instant(booking.confirmed_slot) if booking.confirmed_slot else None,
         "amount": format_euro(booking.amount_cents),
         "payment_status": booking.payment_status,
-        "withdrawable_until": f"{last_day:%d.%m.%Y}" if last_day else None,
+        "withdrawable_until": format_date(last_day) if last_day else None,
     }
-
-
-def format_instant(instant: datetime) -> str:
-    return f"{instant.astimezone(BERLIN):%d.%m.%Y, %H:%M}"

@@ -12,6 +12,7 @@ from nahbei.bookings.models import Booking, BookingState
 from nahbei.bookings.rules import is_cancellable, is_withdrawable
 from nahbei.bookings.transitions import cancel_booking
 from nahbei.core.clock import get_berlin_date
+from nahbei.core.formatting import format_instant
 from nahbei.core.mail import enqueue_mail
 from nahbei.core.schemas import Language
 from nahbei.core.settings import Operator
@@ -51,7 +52,7 @@ def declare_withdrawal(
     user = session.get_one(User, booking.user_id)
     values = {
         **notifications.build_mail_values(booking),
-        "declared_at": notifications.format_instant(now),
+        "declared_at": format_instant(now),
         "booking_id": booking.id,
         "payment_ref": booking.payment_ref,
         "user_email": user.email,

@@ -6,8 +6,9 @@ from sqlmodel import Session
 
 from nahbei.accounts.models import User
 from nahbei.accounts.push import enqueue_push
+from nahbei.accounts.service import send_notice
 from nahbei.circle.invite_schemas import InviteLink
-from nahbei.core.clock import get_berlin_date
+from nahbei.core.formatting import format_date
 from nahbei.core.mail import enqueue_mail
 from nahbei.core.schemas import LocalizedText
 from nahbei.profiles.models import CircleRole
@@ -25,7 +26,7 @@ def enqueue_invite_mail(
     values = {
         "inviter_name": inviter.display_name,
         "link": link,
-        "expires_on": get_berlin_date(link.expires_at),
+        "expires_on": format_date(link.expires_at),
     }
     enqueue_mail(
         session, to=to, template="circle/invite", language=inviter.language, values=values, now=now
@@ -36,13 +37,11 @@ def notify_owner_of_join(
     session: Session, *, owner: User, member: User, role: CircleRole, now: datetime
 ) -> None:
     enqueue_push(session, user_id=owner.id, title=JOIN_TITLE, body=JOIN_BODY, now=now)
-    # An unverified address may be a stranger's.
-    if owner.email_verified_at is not None:
-        enqueue_mail(
-            session,
-            to=owner.email,
-            template="circle/member_joined",
-            language=owner.language,
-            values={"member_name": member.display_name, "is_editor": role == CircleRole.EDITOR},
-            now=now,
-        )
+    send_notice(
+        session,
+        user=owner,
+        template="circle/member_joined",
+        now=now,
+        member_name=member.display_name,
+        is_editor=role == CircleRole.EDITOR,
+    )

@@ -2,33 +2,24 @@
 
 from http import HTTPStatus
 from pathlib import Path
-from typing import Annotated
 
-from fastapi import APIRouter, Header, Request, Response
-from fastapi.templating import Jinja2Templates
+from fastapi import APIRouter, Request, Response
 
 from nahbei.circle.acceptance import build_invite_preview
 from nahbei.circle.errors import InvalidInviteError
 from nahbei.circle.tokens import format_invite_token
-from nahbei.core.dependencies import Context, DatabaseSession, Now
-from nahbei.core.schemas import Language
+from nahbei.core.dependencies import DatabaseSession, Now
+from nahbei.pages.rendering import create_page_templates, get_browser_language
 
 router = APIRouter(include_in_schema=False)
 
-_templates = Jinja2Templates(Path(__file__).parent / "templates")
+_templates = create_page_templates(Path(__file__).parent)
 
 
 @router.get("/invite/{token}")
-def show_invite_page(
-    token: str,
-    request: Request,
-    session: DatabaseSession,
-    context: Context,
-    now: Now,
-    accept_language: Annotated[str, Header()] = "",
-) -> Response:
-    language = Language.ENGLISH if accept_language.startswith("en") else Language.GERMAN
-    values: dict[str, object] = {"operator": context.settings.operator}
+def show_invite_page(token: str, request: Request, session: DatabaseSession, now: Now) -> Response:
+    language = get_browser_language(request)
+    values: dict[str, object] = {"language": language}
     status_code: int = HTTPStatus.OK
     try:
         values["invite"] = build_invite_preview(session, token=token, now=now)

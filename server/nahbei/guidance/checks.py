@@ -23,7 +23,7 @@ from nahbei.guidance.schemas import (
     GlossaryTermPublic,
     HelpLinePublic,
 )
-from nahbei.legal_parameters.content import REVIEW_INTERVAL
+from nahbei.legal_parameters.reviews import list_review_problems
 from nahbei.letters.models import LetterType
 from nahbei.providers.models import ProviderCategory
 
@@ -129,8 +129,7 @@ def find_row_problems(
         yield from find_term_problems(content, known)
     else:
         return
-    if content.reviewed_on + REVIEW_INTERVAL < today:
-        yield f"the review of {content.reviewed_on} is overdue"
+    yield from list_review_problems(content.reviewed_on, today=today)
 
 
 def check_guidance(session: Session, today: date) -> list[str]:

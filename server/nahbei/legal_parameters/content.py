@@ -1,14 +1,13 @@
-from datetime import date, timedelta
+from datetime import date
 from itertools import pairwise
 
 from sqlmodel import Session
 
 from nahbei.core.content import CONTENT_DIRECTORY, read_content_file, store_content_rows
 from nahbei.legal_parameters.models import LegalParameter
+from nahbei.legal_parameters.reviews import list_review_problems
 from nahbei.legal_parameters.schemas import LegalParameterPublic
 from nahbei.legal_parameters.service import list_parameter_rows
-
-REVIEW_INTERVAL = timedelta(days=365)
 
 
 def load_legal_parameters(session: Session, *, overwrite: bool) -> int:
@@ -32,9 +31,7 @@ def check_legal_parameters(session: Session, today: date) -> list[str]:
                 f"{earlier.valid_from}"
             )
     for row in rows:
-        has_ended = row.valid_to is not None and row.valid_to <= today
-        if not has_ended and row.reviewed_on + REVIEW_INTERVAL < today:
-            problems.append(
-                f"legal_parameter '{row.code}': the review of {row.reviewed_on} is overdue"
-            )
+        if row.valid_to is None or today < row.valid_to:
+            review_problems = list_review_problems(row.reviewed_on, today=today)
+            problems += [f"legal_parameter '{row.code}': {text}" for text in review_problems]
     return problems

@@ -13,7 +13,7 @@ from nahbei.core.errors import InvalidInputError
 from nahbei.legal_parameters.service import LegalParameters, get_legal_parameters
 from nahbei.letters.context import Situation
 from nahbei.letters.definition import CalculationName
-from nahbei.letters.values import LetterValue, LetterValues, get_items
+from nahbei.letters.values import LetterValues, get_items, parse_optional_date
 
 VARIABLE_NAMES = {"latePaymentCents", "lateWeekCount", "exceededLimitOn", "isAssessorListDue"}
 
@@ -50,7 +50,7 @@ def calculate_month_end(inputs: CalculationInput) -> CalculationResult:
     """§ 33(1) SGB XI: the month's end keeps the month only for a need that began before it."""
     start = deadlines.calculate_benefit_start(
         received_on=inputs.today,
-        need_started_on=_parse_optional_date(inputs.values["needStartedOn"]),
+        need_started_on=parse_optional_date(inputs.values["needStartedOn"]),
     )
     if start.reason == "need_in_same_month":
         return CalculationResult()
@@ -78,7 +78,7 @@ def calculate_decision_delay(inputs: CalculationInput) -> CalculationResult:
         kind=ApplicationKind.UPGRADE if profile.care_level.number else ApplicationKind.INITIAL,
         created_at=profile.created_at,
         received_on=_get_covered_date(inputs, "receivedOn", code="decision_working_days"),
-        visit_on=_parse_optional_date(inputs.values["visitOn"]),
+        visit_on=parse_optional_date(inputs.values["visitOn"]),
         is_urgent=bool(inputs.values["isUrgent"]),
         short_limit_reason=ShortLimitReason(str(inputs.values["shortLimitReason"])),
         previous_care_level=profile.care_level.number,
@@ -103,17 +103,15 @@ def calculate_substitute_care_deadline(inputs: CalculationInput) -> CalculationR
     due_dates = []
     for index, period in enumerate(get_items(inputs.values["periods"])):
         starts_on = date.fromisoformat(str(period["startDate"]))
-        due_on = inputs.parameters.find_row(
-            code, on=starts_on
-        ) and deadlines.calculate_claim_deadline(inputs.parameters, code=code, arose_on=starts_on)
-        if not due_on or due_on < inputs.today:
+        due_on = None
+        if inputs.parameters.find_row(code, on=starts_on) is not None:
+            due_on = deadlines.calculate_claim_deadline(
+                inputs.parameters, code=code, arose_on=starts_on
+            )
+        if due_on is None or due_on < inputs.today:
             raise InvalidInputError({f"periods.{index}.startDate": "claim_expired"})
         due_dates.append(due_on)
     return CalculationResult(arrive_by=min(due_dates))
-
-
-def _parse_optional_date(value: LetterValue) -> date | None:
-    return date.fromisoformat(str(value)) if value else None
 
 
 def _get_covered_date(inputs: CalculationInput, name: str, *, code: str) -> date:

@@ -97,9 +97,8 @@ def _is_insurance_number(value: str) -> bool:
 
 
 def _is_german_phone(value: str) -> bool:
-    return bool(re.fullmatch(r"\+49[0-9]{5,15}", value)) and phonenumbers.is_possible_number_string(
-        value, "DE"
-    )
+    is_e164 = re.fullmatch(r"\+49[0-9]{5,15}", value) is not None
+    return is_e164 and phonenumbers.is_possible_number_string(value, "DE")
 
 
 def _is_uuid(value: str) -> bool:

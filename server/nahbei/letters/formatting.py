@@ -3,24 +3,18 @@
 from collections.abc import Callable
 from datetime import date
 
-import phonenumbers
 from stdnum import iban
 
-NO_BREAK_SPACE = "\u00a0"
+from nahbei.core.formatting import NO_BREAK_SPACE, format_date, format_euro, format_phone
 
 
-def format_date(iso_date: str) -> str:
-    return f"{date.fromisoformat(iso_date):%d.%m.%Y}"
+def format_iso_date(iso_date: str) -> str:
+    return format_date(date.fromisoformat(iso_date))
 
 
 def format_quarter(iso_date: str) -> str:
     day = date.fromisoformat(iso_date)
     return f"{(day.month + 2) // 3}. Quartal {day.year}"
-
-
-def format_euro(cents: int) -> str:
-    euros = f"{cents // 100:,}".replace(",", ".")
-    return f"{euros},{cents % 100:02}{NO_BREAK_SPACE}€"
 
 
 def format_decimal(number: float) -> str:
@@ -35,15 +29,8 @@ def format_iban(value: str) -> str:
     return iban.format(value, separator=NO_BREAK_SPACE)
 
 
-def format_phone(e164_number: str | None) -> str:
-    if not e164_number:
-        return ""
-    number = phonenumbers.parse(e164_number)
-    return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.NATIONAL)
-
-
 FILTERS: dict[str, Callable[..., str]] = {
-    "date": format_date,
+    "date": format_iso_date,
     "quarter": format_quarter,
     "euro": format_euro,
     "decimal": format_decimal,

@@ -7,11 +7,12 @@ from datetime import date
 from jinja2 import DictLoader
 from jinja2.sandbox import ImmutableSandboxedEnvironment
 
+from nahbei.core.formatting import NO_BREAK_SPACE, format_date
 from nahbei.core.schemas import LocalizedText
 from nahbei.letters.definition import BlockTemplate, LetterTypeDefinition
 from nahbei.letters.document import LetterBlock, LetterDocument, LetterReference
 from nahbei.letters.fields import LetterField, LetterFieldKind, LetterItemField, LetterOption
-from nahbei.letters.formatting import FILTERS, NO_BREAK_SPACE, format_date
+from nahbei.letters.formatting import FILTERS
 from nahbei.letters.values import LetterValue, LetterValues, get_items, is_satisfied
 
 SALUTATION = "Sehr geehrte Damen und Herren,"
@@ -50,7 +51,7 @@ def render_document(
             LetterReference(label=reference.label, text=render_text(reference.text))
             for reference in definition.references
         ),
-        LetterReference(label="Datum", text=format_date(today.isoformat())),
+        LetterReference(label="Datum", text=format_date(today)),
     ]
     return LetterDocument(
         sender=[line for line in map(render_text, definition.sender) if line],

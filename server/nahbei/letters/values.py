@@ -1,6 +1,7 @@
 """A letter's answers, keyed by field name, and the conditions that refer to them."""
 
 from collections.abc import Mapping
+from datetime import date
 
 # Dates are ISO strings and amounts are cents. `None` is an optional field that was left empty.
 LetterScalar = bool | int | float | str | None
@@ -25,3 +26,7 @@ def is_contradicted(condition: Condition, values: Mapping[str, LetterValue]) -> 
 def get_items(value: LetterValue) -> list[LetterItem]:
     """Return the items of a list field's value; any other value has none."""
     return [item for item in value if isinstance(item, dict)] if isinstance(value, list) else []
+
+
+def parse_optional_date(value: LetterValue) -> date | None:
+    return date.fromisoformat(str(value)) if value else None

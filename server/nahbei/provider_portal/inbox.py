@@ -9,6 +9,7 @@ from sqlmodel import Session, col
 
 from nahbei.bookings.models import OPEN_STATES, Booking
 from nahbei.bookings.queries import NEWEST_FIRST, build_cursor_condition
+from nahbei.core.pagination import split_page
 
 ARCHIVE_PAGE_SIZE = 50
 COLUMN_NAMES = ("id", "offer_title", "quantity", "unit", "slots", "confirmed_slot", "state")
@@ -37,8 +38,7 @@ def list_closed_bookings(
     if cursor is not None:
         statement = statement.where(build_cursor_condition(cursor))
     rows = session.connection().execute(statement).all()
-    page = rows[:ARCHIVE_PAGE_SIZE]
-    return page, page[-1].id if len(rows) > ARCHIVE_PAGE_SIZE else None
+    return split_page(rows, page_size=ARCHIVE_PAGE_SIZE, get_cursor=lambda row: row.id)
 
 
 def _select_bookings(provider_id: UUID) -> Select[Any]:

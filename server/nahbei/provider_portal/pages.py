@@ -2,26 +2,43 @@
 
 import hmac
 from collections.abc import Mapping
+from datetime import datetime
 from http import HTTPStatus
 from pathlib import Path
 
 from fastapi import Request, Response
 from fastapi.responses import RedirectResponse
-from fastapi.templating import Jinja2Templates
 
 from nahbei.bookings.rules import get_booking_number
+from nahbei.core.clock import get_berlin_date
+from nahbei.core.formatting import (
+    NO_BREAK_SPACE,
+    format_date,
+    format_date_with_weekday,
+    format_euro,
+    format_phone,
+    format_time,
+)
+from nahbei.core.schemas import Language
 from nahbei.core.settings import Settings
 from nahbei.core.tokens import generate_token
-from nahbei.letters.formatting import format_euro, format_phone
-from nahbei.provider_portal.formatting import format_day, format_slot
+from nahbei.pages.rendering import create_page_templates
 
 BASE_PATH = "/provider"
 COOKIE_NAME = "nahbei_provider"
 
-_templates = Jinja2Templates(Path(__file__).parent / "templates")
+
+def format_slot(value: datetime | str) -> str:
+    """Format an instant or its ISO text as "Montag, 18.01.2027, 10:00 Uhr"."""
+    instant = datetime.fromisoformat(value) if isinstance(value, str) else value
+    day = format_date_with_weekday(get_berlin_date(instant))
+    return f"{day}, {format_time(instant)}{NO_BREAK_SPACE}Uhr"
+
+
+_templates = create_page_templates(Path(__file__).parent)
 _templates.env.filters.update(
     booking_number=get_booking_number,
-    day=format_day,
+    day=format_date,
     euro=format_euro,
     phone=format_phone,
     slot=format_slot,
@@ -50,7 +67,7 @@ def render_page(
     cookie_token = get_cookie_token(request) or generate_token()
     template_values = {
         "csrf_token": create_csrf_token(request, cookie_token=cookie_token),
-        "operator": _get_settings(request).operator,
+        "language": Language.GERMAN,
         "errors": errors or {},
         "form": {},
         **values,

@@ -7,7 +7,7 @@ from sqlmodel import Session, select
 
 from nahbei.benefits.placeholders import list_known_placeholders, list_text_problems
 from nahbei.core.content import CONTENT_DIRECTORY, read_content_file, store_content_rows
-from nahbei.legal_parameters.content import REVIEW_INTERVAL
+from nahbei.legal_parameters.reviews import list_review_problems
 from nahbei.providers.checklist_models import ChecklistTemplate
 from nahbei.providers.checklist_schemas import ChecklistTemplatePublic
 from nahbei.providers.models import ProviderCategory
@@ -57,6 +57,4 @@ def list_template_problems(
     problems = list_text_problems(texts, known_placeholders=known_placeholders)
     if len({question.code for question in template.questions}) < len(template.questions):
         problems.append("two questions have the same code")
-    if template.reviewed_on + REVIEW_INTERVAL < today:
-        problems.append(f"the review of {template.reviewed_on} is overdue")
-    return problems
+    return problems + list_review_problems(template.reviewed_on, today=today)

@@ -1,5 +1,4 @@
 {% extends "page_layout.html" %}
-{% set language = "de" %}
 {% set texts = {
   "heading": "{name} lädt Sie in einen Pflegekreis ein",
   "introduction": "In der App Nahbei halten sich Angehörige und Helfende gegenseitig auf dem Laufenden. Sie ist kostenlos und werbefrei.",
@@ -9,8 +8,6 @@
   "code": "Ihr Einladungscode",
   "single_use": "Die Einladung gilt nur einmal.",
   "address": "Bitte melden Sie sich mit der Adresse {email} an.",
-  "represented_by": "Vertreten durch",
-  "privacy": "Diese Seite setzt keine Cookies. Datenschutz:",
 } %}
 {% set errors = {
   "invite_expired": ("Einladung abgelaufen", "Eine Einladung gilt 14 Tage. Bitten Sie die Person, die Sie eingeladen hat, um eine neue."),

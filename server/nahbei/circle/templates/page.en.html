@@ -1,5 +1,4 @@
 {% extends "page_layout.html" %}
-{% set language = "en" %}
 {% set texts = {
   "heading": "{name} invites you to a care circle",
   "introduction": "In the Nahbei app, relatives and helpers keep each other up to date. It is free and has no adverts.",
@@ -9,8 +8,6 @@
   "code": "Your invite code",
   "single_use": "The invite works only once.",
   "address": "Please sign in with the address {email}.",
-  "represented_by": "Represented by",
-  "privacy": "This page sets no cookies. Data protection:",
 } %}
 {% set errors = {
   "invite_expired": ("Invite expired", "An invite is valid for 14 days. Ask the person who invited you for a new one."),

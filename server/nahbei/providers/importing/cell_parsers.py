@@ -6,8 +6,8 @@ from datetime import date
 from typing import TypeVar
 
 import phonenumbers
-from email_validator import validate_email
 
+from nahbei.accounts.schemas import normalize_email
 from nahbei.providers.importing.spreadsheet import normalize_label
 from nahbei.providers.models import MAX_EXTERNAL_ID_LENGTH, MAX_NAME_LENGTH, MAX_TEXT_LENGTH
 
@@ -65,7 +65,7 @@ def parse_phone(text: str) -> str:
 
 def parse_email(text: str) -> str:
     try:
-        return validate_email(text, check_deliverability=False).normalized.lower()
+        return normalize_email(text)
     except ValueError:
         raise ValueError("is no e-mail address") from None
 

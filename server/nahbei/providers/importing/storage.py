@@ -52,9 +52,10 @@ def store_batch(session: Session, records: Sequence[ProviderRecord]) -> list[Out
         added_offers = update_offers(provider, stored_offers, record.offers)
         new_offers += added_offers
         is_changed = added_offers or any(map(session.is_modified, [provider, *stored_offers]))
-        outcomes.append(
-            "created" if not stored_provider else "updated" if is_changed else "unchanged"
-        )
+        if stored_provider is None:
+            outcomes.append("created")
+        else:
+            outcomes.append("updated" if is_changed else "unchanged")
     session.flush()
     session.add_all(new_offers)
     session.flush()

@@ -1,0 +1,27 @@
+"""Renders the server's web pages, all of which extend `pages/templates/base.html`."""
+
+from pathlib import Path
+
+from fastapi import Request
+from fastapi.templating import Jinja2Templates
+
+from nahbei.core.schemas import Language
+
+TEMPLATE_DIRECTORY = Path(__file__).parent / "templates"
+
+
+def create_page_templates(feature_directory: Path) -> Jinja2Templates:
+    """Return the templates in `feature_directory` and the shared ones. All get `operator`."""
+    return Jinja2Templates(
+        [feature_directory / "templates", TEMPLATE_DIRECTORY],
+        context_processors=[_get_shared_values],
+    )
+
+
+def get_browser_language(request: Request) -> Language:
+    prefers_english = request.headers.get("accept-language", "").startswith(Language.ENGLISH)
+    return Language.ENGLISH if prefers_english else Language.GERMAN
+
+
+def _get_shared_values(request: Request) -> dict[str, object]:
+    return {"operator": request.app.state.context.settings.operator}
