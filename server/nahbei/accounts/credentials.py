@@ -7,20 +7,18 @@ from sqlmodel import Session
 from nahbei.accounts.codes import redeem_code, send_code
 from nahbei.accounts.errors import EmailTakenError, WrongPasswordError
 from nahbei.accounts.models import CodePurpose, User
-from nahbei.accounts.passwords import verify_password
 from nahbei.accounts.service import lock_user_by_email, send_notice, store_email
-from nahbei.accounts.sign_in import FAILED_SIGN_IN_LIMIT
+from nahbei.accounts.sign_in import verify_password_attempt
 from nahbei.core.adapters import AppContext
 from nahbei.core.settings import Settings
 
 
 def confirm_password(*, user: User, password: str, context: AppContext) -> None:
     """Raise unless `password` is that of `user`. It guards what a stolen sign-in must not do."""
-    rate_limiter = context.adapters.rate_limiter
-    rate_limiter.enforce(FAILED_SIGN_IN_LIMIT, action="confirm_password", subject=user.id)
-    if not verify_password(password, user.password_hash, settings=context.settings):
+    if not verify_password_attempt(
+        password, user.password_hash, action="confirm_password", subject=user.id, context=context
+    ):
         raise WrongPasswordError
-    rate_limiter.reset(FAILED_SIGN_IN_LIMIT, action="confirm_password", subject=user.id)
 
 
 def request_email_change(

@@ -21,12 +21,22 @@ def authenticate_password(session: Session, *, request: SignInRequest, context: 
     )
     # A known phone has its own counter, so that a stranger's guesses cannot lock its user out.
     subject = (request.email, request.installation_id) if is_known else request.email
-    rate_limiter = context.adapters.rate_limiter
-    rate_limiter.enforce(FAILED_SIGN_IN_LIMIT, action="sign_in", subject=subject)
-
     password_hash = user.password_hash if user else None
-    is_match = verify_password(request.password, password_hash, settings=context.settings)
+    is_match = verify_password_attempt(
+        request.password, password_hash, action="sign_in", subject=subject, context=context
+    )
     if user is None or not is_match:
         raise InvalidCredentialsError
-    rate_limiter.reset(FAILED_SIGN_IN_LIMIT, action="sign_in", subject=subject)
     return user
+
+
+def verify_password_attempt(
+    password: str, password_hash: str | None, *, action: str, subject: object, context: AppContext
+) -> bool:
+    """Return whether `password` matches. Failures count against the rate limit of `subject`."""
+    rate_limiter = context.adapters.rate_limiter
+    rate_limiter.enforce(FAILED_SIGN_IN_LIMIT, action=action, subject=subject)
+    is_match = verify_password(password, password_hash, settings=context.settings)
+    if is_match:
+        rate_limiter.reset(FAILED_SIGN_IN_LIMIT, action=action, subject=subject)
+    return is_match

@@ -12,6 +12,7 @@ from nahbei.accounts.models import User
 from nahbei.assessments.instrument import get_instrument
 from nahbei.core.clock import BERLIN, get_berlin_date
 from nahbei.core.errors import InvalidInputError
+from nahbei.core.formatting import format_date, format_date_with_weekday, format_time
 from nahbei.logbook.access import IS_READABLE
 from nahbei.logbook.errors import DiaryTooLongError
 from nahbei.logbook.models import EntryType, EntryVisibility, HealthKind, LogEntry
@@ -26,7 +27,6 @@ INTRODUCTION = "Beobachtungen aus dem Alltag, von Angehörigen und Helfenden not
 EMPTY_TEXT = "In diesem Zeitraum gibt es keine Einträge."
 TABLE_HEADER = ("Uhrzeit", "Eintrag", "Kriterium der Begutachtung", "Notiert von")
 COLUMN_WIDTHS = (1.4, 7.5, 4.2, 2.2)
-WEEKDAYS = ("Montag", "Dienstag", "Mittwoch", "Donnerstag", "Freitag", "Samstag", "Sonntag")
 MOOD_LABELS = {1: "sehr schlecht", 2: "schlecht", 3: "mittel", 4: "gut", 5: "sehr gut"}
 HEALTH_TEMPLATES = {
     HealthKind.WEIGHT: "Gewicht {} kg",
@@ -49,16 +49,16 @@ def render_diary(
     for day, day_rows in groupby(rows, lambda row: get_berlin_date(row[0].occurred_at)):
         cells = [
             (
-                f"{entry.occurred_at.astimezone(BERLIN):%H:%M}",
+                format_time(entry.occurred_at),
                 _describe_entry(entry),
                 criterion_labels.get(entry.criterion_number, ""),
                 author_name,
             )
             for entry, author_name in day_rows
         ]
-        flowables.append(create_heading(f"{WEEKDAYS[day.weekday()]}, {day:%d.%m.%Y}"))
+        flowables.append(create_heading(format_date_with_weekday(day)))
         flowables.append(create_table(cells, column_widths=COLUMN_WIDTHS, header=TABLE_HEADER))
-    period = f"{request.start_date:%d.%m.%Y} bis {request.end_date:%d.%m.%Y}"
+    period = f"{format_date(request.start_date)} bis {format_date(request.end_date)}"
     subtitle = f"{profile.display_name} · {period}"
     return render_report(title="Pflegetagebuch", subtitle=subtitle, flowables=flowables)
 

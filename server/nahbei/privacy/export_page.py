@@ -5,7 +5,6 @@ from pathlib import Path
 from typing import Annotated
 
 from fastapi import APIRouter, Form, Request, Response
-from fastapi.templating import Jinja2Templates
 
 from nahbei.accounts.credentials import confirm_password
 from nahbei.accounts.errors import WrongPasswordError
@@ -13,12 +12,12 @@ from nahbei.accounts.models import User
 from nahbei.accounts.service import lock_user
 from nahbei.core.dependencies import Context, DatabaseSession, Now
 from nahbei.core.errors import AppError, RateLimitedError
-from nahbei.core.schemas import Language
+from nahbei.pages.rendering import create_page_templates, get_browser_language
 from nahbei.privacy.export import create_export_response, find_link_user
 
 router = APIRouter(prefix="/export", include_in_schema=False)
 
-_templates = Jinja2Templates(Path(__file__).parent / "templates")
+_templates = create_page_templates(Path(__file__).parent)
 
 
 @router.get("/{token}")
@@ -48,8 +47,7 @@ def download_mailed_export(
 
 def _render_page(request: Request, *, user: User | None, error: AppError | None = None) -> Response:
     if user is None:
-        prefers_english = request.headers.get("accept-language", "").startswith(Language.ENGLISH)
-        language = Language.ENGLISH if prefers_english else Language.GERMAN
+        language = get_browser_language(request)
         status_code: int = HTTPStatus.NOT_FOUND
     else:
         language = user.language
@@ -58,6 +56,5 @@ def _render_page(request: Request, *, user: User | None, error: AppError | None 
         "language": language.value,
         "is_link_valid": user is not None,
         "error_code": error.code if error else None,
-        "operator": request.app.state.context.settings.operator,
     }
     return _templates.TemplateResponse(request, "export.html", values, status_code=status_code)

@@ -67,9 +67,8 @@ def list_access_events(
     session: Session, *conditions: ColumnElement[bool], profile_id: UUID, limit: int
 ) -> list[AccessEventPublic]:
     """Return the newest `limit` events of `profile_id` that meet `conditions`."""
-    is_named_member = (col(User.id) == AccessEvent.member_id) & col(User.deletion_requested_at).is_(
-        None
-    )
+    is_listed = col(User.deletion_requested_at).is_(None)
+    is_named_member = (col(User.id) == AccessEvent.member_id) & is_listed
     rows = session.exec(
         select(AccessEvent, User.display_name, Provider.name)
         .outerjoin(User, is_named_member)

@@ -9,6 +9,7 @@ from nahbei.accounts.credentials import confirm_password
 from nahbei.accounts.dependencies import CurrentUser, LockedUser
 from nahbei.accounts.schemas import PasswordConfirmation
 from nahbei.core.dependencies import Context, DatabaseSession, Now
+from nahbei.core.pagination import split_page
 from nahbei.privacy import deletion, export, health_data, history, sharing
 from nahbei.privacy.models import AccessEvent, AccessKind
 from nahbei.privacy.schemas import (
@@ -67,8 +68,10 @@ def list_access_history(
     events = history.list_access_events(
         session, *conditions, profile_id=profile.id, limit=HISTORY_PAGE_SIZE + 1
     )
-    items = events[:HISTORY_PAGE_SIZE]
-    return AccessEventPage(items=items, next_cursor=items[-1].id if events != items else None)
+    items, next_cursor = split_page(
+        events, page_size=HISTORY_PAGE_SIZE, get_cursor=lambda event: event.id
+    )
+    return AccessEventPage(items=items, next_cursor=next_cursor)
 
 
 @router.delete("/profiles/{profile_id}", status_code=HTTPStatus.NO_CONTENT)

@@ -5,8 +5,8 @@ from datetime import datetime, timedelta
 from sqlmodel import Session, col, delete, select
 
 from nahbei.accounts.errors import EmailTakenError
-from nahbei.accounts.passwords import hash_password, verify_password
-from nahbei.accounts.sign_in import FAILED_SIGN_IN_LIMIT
+from nahbei.accounts.passwords import hash_password
+from nahbei.accounts.sign_in import verify_password_attempt
 from nahbei.core.adapters import AppContext
 from nahbei.core.errors import InvalidInputError
 from nahbei.core.mail import enqueue_mail
@@ -85,13 +85,13 @@ def set_password(
 def authenticate_account(
     session: Session, *, email: str, password: str, context: AppContext
 ) -> ProviderAccount:
-    rate_limiter = context.adapters.rate_limiter
-    rate_limiter.enforce(FAILED_SIGN_IN_LIMIT, action="provider_sign_in", subject=email)
     account = find_account(session, email=email)
     password_hash = account.password_hash if account else None
-    if not verify_password(password, password_hash, settings=context.settings) or account is None:
+    is_match = verify_password_attempt(
+        password, password_hash, action="provider_sign_in", subject=email, context=context
+    )
+    if account is None or not is_match:
         raise InvalidInputError({"password": "invalid_credentials"})
-    rate_limiter.reset(FAILED_SIGN_IN_LIMIT, action="provider_sign_in", subject=email)
     return account
 
 

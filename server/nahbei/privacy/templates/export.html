@@ -1,3 +1,4 @@
+{% extends "base.html" %}
 {% set texts = {
   "de": {
     "title": "Ihre Daten herunterladen",
@@ -22,39 +23,22 @@
     "expired_text": "Only the newest link works, and only for 24 hours. You can get a new one in the app under “Your data”.",
   },
 }[language] %}
-{% set title = texts.title if is_link_valid else texts.expired_title %}
-<!doctype html>
-<html lang="{{ language }}">
-  <head>
-    <meta charset="utf-8">
-    <meta name="viewport" content="width=device-width, initial-scale=1">
-    <meta name="robots" content="noindex">
-    <title>{{ title }} · Nahbei</title>
-    <link rel="stylesheet" href="/provider/static/base.css">
-    <link rel="stylesheet" href="/provider/static/components.css">
-  </head>
-  <body>
-    <header><span class="brand">Nahbei</span></header>
-    <main>
-      <h1>{{ title }}</h1>
-      {% if is_link_valid %}
-        <p>{{ texts.introduction }}</p>
-        <form method="post" class="card">
-          <div class="field">
-            <label for="password">{{ texts.password }}</label>
-            <input type="password" id="password" name="password" autocomplete="current-password" maxlength="128" required{% if error_code %} aria-invalid="true" aria-describedby="error" autofocus{% endif %}>
-            {% if error_code %}<p id="error" class="error" role="alert">{{ texts[error_code] }}</p>{% endif %}
-          </div>
-          <button>{{ texts.submit }}</button>
-        </form>
-        <p class="notice">{{ texts.note }}</p>
-      {% else %}
-        <p>{{ texts.expired_text }}</p>
-      {% endif %}
-    </main>
-    <footer>
-      <p>{{ operator.name }} · {{ operator.street }}, {{ operator.postcode }} {{ operator.city }}</p>
-      <p><a href="mailto:{{ operator.privacy_email }}">{{ operator.privacy_email }}</a></p>
-    </footer>
-  </body>
-</html>
+
+{% block title %}{{ texts.title if is_link_valid else texts.expired_title }}{% endblock %}
+
+{% block content %}
+  {% if is_link_valid %}
+    <p>{{ texts.introduction }}</p>
+    <form method="post" class="card">
+      <div class="field">
+        <label for="password">{{ texts.password }}</label>
+        <input type="password" id="password" name="password" autocomplete="current-password" maxlength="128" required{% if error_code %} aria-invalid="true" aria-describedby="error" autofocus{% endif %}>
+        {% if error_code %}<p id="error" class="error" role="alert">{{ texts[error_code] }}</p>{% endif %}
+      </div>
+      <button>{{ texts.submit }}</button>
+    </form>
+    <p class="notice">{{ texts.note }}</p>
+  {% else %}
+    <p>{{ texts.expired_text }}</p>
+  {% endif %}
+{% endblock %}
