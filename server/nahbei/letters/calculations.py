@@ -58,9 +58,12 @@ def calculate_month_end(inputs: CalculationInput) -> CalculationResult:
 
 
 def calculate_objection_deadline(inputs: CalculationInput) -> CalculationResult:
+    # Sending the letter copies both dates to the timeline, which calculates deadlines from them.
+    notice_on = _get_covered_date(inputs, "noticeOn", code="objection_months")
+    if inputs.values.get("appliedOn"):
+        _get_covered_date(inputs, "appliedOn", code="decision_working_days")
     if inputs.values.get("objectionSentOn"):
         return CalculationResult()
-    notice_on = _get_covered_date(inputs, "noticeOn", code="objection_months")
     lacks_instruction = any(
         application.notice_on == notice_on and not application.has_remedy_instruction
         for application in inputs.situation.applications

@@ -81,3 +81,21 @@ def test_notice_older_than_the_stored_rules_is_refused(save_letter):
     response = save_letter("objection", noticeOn="2006-12-21")
 
     assert response.json()["fields"] == {"noticeOn": "date_too_early"}
+
+
+@pytest.mark.parametrize(
+    ("changes", "field_name"),
+    [
+        ({"appliedOn": "2016-11-16"}, "appliedOn"),
+        (
+            {"noticeOn": "2016-12-21", "appliedOn": None, "objectionSentOn": "2027-01-04"},
+            "noticeOn",
+        ),
+    ],
+)
+def test_objection_reasons_refuse_a_date_before_the_legal_parameters(
+    save_letter, changes, field_name
+):
+    response = save_letter("objection_reasons", **changes)
+
+    assert response.json()["fields"] == {field_name: "date_too_early"}
