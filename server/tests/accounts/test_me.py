@@ -1,11 +1,7 @@
 from sqlmodel import col, select
 
 from nahbei.accounts.models import ConsentRecord
-
-
-def set_health_consent(client, is_granted, version="2027-02"):
-    body = {"isGranted": is_granted, "consentVersion": version}
-    return client.put("/me/health-consent", json=body)
+from tests.fixtures.family import set_health_consent
 
 
 def list_health_records(session, user):

@@ -1,10 +1,8 @@
 import pytest
 
+from tests.fixtures.family import set_health_consent
+
 HEALTH_FIELDS = {"type": "health", "health_kind": "weight", "health_value": "62"}
-
-
-def set_consent(client, is_granted):
-    client.put("/me/health-consent", json={"isGranted": is_granted, "consentVersion": "2027-01"})
 
 
 def count_health_items(client):
@@ -18,10 +16,10 @@ def anna_client(demo_users, create_client):
 
 def test_deletion_removes_the_health_data_and_nothing_else(anna_client):
     before = anna_client.post("/me/export").json()
-    set_consent(anna_client, False)
+    set_health_consent(anna_client, False)
 
     anna_client.delete("/me/health-data")
-    set_consent(anna_client, True)
+    set_health_consent(anna_client, True)
 
     after = anna_client.post("/me/export").json()
     assert (before["assessments"] != [], after["assessments"]) == (True, [])
@@ -34,9 +32,9 @@ def test_deletion_removes_the_health_data_and_nothing_else(anna_client):
 def test_withdrawal_alone_deletes_nothing(owner_client, owner, create_entry, list_entry_texts):
     create_entry(owner, text="nüchtern", **HEALTH_FIELDS)
 
-    set_consent(owner_client, False)
+    set_health_consent(owner_client, False)
     hidden_texts, hidden_count = list_entry_texts(owner_client), count_health_items(owner_client)
-    set_consent(owner_client, True)
+    set_health_consent(owner_client, True)
 
     assert (hidden_texts, hidden_count, list_entry_texts(owner_client)) == ([], 1, ["nüchtern"])
 
@@ -46,10 +44,10 @@ def test_deletion_by_a_member_keeps_the_owners_health_data(
 ):
     create_entry(owner, text="of the owner", **HEALTH_FIELDS)
     create_entry(editor, text="of the member", **HEALTH_FIELDS)
-    set_consent(editor_client, False)
+    set_health_consent(editor_client, False)
 
     editor_client.delete("/me/health-data")
-    set_consent(editor_client, True)
+    set_health_consent(editor_client, True)
 
     assert list_entry_texts(owner_client) == ["of the owner"]
 
