@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { StorageWriteError } from '@/services/api/errors';
+import { throwStorageWriteError } from '@/services/api/errors';
 import type { EncryptedStorage } from '@/services/storage/encryptedStorage';
 
 import type { AppThunk } from './store';
@@ -55,8 +55,4 @@ export function deleteMatchingDrafts(keyPart: string): AppThunk<Promise<void>> {
     const keys = Object.keys(getState().drafts).filter((key) => key.includes(keyPart));
     await Promise.all(keys.map((key) => dispatch(deleteDraft(key))));
   };
-}
-
-function throwStorageWriteError(cause: unknown): never {
-  throw new StorageWriteError(cause);
 }

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { QueuedMutation } from '@/lib/sync/mutations';
-import { StorageWriteError } from '@/services/api/errors';
+import { throwStorageWriteError } from '@/services/api/errors';
 import type { Mutation } from '@/services/api/generated/types.gen';
 import type { EncryptedStorage } from '@/services/storage/encryptedStorage';
 
@@ -48,11 +48,9 @@ export async function loadMutationQueue(storage: EncryptedStorage): Promise<Muta
 }
 
 async function storeMutation(storage: EncryptedStorage, mutation: QueuedMutation): Promise<void> {
-  try {
-    await storage.setItem(STORAGE_PREFIX + mutation.mutationId, JSON.stringify(mutation));
-  } catch (error) {
-    throw new StorageWriteError(error);
-  }
+  await storage
+    .setItem(STORAGE_PREFIX + mutation.mutationId, JSON.stringify(mutation))
+    .catch(throwStorageWriteError);
 }
 
 /** Resolves once `mutation` is in storage. Only then does it appear in the state. */

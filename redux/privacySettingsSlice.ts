@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { StorageWriteError } from '@/services/api/errors';
+import { throwStorageWriteError } from '@/services/api/errors';
 import type { EncryptedStorage } from '@/services/storage/encryptedStorage';
 
 import type { AppThunk } from './store';
@@ -28,9 +28,7 @@ export async function loadPrivacySettings(storage: EncryptedStorage): Promise<Pr
 export function savePrivacySettings(changes: Partial<PrivacySettings>): AppThunk<Promise<void>> {
   return async (dispatch, getState, { storage }) => {
     const settings = { ...getState().privacySettings, ...changes };
-    await storage.setItem(STORAGE_KEY, JSON.stringify(settings)).catch((cause) => {
-      throw new StorageWriteError(cause);
-    });
+    await storage.setItem(STORAGE_KEY, JSON.stringify(settings)).catch(throwStorageWriteError);
     dispatch(privacySettingsSlice.actions.setSettings(settings));
   };
 }

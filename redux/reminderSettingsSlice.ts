@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { REMINDER_KINDS, type ReminderKind } from '@/lib/reminders/types';
-import { StorageWriteError } from '@/services/api/errors';
+import { throwStorageWriteError } from '@/services/api/errors';
 import type { EncryptedStorage } from '@/services/storage/encryptedStorage';
 
 import type { AppThunk } from './store';
@@ -31,11 +31,7 @@ export function setReminderKindEnabled(kind: ReminderKind, isEnabled: boolean): 
   return async (dispatch, getState, { storage }) => {
     const otherKinds = getState().reminderSettings.disabledKinds.filter((other) => other !== kind);
     const disabledKinds = isEnabled ? otherKinds : [...otherKinds, kind];
-    try {
-      await storage.setItem(STORAGE_KEY, disabledKinds.join(','));
-    } catch (error) {
-      throw new StorageWriteError(error);
-    }
+    await storage.setItem(STORAGE_KEY, disabledKinds.join(',')).catch(throwStorageWriteError);
     dispatch(reminderSettingsSlice.actions.setDisabledKinds(disabledKinds));
   };
 }

@@ -1,11 +1,11 @@
 import type { AppFeature } from '@/app/navigation/types';
+import { ProvidersBackground } from '@/components/providers/ProvidersBackground';
 import type { ProviderCategory } from '@/lib/providers/types';
 
 import { HelpFinderScreen } from './HelpFinderScreen';
 import { ProviderChecklistScreen } from './ProviderChecklistScreen';
 import { ProviderComparisonScreen } from './ProviderComparisonScreen';
 import { ProviderScreen } from './ProviderScreen';
-import { ProvidersPrefetch } from './ProvidersPrefetch';
 import { ProvidersScreen } from './ProvidersScreen';
 import { ShortlistScreen } from './ShortlistScreen';
 
@@ -27,5 +27,5 @@ export const providersFeature: AppFeature<keyof ProvidersParamList> = {
     HelpFinder: { component: HelpFinderScreen },
   },
   tab: { name: 'Providers', component: ProvidersScreen },
-  Background: ProvidersPrefetch,
+  Background: ProvidersBackground,
 };

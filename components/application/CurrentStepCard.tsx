@@ -36,7 +36,7 @@ export function CurrentStepCard({ application, actions }: Props) {
   return (
     <Card>
       <Stack gap="xs">
-        <StatusPill step={step} />
+        <DueDatePill step={step} />
         <Text role="heading" variant="section">
           {t(`application.stages.${variant}.title`)}
         </Text>
@@ -89,7 +89,7 @@ export function CurrentStepCard({ application, actions }: Props) {
   );
 }
 
-function StatusPill({ step: { variant, date, deadlineKind } }: { step: CurrentStep }) {
+function DueDatePill({ step: { variant, date, deadlineKind } }: { step: CurrentStep }) {
   const { t } = useTranslation();
   const today = useToday();
   const count = date ? countDaysBetween(today, date) : -1;

@@ -98,13 +98,14 @@ function AppliedHero({ profile, hasApplication }: { profile: Profile; hasApplica
     label: t('application.unassessed.pendingAction'),
     onPress: () => setIsRecording(true),
   };
+  const ownerAction = getCapabilities(profile).canManage ? recordDate : undefined;
   return (
     <>
       <StatusHero
         label={t('application.unassessed.label')}
         title={t('application.unassessed.pendingTitle')}
         text={t(hasApplication ? 'application.unassessed.runningText' : 'application.unassessed.pendingText')}
-        action={hasApplication ? showTimeline : getCapabilities(profile).canManage ? recordDate : undefined}
+        action={hasApplication ? showTimeline : ownerAction}
       />
       {isRecording && (
         <StepSheet step="application" profile={profile} onClose={() => setIsRecording(false)} />

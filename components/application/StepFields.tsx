@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@/components/sheets/ChoiceField';
 import type { FieldBinding, FieldTexts } from '@/components/sheets/FieldFrame';
-import { APPLICATION_KINDS, CARE_LEVELS } from '@/lib/application/forms';
+import { APPLICATION_KINDS, DECISION_CARE_LEVELS } from '@/lib/application/forms';
 
 type Props<Values extends FieldValues, Output> = FieldBinding<Values, Output> & FieldTexts;
 
 export function CareLevelField<Values extends FieldValues, Output>(props: Props<Values, Output>) {
   const { t } = useTranslation();
-  const choices = CARE_LEVELS.map((value) => ({
+  const choices = DECISION_CARE_LEVELS.map((value) => ({
     value,
     label: value === 0 ? t('application.noCareLevel') : String(value),
   }));

@@ -13,7 +13,7 @@ import { findCombinationLimits } from '@/lib/benefits/combination';
 import type { Entitlement } from '@/lib/benefits/entitlements';
 import { selectGroup } from '@/lib/benefits/grouping';
 import { findBalance } from '@/lib/benefits/overview';
-import { getStatus } from '@/lib/benefits/tracking';
+import { getTrackingStatus } from '@/lib/benefits/tracking';
 import { getCareLevelNumber, type Profile } from '@/lib/profiles/profile';
 
 import { BenefitGroup, FurtherBenefitGroups } from './BenefitGroups';
@@ -56,7 +56,7 @@ function BenefitOverview({ profile, entitlements }: { profile: Profile; entitlem
     if (balance && balance.remainingCents < balance.limitCents) {
       return { subtitle: t('benefits.budgets.remaining', { amount: formatEuro(balance.remainingCents) }) };
     }
-    const status = getStatus(trackings, benefit, today);
+    const status = getTrackingStatus(trackings, benefit, today);
     if (status !== 'open') return { pill: <StatusPill status={status} /> };
     const isUnusedExtra = balance && benefit.section === 'additional' && benefit.acceptsExpenses;
     return isUnusedExtra ? { subtitle: t('benefits.list.notUsedYet') } : {};

@@ -13,6 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Stack } from '@/components/ui/Stack';
 import { useBudgets } from '@/hooks/benefits/useBudgets';
+import { useVisibleItems } from '@/hooks/useVisibleItems';
 import type { Balance, Settlement } from '@/lib/benefits/budgets';
 import { selectRootBalances } from '@/lib/benefits/overview';
 import type { Expense } from '@/lib/benefits/types';
@@ -92,7 +93,11 @@ function Expenses({
   onOpen: (expense: Expense) => void;
 }) {
   const { t } = useTranslation();
-  const [visibleCount, setVisibleCount] = useState(EXPENSE_PAGE_SIZE);
+  const newestFirst = [...settlements].reverse();
+  const { visibleItems, showMore } = useVisibleItems(newestFirst, {
+    initialCount: EXPENSE_PAGE_SIZE,
+    pageSize: EXPENSE_PAGE_SIZE,
+  });
   if (settlements.length === 0) {
     return (
       <EmptyState
@@ -105,23 +110,16 @@ function Expenses({
   return (
     <Section title={t('benefits.expenses.title')}>
       <List>
-        {settlements
-          .slice(-visibleCount)
-          .reverse()
-          .map((settlement) => (
-            <ExpenseRow
-              key={settlement.expense.id}
-              settlement={settlement}
-              onPress={() => onOpen(settlement.expense)}
-            />
-          ))}
+        {visibleItems.map((settlement) => (
+          <ExpenseRow
+            key={settlement.expense.id}
+            settlement={settlement}
+            onPress={() => onOpen(settlement.expense)}
+          />
+        ))}
       </List>
-      {visibleCount < settlements.length && (
-        <LinkButton
-          icon="chevron-down"
-          label={t('benefits.expenses.showOlder')}
-          onPress={() => setVisibleCount(visibleCount + EXPENSE_PAGE_SIZE)}
-        />
+      {showMore && (
+        <LinkButton icon="chevron-down" label={t('benefits.expenses.showOlder')} onPress={showMore} />
       )}
     </Section>
   );

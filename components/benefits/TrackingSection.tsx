@@ -12,7 +12,7 @@ import { useBenefitTrackings, useSaveBenefitTracking } from '@/hooks/benefits/us
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
-import { findTracking, getStatus, TRACKING_STATUSES } from '@/lib/benefits/tracking';
+import { findTracking, getTrackingStatus, TRACKING_STATUSES } from '@/lib/benefits/tracking';
 import type { Benefit, BenefitTracking } from '@/lib/benefits/types';
 import { addCalendarDays } from '@/lib/dates/berlin';
 import { getCapabilities, type Profile } from '@/lib/profiles/profile';
@@ -28,7 +28,7 @@ export function TrackingSection({ profile, benefit }: { profile: Profile; benefi
   const trackings = useBenefitTrackings(profile.id);
   const saving = useAction(useSaveBenefitTracking(profile.id));
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const status = getStatus(trackings, benefit, today);
+  const status = getTrackingStatus(trackings, benefit, today);
   const tracking: BenefitTracking = findTracking(trackings, benefit.code) ?? {
     benefitCode: benefit.code,
     status,

@@ -27,21 +27,25 @@ export function BookingDetail({ booking }: { booking: Booking }) {
   const sharing = isContactVisible(booking, new Date()) ? 'visible' : 'hidden';
 
   const isPayable = getBookingStatus(booking) === 'awaiting_payment';
-  const footer = isPayable ? (
-    <Button
-      label={t('bookings.payment.open')}
-      trailingIcon="arrow-right"
-      onPress={() => navigation.navigate('BookingPayment', { bookingId })}
-    />
-  ) : isOpen(booking) ? undefined : (
-    <FollowUpActions booking={booking} />
-  );
+
+  function renderFooter() {
+    if (isPayable) {
+      return (
+        <Button
+          label={t('bookings.payment.open')}
+          trailingIcon="arrow-right"
+          onPress={() => navigation.navigate('BookingPayment', { bookingId })}
+        />
+      );
+    }
+    return isOpen(booking) ? undefined : <FollowUpActions booking={booking} />;
+  }
 
   return (
     <Screen
       title={t('bookings.detail.numberedTitle', { number: booking.number })}
       isRefreshable
-      footer={footer}
+      footer={renderFooter()}
     >
       <BookingHero booking={booking} />
       {booking.providerMessage !== null && (

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { TimelineItem } from '@/components/ui/TimelineItem';
 import { useBookingTexts } from '@/hooks/bookings/useBookingTexts';
 import type { Booking } from '@/lib/bookings/booking';
-import { listTimelineSteps, type TimelineStepKind } from '@/lib/bookings/timeline';
+import { listTimelineSteps, type TimelineStep, type TimelineStepKind } from '@/lib/bookings/timeline';
 
 const STEP_ICONS: Record<TimelineStepKind, IconName> = {
   requested: 'send-outline',
@@ -20,6 +20,11 @@ const STEP_ICONS: Record<TimelineStepKind, IconName> = {
 };
 const ENDING_KINDS: readonly TimelineStepKind[] = ['withdrawn', 'declined', 'cancelled'];
 
+function getItemStatus({ kind, reachedAt }: TimelineStep, isCurrent: boolean): 'current' | 'done' | 'plain' {
+  if (isCurrent) return 'current';
+  return reachedAt !== null && !ENDING_KINDS.includes(kind) ? 'done' : 'plain';
+}
+
 export function BookingTimeline({ booking }: { booking: Booking }) {
   const { t } = useTranslation();
   const { formatInstant } = useBookingTexts();
@@ -30,12 +35,11 @@ export function BookingTimeline({ booking }: { booking: Booking }) {
     <View>
       {steps.map((step, index) => {
         const { kind, reachedAt } = step;
-        const isDone = reachedAt !== null && !ENDING_KINDS.includes(kind);
         const instant = reachedAt ?? (kind === 'appointment' ? booking.confirmedSlot : null);
         return (
           <TimelineItem
             key={kind}
-            status={step === currentStep ? 'current' : isDone ? 'done' : 'plain'}
+            status={getItemStatus(step, step === currentStep)}
             icon={STEP_ICONS[kind]}
             isLast={index === steps.length - 1}
           >

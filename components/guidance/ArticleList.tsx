@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +11,7 @@ import { Row } from '@/components/ui/Stack';
 import { spacing } from '@/constants/theme';
 import { useArticleProgress } from '@/hooks/guidance/useArticleProgress';
 import { useFormat } from '@/hooks/useFormat';
+import { useVisibleItems } from '@/hooks/useVisibleItems';
 import { countDoneSteps, isFinished } from '@/lib/guidance/progress';
 import type { Article, ProgressByArticle } from '@/lib/guidance/types';
 
@@ -40,12 +40,12 @@ export function ArticleList({ articles, initialCount = PAGE_SIZE, hasBadges = tr
   const { localize } = useFormat();
   const navigation = useNavigation();
   const progress = useArticleProgress();
-  const [visibleCount, setVisibleCount] = useState(initialCount);
+  const { visibleItems, showMore } = useVisibleItems(articles, { initialCount, pageSize: PAGE_SIZE });
 
   return (
     <View>
       <List>
-        {articles.slice(0, visibleCount).map((article) => (
+        {visibleItems.map((article) => (
           <ListRow
             key={article.id}
             title={localize(article.title)}
@@ -67,13 +67,7 @@ export function ArticleList({ articles, initialCount = PAGE_SIZE, hasBadges = tr
           </ListRow>
         ))}
       </List>
-      {articles.length > visibleCount && (
-        <Button
-          variant="tonal"
-          label={t('guidance.suggestions.more')}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
+      {showMore && <Button variant="tonal" label={t('guidance.suggestions.more')} onPress={showMore} />}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
+import { isInSameYear } from '@/lib/dates/berlin';
 import { isSatisfied } from '@/lib/letters/values';
 import type { LetterPublic, LetterTypePublic } from '@/services/api/generated/types.gen';
 
@@ -22,7 +23,7 @@ export function SendingAdvice({
   const { localize, formatDate } = useFormat();
   const today = useToday();
   const { arriveBy, document } = letter;
-  const date = arriveBy && formatDate(arriveBy, arriveBy.startsWith(today.slice(0, 4)) ? 'dayMonth' : 'long');
+  const date = arriveBy && formatDate(arriveBy, isInSameYear(arriveBy, today) ? 'dayMonth' : 'long');
   const isLate = arriveBy !== null && arriveBy < today;
 
   return (

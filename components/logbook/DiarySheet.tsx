@@ -1,20 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
 import { CheckboxField } from '@/components/sheets/CheckboxField';
-import { DateField } from '@/components/sheets/DateField';
+import { PastDateField } from '@/components/sheets/DateField';
 import { FormSheet } from '@/components/sheets/FormSheet';
 import { Notice } from '@/components/ui/Notice';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useDiaryForm } from '@/hooks/logbook/useDiaryForm';
 import { useLogbook } from '@/hooks/logbook/useLogbook';
-import { useToday } from '@/hooks/useToday';
 
 import { DateTimeColumns } from './editor/DateTimeColumns';
 
 export function DiarySheet({ profileId, onClose }: { profileId: string; onClose: () => void }) {
   const { t } = useTranslation();
-  const today = useToday();
   const hasPendingChanges = useLogbook(profileId).overrides.size > 0;
   const form = useDiaryForm(profileId);
   const { control } = form;
@@ -28,13 +26,8 @@ export function DiarySheet({ profileId, onClose }: { profileId: string; onClose:
     >
       <Text color="onSurfaceVariant">{t('logbook.diary.text')}</Text>
       <DateTimeColumns>
-        <DateField
-          control={control}
-          name="startDate"
-          label={t('logbook.diary.startDate')}
-          maximumDate={today}
-        />
-        <DateField control={control} name="endDate" label={t('logbook.diary.endDate')} maximumDate={today} />
+        <PastDateField control={control} name="startDate" label={t('logbook.diary.startDate')} />
+        <PastDateField control={control} name="endDate" label={t('logbook.diary.endDate')} />
       </DateTimeColumns>
       <Stack gap="sm">
         <CheckboxField control={control} name="isEvidenceOnly" label={t('logbook.diary.evidenceOnly')} />

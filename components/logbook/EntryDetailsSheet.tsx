@@ -8,9 +8,10 @@ import { Note } from '@/components/ui/Note';
 import { Notice } from '@/components/ui/Notice';
 import { Columns, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useSignedInUserId } from '@/hooks/account/useAuthState';
 import { useDeleteEntry, useSetTaskDone } from '@/hooks/logbook/useEntryActions';
 import { useEntryTexts, useEntryTimes } from '@/hooks/logbook/useEntryTexts';
-import { useLogbook, useUserId } from '@/hooks/logbook/useLogbook';
+import { useLogbook } from '@/hooks/logbook/useLogbook';
 import { useMemberNames } from '@/hooks/logbook/useMemberNames';
 import { findEntry } from '@/lib/logbook/logbook';
 import { getEntryPermissions } from '@/lib/logbook/permissions';
@@ -32,7 +33,7 @@ function EntryDetails({ profile, entry, onEdit, onClose }: DetailsProps) {
   const { formatTitle } = useEntryTexts();
   const { formatInstant, formatDue } = useEntryTimes();
   const { getName } = useMemberNames(profile.id);
-  const { canEdit, canTick } = getEntryPermissions(entry, profile, useUserId());
+  const { canEdit, canTick } = getEntryPermissions(entry, profile, useSignedInUserId());
   const deletion = useDeleteEntry(profile.id);
   const setTaskDone = useSetTaskDone(profile.id);
 
@@ -107,11 +108,11 @@ interface Props {
 export function EntryDetailsSheet({ profile, entryId, onClose }: Props) {
   const entry = findEntry(useLogbook(profile.id), entryId);
   const [editedEntry, setEditedEntry] = useState<LogEntry>();
-  const isGone = !entry && !editedEntry;
+  const isDeleted = !entry && !editedEntry;
 
   useEffect(() => {
-    if (isGone) onClose();
-  }, [isGone, onClose]);
+    if (isDeleted) onClose();
+  }, [isDeleted, onClose]);
 
   if (editedEntry) return <EntrySheet profile={profile} entry={editedEntry} onClose={onClose} />;
   return (

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/Text';
+import { useSignedInUserId } from '@/hooks/account/useAuthState';
 import { useEntryTexts, useEntryTimes } from '@/hooks/logbook/useEntryTexts';
-import { useUserId } from '@/hooks/logbook/useLogbook';
 import { useMemberNames } from '@/hooks/logbook/useMemberNames';
 import type { LogEntry } from '@/lib/logbook/types';
 
@@ -25,7 +25,7 @@ export function EntryLines({ profileId, entry, time, isInTimeline }: Props) {
   const { formatDue } = useEntryTimes();
   const { getName } = useMemberNames(profileId);
   const isTask = entry.type === 'task';
-  const isFromOther = entry.authorId !== useUserId();
+  const isFromOther = entry.authorId !== useSignedInUserId();
   const due = entry.dueAt && formatDue(entry.dueAt);
   // In the timeline a bare due date would read as the day of the entry.
   const facts = isTask

@@ -7,7 +7,7 @@ import { Row, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useEntryTexts, useEntryTimes } from '@/hooks/logbook/useEntryTexts';
 import { useEvidence } from '@/hooks/logbook/useEvidence';
-import { useGrowingList } from '@/hooks/logbook/useGrowingList';
+import { useVisibleItems } from '@/hooks/useVisibleItems';
 
 /** What the logbook says about the criteria of a question. Renders nothing without a tagged entry. */
 export function EvidenceCard({
@@ -20,7 +20,7 @@ export function EvidenceCard({
   const { t } = useTranslation();
   const { formatSummary } = useEntryTexts();
   const { formatInstant } = useEntryTimes();
-  const { visibleItems, showMore } = useGrowingList(
+  const { visibleItems, showMore } = useVisibleItems(
     useEvidence(profileId).filter(({ criterionNumber }) => criterionNumbers.includes(criterionNumber ?? '')),
   );
 

@@ -6,7 +6,7 @@ import { Note } from '@/components/ui/Note';
 import { Stack } from '@/components/ui/Stack';
 import { useEntryTexts, useEntryTimes } from '@/hooks/logbook/useEntryTexts';
 import type { EvidenceSelection } from '@/hooks/logbook/useEvidence';
-import { useGrowingList } from '@/hooks/logbook/useGrowingList';
+import { useVisibleItems } from '@/hooks/useVisibleItems';
 
 /** Lets the user pick which entries about a criterion go into the objection's reasons. */
 export function EvidenceChoices({
@@ -19,7 +19,7 @@ export function EvidenceChoices({
   const { t } = useTranslation();
   const { formatSummary } = useEntryTexts();
   const { formatInstant } = useEntryTimes();
-  const { visibleItems, showMore } = useGrowingList(
+  const { visibleItems, showMore } = useVisibleItems(
     selection.entries.filter((entry) => entry.criterionNumber === criterionNumber),
   );
 
@@ -37,7 +37,7 @@ export function EvidenceChoices({
           }
           description={formatSummary(entry)}
           isSelected={selection.selectedIds.includes(entry.id)}
-          onPress={() => selection.toggle(entry.id)}
+          onPress={() => selection.toggleEntry(entry.id)}
         />
       ))}
       {showMore && (

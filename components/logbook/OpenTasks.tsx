@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LinkButton } from '@/components/ui/LinkButton';
 import { List } from '@/components/ui/List';
-import { useGrowingList } from '@/hooks/logbook/useGrowingList';
+import { useVisibleItems } from '@/hooks/useVisibleItems';
 import type { LogEntry } from '@/lib/logbook/types';
 
 import { EntryRow, type EntryRowProps } from './EntryRow';
@@ -11,7 +11,7 @@ const INITIAL_TASK_COUNT = 20;
 
 export function OpenTasks({ tasks, ...rowProps }: Omit<EntryRowProps, 'entry'> & { tasks: LogEntry[] }) {
   const { t } = useTranslation();
-  const { visibleItems, showMore } = useGrowingList(tasks, INITIAL_TASK_COUNT);
+  const { visibleItems, showMore } = useVisibleItems(tasks, { initialCount: INITIAL_TASK_COUNT });
   return (
     <List>
       {visibleItems.map((task) => (

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { size, spacing } from '@/constants/theme';
+import { useSignedInUserId } from '@/hooks/account/useAuthState';
 import { useSetTaskDone } from '@/hooks/logbook/useEntryActions';
-import { useUserId } from '@/hooks/logbook/useLogbook';
 import { getEntryPermissions } from '@/lib/logbook/permissions';
 import type { LogEntry } from '@/lib/logbook/types';
 import type { Profile } from '@/lib/profiles/profile';
@@ -14,7 +14,7 @@ import type { Profile } from '@/lib/profiles/profile';
 export function TaskCheckbox({ profile, task }: { profile: Profile; task: LogEntry }) {
   const { t } = useTranslation();
   const setTaskDone = useSetTaskDone(profile.id);
-  const { canTick } = getEntryPermissions(task, profile, useUserId());
+  const { canTick } = getEntryPermissions(task, profile, useSignedInUserId());
 
   if (!canTick) return null;
   return (

@@ -8,8 +8,8 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useEntryTexts, useEntryTimes } from '@/hooks/logbook/useEntryTexts';
-import { useGrowingList } from '@/hooks/logbook/useGrowingList';
 import { useFormat } from '@/hooks/useFormat';
+import { useVisibleItems } from '@/hooks/useVisibleItems';
 import { createBerlinInstant } from '@/lib/dates/berlin';
 import type { Mood } from '@/lib/logbook/entryForm';
 import type { Series } from '@/lib/logbook/series';
@@ -32,7 +32,7 @@ export function TrendCard({
   const { formatValue } = useEntryTexts();
   const { formatInstant } = useEntryTimes();
   const entries = series.points.map(({ entry }) => entry).reverse();
-  const { visibleItems, showMore } = useGrowingList(entries, 0);
+  const { visibleItems, showMore } = useVisibleItems(entries, { initialCount: 0 });
   const [latest, earliest] = [entries[0], entries.at(-1)];
   if (!latest || !earliest) return null;
 

@@ -28,7 +28,7 @@ function Day({ date, types, isSelected, isFuture, onSelect }: DayProps) {
   const { formatDate } = useFormat();
   const { colors, tints } = useTheme();
   const styles = useStyles();
-  const quietColor = isSelected ? 'onPrimary' : 'onSurfaceVariant';
+  const weekdayColor = isSelected ? 'onPrimary' : 'onSurfaceVariant';
   const label = [formatDate(date, 'weekdayDayMonth'), ...types.map((type) => t(`logbook.types.${type}`))];
 
   return (
@@ -40,7 +40,7 @@ function Day({ date, types, isSelected, isFuture, onSelect }: DayProps) {
       onPress={() => onSelect(date)}
       style={[styles.day, isSelected && styles.selectedDay, isFuture && styles.futureDay]}
     >
-      <Text variant="secondary" color={quietColor} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text variant="secondary" color={weekdayColor} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {formatDate(date, 'shortWeekday')}
       </Text>
       <Text

@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/ui/Icon';
-import type { TintName } from '@/constants/theme';
+import type { Badge } from '@/components/ui/IconBadge';
 import type { Mood } from '@/lib/logbook/entryForm';
 import type { EntryContent, EntryType, HealthKind } from '@/lib/logbook/types';
 
@@ -41,6 +41,6 @@ function getIcon({ type, text, mood, healthKind }: EntryContent): IconName | und
   return type === 'task' ? TASK_ICONS.find(([pattern]) => pattern.test(text))?.[1] : undefined;
 }
 
-export function getEntryBadge(content: EntryContent): { icon: IconName; tint: TintName } {
+export function getEntryBadge(content: EntryContent): Badge {
   return { icon: getIcon(content) ?? TYPE_ICONS[content.type], tint: content.type };
 }

@@ -5,6 +5,11 @@ export function useUserId(): string | null {
   return useAppSelector((state) => state.auth.userId);
 }
 
+/** For code that only runs while a user is signed in. It is empty for a guest. */
+export function useSignedInUserId(): string {
+  return useUserId() ?? '';
+}
+
 export function useIsSignedIn(): boolean {
   return useUserId() !== null;
 }

@@ -12,10 +12,10 @@ export function useUnsentLetters(
 
   return (letterType, prefill) => {
     const ready = letters.find((letter) => letter.letterType === letterType && !letter.sentOn);
-    const hasDraft = drafts.some((draft) => draft.letterType === letterType);
+    const draftStatus = drafts.some((draft) => draft.letterType === letterType) ? 'draft' : 'none';
     return {
       arriveBy: ready?.arriveBy ?? null,
-      status: ready ? 'ready' : hasDraft ? 'draft' : 'none',
+      status: ready ? 'ready' : draftStatus,
       target: { screen: 'Letter', params: { profileId, letterType, letterId: ready?.id, prefill } },
     };
   };

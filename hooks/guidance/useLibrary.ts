@@ -9,18 +9,18 @@ import {
 } from '@/services/api/generated/@tanstack/react-query.gen';
 
 /** The library is large and rarely changes. Each app start and pull to refresh still fetch it. */
-const staleTime = hoursToMilliseconds(12);
+const STALE_TIME_MS = hoursToMilliseconds(12);
 
 export function useArticles() {
-  return useQuery({ ...listArticlesOptions(), staleTime });
+  return useQuery({ ...listArticlesOptions(), staleTime: STALE_TIME_MS });
 }
 
 export function useGlossaryTerms() {
-  return useQuery({ ...listGlossaryTermsOptions(), staleTime });
+  return useQuery({ ...listGlossaryTermsOptions(), staleTime: STALE_TIME_MS });
 }
 
 export function useHelpLines() {
-  return useQuery({ ...listHelpLinesOptions(), staleTime });
+  return useQuery({ ...listHelpLinesOptions(), staleTime: STALE_TIME_MS });
 }
 
 export function useGlossaryTerm(code: string): GlossaryTerm | undefined {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
-import { countDaysBetween, getBerlinDate, getBerlinTime } from '@/lib/dates/berlin';
+import { countDaysBetween, getBerlinDate, getBerlinTime, isInSameYear } from '@/lib/dates/berlin';
 import { formatNumber, type Language } from '@/lib/format/formatters';
 import type { Mood } from '@/lib/logbook/entryForm';
 import { formatHealthValue } from '@/lib/logbook/healthValues';
@@ -59,7 +59,7 @@ export function useEntryTimes() {
     const relativeKey = RELATIVE_DAY_KEYS[dayCount];
     if (relativeKey) return t(`common.${relativeKey}`);
     if (dayCount > 0 && dayCount < 7) return formatDate(date, 'weekday');
-    return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'weekdayDayMonth' : 'long');
+    return formatDate(date, isInSameYear(date, today) ? 'weekdayDayMonth' : 'long');
   }
 
   const formatTime = (instant: string) => getBerlinTime(instant).replace(/^0/, '');

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 
 import { getBerlinDate } from '@/lib/dates/berlin';
 import { formatDate } from '@/lib/format/formatters';
+import { toggleValue } from '@/lib/input/toggleValue';
 import { filterEntries } from '@/lib/logbook/logbook';
 import { isOpenTask } from '@/lib/logbook/tasks';
 import type { LogEntry } from '@/lib/logbook/types';
@@ -22,7 +23,7 @@ export function useEvidence(profileId: string): LogEntry[] {
 export interface EvidenceSelection {
   entries: LogEntry[];
   selectedIds: string[];
-  toggle: (entryId: string) => void;
+  toggleEntry: (entryId: string) => void;
   /** The selected entries of a criterion as German lines for a letter, oldest first. */
   formatSelected: (criterionNumber: string) => string;
 }
@@ -36,10 +37,7 @@ export function useEvidenceSelection(profileId: string): EvidenceSelection {
   return {
     entries,
     selectedIds,
-    toggle: (entryId) =>
-      setSelectedIds((ids) =>
-        ids.includes(entryId) ? ids.filter((id) => id !== entryId) : [...ids, entryId],
-      ),
+    toggleEntry: (entryId) => setSelectedIds((ids) => toggleValue(ids, entryId)),
     formatSelected: (criterionNumber) =>
       entries
         .filter((entry) => entry.criterionNumber === criterionNumber && selectedIds.includes(entry.id))

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { useSignedInUserId } from '@/hooks/account/useAuthState';
 import { usePendingMutations } from '@/hooks/sync/useMutationQueue';
 import { useIsSyncStalled } from '@/hooks/sync/useSyncLoop';
 import { createLogbook, type Logbook } from '@/lib/logbook/logbook';
@@ -8,16 +9,11 @@ import { useAppSelector } from '@/redux/hooks';
 
 export const NO_MONTHS: EntriesByMonth = {};
 
-/** Empty for a guest, who has no logbook. */
-export function useUserId(): string {
-  return useAppSelector((state) => state.auth.userId ?? '');
-}
-
 /** The entries on this phone, with its queued changes applied. */
 export function useLogbook(profileId: string): Logbook {
   const months = useAppSelector((state) => state.logbook.replicas[profileId]?.months ?? NO_MONTHS);
   const mutations = usePendingMutations();
-  const userId = useUserId();
+  const userId = useSignedInUserId();
   return useMemo(
     () => createLogbook(months, mutations, { profileId, userId }),
     [months, mutations, profileId, userId],

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { useSignedInUserId } from '@/hooks/account/useAuthState';
 import { useMembers } from '@/hooks/circle/useMembers';
-
-import { useUserId } from './useLogbook';
 
 export function useMemberNames(profileId: string) {
   const { t } = useTranslation();
   const members = useMembers(profileId).data;
-  const userId = useUserId();
+  const userId = useSignedInUserId();
 
   /** Empty while the members are unknown. */
   function getName(memberId: string | null): string {

@@ -1,17 +1,16 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 
+import { useSignedInUserId } from '@/hooks/account/useAuthState';
 import { useAdapters } from '@/hooks/useAdapters';
 import type { LogEntry } from '@/lib/logbook/types';
 import { useAppDispatch, useAppSelector } from '@/redux/hooks';
 import { markLogbookSeen } from '@/redux/logbookSlice';
 
-import { useUserId } from './useLogbook';
-
 /** Whether someone else added `entry` since the last visit. On the first visit nothing is new. */
 export function useIsNewEntry(profileId: string, entry: LogEntry): boolean {
   const seenCounter = useAppSelector((state) => state.logbook.seenCounters[profileId] ?? Infinity);
-  return useUserId() !== entry.authorId && entry.createdSequence > seenCounter;
+  return useSignedInUserId() !== entry.authorId && entry.createdSequence > seenCounter;
 }
 
 /** Ends the visit when the user leaves the calling screen or the app, so that the marks stay while they read. */

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
-import { countDaysBetween, getBerlinDate } from '@/lib/dates/berlin';
+import { countDaysBetween, getBerlinDate, isInSameYear } from '@/lib/dates/berlin';
 
 /** Returns a function that words a past instant for use inside a sentence: "gestern", "am 3. Januar". */
 export function useDayPhrase(): (instant: string) => string {
@@ -14,7 +14,7 @@ export function useDayPhrase(): (instant: string) => string {
     const date = getBerlinDate(instant);
     const dayCount = countDaysBetween(date, today);
     if (dayCount <= 1) return t(dayCount === 1 ? 'privacy.day.yesterday' : 'privacy.day.today');
-    const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+    const isThisYear = isInSameYear(date, today);
     return t('privacy.day.other', { date: formatDate(date, isThisYear ? 'dayMonth' : 'long') });
   };
 }

@@ -15,7 +15,6 @@ export const ONBOARDING_STEPS = [
   'postcode',
   'livingSituation',
 ] as const;
-export type OnboardingStep = (typeof ONBOARDING_STEPS)[number];
 
 const EMPTY_VALUES: OnboardingInput = {
   relation: null,

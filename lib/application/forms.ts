@@ -9,7 +9,7 @@ import { createOptionalSchema, createRequiredSchema, parsePastDate } from '@/lib
 import type { CareApplication } from './stage';
 
 export const APPLICATION_KINDS = ['initial', 'upgrade'] as const;
-export const CARE_LEVELS = [1, 2, 3, 4, 5, 0] as const;
+export const DECISION_CARE_LEVELS = [1, 2, 3, 4, 5, 0] as const;
 export const SHORT_LIMIT_REASONS = ['none', 'hospital', 'palliative_care', 'care_leave'] as const;
 
 const MAX_POINTS = 100;

@@ -36,7 +36,7 @@ function listDecisiveCriteria(rules: Rules, answers: Answers, score: Score, modu
 }
 
 /** Returns the first open step of `module`, or `undefined` when `scope` leaves none. */
-export function findModuleStep(
+function findModuleStep(
   rules: Rules,
   answers: Answers,
   module: AssessmentModule,

@@ -3,7 +3,7 @@ import vectors from '@/test/vectors/bridging-budget.json';
 
 import { findBalance, getBudgetOverview } from './overview';
 
-function settle(facts, expenses, today = '2027-01-10') {
+function settleBudgets(facts, expenses, today = '2027-01-10') {
   const { settlements, balances } = getBudgetOverview(rules, facts, expenses.map(createExpense), today);
   return {
     settlements,
@@ -17,7 +17,7 @@ test.each(vectors)(
   ({ year, careLevel, expenses, expected }) => {
     const serviceDate = `${year}-06-01`;
 
-    const result = settle(
+    const result = settleBudgets(
       createFacts(careLevel),
       expenses.map((expense) => ({ ...expense, serviceDate })),
       serviceDate,
@@ -29,31 +29,33 @@ test.each(vectors)(
 );
 
 test('the relief amount shows what is left until the end of the quarter', () => {
-  const balance = settle(createFacts(2), [{ amountCents: 12000 }]).getBalance('relief_amount');
+  const balance = settleBudgets(createFacts(2), [{ amountCents: 12000 }]).getBalance('relief_amount');
 
   expect(balance).toMatchObject({ limitCents: 39300, remainingCents: 27300, periodEnd: '2027-03-31' });
 });
 
 test('overspending is the own share', () => {
-  const { settlements } = settle(createFacts(2), [{ amountCents: 45000 }]);
+  const { settlements } = settleBudgets(createFacts(2), [{ amountCents: 45000 }]);
 
   expect(settlements[0]).toMatchObject({ coveredCents: 39300, ownShareCents: 5700 });
 });
 
 test('an unused relief amount does not carry over to the next quarter', () => {
-  expect(settle(createFacts(2), [{ serviceDate: '2027-04-01', amountCents: 50000 }]).coveredCents).toEqual([
-    39300,
-  ]);
+  expect(
+    settleBudgets(createFacts(2), [{ serviceDate: '2027-04-01', amountCents: 50000 }]).coveredCents,
+  ).toEqual([39300]);
 });
 
 test('the relief amount of 2026 accrues from the month of the care level', () => {
   const facts = createFacts(2, { careLevelHistory: [{ careLevel: 2, startDate: '2026-03-15' }] });
 
-  expect(settle(facts, [{ serviceDate: '2026-12-10', amountCents: 200000 }]).coveredCents).toEqual([131000]);
+  expect(settleBudgets(facts, [{ serviceDate: '2026-12-10', amountCents: 200000 }]).coveredCents).toEqual([
+    131000,
+  ]);
 });
 
 test('an expense of 2026 leaves the budget of 2027 untouched', () => {
-  const result = settle(createFacts(2), [{ serviceDate: '2026-12-31' }]);
+  const result = settleBudgets(createFacts(2), [{ serviceDate: '2026-12-31' }]);
 
   expect(result.getBalance('relief_amount').remainingCents).toBe(39300);
 });
@@ -65,7 +67,7 @@ test('a rise from level 1 does not grant the relief amount twice in a quarter', 
   ];
   const expenses = [{ benefitCode: 'relief_amount_transitional', amountCents: 30000 }];
 
-  const result = settle(createFacts(2, { careLevelHistory }), expenses, '2027-02-10');
+  const result = settleBudgets(createFacts(2, { careLevelHistory }), expenses, '2027-02-10');
 
   expect(result.getBalance('relief_amount').remainingCents).toBe(9300);
 });
@@ -81,37 +83,41 @@ test('each expense uses the level of its service date', () => {
     amountCents: 200000,
   }));
 
-  expect(settle(createFacts(3, { careLevelHistory }), expenses).coveredCents).toEqual([0, 72100, 135700]);
+  expect(settleBudgets(createFacts(3, { careLevelHistory }), expenses).coveredCents).toEqual([
+    0, 72100, 135700,
+  ]);
 });
 
 describe('a close relative as substitute at level 3', () => {
   const expense = { benefitCode: 'substitute_care', substituteKind: 'close_relative', amountCents: 140000 };
 
   test('gets two months of the allowance', () => {
-    expect(settle(createFacts(3), [expense]).coveredCents).toEqual([119800]);
+    expect(settleBudgets(createFacts(3), [expense]).coveredCents).toEqual([119800]);
   });
 
   test('gets proven expenses on top, up to the cap of the level', () => {
-    const { settlements } = settle(createFacts(3), [{ ...expense, extraExpensesCents: 60000 }]);
+    const { settlements } = settleBudgets(createFacts(3), [{ ...expense, extraExpensesCents: 60000 }]);
 
     expect(settlements[0]).toMatchObject({ coveredCents: 165000, ownShareCents: 35000 });
   });
 
   test('leaves the rest of the cap to others', () => {
-    const balance = settle(createFacts(3), [expense]).getBalance('substitute_care');
+    const balance = settleBudgets(createFacts(3), [expense]).getBalance('substitute_care');
 
     expect(balance).toMatchObject({ remainingCents: 45200, relativeRemainingCents: 0 });
   });
 });
 
 test('Beihilfe halves the budget', () => {
-  const result = settle(createFacts(2, { hasBeihilfe: true }), [{ amountCents: 45000 }]);
+  const result = settleBudgets(createFacts(2, { hasBeihilfe: true }), [{ amountCents: 45000 }]);
 
   expect(result.settlements[0]).toMatchObject({ coveredCents: 19650, ownShareCents: 5700 });
 });
 
 test('with Beihilfe the fund pays its share of each invoice', () => {
-  const { settlements, getBalance } = settle(createFacts(2, { hasBeihilfe: true }), [{ amountCents: 30000 }]);
+  const { settlements, getBalance } = settleBudgets(createFacts(2, { hasBeihilfe: true }), [
+    { amountCents: 30000 },
+  ]);
 
   expect(settlements[0]).toMatchObject({ coveredCents: 15000, ownShareCents: 0 });
   expect(getBalance('relief_amount').remainingCents).toBe(4650);
@@ -121,7 +127,7 @@ test.each([
   ['relief_amount_transitional', 2, 'relief_amount'],
   ['relief_amount', 1, 'relief_amount_transitional'],
 ])('an expense on %s follows a level corrected to %i', (benefitCode, careLevel, expectedCode) => {
-  const result = settle(createFacts(careLevel), [{ benefitCode, amountCents: 12000 }]);
+  const result = settleBudgets(createFacts(careLevel), [{ benefitCode, amountCents: 12000 }]);
 
   expect(result.coveredCents).toEqual([12000]);
   expect(result.getBalance(expectedCode).remainingCents).toBe(27300);
@@ -130,7 +136,7 @@ test.each([
 test('an expense stays covered after a move into a care home', () => {
   const facts = createFacts(3, { livingSituation: 'facility' });
 
-  expect(settle(facts, [{ amountCents: 12000 }]).coveredCents).toEqual([12000]);
+  expect(settleBudgets(facts, [{ amountCents: 12000 }]).coveredCents).toEqual([12000]);
 });
 
 test('an older receipt gets only what a claimed one has left', () => {
@@ -139,5 +145,5 @@ test('an older receipt gets only what a claimed one has left', () => {
     { amountCents: 12000 },
   ];
 
-  expect(settle(createFacts(2), expenses).coveredCents).toEqual([4300, 35000]);
+  expect(settleBudgets(createFacts(2), expenses).coveredCents).toEqual([4300, 35000]);
 });

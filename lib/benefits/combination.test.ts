@@ -6,7 +6,7 @@ import { findBenefit, findParameter, getAmountCents } from './rules';
 
 const TODAY = '2027-01-10';
 
-function combine(input) {
+function calculateWithConversionLimit(input) {
   const conversionPercent = findParameter(rules, 'in_kind_conversion_percent', TODAY);
   return calculateCombination({
     ...input,
@@ -24,12 +24,12 @@ const LEVEL_2 = {
 test.each(vectors)(
   'service $careServiceCents and support $everydaySupportCents of $inKindLimitCents',
   ({ expected, ...input }) => {
-    expect(combine(input)).toMatchObject(expected);
+    expect(calculateWithConversionLimit(input)).toMatchObject(expected);
   },
 );
 
 test('the conversion stops at its limit', () => {
-  expect(combine({ ...LEVEL_2, everydaySupportCents: 40000 })).toMatchObject({
+  expect(calculateWithConversionLimit({ ...LEVEL_2, everydaySupportCents: 40000 })).toMatchObject({
     convertedCents: 31840,
     allowanceCents: 20820,
     ownShareCents: 8160,
@@ -37,7 +37,7 @@ test('the conversion stops at its limit', () => {
 });
 
 test('a service above the limit is the own share', () => {
-  expect(combine({ ...LEVEL_2, careServiceCents: 90000 }).ownShareCents).toBe(10400);
+  expect(calculateWithConversionLimit({ ...LEVEL_2, careServiceCents: 90000 }).ownShareCents).toBe(10400);
 });
 
 test.each([2, 3, 4, 5])(

@@ -1,6 +1,8 @@
 import { differenceInYears } from 'date-fns/differenceInYears';
 import { parseISO } from 'date-fns/parseISO';
 
+import { isInSameYear } from '@/lib/dates/berlin';
+
 import { coversCareLevel, findBenefit, getCareLevelOn, getFundAmountCents } from './rules';
 import type { Benefit, BenefitRules, CareFacts, Expense } from './types';
 
@@ -98,7 +100,7 @@ export function listChangedEntitlements(entitlements: readonly Entitlement[], to
   return entitlements.filter(
     (entitlement) =>
       entitlement.benefit.changeNote !== null &&
-      entitlement.benefit.validFrom.slice(0, 4) === today.slice(0, 4) &&
+      isInSameYear(entitlement.benefit.validFrom, today) &&
       !(entitlement.eligibility === 'ineligible' && entitlement.reason === 'livingSituation'),
   );
 }

@@ -63,7 +63,6 @@ export function createExpenseSchema(rules: BenefitRules, facts: CareFacts) {
 }
 
 export type ExpenseFormInput = z.input<ReturnType<typeof createExpenseSchema>>;
-export type ExpenseFormOutput = z.output<ReturnType<typeof createExpenseSchema>>;
 
 export function getExpenseFormValues(expense: Partial<Expense>): ExpenseFormInput {
   return {

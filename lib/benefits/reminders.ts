@@ -7,7 +7,7 @@ import type { Claim } from './claims';
 import { getBudgetOverview, selectRootBalances } from './overview';
 import { getPeriodEnd } from './periods';
 import { getBenefitTarget } from './targets';
-import { getStatus } from './tracking';
+import { getTrackingStatus } from './tracking';
 import type { BenefitRules, BenefitTracking, CareFacts, Expense } from './types';
 
 /** Early enough to find help and use it. Monthly amounts recur too often for a reminder. */
@@ -17,6 +17,14 @@ const URGENT_CLAIM_DAY_COUNT = 30;
 
 export type Lapse = { balance: Balance; leadDays: readonly number[]; priority: NextStepPriority };
 
+function getLapsePriority(
+  dayCount: number,
+  [firstLeadDays, lastLeadDays]: readonly [number, number],
+): NextStepPriority {
+  if (dayCount <= lastLeadDays) return 'urgent';
+  return dayCount <= firstLeadDays ? 'upcoming' : 'suggestion';
+}
+
 /** Lists the budgets whose rest lapses at the end of the period that holds `date`. */
 export function listLapses(
   balances: readonly Balance[],
@@ -25,11 +33,11 @@ export function listLapses(
 ): Lapse[] {
   return selectRootBalances(balances).flatMap((balance): Lapse | [] => {
     const leadDays = LAPSE_LEAD_DAYS[balance.benefit.period ?? ''];
-    const isUsedUp = balance.remainingCents === 0 || getStatus(trackings, balance.benefit, date) === 'used';
+    const isUsedUp =
+      balance.remainingCents === 0 || getTrackingStatus(trackings, balance.benefit, date) === 'used';
     if (!leadDays || isUsedUp) return [];
     const dayCount = countDaysBetween(date, balance.periodEnd);
-    const priority = dayCount <= leadDays[1] ? 'urgent' : dayCount <= leadDays[0] ? 'upcoming' : 'suggestion';
-    return { balance, leadDays, priority };
+    return { balance, leadDays, priority: getLapsePriority(dayCount, leadDays) };
   });
 }
 

@@ -1,7 +1,7 @@
 import { rules } from '@/test/benefitContent';
 
 import { findBenefit } from './rules';
-import { getStatus } from './tracking';
+import { getTrackingStatus } from './tracking';
 
 test.each([
   ['relief_amount', 'used', '2027-03-31', 'used'],
@@ -11,5 +11,5 @@ test.each([
 ])('%s set to %s in January 2027 is, on %s, %s', (benefitCode, status, date, expected) => {
   const trackings = [{ benefitCode, status, statusSetOn: '2027-01-10', remindAt: null }];
 
-  expect(getStatus(trackings, findBenefit(rules, benefitCode, date), date)).toBe(expected);
+  expect(getTrackingStatus(trackings, findBenefit(rules, benefitCode, date), date)).toBe(expected);
 });

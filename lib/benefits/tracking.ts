@@ -13,7 +13,7 @@ export function findTracking(
 }
 
 /** "Used" lasts for the period in which it was set; the next period's money is open again. */
-export function getStatus(
+export function getTrackingStatus(
   trackings: readonly BenefitTracking[],
   benefit: Benefit,
   date: string,

@@ -7,7 +7,7 @@ export type Booking = BookingPublic;
 export type BookingStatus = BookingState | 'payment_pending';
 
 /** The order in which open bookings are listed: first what the user must do. */
-export const OPEN_STATUSES = ['awaiting_payment', 'payment_pending', 'requested', 'confirmed'] as const;
+const OPEN_STATUSES = ['awaiting_payment', 'payment_pending', 'requested', 'confirmed'] as const;
 
 export function getBookingStatus({ state, paymentStatus }: Booking): BookingStatus {
   return state === 'awaiting_payment' && paymentStatus === 'pending' ? 'payment_pending' : state;

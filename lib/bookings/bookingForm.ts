@@ -43,7 +43,7 @@ const slotSchema = z
     return instant.toISOString();
   });
 
-export const slotsSchema = z.array(slotSchema).superRefine((slots, context) =>
+const slotsSchema = z.array(slotSchema).superRefine((slots, context) =>
   slots.forEach((slot, index) => {
     if (slots.indexOf(slot) === index) return;
     context.addIssue({ code: 'custom', message: 'duplicate_slot', path: [index, 'time'] });

@@ -3,7 +3,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
-export const TIME_ZONE = 'Europe/Berlin';
+const TIME_ZONE = 'Europe/Berlin';
 const DAY_MS = 86_400_000;
 
 export function getBerlinDate(instant: Date | string): string {
@@ -31,4 +31,8 @@ export function addCalendarDays(date: string, dayCount: number): string {
 /** Negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: string, endDate: string): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+}
+
+export function isInSameYear(firstDate: string, secondDate: string): boolean {
+  return firstDate.slice(0, 4) === secondDate.slice(0, 4);
 }

@@ -10,7 +10,7 @@ export const MIN_PASSWORD_LENGTH = 10;
 const MAX_PASSWORD_LENGTH = 128;
 const MAX_DISPLAY_NAME_LENGTH = 80;
 
-export function countCodePoints(text: string): number {
+function countCodePoints(text: string): number {
   return [...text].length;
 }
 

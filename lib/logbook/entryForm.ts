@@ -10,7 +10,7 @@ import { formatHealthValue, HEALTH_VALUE_PARSERS, MAX_LINE_LENGTH } from './heal
 import { END_OF_DAY, getDueTime } from './tasks';
 import type { EntryContent, EntryType, EntryVisibility, HealthKind } from './types';
 
-export const MAX_TEXT_LENGTH = 2000;
+const MAX_TEXT_LENGTH = 2000;
 export const MOODS = [1, 2, 3, 4, 5] as const;
 export type Mood = (typeof MOODS)[number];
 

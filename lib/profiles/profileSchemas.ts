@@ -27,5 +27,4 @@ export const profileSchema = onboardingSchema.extend({
 });
 
 export type OnboardingInput = z.input<typeof onboardingSchema>;
-export type OnboardingValues = z.output<typeof onboardingSchema>;
 export type ProfileInput = z.input<typeof profileSchema>;

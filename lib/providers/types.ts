@@ -9,7 +9,6 @@ export type {
   ProviderCategory,
   ProviderPublic as Provider,
   ProviderSummary,
-  Speciality,
 } from '@/services/api/generated/types.gen';
 
 export const PROVIDER_CATEGORIES = [

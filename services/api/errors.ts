@@ -26,6 +26,10 @@ export class StorageWriteError extends Error {
   }
 }
 
+export function throwStorageWriteError(cause: unknown): never {
+  throw new StorageWriteError(cause);
+}
+
 /** Converts what axios throws. The result holds no request or response data. */
 export function createApiError(error: unknown): ApiError {
   if (!isAxiosError(error)) return new ApiError('unexpected_response');

@@ -21,13 +21,13 @@ async function createAndroidChannel(): Promise<void> {
 }
 
 /** Android reports `denied` before the first prompt, so `canAskAgain` decides. */
-function toPermissionStatus(response: ExpoNotifications.NotificationPermissionsStatus): PermissionStatus {
+function getPermissionStatus(response: ExpoNotifications.NotificationPermissionsStatus): PermissionStatus {
   if (response.status === 'granted') return 'granted';
   return response.canAskAgain && !response.granted ? 'undetermined' : 'denied';
 }
 
 async function getPermission(): Promise<PermissionStatus> {
-  return toPermissionStatus(await ExpoNotifications.getPermissionsAsync());
+  return getPermissionStatus(await ExpoNotifications.getPermissionsAsync());
 }
 
 async function requestPermission(): Promise<PermissionStatus> {

@@ -2,16 +2,15 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@/components/sheets/ChoiceField';
-import { DateField } from '@/components/sheets/DateField';
+import { PastDateField } from '@/components/sheets/DateField';
 import { FieldFrame } from '@/components/sheets/FieldFrame';
 import { FormSheet } from '@/components/sheets/FormSheet';
 import { TextField } from '@/components/sheets/TextField';
 import { TimeField } from '@/components/sheets/TimeField';
 import { LinkButton } from '@/components/ui/LinkButton';
+import { useSignedInUserId } from '@/hooks/account/useAuthState';
 import { type EntryForm, type EntryFormOptions, useEntryForm } from '@/hooks/logbook/useEntryForm';
-import { useUserId } from '@/hooks/logbook/useLogbook';
 import { useMemberNames } from '@/hooks/logbook/useMemberNames';
-import { useToday } from '@/hooks/useToday';
 import { ENTRY_TYPES } from '@/lib/logbook/timeline';
 import { getPersonOptions, type Profile } from '@/lib/profiles/profile';
 
@@ -65,8 +64,7 @@ function VisibilityField({ control, profile }: FieldProps) {
 export function EntrySheet(options: EntryFormOptions) {
   const { profile, entry, onClose } = options;
   const { t } = useTranslation();
-  const today = useToday();
-  const userId = useUserId();
+  const userId = useSignedInUserId();
   const form = useEntryForm(options);
   const { control } = form;
   const type = useWatch({ control, name: 'type' });
@@ -111,7 +109,7 @@ export function EntrySheet(options: EntryFormOptions) {
       {(!entry || entry.authorId === userId) && <VisibilityField control={control} profile={profile} />}
       {type !== 'task' && (
         <DateTimeColumns>
-          <DateField control={control} name="date" label={t('logbook.editor.date')} maximumDate={today} />
+          <PastDateField control={control} name="date" label={t('logbook.editor.date')} />
           <TimeField control={control} name="time" label={t('logbook.editor.time')} />
         </DateTimeColumns>
       )}

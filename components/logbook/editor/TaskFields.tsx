@@ -5,16 +5,16 @@ import { PermissionNotice } from '@/components/reminders/PermissionNotice';
 import { ChoiceField } from '@/components/sheets/ChoiceField';
 import { DateField } from '@/components/sheets/DateField';
 import { TimeField } from '@/components/sheets/TimeField';
+import { useSignedInUserId } from '@/hooks/account/useAuthState';
 import { useMembers } from '@/hooks/circle/useMembers';
 import type { EntryForm } from '@/hooks/logbook/useEntryForm';
-import { useUserId } from '@/hooks/logbook/useLogbook';
 import { getCapabilities } from '@/lib/profiles/profile';
 
 import { DateTimeColumns } from './DateTimeColumns';
 
 export function TaskFields({ control, profileId }: Pick<EntryForm, 'control'> & { profileId: string }) {
   const { t } = useTranslation();
-  const userId = useUserId();
+  const userId = useSignedInUserId();
   const [visibility, assigneeId, dueDate] = useWatch({
     control,
     name: ['visibility', 'assigneeId', 'dueDate'],

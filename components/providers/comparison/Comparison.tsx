@@ -122,8 +122,8 @@ interface CostProps {
 function CostComparison({ profile, funding, columns }: CostProps) {
   const { t } = useTranslation();
   const [weeklyCount, setWeeklyCount] = useState(DEFAULT_WEEKLY_COUNT);
-  const [unit, otherUnit] = new Set(columns.map(({ offer }) => offer.unit));
-  const sharedUnit = unit && !otherUnit ? unit : null;
+  const firstUnit = columns[0]?.offer.unit ?? null;
+  const sharedUnit = columns.every(({ offer }) => offer.unit === firstUnit) ? firstUnit : null;
   const quantity = sharedUnit ? getMonthlyQuantity(sharedUnit, weeklyCount) : 1;
   const estimatedColumns = columns.map((column) => ({
     ...column,

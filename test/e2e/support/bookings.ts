@@ -8,8 +8,8 @@ import { getProviderRow, openProvidersTab } from './providers';
 import type { TestAccount, TestApi } from './testApi';
 
 /** The provider of the demo login. Its offers are paid in the app. */
-export const REUDNITZ = 'Nachbarschaftsdienst Reudnitz';
-export const HOUSEHOLD_HELP = 'Hilfe im Haushalt';
+const REUDNITZ = 'Nachbarschaftsdienst Reudnitz';
+const HOUSEHOLD_HELP = 'Hilfe im Haushalt';
 
 export async function createOwner(api: TestApi) {
   const account = await api.createAccount();

@@ -4,7 +4,7 @@ import { useShortlist } from '@/hooks/providers/useShortlist';
 import type { Profile } from '@/lib/profiles/profile';
 
 /** Caches the shortlist and the checklists, so that they work during a visit without a connection. */
-export function ProvidersPrefetch() {
+export function ProvidersBackground() {
   const profile = useActiveProfile();
   return profile ? <ProfilePrefetch profile={profile} /> : null;
 }
