@@ -51,6 +51,10 @@ class Timestamp(UTCDateTime):
     def load_dialect_impl(self, dialect: sa.Dialect) -> TypeEngine[Any]:
         return mysql.DATETIME(fsp=6) if dialect.name == "mysql" else sa.DateTime()
 
+    def result_processor(self, dialect: sa.Dialect, coltype: Any) -> Callable[[Any], Any] | None:
+        # The driver of `create_database_engine` already returns instants in UTC.
+        return None if dialect.name == "mysql" else super().result_processor(dialect, coltype)
+
 
 class ExactString(sa.TypeDecorator[str]):
     """A VARCHAR compared byte by byte. The default collation equates `Müller` and `muller`."""

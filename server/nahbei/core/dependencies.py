@@ -61,7 +61,7 @@ async def provide_session(connection: HTTPConnection) -> AsyncIterator[Session]:
 def commit_in_handler_thread(handler: Callable[..., Result]) -> Callable[..., Awaitable[Result]]:
     """Save a busy route two of its four thread switches: response validation and commit.
 
-    `handler` takes the parameter `session` and returns an instance of its response schema.
+    `handler` takes the parameter `session` and returns a response or an instance of its schema.
     """
 
     def handle_and_commit(arguments: dict[str, Any]) -> Result:

@@ -5,7 +5,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends
 
 from nahbei.accounts.dependencies import CurrentUser
-from nahbei.core.dependencies import DatabaseSession, Now, Today
+from nahbei.core.dependencies import DatabaseSession, Now, Today, commit_in_handler_thread
 from nahbei.letters import service
 from nahbei.letters.context import build_letter_context
 from nahbei.letters.definition import LetterTypePublic
@@ -87,6 +87,7 @@ def save_letter(
 
 
 @router.get(f"{LETTER_PATH}/pdf", response_class=PdfResponse, responses=PDF_RESPONSES)
+@commit_in_handler_thread
 def get_letter_pdf(
     profile_id: UUID, letter_id: UUID, user: CurrentUser, session: DatabaseSession
 ) -> PdfResponse:
