@@ -3,6 +3,7 @@ import { useBenefitRules } from '@/hooks/benefits/useBenefitRules';
 import { useBudgets } from '@/hooks/benefits/useBudgets';
 import { useEntitlements } from '@/hooks/benefits/useEntitlements';
 import { useToday } from '@/hooks/useToday';
+import { getCareFacts } from '@/lib/benefits/facts';
 import type { Profile } from '@/lib/profiles/profile';
 import type { Funding } from '@/lib/providers/funding';
 
@@ -11,7 +12,7 @@ export function useFunding(profile: Profile): QueryState<Funding> {
   const entitlements = useEntitlements(profile).data;
   const balances = useBudgets(profile).data?.balances ?? null;
   const today = useToday();
-  const { hasBeihilfe } = profile;
+  const { hasBeihilfe } = getCareFacts(profile);
   return {
     data: rules && entitlements && { rules, entitlements, balances, today, hasBeihilfe },
     error,
