@@ -8,14 +8,14 @@ import { useProfiles } from '@/hooks/profiles/useProfiles';
 import { type Action, useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useToast } from '@/hooks/useToast';
-import { deleteMatchingDrafts } from '@/redux/draftsSlice';
-import { useAppDispatch } from '@/redux/hooks';
+import { listHealthDraftKeys } from '@/lib/privacy/healthDrafts';
+import { deleteDraft } from '@/redux/draftsSlice';
+import { useAppStore } from '@/redux/hooks';
 import { getDataSummaryOptions, getMeQueryKey } from '@/services/api/generated/@tanstack/react-query.gen';
 import { deleteHealthData } from '@/services/api/generated/sdk.gen';
 
 /** The operations whose responses can hold health data. The logbook's replica follows the consent by itself. */
 const HEALTH_OPERATION_IDS = ['listAssessments', 'listLetters', 'getLetter'];
-const HEALTH_DRAFT_PREFIXES = ['estimate/', 'assessorReport/', 'letter/'];
 
 /** Erases cached health data from memory and storage when the consent is withdrawn, here or on another phone. */
 export function useHealthCacheErasure(): void {
@@ -49,7 +49,7 @@ interface HealthDataActions {
 export function useHealthDataActions(): HealthDataActions {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const queryClient = useQueryClient();
   const { showToast } = useToast();
   const { requestHealthConsent, changeHealthConsent } = useHealthConsent();
@@ -65,7 +65,8 @@ export function useHealthDataActions(): HealthDataActions {
     });
     if (!isConfirmed) return;
     await deleteHealthData();
-    await Promise.all(HEALTH_DRAFT_PREFIXES.map((prefix) => dispatch(deleteMatchingDrafts(prefix))));
+    const draftKeys = listHealthDraftKeys(store.getState().drafts);
+    await Promise.all(draftKeys.map((key) => store.dispatch(deleteDraft(key))));
     await queryClient.invalidateQueries({ queryKey: summaryQueryKey });
     showToast(t('privacy.health.deleted'));
   });
