@@ -14,6 +14,8 @@ from nahbei.profiles.access import select_readable_profiles
 from nahbei.profiles.models import CareProfile, CircleMember, CircleRole
 
 PAGE_SIZE = 500
+# Without the hint MariaDB scans the profile's index entries from the first one for each page.
+SEQUENCE_INDEX_HINT = "FORCE INDEX (ix_log_entry_profile_id_sync_sequence)"
 
 _SELECT_CHANGES = (
     select(
@@ -21,8 +23,7 @@ _SELECT_CHANGES = (
         col(LogEntry.deleted),
         col(LogEntry.sync_sequence),
     )
-    # Without the hint MariaDB scans the profile's index entries from the first one for each page.
-    .with_hint(LogEntry, "FORCE INDEX (ix_log_entry_profile_id_sync_sequence)", "mysql")
+    .with_hint(LogEntry, SEQUENCE_INDEX_HINT, "mysql")
     .where(IS_READABLE, col(LogEntry.sync_sequence).between(bindparam("first"), bindparam("last")))
     .order_by(col(LogEntry.sync_sequence))
     .limit(PAGE_SIZE)
