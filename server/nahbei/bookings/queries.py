@@ -12,6 +12,7 @@ from nahbei.bookings.models import OPEN_STATES, Booking, BookingState
 from nahbei.bookings.rules import get_booking_number, get_cancellation_deadline
 from nahbei.bookings.schemas import BookingGroup, BookingPage, BookingPublic, BookingQuery
 from nahbei.core.errors import NotFoundError
+from nahbei.core.pagination import split_page
 from nahbei.core.rows import RowFields, fetch_rows, list_schema_columns
 from nahbei.providers.models import Provider
 
@@ -58,8 +59,7 @@ def list_public_bookings(session: Session, *, user_id: UUID, query: BookingQuery
     statement = _build_page_statement(query.group, has_cursor=query.cursor is not None)
     parameters = {"user_id": user_id, "cursor": query.cursor, "row_limit": query.limit + 1}
     rows = _fetch_public_fields(session, statement, parameters)
-    items = rows[: query.limit]
-    next_cursor = items[-1]["id"] if len(rows) > query.limit else None
+    items, next_cursor = split_page(rows, page_size=query.limit, get_cursor=lambda row: row["id"])
     return BookingPage.model_validate({"items": items, "next_cursor": next_cursor})
 
 

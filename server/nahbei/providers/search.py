@@ -9,6 +9,7 @@ from typing import Any
 from sqlalchemy import ColumnElement, Select, String, bindparam, cast, select, tuple_
 from sqlmodel import Session, col
 
+from nahbei.core.pagination import split_page
 from nahbei.core.rows import fetch_rows
 from nahbei.providers.availability import build_available_condition
 from nahbei.providers.distance import DISTANCE_METERS, IS_INSIDE_CIRCLE, get_circle_parameters
@@ -54,11 +55,11 @@ def search_providers(session: Session, *, search: ProviderSearch, today: date) -
     circle = get_circle_parameters(origin, search.radius_km * 1000) if origin else {}
     parameters = {**circle, "cursor": search.cursor, "row_limit": search.limit + 1}
     rows = fetch_rows(session, provider_statement, parameters)
-    items = rows[: search.limit]
+    items, next_cursor = split_page(rows, page_size=search.limit, get_cursor=lambda row: row["id"])
     attach_offers(session, items, offer_statement=offer_statement, today=today)
     return ProviderPage(
         items=items,
-        next_cursor=items[-1]["id"] if len(rows) > search.limit else None,
+        next_cursor=next_cursor,
         is_postcode_known=origin is not None,
     )
 
