@@ -35,7 +35,7 @@ def upgrade() -> None:
         sa.Column("received_on", sa.Date(), nullable=True),
         sa.Column("need_started_on", sa.Date(), nullable=True),
         sa.Column("is_urgent", sa.Boolean(), nullable=False),
-        sa.Column("short_limit_reason", sa.String(40), nullable=False),
+        sa.Column("short_limit_reason", columns.EncryptedText(), nullable=False),
         sa.Column("visit_on", sa.Date(), nullable=True),
         sa.Column("notice_on", sa.Date(), nullable=True),
         sa.Column("notice_received_on", sa.Date(), nullable=True),

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import Double
 from sqlmodel import Field
 
-from nahbei.core.columns import Timestamp, create_enum_type
+from nahbei.core.columns import EncryptedEnum, Timestamp, create_enum_type
 from nahbei.core.tables import TableModel, create_foreign_key_field, create_id_field
 
 
@@ -36,7 +36,7 @@ class CareApplication(TableModel, table=True):
     need_started_on: date | None = None
     is_urgent: bool = False
     short_limit_reason: ShortLimitReason = Field(
-        default=ShortLimitReason.NONE, sa_type=create_enum_type(ShortLimitReason)
+        default=ShortLimitReason.NONE, sa_type=EncryptedEnum(ShortLimitReason)
     )
     visit_on: date | None = None
     notice_on: date | None = None

@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 import pytest
+from sqlmodel import text
 
 from nahbei.applications import service
 
@@ -266,3 +267,11 @@ def test_only_the_owner_gets_the_reason_for_a_shortened_limit(
     [own] = list_applications()
     assert own["shortLimitReason"] == "palliative_care"
     assert shared == {**own, "shortLimitReason": "none"}
+
+
+def test_reason_for_a_shortened_limit_is_encrypted_in_the_database(save_application, session):
+    save_application(sentOn="2027-01-04", shortLimitReason="palliative_care")
+
+    [row] = session.execute(text("SELECT * FROM care_application"))
+
+    assert "palliative_care" not in str(row)
