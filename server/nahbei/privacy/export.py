@@ -18,9 +18,9 @@ from nahbei.core.adapters import AppContext
 from nahbei.core.clock import get_berlin_date
 from nahbei.core.settings import Settings
 from nahbei.core.tokens import generate_token, hash_token
-from nahbei.privacy.history import record_access_event
+from nahbei.privacy.history import record_export
 from nahbei.privacy.inventory import EXPORTED_TABLES, PersonalTable
-from nahbei.privacy.models import AccessKind, ExportLink
+from nahbei.privacy.models import ExportLink
 from nahbei.privacy.schemas import CategoryCount, DataCategory
 from nahbei.profiles.access import list_profile_accesses
 
@@ -34,11 +34,8 @@ def create_export_response(session: Session, *, user: User, context: AppContext)
     context.adapters.rate_limiter.enforce(EXPORT_LIMIT, action="export", subject=user.id)
     now = context.adapters.clock.get_now()
     content = build_export(session, user_id=user.id, now=now)
-    for access in list_profile_accesses(session, user_id=user.id):
-        kind = AccessKind.DATA_EXPORTED
-        record_access_event(
-            session, profile_id=access.profile.id, kind=kind, member_id=user.id, now=now
-        )
+    profile_ids = [access.profile.id for access in list_profile_accesses(session, user_id=user.id)]
+    record_export(session, user_id=user.id, profile_ids=profile_ids, now=now)
     disposition = f'attachment; filename="nahbei-{get_berlin_date(now)}.json"'
     headers = {"Content-Disposition": disposition}
     return Response(content, media_type="application/json", headers=headers)

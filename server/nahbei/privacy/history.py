@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
-from sqlmodel import Session, col, delete, select
+from sqlmodel import Session, col, delete, insert, select
 
 from nahbei.accounts.models import User
 from nahbei.core.adapters import Adapters, AppContext
@@ -42,6 +42,16 @@ def record_access_event(
             occurred_at=now,
         )
     )
+
+
+def record_export(
+    session: Session, *, user_id: UUID, profile_ids: Collection[UUID], now: datetime
+) -> None:
+    """Add a line about the export of `user_id` to each profile, in one statement."""
+    values = {"kind": AccessKind.DATA_EXPORTED, "member_id": user_id, "occurred_at": now}
+    rows = [{"profile_id": profile_id, **values} for profile_id in profile_ids]
+    if rows:
+        session.exec(insert(AccessEvent).values(rows))
 
 
 def record_profile_visits(
