@@ -14,6 +14,7 @@ from sqlalchemy import Engine
 from dev.database import create_memory_engine, open_temporary_database, prepare_dev_database
 from dev.server import open_dev_app
 from dev.settings import create_dev_settings
+from nahbei.asgi import KEEP_ALIVE_SECONDS
 from nahbei.core.content import ContentError
 
 app = typer.Typer(add_completion=False, pretty_exceptions_enable=False)
@@ -54,7 +55,12 @@ def run_server(
     try:
         with database as engine, open_dev_app(engine, settings, start_time=now) as dev_app:
             uvicorn.run(
-                dev_app, host=host, port=port, log_level="warning", timeout_graceful_shutdown=2
+                dev_app,
+                host=host,
+                port=port,
+                log_level="warning",
+                timeout_graceful_shutdown=2,
+                timeout_keep_alive=KEEP_ALIVE_SECONDS,
             )
     except ContentError as error:
         raise SystemExit(str(error)) from None

@@ -16,6 +16,8 @@ MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 # uvicorn silently replaces a process that has not finished its imports within this time. With
 # its default of 5 seconds, no process ever starts on a busy machine.
 PROCESS_HEALTH_TIMEOUT_SECONDS = 30
+# A proxy must close an idle connection first, or a request that it sends meanwhile is reset.
+KEEP_ALIVE_SECONDS = 620
 # One sync page allocates thousands of objects; the default is 700 in Python 3.11.
 ALLOCATIONS_PER_GARBAGE_COLLECTION = 50_000
 
@@ -35,6 +37,7 @@ def serve_app(app_factory: str, *, host: str, port: int, workers: int) -> None:
         port=port,
         workers=workers,
         timeout_worker_healthcheck=PROCESS_HEALTH_TIMEOUT_SECONDS,
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
         log_level="warning",
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
     )
