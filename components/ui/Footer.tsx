@@ -29,5 +29,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  actions: { gap: spacing.xs },
+  actions: { gap: spacing.sm },
 }));
