@@ -68,6 +68,7 @@ test('sign-up and onboarding', async ({ page }) => {
 
 test('home, settings and profiles', async ({ page, api }) => {
   await signIn(page, await api.getDemoAccount());
+  await page.getByText('Rezept abholen').waitFor();
   await captureScreen(page, '17-home');
   await pressButton(page, /Profil wechseln/);
   await captureScreen(page, '18-switcher');
