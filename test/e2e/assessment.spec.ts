@@ -78,6 +78,7 @@ test('without the health consent the answers stay on the phone until it is given
   await pressButton(page, 'Einwilligung geben');
   await pressButton(page, 'Ja, ich willige ein');
 
+  await expect(page.getByText('Nur auf diesem Handy gespeichert')).toBeHidden();
   await expect.poll(() => listEstimates(api, account)).toHaveLength(1);
 });
 
