@@ -3,6 +3,7 @@ import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { findAccessibilityViolations } from './accessibility';
+import { findClippedText } from './clippedText';
 import { FULL_HEIGHT_SUFFIX, SCREENSHOT_DIRECTORY } from './paths';
 import { getSelectedVariants, resizeViewport } from './variants';
 
@@ -10,6 +11,8 @@ const MAX_ATTEMPT_COUNT = 6;
 const ATTEMPT_INTERVAL_MS = 120;
 const MAX_FULL_HEIGHT = 4000;
 const APP_ONLY_VARIANTS = ['large-text', 'english'];
+// axe checks roles, names and contrast, which change only with the theme.
+const ACCESSIBILITY_VARIANTS = ['default', 'dark'];
 
 /** Repeats the screenshot until two in a row are equal. A spinner never settles, hence the attempt limit. */
 async function takeStableScreenshot(page: Page): Promise<Buffer> {
@@ -56,7 +59,7 @@ async function saveScreenshots(page: Page, directory: string, name: string): Pro
 
 /**
  * Saves the open screen as build/screenshots/<variant>/<spec>/<name>.png for each selected variant.
- * A serious accessibility finding fails the test, after its remaining screenshots are taken.
+ * Clipped text or a serious accessibility finding fails the test, after its remaining screenshots are taken.
  * A page that the server renders, `isWebPage`, skips the variants that only the app has.
  */
 export async function captureScreen(page: Page, name: string, { isWebPage = false } = {}): Promise<void> {
@@ -67,9 +70,11 @@ export async function captureScreen(page: Page, name: string, { isWebPage = fals
     if (isWebPage && APP_ONLY_VARIANTS.includes(variant.name)) continue;
     const undoVariant = await variant.apply(page);
     await saveScreenshots(page, path.join(SCREENSHOT_DIRECTORY, variant.name, specName), name);
-    expect
-      .soft(await findAccessibilityViolations(page), `accessibility of ${name} (${variant.name})`)
-      .toEqual([]);
+    const findings = await findClippedText(page);
+    if (ACCESSIBILITY_VARIANTS.includes(variant.name)) {
+      findings.push(...(await findAccessibilityViolations(page)));
+    }
+    expect.soft(findings, `findings on ${name} (${variant.name})`).toEqual([]);
     await undoVariant();
   }
 }
