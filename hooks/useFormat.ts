@@ -21,7 +21,7 @@ export function useFormat(): Formatters {
       localize: (content) => content[language],
       formatDate: (date, style) => formatDate(date, language, style),
       formatNumber: (value) => formatNumber(value, language),
-      formatEuro,
+      formatEuro: (cents) => formatEuro(cents, language),
     }),
     [language],
   );

@@ -11,6 +11,6 @@ export function createGermanWording(): Wording {
   return {
     t: i18n.t,
     formatDate: (date, style) => formatDate(date, 'de', style).replaceAll('\u00a0', ' '),
-    formatEuro,
+    formatEuro: (cents) => formatEuro(cents, 'de'),
   };
 }

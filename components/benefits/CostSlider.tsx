@@ -6,8 +6,9 @@ import { FieldFrame } from '@/components/sheets/FieldFrame';
 import { InputBox } from '@/components/sheets/InputBox';
 import { Text } from '@/components/ui/Text';
 import { size, spacing } from '@/constants/theme';
+import { useFormat } from '@/hooks/useFormat';
 import { useTheme } from '@/hooks/useTheme';
-import { formatEuroInput, formatEuro } from '@/lib/format/formatters';
+import { formatEuroInput } from '@/lib/format/formatters';
 import { parseEuro } from '@/lib/input/parsers';
 
 const STEP_CENTS = 100;
@@ -29,6 +30,7 @@ interface Props {
 export function CostSlider({ label, hint, maximumCents, text, onChangeText }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { formatEuro } = useFormat();
   const { value = 0, error } = parseCost(text);
   const sliderCents = Math.min(value, maximumCents);
   return (

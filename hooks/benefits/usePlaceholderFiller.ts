@@ -1,10 +1,10 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { fillPlaceholders } from '@/lib/benefits/placeholders';
 import type { BenefitRules } from '@/lib/benefits/types';
-import { formatEuro } from '@/lib/format/formatters';
 
 import { useBenefitRules } from './useBenefitRules';
 
@@ -13,6 +13,7 @@ const NO_RULES: BenefitRules = { benefits: [], parameters: [] };
 /** Returns a function that puts today's amounts and legal figures into content text. */
 export function usePlaceholderFiller(): (text: string) => string {
   const { t } = useTranslation();
+  const { formatEuro } = useFormat();
   const { data: rules, error } = useBenefitRules();
   const today = useToday();
   const isLoading = rules === undefined && !error;
@@ -23,6 +24,6 @@ export function usePlaceholderFiller(): (text: string) => string {
         formatRange: (lowest, highest) => t('benefits.amount.range', { lowest, highest }),
         missingText: isLoading ? '…' : t('benefits.amount.missing'),
       }),
-    [rules, today, isLoading, t],
+    [rules, today, isLoading, formatEuro, t],
   );
 }

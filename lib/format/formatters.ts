@@ -27,22 +27,22 @@ const DATE_PATTERNS = {
 
 export type DateStyle = keyof typeof DATE_PATTERNS;
 
-// Both languages write amounts as the fund's letters do, so that users can compare and retype them.
-const wholeNumberFormat = new Intl.NumberFormat('de-DE', { maximumFractionDigits: 0 });
-const centsFormat = new Intl.NumberFormat('de-DE', { minimumFractionDigits: 2, maximumFractionDigits: 2 });
-const DECIMAL_FORMATS = {
-  de: new Intl.NumberFormat('de-DE', { maximumFractionDigits: 2 }),
-  en: new Intl.NumberFormat('en-GB', { maximumFractionDigits: 2 }),
-};
+function createNumberFormats(options: Intl.NumberFormatOptions): Record<Language, Intl.NumberFormat> {
+  return { de: new Intl.NumberFormat('de-DE', options), en: new Intl.NumberFormat('en-GB', options) };
+}
+
+const DECIMAL_FORMATS = createNumberFormats({ maximumFractionDigits: 2 });
+const CENT_FORMATS = createNumberFormats({ minimumFractionDigits: 2, maximumFractionDigits: 2 });
 
 /** Formats the ISO calendar date `date`. */
 export function formatDate(date: string, language: Language, style: DateStyle = 'long'): string {
   return format(parseISO(date), DATE_PATTERNS[style][language], { locale: DATE_LOCALES[language] });
 }
 
-/** Returns `1.497 €` or `207,51 €`. */
-export function formatEuro(cents: number): string {
-  return `${(cents % 100 === 0 ? wholeNumberFormat : centsFormat).format(cents / 100)}\u00a0€`;
+/** Returns `1.497 €` or `207,51 €` in German, and `€1,497` or `€207.51` in English. */
+export function formatEuro(cents: number, language: Language): string {
+  const amount = (cents % 100 === 0 ? DECIMAL_FORMATS : CENT_FORMATS)[language].format(cents / 100);
+  return language === 'de' ? `${amount}\u00a0€` : `€${amount}`;
 }
 
 export function formatNumber(value: number, language: Language): string {
@@ -54,7 +54,7 @@ export function formatDateInput(date: string | null | undefined): string {
   return date ? formatDate(date, 'de', 'numeric') : '';
 }
 
-/** Returns the text of an amount field for `cents`. */
+/** Returns the text of an amount field for `cents`. Without a thousands separator, both languages read it alike. */
 export function formatEuroInput(cents: number | null | undefined): string {
-  return cents === null || cents === undefined ? '' : formatEuro(cents).replace(/\s€$/, '');
+  return cents === null || cents === undefined ? '' : formatEuro(cents, 'de').replace(/[^\d,]/g, '');
 }

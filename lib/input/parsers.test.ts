@@ -31,6 +31,8 @@ test.each([
   ['phone', '0049 171 1234567', '+491711234567'],
   ['postcode', 'D-04109', '04109'],
   ['euro', '50,- EUR', 5000],
+  ['euro', '€1,234.56', 123456],
+  ['euro', '20 euros', 2000],
   ['date', '02031941', '1941-03-02'],
   ['date', '2,3,1941', '1941-03-02'],
   ['date', '2. 3. 1941', '1941-03-02'],
@@ -45,7 +47,7 @@ test.each([
 test.each([
   ['phone', '+43 1 1234567', 'foreign_phone'],
   ['phone', '3412345', 'invalid_phone'],
-  ['euro', '1,234', 'invalid_amount'],
+  ['euro', '1,234', 'ambiguous_amount'],
   ['euro', '99999999', 'amount_too_large'],
   ['date', '2.3.41', 'incomplete_year'],
   ['date', '29.02.2027', 'nonexistent_date'],

@@ -24,9 +24,16 @@ export function parsePhone(text: string): ParseResult<string> {
   return { value: phone.number };
 }
 
-/** Returns cents. A dot before three digits separates thousands, and before one or two, decimals. */
+/**
+ * Returns cents. A dot before three digits separates thousands, and before one or two, decimals.
+ * A comma separates thousands only before a decimal dot, because `12,500` can be a mistyped `12,50`.
+ */
 export function parseEuro(text: string): ParseResult<number> {
-  const amount = text.replace(/\s|€|euro?/gi, '').replace(/,[-–]*$/, '');
+  const amount = text
+    .replace(/\s|€|eur(os?)?/gi, '')
+    .replace(/,[-–]*$/, '')
+    .replace(/,(?=\d{3}\.\d{1,2}$)/, '');
+  if (/^\d+,\d{3}$/.test(amount)) return { error: 'ambiguous_amount' };
   const match = /^(\d+|[1-9]\d{0,2}(?:\.\d{3})+)(?:[,.](\d{1,2}))?$/.exec(amount);
   if (!match) return { error: 'invalid_amount' };
   const [, euros = '', decimals = ''] = match;

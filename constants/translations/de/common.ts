@@ -79,6 +79,7 @@ export const common = {
     invalid_phone: 'Bitte geben Sie die ganze Nummer mit Vorwahl an, etwa 0341 1234567.',
     foreign_phone: 'Bitte geben Sie eine deutsche Telefonnummer an.',
     invalid_amount: 'Bitte geben Sie einen Betrag in Euro an, etwa 45 oder 45,50.',
+    ambiguous_amount: 'Nach dem Komma stehen drei Ziffern. Bitte schreiben Sie etwa 12,50 oder 1250.',
     amount_too_large: 'Dieser Betrag ist zu hoch. Fehlt vielleicht ein Komma?',
     invalid_date: 'Bitte geben Sie Tag, Monat und Jahr an, etwa 02.03.1941.',
     incomplete_year: 'Bitte schreiben Sie das Jahr mit vier Ziffern.',
