@@ -1,8 +1,6 @@
-import { differenceInYears } from 'date-fns/differenceInYears';
-import { parseISO } from 'date-fns/parseISO';
-
 import { isInSameYear } from '@/lib/dates/berlin';
 
+import { getAgeOn } from './facts';
 import { coversCareLevel, findBenefit, getCareLevelOn, getFundAmountCents } from './rules';
 import type { Benefit, BenefitRules, CareFacts, Expense } from './types';
 
@@ -25,8 +23,8 @@ function getEligibility(benefit: Benefit, facts: CareFacts, date: string): Eligi
     return { eligibility: 'ineligible', reason: 'livingSituation' };
   }
   if (benefit.ageLimit !== null) {
-    if (facts.birthDate === null) return { eligibility: 'unknown', missingFact: 'birthDate' };
-    const age = differenceInYears(parseISO(date), parseISO(facts.birthDate));
+    const age = getAgeOn(facts, date);
+    if (age === null) return { eligibility: 'unknown', missingFact: 'birthDate' };
     if (age >= benefit.ageLimit) return { eligibility: 'ineligible', reason: 'ageLimit' };
   }
   if (benefit.careLevelHeldOn !== null) {

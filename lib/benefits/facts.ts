@@ -1,3 +1,6 @@
+import { differenceInYears } from 'date-fns/differenceInYears';
+import { parseISO } from 'date-fns/parseISO';
+
 import { getCareLevelNumber, type Profile } from '@/lib/profiles/profile';
 
 import type { CareFacts } from './types';
@@ -20,4 +23,9 @@ export function getCareFacts(profile: Profile | undefined): CareFacts {
 export function assumeCareLevel(facts: CareFacts, careLevel: number, date: string): CareFacts {
   if (facts.careLevelHistory.at(-1)?.careLevel === careLevel) return facts;
   return { ...facts, careLevelHistory: [{ careLevel, startDate: date }] };
+}
+
+/** Returns the completed years on `date`, or null if the birth date is unknown. */
+export function getAgeOn({ birthDate }: Pick<CareFacts, 'birthDate'>, date: string): number | null {
+  return birthDate === null ? null : differenceInYears(parseISO(date), parseISO(birthDate));
 }

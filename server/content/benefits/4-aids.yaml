@@ -54,8 +54,8 @@
     de: Geräte, die die Pflege leichter machen, Beschwerden lindern oder mehr Selbstständigkeit bringen. Meist leiht die Kasse sie aus.
     en: Equipment that makes care easier, relieves discomfort or brings more independence. The fund usually lends it.
   conditions:
-    de: Erwachsene zahlen {{number:technical_aid_copayment_percent}} % dazu, höchstens {{euro:technical_aid_copayment_max_cents}} je Hilfsmittel.
-    en: Adults contribute {{number:technical_aid_copayment_percent}} %, at most {{euro:technical_aid_copayment_max_cents}} for each item.
+    de: Ab {{number:technical_aid_copayment_min_age_years}} Jahren zahlt man {{number:technical_aid_copayment_percent}} % dazu, höchstens {{euro:technical_aid_copayment_max_cents}} je Hilfsmittel.
+    en: From the age of {{number:technical_aid_copayment_min_age_years}} there is a co-payment of {{number:technical_aid_copayment_percent}} %, at most {{euro:technical_aid_copayment_max_cents}} for each item.
   how_to:
     - de: Sehen Sie ins Gutachten. Eine Empfehlung dort gilt als Antrag, wenn Sie zugestimmt haben.
       en: Look at the assessor’s report. A recommendation there counts as an application if you agreed to it.

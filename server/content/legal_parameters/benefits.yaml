@@ -58,6 +58,11 @@
   valid_from: 2025-01-01
   legal_basis: § 40 Abs. 3 SGB XI
   reviewed_on: 2027-01-10
+- code: technical_aid_copayment_min_age_years
+  value: 18
+  valid_from: 2025-01-01
+  legal_basis: § 40 Abs. 3 SGB XI
+  reviewed_on: 2027-01-10
 - code: technical_aid_copayment_max_cents
   value: 2500
   valid_from: 2025-01-01
