@@ -1,6 +1,6 @@
 import { lexer, type Token, type Tokens } from 'marked';
 import { Fragment, type ReactNode, useMemo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -34,11 +34,7 @@ function Blocks({ tokens = [], onOpenLink }: TokenProps) {
         );
       case 'paragraph':
       case 'text':
-        return (
-          <Text variant="reading">
-            <Inlines tokens={token.tokens} onOpenLink={onOpenLink} />
-          </Text>
-        );
+        return <Text variant="reading">{renderInlines(token.tokens, onOpenLink)}</Text>;
       case 'blockquote':
         return (
           <View style={styles.callout}>
@@ -79,7 +75,7 @@ function ListBlock({
             aria-hidden={!isOrdered}
             variant="reading"
             color="primary"
-            style={[styles.strong, styles.listMarker]}
+            style={[inlineStyles.strong, styles.listMarker]}
           >
             {isOrdered ? `${index + 1}.` : '•'}
           </Text>
@@ -92,10 +88,9 @@ function ListBlock({
   );
 }
 
-function Inlines({ tokens = [], onOpenLink }: TokenProps) {
-  const styles = useStyles();
-
-  function renderInline(token: Token): ReactNode {
+/** Returns strings as direct children, because `Text` hyphenates only those. */
+function renderInlines(tokens: readonly Token[] = [], onOpenLink: OpenLink): ReactNode[] {
+  return tokens.map((token, index) => {
     switch (token.type) {
       case 'text':
       case 'escape':
@@ -106,20 +101,21 @@ function Inlines({ tokens = [], onOpenLink }: TokenProps) {
       case 'strong':
       case 'em':
         return (
-          <Text variant="reading" style={styles.strong}>
-            <Inlines tokens={token.tokens} onOpenLink={onOpenLink} />
+          <Text key={index} variant="reading" style={inlineStyles.strong}>
+            {renderInlines(token.tokens, onOpenLink)}
           </Text>
         );
       case 'link': {
         const link = parseArticleLink(token.href);
-        const label = <Inlines tokens={token.tokens} onOpenLink={onOpenLink} />;
+        const label = renderInlines(token.tokens, onOpenLink);
         if (!link) return label;
         return (
           <Text
+            key={index}
             role="link"
             variant="reading"
             color="primary"
-            style={styles.link}
+            style={inlineStyles.link}
             onPress={() => onOpenLink(link)}
           >
             {label}
@@ -129,10 +125,13 @@ function Inlines({ tokens = [], onOpenLink }: TokenProps) {
       default:
         return null;
     }
-  }
-
-  return tokens.map((token, index) => <Fragment key={index}>{renderInline(token)}</Fragment>);
+  });
 }
+
+const inlineStyles = StyleSheet.create({
+  strong: { fontFamily: fontFamily.bold },
+  link: { fontFamily: fontFamily.semiBold, textDecorationLine: 'underline' },
+});
 
 const useStyles = createThemedStyles(({ tints }) => ({
   heading: { marginTop: spacing.md },
@@ -145,6 +144,4 @@ const useStyles = createThemedStyles(({ tints }) => ({
   listItem: { flexDirection: 'row', gap: spacing.sm },
   listMarker: { minWidth: spacing.lg },
   listContent: { flex: 1 },
-  strong: { fontFamily: fontFamily.bold },
-  link: { fontFamily: fontFamily.semiBold, textDecorationLine: 'underline' },
 }));

@@ -2,6 +2,7 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { type ColorName, radius, size, spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
@@ -44,6 +45,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { background, foreground } = isDisabled ? DISABLED_COLORS : VARIANTS[variant];
   return (
     <Touchable
@@ -54,11 +56,11 @@ export function Button({
       style={[styles.button, background && { backgroundColor: colors[background] }, style]}
     >
       {isLoading && <ActivityIndicator aria-hidden size={20} color={colors[foreground]} />}
-      {icon && !isLoading && <Icon name={icon} size={22} color={foreground} />}
+      {icon && !isLoading && !isLargeText && <Icon name={icon} size={22} color={foreground} />}
       <Text variant="button" color={foreground} isCentered style={styles.label}>
         {label}
       </Text>
-      {trailingIcon && <Icon name={trailingIcon} size={22} color={foreground} />}
+      {trailingIcon && !isLargeText && <Icon name={trailingIcon} size={22} color={foreground} />}
     </Touchable>
   );
 }

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radius, size, spacing, type TintName } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
@@ -18,13 +19,14 @@ interface Props {
 /** A tinted box for something that the user should not overlook. */
 export function Notice({ text, title, icon = 'information-outline', tint = 'task', action }: Props) {
   const { tints } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
     <View
       role={tint === 'error' ? 'alert' : undefined}
-      style={[styles.notice, { backgroundColor: tints[tint].background }]}
+      style={[styles.notice, !isLargeText && styles.horizontal, { backgroundColor: tints[tint].background }]}
     >
       <Icon name={icon} size={22} tint={tint} />
-      <View style={styles.texts}>
+      <View style={[styles.texts, !isLargeText && styles.fill]}>
         {title ? <Text variant="bodyStrong">{title}</Text> : null}
         <Text>{text}</Text>
         {action && (
@@ -41,8 +43,10 @@ export function Notice({ text, title, icon = 'information-outline', tint = 'task
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg, borderRadius: radius.answer },
-  texts: { flex: 1, gap: 2 },
+  notice: { columnGap: spacing.md, rowGap: spacing.xs, padding: spacing.lg, borderRadius: radius.answer },
+  horizontal: { flexDirection: 'row' },
+  texts: { gap: 2 },
+  fill: { flex: 1 },
   action: {
     flexDirection: 'row',
     alignItems: 'center',

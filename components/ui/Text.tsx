@@ -1,7 +1,9 @@
-import { type TextProps as NativeTextProps, Text as NativeText } from 'react-native';
+import { Children, isValidElement } from 'react';
+import { type TextProps as NativeTextProps, Text as NativeText, useWindowDimensions } from 'react-native';
 
 import { type ColorName, type TextVariant, type TintName, typography } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { hyphenateText } from '@/lib/format/hyphenation';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -20,19 +22,39 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   tab: 1.1,
 };
 
+// The gutters, a card's padding and a control beside the text.
+const RESERVED_WIDTH = 140;
+const LETTER_WIDTH_IN_EM = 0.55;
+
+/** iOS breaks a word that is wider than its line at any letter, so words that may not fit get soft hyphens. */
 export function Text({
   variant = 'body',
   color = 'onSurface',
   tint,
   isCentered,
+  maxFontSizeMultiplier = MAX_FONT_SCALES[variant] ?? 2,
   style,
+  children,
   ...props
 }: TextProps) {
   const { colors, tints } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const fontSize = typography[variant].fontSize * Math.min(fontScale, maxFontSizeMultiplier ?? fontScale);
+  const maxWordLength = Math.floor((width - RESERVED_WIDTH) / (fontSize * LETTER_WIDTH_IN_EM));
+
+  // Soft hyphens would be copied with selected text, and screen readers pause at them.
+  const parts = Children.toArray(children);
+  const content = parts.map((part) =>
+    typeof part === 'string' && !props.selectable ? hyphenateText(part, maxWordLength) : part,
+  );
+  const isHyphenated = content.some((part, index) => part !== parts[index]);
+  const spokenText = isHyphenated && !parts.some(isValidElement) ? parts.join('') : undefined;
+
   return (
     <NativeText
+      aria-label={spokenText}
       android_hyphenationFrequency="normal"
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         typography[variant],
         { color: tint ? tints[tint].foreground : colors[color] },
@@ -40,6 +62,8 @@ export function Text({
         style,
       ]}
       {...props}
-    />
+    >
+      {content}
+    </NativeText>
   );
 }
