@@ -1,3 +1,4 @@
+import { MissingFactNotice } from '@/components/benefits/MissingFactNotice';
 import { Note } from '@/components/ui/Note';
 import { useOwnShareNotes } from '@/hooks/providers/useOwnShareNotes';
 import type { Profile } from '@/lib/profiles/profile';
@@ -16,11 +17,19 @@ export function OwnShareNotes({ profile, funding, columns }: Props) {
   const notes = columns.flatMap(({ estimate, provider }) =>
     listNotes(estimate).map((note) => ({ ...note, providerName: provider?.name })),
   );
+  const [undecided] = columns.flatMap(({ estimate }) => estimate.undecided ?? []);
 
-  return notes.map((note) => {
-    const equalNotes = notes.filter(({ text }) => text === note.text);
-    if (equalNotes[0] !== note) return null;
-    const text = equalNotes.length === columns.length ? note.text : `${note.providerName}: ${note.text}`;
-    return <Note key={text} icon={note.icon} text={text} />;
-  });
+  return (
+    <>
+      {undecided && (
+        <MissingFactNotice profile={profile} benefit={undecided.benefit} fact={undecided.missingFact} />
+      )}
+      {notes.map((note) => {
+        const equalNotes = notes.filter(({ text }) => text === note.text);
+        if (equalNotes[0] !== note) return null;
+        const text = equalNotes.length === columns.length ? note.text : `${note.providerName}: ${note.text}`;
+        return <Note key={text} icon={note.icon} text={text} />;
+      })}
+    </>
+  );
 }

@@ -32,12 +32,12 @@ export function ProviderRow({ profile, provider, funding, showsCategory }: Props
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
-  const { getDistanceText } = useProviderTexts();
+  const { getLocationText } = useProviderTexts();
   const { id: providerId, distanceMeters, specialities } = provider;
   const [offer] = provider.offers;
   const category = offer?.category ?? provider.categories[0];
   const details = [
-    distanceMeters === null ? provider.city : getDistanceText(distanceMeters),
+    getLocationText(provider),
     ...(showsCategory && category ? [t(`providers.categories.${category}`)] : []),
     ...specialities.map((speciality) => t(`providers.specialities.${speciality}`)),
   ].slice(0, 1 + MAX_SPECIALITY_COUNT);

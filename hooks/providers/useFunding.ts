@@ -12,9 +12,8 @@ export function useFunding(profile: Profile): QueryState<Funding> {
   const entitlements = useEntitlements(profile).data;
   const balances = useBudgets(profile).data?.balances ?? null;
   const today = useToday();
-  const { hasBeihilfe } = getCareFacts(profile);
   return {
-    data: rules && entitlements && { rules, entitlements, balances, today, hasBeihilfe },
+    data: rules && entitlements && { rules, entitlements, balances, today, facts: getCareFacts(profile) },
     error,
     refetch,
   };

@@ -48,7 +48,7 @@ export function useOwnShareNotes(profile: Profile, funding: Funding): (estimate:
   }
 
   return (estimate) => {
-    const { mainSource, missingBenefit, excessCents, allowanceLossCents } = estimate;
+    const { mainSource, missingBenefit, copaymentCents, excessCents, allowanceLossCents } = estimate;
     if (estimate.totalCents === 0) return [];
     const warnings = [
       excessCents > 0 && t('providers.ownShare.excess', { amount: formatEuro(excessCents) }),
@@ -59,8 +59,9 @@ export function useOwnShareNotes(profile: Profile, funding: Funding): (estimate:
     ];
     const explanations = [
       mainSource && describeSource(mainSource),
+      copaymentCents > 0 && t('providers.ownShare.copayment', { amount: formatEuro(copaymentCents) }),
       mainSource?.benefit.period === 'year' && t('providers.ownShare.yearlyBudget'),
-      mainSource && funding.hasBeihilfe && t('providers.ownShare.beihilfe'),
+      mainSource && funding.facts.hasBeihilfe && t('providers.ownShare.beihilfe'),
       mainSource && profile.insuranceType === 'private' && t('providers.ownShare.privateInsurance'),
       missingBenefit && getNoClaimText(missingBenefit),
       (mainSource ?? estimate.relief) && !funding.balances && t('providers.ownShare.withoutExpenses'),

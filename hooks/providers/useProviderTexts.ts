@@ -12,6 +12,8 @@ interface ProviderTexts {
   getPriceText: (offer: Pick<OfferSummary, 'priceCents' | 'unit'>) => string;
   /** "1,8 km" */
   getDistanceText: (distanceMeters: number) => string;
+  /** The distance, or the city if the distance is unknown. */
+  getLocationText: (provider: Pick<ProviderSummary, 'distanceMeters' | 'city'>) => string;
   /** "Plätze frei" or "Ab 1. März" */
   getAvailabilityText: (report: AvailabilityReport) => string;
 }
@@ -21,15 +23,18 @@ export function useProviderTexts(): ProviderTexts {
   const { formatEuro, formatNumber, formatDate } = useFormat();
   const getUnitAmountText = (cents: number, unit: OfferUnit) =>
     t(`providers.unitAmounts.${unit}`, { amount: formatEuro(cents) });
+  // A distance between postcode centroids says nothing below a kilometre.
+  const getDistanceText = (distanceMeters: number) =>
+    distanceMeters < 1000
+      ? t('providers.nearby')
+      : `${formatNumber(Math.round(distanceMeters / 100) / 10)}\u00a0km`;
   return {
     getUnitAmountText,
     getPriceText: ({ priceCents, unit }) =>
       priceCents === null ? t('providers.free') : getUnitAmountText(priceCents, unit),
-    // A distance between postcode centroids says nothing below a kilometre.
-    getDistanceText: (distanceMeters) =>
-      distanceMeters < 1000
-        ? t('providers.nearby')
-        : `${formatNumber(Math.round(distanceMeters / 100) / 10)}\u00a0km`,
+    getDistanceText,
+    getLocationText: ({ distanceMeters, city }) =>
+      distanceMeters === null ? city : getDistanceText(distanceMeters),
     getAvailabilityText: ({ availability, availableFrom }) =>
       t(`providers.availability.${availability}`, {
         date: availableFrom && formatDate(availableFrom, 'dayMonth'),

@@ -1,7 +1,7 @@
 import type { Balance } from '@/lib/benefits/budgets';
 import type { Entitlement } from '@/lib/benefits/entitlements';
 import { findBalance } from '@/lib/benefits/overview';
-import type { Benefit, BenefitRules } from '@/lib/benefits/types';
+import type { Benefit, BenefitRules, CareFacts } from '@/lib/benefits/types';
 
 export const CONVERSION_CODE = 'in_kind_conversion';
 export const RELIEF_CODE = 'relief_amount';
@@ -11,7 +11,7 @@ export const TRANSITIONAL_RELIEF_CODE = 'relief_amount_transitional';
 export type Funding = {
   rules: BenefitRules;
   today: string;
-  hasBeihilfe: boolean;
+  facts: CareFacts;
   entitlements: readonly Entitlement[];
   /** Null if the expenses are not known, as for a circle member. */
   balances: readonly Balance[] | null;
@@ -34,6 +34,18 @@ export function findFundingSource(funding: Funding, codes: readonly string[]): F
   const { benefit, amountCents } = entitlement;
   const balance = findBalance(funding.balances ?? [], benefit.code);
   return { benefit, availableCents: balance?.remainingCents ?? amountCents };
+}
+
+export type UndecidedEntitlement = Extract<Entitlement, { eligibility: 'unknown' }>;
+
+/** Returns an entitlement among `codes` that depends on a date which the profile lacks. */
+export function findUndecidedEntitlement(
+  funding: Funding,
+  codes: readonly string[],
+): UndecidedEntitlement | undefined {
+  return funding.entitlements
+    .filter((entitlement) => entitlement.eligibility === 'unknown')
+    .find(({ benefit }) => codes.includes(benefit.code));
 }
 
 /** Returns the period of a running budget, or null if the fund decides case by case. */

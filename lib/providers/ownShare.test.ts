@@ -18,7 +18,7 @@ function createFunding(careLevel, { expenses = [], ...factOverrides } = {}) {
   return {
     rules,
     today: TODAY,
-    hasBeihilfe: facts.hasBeihilfe,
+    facts,
     entitlements: listEntitlements(rules, facts, TODAY),
     balances: getBudgetOverview(rules, facts, expenses, TODAY).balances,
   };
@@ -94,6 +94,25 @@ test.each([
   const offer = { priceCents, privateShareCents: 0, benefitCodes: ['technical_aids'] };
 
   expect(estimateOwnShare(offer, 1, createFunding(1)).ownShareCents).toBe(expectedCents);
+});
+
+test.each([
+  ['2009-01-11', 0],
+  ['2009-01-10', 2500],
+  [null, 2500],
+])('with the birth date %s a technical aid has a co-payment of %i cents', (birthDate, expectedCents) => {
+  const offer = { priceCents: 89000, privateShareCents: 0, benefitCodes: ['technical_aids'] };
+
+  expect(estimateOwnShare(offer, 1, createFunding(3, { birthDate })).ownShareCents).toBe(expectedCents);
+});
+
+test('a care level 1 without a start date asks for the date instead of denying the relief amount', () => {
+  const funding = createFunding(1, { careLevelHistory: [{ careLevel: 1, startDate: null }] });
+
+  expect(estimateOwnShare(HOUSEHOLD_HELP, 4, funding)).toMatchObject({
+    missingBenefit: undefined,
+    undecided: { missingFact: 'careLevelStartDate' },
+  });
 });
 
 test('an offer without benefits is paid in full and names no missing claim', () => {

@@ -1,18 +1,20 @@
 import { calculateCombination, findCombinationLimits } from '@/lib/benefits/combination';
-import { findBenefit, findParameter, IN_KIND_CODE } from '@/lib/benefits/rules';
+import { getAgeOn } from '@/lib/benefits/facts';
+import { findBenefit, findParameter, getFundShareCents, IN_KIND_CODE } from '@/lib/benefits/rules';
 import type { Benefit } from '@/lib/benefits/types';
 
 import {
   CONVERSION_CODE,
   findFundingSource,
+  findUndecidedEntitlement,
   type Funding,
   type FundingSource,
   RELIEF_CODE,
   TRANSITIONAL_RELIEF_CODE,
+  type UndecidedEntitlement,
 } from './funding';
 import type { OfferSummary } from './types';
 
-// § 40(3) SGB XI: adults pay a capped percentage of these.
 const COPAYMENT_CODE = 'technical_aids';
 // The family decides whether to spend these, so they are shown beside the own share, not deducted.
 const OPTIONAL_CODES = [RELIEF_CODE, CONVERSION_CODE];
@@ -23,8 +25,8 @@ export type OwnShare = {
   totalCents: number;
   coveredCents: number;
   ownShareCents: number;
-  /** The part of `ownShareCents` that the main benefit never covers. */
-  privateCents: number;
+  /** The statutory co-payment within `ownShareCents`. */
+  copaymentCents: number;
   /** The part of `ownShareCents` that the main benefit would cover if more of it were left. */
   excessCents: number;
   /** How much less Pflegegeld is paid because of `coveredCents`. */
@@ -32,26 +34,22 @@ export type OwnShare = {
   mainSource: FundingSource | undefined;
   /** The offer's first benefit, if the profile has a claim to none of its benefits. */
   missingBenefit: Benefit | undefined;
+  /** A benefit that may pay once the profile has the missing date. */
+  undecided: UndecidedEntitlement | undefined;
   /** The ways to lower `ownShareCents`. */
   relief: FundingSource | undefined;
   conversion: FundingSource | undefined;
 };
 
-function getParameter({ rules, today }: Funding, code: string): number | undefined {
-  return findParameter(rules, code, today);
-}
-
-/** Returns what the fund would pay of `coverableCents` without a ceiling. A missing parameter pays nothing. */
-function getFundShareCents(funding: Funding, benefit: Benefit, coverableCents: number): number {
-  const copaymentCents =
-    benefit.code === COPAYMENT_CODE
-      ? Math.min(
-          (coverableCents * (getParameter(funding, 'technical_aid_copayment_percent') ?? 100)) / 100,
-          getParameter(funding, 'technical_aid_copayment_max_cents') ?? Infinity,
-        )
-      : 0;
-  const fundPercent = funding.hasBeihilfe ? (getParameter(funding, 'beihilfe_fund_percent') ?? 0) : 100;
-  return Math.round(((coverableCents - copaymentCents) * fundPercent) / 100);
+/** § 40(3) SGB XI: adults pay a capped percentage. A person without a birth date counts as an adult. */
+function getCopaymentCents({ rules, facts, today }: Funding, coverableCents: number): number {
+  const getParameter = (name: string) => findParameter(rules, `technical_aid_copayment_${name}`, today);
+  const age = getAgeOn(facts, today) ?? Infinity;
+  if (age < (getParameter('min_age_years') ?? 0)) return 0;
+  return Math.min(
+    Math.round((coverableCents * (getParameter('percent') ?? 100)) / 100),
+    getParameter('max_cents') ?? Infinity,
+  );
 }
 
 function getAllowanceLossCents({ entitlements }: Funding, careServiceCents: number): number {
@@ -69,34 +67,40 @@ function listReliefCodes(benefitCodes: readonly string[]): string[] {
 
 /** Estimates the cost of `quantity` units of `offer`, all used within the current month. */
 export function estimateOwnShare(offer: PricedOffer, quantity: number, funding: Funding): OwnShare {
+  const { rules, facts, today } = funding;
   const { benefitCodes } = offer;
+  const reliefCodes = listReliefCodes(benefitCodes);
   const totalCents = (offer.priceCents ?? 0) * quantity;
-  const privateCents = offer.privateShareCents * quantity;
+  const coverableCents = totalCents - offer.privateShareCents * quantity;
   const mainSource = findFundingSource(
     funding,
     benefitCodes.filter((code) => !OPTIONAL_CODES.includes(code)),
   );
+  const copaymentCents =
+    mainSource?.benefit.code === COPAYMENT_CODE ? getCopaymentCents(funding, coverableCents) : 0;
   const fundShareCents = mainSource
-    ? getFundShareCents(funding, mainSource.benefit, totalCents - privateCents)
+    ? (getFundShareCents(rules, facts, coverableCents - copaymentCents, today) ?? 0)
     : 0;
   const coveredCents = Math.min(fundShareCents, mainSource?.availableCents ?? Infinity);
-  const relief = findFundingSource(funding, listReliefCodes(benefitCodes));
+  const relief = findFundingSource(funding, reliefCodes);
   const conversion = findFundingSource(
     funding,
     benefitCodes.filter((code) => code === CONVERSION_CODE),
   );
-  const hasClaim = Boolean(mainSource ?? relief ?? conversion);
+  const undecided = findUndecidedEntitlement(funding, [...benefitCodes, ...reliefCodes]);
+  const mayHaveClaim = Boolean(mainSource ?? relief ?? conversion ?? undecided);
 
   return {
     totalCents,
     coveredCents,
     ownShareCents: totalCents - coveredCents,
-    privateCents,
+    copaymentCents,
     excessCents: fundShareCents - coveredCents,
     allowanceLossCents:
       mainSource?.benefit.code === IN_KIND_CODE ? getAllowanceLossCents(funding, coveredCents) : 0,
     mainSource,
-    missingBenefit: hasClaim ? undefined : findBenefit(funding.rules, benefitCodes[0] ?? '', funding.today),
+    missingBenefit: mayHaveClaim ? undefined : findBenefit(rules, benefitCodes[0] ?? '', today),
+    undecided,
     relief,
     conversion,
   };

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Columns, Row, Stack } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { Text, type TextProps } from '@/components/ui/Text';
 import { size, spacing } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { ComparisonColumn } from '@/lib/providers/comparison';
@@ -24,8 +24,12 @@ export function ComparisonRow<Column extends ComparisonColumn>({ label, columns,
       </Text>
       <Columns gap="md">
         {columns.map((column) => (
-          <View key={column.provider.id} role="group" aria-label={column.provider.name}>
-            {isLargeText && <Text variant="secondary">{column.provider.name}</Text>}
+          <View key={column.provider.id}>
+            {isLargeText && (
+              <Text aria-hidden variant="secondary">
+                {column.provider.name}
+              </Text>
+            )}
             {children(column)}
           </View>
         ))}
@@ -34,18 +38,36 @@ export function ComparisonRow<Column extends ComparisonColumn>({ label, columns,
   );
 }
 
-export function FactCell({ text, isMet }: { text: string; isMet: boolean }) {
+interface CellProps extends Pick<TextProps, 'variant' | 'color'> {
+  provider: { name: string };
+  text: string;
+  detail?: string;
+  /** Adds a tick or a dash. */
+  isMet?: boolean;
+}
+
+/** A screen reader does not see the column, so the cell's label names the provider. */
+export function ComparisonCell({ provider, text, detail, isMet, variant = 'bodyStrong', color }: CellProps) {
   return (
-    <Row gap="xs">
-      <Icon
-        name={isMet ? 'check-circle' : 'minus-circle-outline'}
-        size={size.smallIcon}
-        color={isMet ? 'primary' : 'outline'}
-      />
-      <Text variant="bodyStrong" style={styles.text}>
-        {text}
-      </Text>
-    </Row>
+    <View accessible role="group" aria-label={`${provider.name}: ${detail ? `${text}, ${detail}` : text}`}>
+      <Row gap="xs">
+        {isMet !== undefined && (
+          <Icon
+            name={isMet ? 'check-circle' : 'minus-circle-outline'}
+            size={size.smallIcon}
+            color={isMet ? 'primary' : 'outline'}
+          />
+        )}
+        <Text variant={variant} color={color} style={styles.text}>
+          {text}
+        </Text>
+      </Row>
+      {detail ? (
+        <Text variant="secondary" color="onSurfaceVariant">
+          {detail}
+        </Text>
+      ) : null}
+    </View>
   );
 }
 

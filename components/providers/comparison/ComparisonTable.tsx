@@ -17,7 +17,7 @@ import type { ComparisonColumn } from '@/lib/providers/comparison';
 import type { OwnShare } from '@/lib/providers/ownShare';
 import type { OfferUnit } from '@/lib/providers/types';
 
-import { ComparisonRow, FactCell } from './ComparisonRow';
+import { ComparisonCell, ComparisonRow } from './ComparisonRow';
 
 type Column = ComparisonColumn & { estimate: OwnShare };
 
@@ -31,8 +31,8 @@ interface Props {
 
 export function ComparisonTable({ profile, columns, sharedUnit, quantity }: Props) {
   const { t } = useTranslation();
-  const { formatEuro, formatDate } = useFormat();
-  const { getUnitAmountText, getAvailabilityText } = useProviderTexts();
+  const { formatEuro } = useFormat();
+  const { getUnitAmountText } = useProviderTexts();
   const highestShareCents = Math.max(...columns.map(({ estimate }) => estimate.ownShareCents));
   const formatAmount = (cents: number, { offer }: Column) =>
     sharedUnit ? formatEuro(cents) : getUnitAmountText(cents, offer.unit);
@@ -49,34 +49,37 @@ export function ComparisonTable({ profile, columns, sharedUnit, quantity }: Prop
           label={t(`providers.totalLabels.${sharedUnit ?? 'once'}`, { quantity })}
           columns={columns}
         >
-          {(column) => <Text variant="bodyStrong">{formatAmount(column.estimate.totalCents, column)}</Text>}
+          {(column) => (
+            <ComparisonCell
+              provider={column.provider}
+              text={formatAmount(column.estimate.totalCents, column)}
+            />
+          )}
         </ComparisonRow>
-        <ComparisonRow label={t('providers.ownShare.covered')} columns={columns}>
-          {(column) => <Text variant="bodyStrong">{formatAmount(column.estimate.coveredCents, column)}</Text>}
-        </ComparisonRow>
+        {columns.some(({ estimate }) => estimate.mainSource) && (
+          <ComparisonRow label={t('providers.ownShare.covered')} columns={columns}>
+            {(column) => (
+              <ComparisonCell
+                provider={column.provider}
+                text={formatAmount(column.estimate.coveredCents, column)}
+              />
+            )}
+          </ComparisonRow>
+        )}
         <ComparisonRow label={t('providers.ownShare.estimated')} columns={columns}>
           {(column) => (
-            <Text
+            <ComparisonCell
+              provider={column.provider}
+              text={formatAmount(column.estimate.ownShareCents, column)}
               variant="headline"
               color={
                 sharedUnit && column.estimate.ownShareCents < highestShareCents ? 'primary' : 'onSurface'
               }
-            >
-              {formatAmount(column.estimate.ownShareCents, column)}
-            </Text>
+            />
           )}
         </ComparisonRow>
         <ComparisonRow label={t('providers.comparison.availability')} columns={columns}>
-          {({ provider }) => (
-            <>
-              <FactCell isMet={provider.availability === 'available'} text={getAvailabilityText(provider)} />
-              {provider.availability !== 'unknown' && provider.availabilityReportedOn !== null && (
-                <Text variant="secondary" color="onSurfaceVariant">
-                  {t('common.reviewedOn', { date: formatDate(provider.availabilityReportedOn, 'dayMonth') })}
-                </Text>
-              )}
-            </>
-          )}
+          {(column) => <AvailabilityCell {...column} />}
         </ComparisonRow>
         <ComparisonRow label={t('providers.checklist.questions')} columns={columns}>
           {(column) => <ChecklistCell profile={profile} {...column} />}
@@ -99,6 +102,21 @@ function ColumnHeader({ profile, provider, offer }: ComparisonColumn & { profile
         {offer.title}
       </Text>
     </Touchable>
+  );
+}
+
+function AvailabilityCell({ provider }: ComparisonColumn) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const { getAvailabilityText } = useProviderTexts();
+  const reportedOn = provider.availability === 'unknown' ? null : provider.availabilityReportedOn;
+  return (
+    <ComparisonCell
+      provider={provider}
+      text={getAvailabilityText(provider)}
+      detail={reportedOn ? t('common.reviewedOn', { date: formatDate(reportedOn, 'dayMonth') }) : undefined}
+      isMet={provider.availability === 'available'}
+    />
   );
 }
 

@@ -10,8 +10,9 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Profile } from '@/lib/profiles/profile';
 import type { ComparisonColumn } from '@/lib/providers/comparison';
 import { listLegalStatuses } from '@/lib/providers/legalStatus';
+import type { Provider } from '@/lib/providers/types';
 
-import { ComparisonRow, FactCell } from './ComparisonRow';
+import { ComparisonCell, ComparisonRow } from './ComparisonRow';
 
 export function DetailsTable({
   profile,
@@ -21,11 +22,11 @@ export function DetailsTable({
   columns: readonly ComparisonColumn[];
 }) {
   const { t } = useTranslation();
-  const { getDistanceText } = useProviderTexts();
+  const { getLocationText } = useProviderTexts();
   const isLargeText = useIsLargeText();
   const specialities = [...new Set(columns.flatMap(({ provider }) => provider.specialities))];
-  const renderFlag = (isMet: boolean, unmetText: string) => (
-    <FactCell isMet={isMet} text={isMet ? t('common.yes') : unmetText} />
+  const renderFlag = (provider: Provider, isMet: boolean, unmetText: string) => (
+    <ComparisonCell provider={provider} isMet={isMet} text={isMet ? t('common.yes') : unmetText} />
   );
 
   return (
@@ -38,11 +39,7 @@ export function DetailsTable({
             </ComparisonRow>
           )}
           <ComparisonRow label={t('providers.comparison.location')} columns={columns}>
-            {({ provider: { distanceMeters, city } }) => (
-              <Text variant="bodyStrong">
-                {distanceMeters === null ? city : getDistanceText(distanceMeters)}
-              </Text>
-            )}
+            {({ provider }) => <ComparisonCell provider={provider} text={getLocationText(provider)} />}
           </ComparisonRow>
           {specialities.map((speciality) => (
             <ComparisonRow
@@ -51,15 +48,19 @@ export function DetailsTable({
               columns={columns}
             >
               {({ provider }) =>
-                renderFlag(provider.specialities.includes(speciality), t('providers.comparison.notStated'))
+                renderFlag(
+                  provider,
+                  provider.specialities.includes(speciality),
+                  t('providers.comparison.notStated'),
+                )
               }
             </ComparisonRow>
           ))}
           <ComparisonRow label={t('providers.comparison.recognised')} columns={columns}>
-            {({ provider }) => renderFlag(listLegalStatuses(provider).length > 0, t('common.no'))}
+            {({ provider }) => renderFlag(provider, listLegalStatuses(provider).length > 0, t('common.no'))}
           </ComparisonRow>
           <ComparisonRow label={t('providers.certified')} columns={columns}>
-            {({ provider }) => renderFlag(provider.certified, t('common.no'))}
+            {({ provider }) => renderFlag(provider, provider.certified, t('common.no'))}
           </ComparisonRow>
           <ComparisonRow label={t('providers.checklist.note')} columns={columns}>
             {(column) => <NoteCell profile={profile} {...column} />}
@@ -74,6 +75,11 @@ function NoteCell({ profile, provider, offer: { category } }: ComparisonColumn &
   const { t } = useTranslation();
   const { note } = useChecklistSummary({ profile, providerId: provider.id, category });
   return (
-    <Text color={note ? 'onSurface' : 'onSurfaceVariant'}>{note || t('providers.comparison.noNote')}</Text>
+    <ComparisonCell
+      provider={provider}
+      text={note || t('providers.comparison.noNote')}
+      variant="body"
+      color={note ? 'onSurface' : 'onSurfaceVariant'}
+    />
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { MissingFactNotice } from '@/components/benefits/MissingFactNotice';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { LinkButton } from '@/components/ui/LinkButton';
@@ -15,7 +16,7 @@ import { useOpenTarget } from '@/hooks/useOpenTarget';
 import { findBenefit } from '@/lib/benefits/rules';
 import { getBenefitTarget } from '@/lib/benefits/targets';
 import type { Profile } from '@/lib/profiles/profile';
-import { findFundingSource } from '@/lib/providers/funding';
+import { findFundingSource, findUndecidedEntitlement } from '@/lib/providers/funding';
 import { HELP_KINDS, type HelpKind, type Recommendation } from '@/lib/providers/helpFinder';
 
 import { CATEGORY_BADGES } from '../categoryBadges';
@@ -62,6 +63,10 @@ function Payer({ profile, kind }: { profile: Profile; kind: HelpKind }) {
   if (!funding) return null;
 
   const { benefitCodes } = HELP_KINDS[kind];
+  const undecided = findUndecidedEntitlement(funding, benefitCodes);
+  if (undecided) {
+    return <MissingFactNotice profile={profile} benefit={undecided.benefit} fact={undecided.missingFact} />;
+  }
   const source = findFundingSource({ ...funding, balances: null }, benefitCodes);
   const benefit = source?.benefit ?? findBenefit(funding.rules, benefitCodes[0], funding.today);
   if (!benefit) return null;

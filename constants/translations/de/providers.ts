@@ -195,6 +195,7 @@ export const providers = {
     },
     onApproval:
       'Das gilt, wenn die Kasse die Leistung „{{benefit}}“ in dieser Höhe bewilligt. Fragen Sie vorher nach.',
+    copayment: 'Erwachsene zahlen {{amount}} zu, Kinder nichts.',
     excess: 'Das Budget reicht dafür nicht ganz: {{amount}} liegen darüber und stecken in Ihrem Anteil.',
     allowanceLoss: 'Wenn Sie Pflegegeld bekommen, sinkt es dadurch um etwa {{amount}} im Monat.',
     relief:

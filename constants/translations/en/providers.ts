@@ -195,6 +195,7 @@ export const providers: typeof de = {
       year: 'this year',
     },
     onApproval: 'This holds if the fund approves the benefit “{{benefit}}” in this amount. Ask beforehand.',
+    copayment: 'Adults contribute {{amount}}, children nothing.',
     excess: 'The budget does not cover all of it: {{amount}} are above it and are part of your share.',
     allowanceLoss: 'If you receive the care allowance, it falls by about {{amount}} a month.',
     relief:
