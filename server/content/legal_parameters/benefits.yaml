@@ -1,8 +1,30 @@
 # Calculations in the app
 - code: beihilfe_fund_percent
   value: 50
+  valid_from: 2024-01-01
+  valid_to: 2025-01-01
+  legal_basis: § 28 Abs. 2 SGB XI
+  reviewed_on: 2027-01-10
+- code: beihilfe_fund_percent
+  value: 50
   valid_from: 2025-01-01
   legal_basis: § 28 Abs. 2 SGB XI
+  reviewed_on: 2027-01-10
+- code: care_allowance_month_days
+  value: 30
+  valid_from: 2025-01-01
+  legal_basis: § 37 Abs. 2 SGB XI
+  reviewed_on: 2027-01-10
+- code: care_allowance_continuation_percent
+  value: 50
+  valid_from: 2025-01-01
+  legal_basis: § 37 Abs. 2 SGB XI
+  reviewed_on: 2027-01-10
+- code: relief_amount_carry_over_months
+  value: 6
+  valid_from: 2024-01-01
+  valid_to: 2027-01-01
+  legal_basis: § 45b SGB XI (Fassung bis 2026)
   reviewed_on: 2027-01-10
 - code: in_kind_conversion_percent
   value: 40
@@ -206,4 +228,49 @@
   value: 10000000
   valid_from: 2026-01-01
   legal_basis: § 94 Abs. 1a SGB XII
+  reviewed_on: 2027-01-10
+- code: hourly_substitute_care_max_hours
+  value: 8
+  valid_from: 2025-01-01
+  legal_basis: Gemeinsames Rundschreiben der Pflegekassen
+  reviewed_on: 2027-01-10
+- code: prior_insurance_min_years
+  value: 2
+  valid_from: 2025-01-01
+  legal_basis: § 33 Abs. 2 SGB XI
+  reviewed_on: 2027-01-10
+- code: prior_insurance_window_years
+  value: 10
+  valid_from: 2025-01-01
+  legal_basis: § 33 Abs. 2 SGB XI
+  reviewed_on: 2027-01-10
+- code: household_help_max_weeks
+  value: 4
+  valid_from: 2025-01-01
+  legal_basis: § 38 SGB V
+  reviewed_on: 2027-01-10
+- code: end_of_life_leave_max_months
+  value: 3
+  valid_from: 2025-01-01
+  legal_basis: §§ 3, 4 PflegeZG
+  reviewed_on: 2027-01-10
+- code: dismissal_protection_lead_weeks
+  value: 12
+  valid_from: 2025-01-01
+  legal_basis: § 5 PflegeZG
+  reviewed_on: 2027-01-10
+- code: care_home_free_termination_weeks
+  value: 2
+  valid_from: 2025-01-01
+  legal_basis: § 11 WBVG
+  reviewed_on: 2027-01-10
+- code: care_home_notice_working_day
+  value: 3
+  valid_from: 2025-01-01
+  legal_basis: § 11 WBVG
+  reviewed_on: 2027-01-10
+- code: care_home_price_notice_weeks
+  value: 4
+  valid_from: 2025-01-01
+  legal_basis: § 9 WBVG
   reviewed_on: 2027-01-10
