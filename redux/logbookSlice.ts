@@ -3,7 +3,13 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { applyPage } from '@/lib/logbook/replica';
 import type { LogbookPage } from '@/lib/logbook/types';
 import type { EncryptedStorage } from '@/services/storage/encryptedStorage';
-import { readReplicas, removeReplica, type Replica, writeReplica } from '@/services/storage/replicaStorage';
+import {
+  readLaunchReplicas,
+  readReplica,
+  removeReplica,
+  type Replica,
+  writeReplica,
+} from '@/services/storage/replicaStorage';
 
 import type { AppThunk } from './store';
 
@@ -33,8 +39,25 @@ const { setLogbook } = logbookSlice.actions;
 
 export async function loadLogbook(storage: EncryptedStorage): Promise<LogbookState> {
   return {
-    replicas: await readReplicas(storage),
+    replicas: await readLaunchReplicas(storage),
     seenCounters: JSON.parse((await storage.getItem(SEEN_COUNTERS_KEY)) ?? '{}'),
+  };
+}
+
+function setReplica(profileId: string, replica: LogbookState['replicas'][string]): AppThunk {
+  return (dispatch, getState) =>
+    void dispatch(setLogbook({ replicas: { ...getState().logbook.replicas, [profileId]: replica } }));
+}
+
+/** Reads the entries that the launch left in storage. It must finish before a replica is changed. */
+export function loadFullReplicas(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { storage }) => {
+    const isPartial = (profileId: string) => getState().logbook.replicas[profileId]?.isPartial;
+    for (const profileId of Object.keys(getState().logbook.replicas).filter(isPartial)) {
+      const replica = await readReplica(storage, profileId);
+      // A parallel call may have finished first, and its sync may have changed or erased the replica.
+      if (isPartial(profileId)) dispatch(setReplica(profileId, replica));
+    }
   };
 }
 
@@ -54,11 +77,7 @@ function replaceReplica(
       // On a full phone the entries still show. The next page or launch stores them again.
       hasWriteFailed = true;
     }
-    dispatch(
-      setLogbook({
-        replicas: { ...getState().logbook.replicas, [profileId]: { ...replica, hasWriteFailed } },
-      }),
-    );
+    dispatch(setReplica(profileId, { ...replica, hasWriteFailed }));
   };
 }
 
@@ -72,6 +91,7 @@ export function storePage(page: LogbookPage): AppThunk<Promise<void>> {
 
 export function dropHealthEntries(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
+    await dispatch(loadFullReplicas());
     for (const [profileId, { months }] of Object.entries(getState().logbook.replicas)) {
       const deletedEntryIds = Object.values(months)
         .flat()

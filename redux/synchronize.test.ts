@@ -1,3 +1,4 @@
+import { TIMELINE_PAGE_SIZE } from '@/lib/logbook/timeline';
 import { createAccountManager } from '@/services/account/accountManager';
 import { StorageWriteError } from '@/services/api/errors';
 import { createProfile, createSignInResult, createUser } from '@/test/factories';
@@ -112,10 +113,13 @@ test('an aborted sync makes no further call and keeps its batch', async () => {
   await enqueueTexts('a');
   serveSync({ pages: [createPage([]), createPage([])] });
   const controller = new AbortController();
+  const answerSync = api.routes['POST /sync'];
+  api.routes['POST /sync'] = (request) => {
+    controller.abort();
+    return answerSync(request);
+  };
 
-  const sync = runSync(controller.signal);
-  controller.abort();
-  await sync;
+  await runSync(controller.signal);
 
   expect(listSentBatches()).toEqual([['a']]);
   expect(getTexts(selectPendingMutations(getState()))).toEqual(['a']);
@@ -164,6 +168,63 @@ test('a corrupt month makes the next sync start from the beginning', async () =>
   await runSync();
 
   expect(api.getRequests('POST /sync').at(-1).body.cursors).toEqual([]);
+});
+
+describe('with more entries than a launch reads', () => {
+  const OLD_INSTANT = '2025-03-01T10:00:00Z';
+  const listTexts = () => listReplicaEntries().map(({ text }) => text);
+
+  beforeEach(() =>
+    pullEntries(
+      ...Array.from({ length: TIMELINE_PAGE_SIZE }, () => createEntry({ text: 'recent' })),
+      createEntry({ type: 'task', text: 'open task', occurredAt: OLD_INSTANT }),
+      createEntry({ text: 'earliest', healthKind: 'pain', healthValue: '3', occurredAt: OLD_INSTANT }),
+    ),
+  );
+
+  test('a launch reads the newest entries and every open task', async () => {
+    await launchApp();
+
+    expect(new Set(listTexts())).toEqual(new Set(['recent', 'open task']));
+  });
+
+  test('the other entries are read without the network', async () => {
+    await launchApp();
+    api.routes['POST /sync'] = failWithNetworkError;
+
+    await expect(runSync()).rejects.toThrow();
+
+    expect(listTexts()).toContain('earliest');
+  });
+
+  test('a page right after the launch keeps the stored entries of its month', async () => {
+    await launchApp();
+    serveSync({ pages: [createPage([createEntry({ occurredAt: OLD_INSTANT })])] });
+
+    await runSync();
+
+    expect(await readStorage()).toContain('earliest');
+  });
+
+  test('a consent withdrawn right after the launch erases old health entries', async () => {
+    await launchApp();
+
+    await dispatch(dropHealthEntries());
+
+    expect(await readStorage()).not.toContain('earliest');
+  });
+
+  test('a manifest without launch entries opens with all entries and its cursor', async () => {
+    const { storage } = manager.getScope();
+    const key = `logbook/${profileId}/manifest`;
+    const { cursor, monthNames } = JSON.parse(await storage.getItem(key));
+    await storage.setItem(key, JSON.stringify({ cursor, monthNames }));
+
+    await launchApp();
+
+    expect(listTexts()).toContain('earliest');
+    expect(getState().logbook.replicas[profileId].cursor).toEqual(cursor);
+  });
 });
 
 test('after a revoked sign-in another user sends nothing, and the first user sends all', async () => {

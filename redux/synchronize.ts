@@ -2,7 +2,7 @@ import { MAX_BATCH_SIZE, type QueuedMutation } from '@/lib/sync/mutations';
 import { synchronize as requestSync } from '@/services/api/generated/sdk.gen';
 import type { MutationResult, SyncResponse } from '@/services/api/generated/types.gen';
 
-import { retainReplicas, storePage } from './logbookSlice';
+import { loadFullReplicas, retainReplicas, storePage } from './logbookSlice';
 import { deleteMutations, markMutationRefused } from './mutationQueueSlice';
 import { selectPendingMutations } from './selectors';
 import type { AppThunk } from './store';
@@ -17,6 +17,7 @@ export interface SyncOptions {
 /** Sends the queue and pulls until the phone is up to date. Run one at a time. */
 export function synchronize({ signal, onApplied }: SyncOptions): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
+    await dispatch(loadFullReplicas());
     while (!signal.aborted) {
       const batch = selectPendingMutations(getState()).slice(0, MAX_BATCH_SIZE);
       let response = await dispatch(exchangeChanges(batch));

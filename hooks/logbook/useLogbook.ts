@@ -22,8 +22,8 @@ export function useLogbook(profileId: string): Logbook {
 
 /** Tells an empty logbook from one that has not reached this phone yet. */
 export function useLogbookStatus(profileId: string): 'ready' | 'loading' | 'unavailable' {
-  const hasReplica = useAppSelector((state) => profileId in state.logbook.replicas);
+  const replica = useAppSelector((state) => state.logbook.replicas[profileId]);
   const isStalled = useIsSyncStalled();
-  if (hasReplica) return 'ready';
+  if (replica) return replica.isPartial ? 'loading' : 'ready';
   return isStalled ? 'unavailable' : 'loading';
 }

@@ -4,8 +4,11 @@ import type { AuthState } from '@/redux/authSlice';
 import { type AppStore, createStore } from '@/redux/store';
 import type { LiveMessage } from '@/services/api/liveConnection';
 import { createPersistentQueryClient } from '@/services/api/queryCache';
-import type { DeviceAdapters } from '@/services/device/types';
-import { type EncryptedStorage, openEncryptedStorage } from '@/services/storage/encryptedStorage';
+import {
+  type EncryptedStorage,
+  openEncryptedStorage,
+  type StorageAdapters,
+} from '@/services/storage/encryptedStorage';
 
 export const GUEST_NAMESPACE = 'guest';
 
@@ -20,7 +23,7 @@ export interface AccountScope {
   close: () => void;
 }
 
-export async function openAccountScope(adapters: DeviceAdapters, auth: AuthState): Promise<AccountScope> {
+export async function openAccountScope(adapters: StorageAdapters, auth: AuthState): Promise<AccountScope> {
   const baseStorage = await openEncryptedStorage(adapters, auth.userId ?? GUEST_NAMESPACE);
   let isClosed = false;
   const storage: EncryptedStorage = {

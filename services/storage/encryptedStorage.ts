@@ -8,13 +8,15 @@ export interface EncryptedStorage {
   /** Resolves once the value is stored. Rejects on a write error, and the previous value stays. */
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
+  /** Returns the keys that start with `prefix`, without reading their values. */
+  getKeys(prefix: string): Promise<string[]>;
   /** Returns the entries whose key starts with `prefix`, sorted by key. */
   getEntries(prefix: string): Promise<[string, string][]>;
   /** Destroys the encryption key and all entries. A later write starts with a new key. */
   clear(): Promise<void>;
 }
 
-type StorageAdapters = Pick<DeviceAdapters, 'secureStore' | 'keyValueStore' | 'cipher'>;
+export type StorageAdapters = Pick<DeviceAdapters, 'secureStore' | 'keyValueStore' | 'cipher'>;
 
 const FORMAT_PREFIX = 'v1:';
 const NAMESPACE_PATTERN = /^[\w-]+$/;
@@ -114,6 +116,8 @@ function createEncryptedStorage(
     getItem: (key) => enqueue(async () => (await readEntries([rowPrefix + key]))[0]?.[1] ?? null),
     setItem: (key, value) => enqueue(() => writeEntry(key, value)),
     removeItem: (key) => enqueue(() => keyValueStore.removeItem(rowPrefix + key)),
+    getKeys: (prefix) =>
+      enqueue(async () => (await listRowKeys(prefix)).map((rowKey) => rowKey.slice(rowPrefix.length))),
     getEntries: (prefix) => enqueue(async () => readEntries(await listRowKeys(prefix))),
     clear: () => enqueue(destroyNamespace),
   };
