@@ -13,15 +13,20 @@ export interface PdfRequest {
   downloadPdf: (options: typeof BINARY_OPTIONS) => Promise<{ data: unknown }>;
 }
 
-/** Downloads a PDF and opens the share sheet, from which it can be printed. A failure offers a retry. */
-export function useSharePdf(): { sharePdf: (request: PdfRequest) => Promise<void>; isPending: boolean } {
+/** Returns a function that downloads a PDF and opens the share sheet. It rejects on a failure, as a form needs. */
+export function usePdfSharing(): (request: PdfRequest) => Promise<void> {
   const { files } = useAdapters();
-  const { run, isPending } = useAction(async ({ fileName, downloadPdf }: PdfRequest) => {
+  return async ({ fileName, downloadPdf }) => {
     const { data } = await downloadPdf(BINARY_OPTIONS);
     const bytes = new Uint8Array(data as ArrayBuffer);
     // A captive portal answers 200 with its own page.
     if (String.fromCharCode(...bytes.subarray(0, 5)) !== '%PDF-') throw new ApiError('unexpected_response');
     await files.shareFile({ fileName, mimeType: 'application/pdf', bytes });
-  });
+  };
+}
+
+/** Shares a PDF from a button. A failure offers a retry. */
+export function useSharePdf(): { sharePdf: (request: PdfRequest) => Promise<void>; isPending: boolean } {
+  const { run, isPending } = useAction(usePdfSharing());
   return { sharePdf: run, isPending };
 }

@@ -43,7 +43,7 @@ function Trends({ profile }: { profile: Profile }) {
         <TrendCard key={series.kind} series={series} firstDate={firstDate} lastDate={today} />
       ))}
       {seriesList.length > 0 ? (
-        <Note text={t('logbook.trends.noVerdict')} />
+        <Note text={t('logbook.trends.disclaimer')} />
       ) : (
         <LogbookBoundary profileId={profile.id}>
           <EmptyState

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { useDraftForm } from '@/hooks/forms/useDraftForm';
-import { useSharePdf } from '@/hooks/useSharePdf';
+import { usePdfSharing } from '@/hooks/useSharePdf';
 import { useToday } from '@/hooks/useToday';
 import { addCalendarDays } from '@/lib/dates/berlin';
 import { formatDateInput } from '@/lib/format/formatters';
@@ -24,7 +24,7 @@ const diarySchema = z
 
 export function useDiaryForm(profileId: string) {
   const today = useToday();
-  const { sharePdf } = useSharePdf();
+  const sharePdf = usePdfSharing();
 
   return useDraftForm({
     draftKey: `diary/${profileId}`,
@@ -37,6 +37,7 @@ export function useDiaryForm(profileId: string) {
     },
     // Each PDF asks for private entries anew.
     secretFields: ['includesPrivateEntries'],
+    errorFields: { diary_too_long: 'startDate' },
     onSubmit: (body) =>
       sharePdf({
         fileName: 'Pflegetagebuch.pdf',

@@ -184,7 +184,7 @@ export const logbook = {
     summary_one: 'Ein Wert: {{last}}',
     summary_other: 'Zuerst {{first}}, zuletzt {{last}}',
     showValues: 'Werte anzeigen',
-    noVerdict:
+    disclaimer:
       'Nahbei zeigt nur, was eingetragen wurde, und bewertet nichts. Was die Werte bedeuten, sagt Ihnen die Arztpraxis.',
     emptyTitle: 'Keine Werte in diesem Zeitraum',
     emptyText: 'Stimmung, Blutdruck, Gewicht, Temperatur und Schmerzen erscheinen hier als Kurve.',

@@ -185,7 +185,7 @@ export const logbook: typeof de = {
     summary_one: 'One value: {{last}}',
     summary_other: 'First {{first}}, latest {{last}}',
     showValues: 'Show values',
-    noVerdict:
+    disclaimer:
       'Nahbei only shows what was entered and judges nothing. The doctor can tell you what the values mean.',
     emptyTitle: 'No values in this period',
     emptyText: 'Mood, blood pressure, weight, temperature and pain appear here as a curve.',
