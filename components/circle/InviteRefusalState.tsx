@@ -13,23 +13,24 @@ const ICONS: Record<InviteRefusal, IconName> = {
   invite_revoked: 'email-off-outline',
   invite_not_found: 'email-search-outline',
   invite_email_mismatch: 'email-alert-outline',
+  invite_email_unverified: 'email-lock-outline',
   already_member: 'account-check-outline',
 };
 
 interface Props {
   refusal: InviteRefusal;
   maskedEmail?: string | null;
-  /** Called when the user leaves to correct their address, after which they can accept again. */
-  onCorrectEmail: () => void;
+  /** Called when the user leaves to correct or verify their address, after which they can accept again. */
+  onOpenVerification: () => void;
 }
 
-export function InviteRefusalState({ refusal, maskedEmail, onCorrectEmail }: Props) {
+export function InviteRefusalState({ refusal, maskedEmail, onOpenVerification }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: user } = useMe();
 
-  function correctEmail() {
-    onCorrectEmail();
+  function openVerification() {
+    onOpenVerification();
     navigation.navigate('VerifyEmail');
   }
 
@@ -41,7 +42,10 @@ export function InviteRefusalState({ refusal, maskedEmail, onCorrectEmail }: Pro
         text={t(`circle.refusals.${refusal}.text`, { maskedEmail, email: user?.email })}
       />
       {refusal === 'invite_email_mismatch' && !user?.emailVerifiedAt && (
-        <Button variant="tonal" label={t('account.verification.correctAddress')} onPress={correctEmail} />
+        <Button variant="tonal" label={t('account.verification.correctAddress')} onPress={openVerification} />
+      )}
+      {refusal === 'invite_email_unverified' && (
+        <Button variant="tonal" label={t('circle.received.verify')} onPress={openVerification} />
       )}
     </>
   );

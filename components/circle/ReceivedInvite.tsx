@@ -58,7 +58,7 @@ export function ReceivedInvite({ token }: { token: string }) {
         <InviteRefusalState
           refusal={refusal}
           maskedEmail={preview.data?.maskedEmail}
-          onCorrectEmail={clearRefusal}
+          onOpenVerification={clearRefusal}
         />
       ) : (
         <QueryBoundary query={preview}>{(invite) => <InviteSummary invite={invite} />}</QueryBoundary>

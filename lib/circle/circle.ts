@@ -18,6 +18,7 @@ const INVITE_REFUSALS = [
   'invite_revoked',
   'invite_not_found',
   'invite_email_mismatch',
+  'invite_email_unverified',
   'already_member',
 ] as const;
 

@@ -101,6 +101,7 @@ export const circle = {
     accept: 'Einladung annehmen',
     postpone: 'Jetzt nicht',
     signIn: 'Ich habe schon ein Konto',
+    verify: 'Code eingeben',
     dismiss: 'Verstanden',
     acceptedToast: 'Willkommen im Pflegekreis von {{name}}.',
   },
@@ -124,6 +125,10 @@ export const circle = {
     invite_email_mismatch: {
       title: 'Die Einladung gilt für eine andere Adresse',
       text: 'Sie ging an {{maskedEmail}}, Ihr Konto läuft auf {{email}}. Melden Sie sich mit der anderen Adresse an, oder bitten Sie um eine neue Einladung.',
+    },
+    invite_email_unverified: {
+      title: 'Bitte bestätigen Sie erst Ihre Adresse',
+      text: 'So sieht niemand Fremdes die Gesundheitsdaten. Den Code haben wir an {{email}} gesendet.',
     },
     already_member: {
       title: 'Sie sind schon in diesem Pflegekreis',

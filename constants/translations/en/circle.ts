@@ -105,6 +105,7 @@ export const circle: typeof de = {
     accept: 'Accept invite',
     postpone: 'Not now',
     signIn: 'I already have an account',
+    verify: 'Enter the code',
     dismiss: 'Got it',
     acceptedToast: 'Welcome to the care circle of {{name}}.',
   },
@@ -128,6 +129,10 @@ export const circle: typeof de = {
     invite_email_mismatch: {
       title: 'This invite is for another address',
       text: 'It went to {{maskedEmail}}, and your account uses {{email}}. Sign in with the other address, or ask for a new invite.',
+    },
+    invite_email_unverified: {
+      title: 'Please confirm your address first',
+      text: 'That keeps the health data from strangers. We have sent the code to {{email}}.',
     },
     already_member: {
       title: 'Already in this circle',

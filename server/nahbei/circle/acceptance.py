@@ -9,6 +9,7 @@ from nahbei.accounts.models import User
 from nahbei.circle.errors import (
     AlreadyMemberError,
     InviteEmailMismatchError,
+    InviteEmailUnverifiedError,
     InviteExpiredError,
     InviteNotFoundError,
     InviteRevokedError,
@@ -52,8 +53,7 @@ def accept_invite(session: Session, *, user: User, token: str, now: datetime) ->
     membership = find_member(session, profile_id=profile_id, user_id=user.id)
     if membership is not None and membership.status == MemberStatus.ACTIVE:
         raise AlreadyMemberError
-    if invite.invite_email not in (None, user.email):
-        raise InviteEmailMismatchError
+    _check_recipient(invite, user=user)
 
     if membership is not None:
         # A profile has one row per user, and the invite becomes that row.
@@ -82,6 +82,18 @@ def _check_open(invite: CircleMember, *, now: datetime) -> None:
         raise InviteExpiredError
     if invite.status != MemberStatus.INVITED:
         raise InviteRevokedError
+
+
+def _check_recipient(invite: CircleMember, *, user: User) -> None:
+    """The mailed token stands in for a verified address until another address has presented it.
+
+    Otherwise the reader of a forwarded mail, once refused, could enter the invited address.
+    """
+    if invite.invite_email not in (None, user.email):
+        invite.requires_verified_email = True
+        raise InviteEmailMismatchError
+    if invite.requires_verified_email and user.email_verified_at is None:
+        raise InviteEmailUnverifiedError
 
 
 def _get_inviter(session: Session, *, invite: CircleMember) -> User:

@@ -36,6 +36,13 @@ class InviteEmailMismatchError(ForbiddenError):
         super().__init__("The invite was sent to another address than the user's")
 
 
+class InviteEmailUnverifiedError(ForbiddenError):
+    code = "invite_email_unverified"
+
+    def __init__(self) -> None:
+        super().__init__("This invite can only be accepted with a verified address")
+
+
 class InvalidInviteError(AppError):
     """Nobody can accept this token."""
 

@@ -6,6 +6,7 @@ from fastapi import APIRouter, Depends
 from nahbei.accounts.dependencies import CurrentUser
 from nahbei.accounts.service import lock_user
 from nahbei.circle import acceptance, invites
+from nahbei.circle.errors import InviteEmailMismatchError
 from nahbei.circle.invite_schemas import (
     EmailInviteCreate,
     InviteLink,
@@ -109,6 +110,10 @@ def accept_invite(
 ) -> ProfilePublic:
     """Join the circle. A repeat by the same user returns the profile again."""
     invitee = lock_user(session, user_id=user.id)
-    profile_id = acceptance.accept_invite(session, user=invitee, token=body.token, now=now)
+    try:
+        profile_id = acceptance.accept_invite(session, user=invitee, token=body.token, now=now)
+    except InviteEmailMismatchError:
+        session.commit()  # `requires_verified_email` is stored although the request fails.
+        raise
     access = get_profile_access(session, user_id=user.id, profile_id=profile_id)
     return build_public_profiles(session, [access])[0]

@@ -132,5 +132,7 @@ class CircleMember(TableModel, table=True):
     invite_token_hash: str | None = Field(
         default=None, sa_type=ExactString(TOKEN_HASH_LENGTH), unique=True
     )
+    # Set once an account with another address has presented the token of an e-mail invite.
+    requires_verified_email: bool = False
     invited_at: datetime = Field(sa_type=Timestamp)
     joined_at: datetime | None = Field(default=None, sa_type=Timestamp)

@@ -46,6 +46,23 @@ def test_other_address_does_not_use_up_the_invite(mailed_token, stranger_client,
     assert accept_invite(invitee_client, mailed_token).status_code == 200
 
 
+def test_mailed_token_needs_no_verified_address(mailed_token, invitee, invitee_client, session):
+    invitee.email_verified_at = None
+    session.commit()
+
+    assert accept_invite(invitee_client, mailed_token).status_code == 200
+
+
+def test_refused_account_cannot_accept_by_entering_the_invited_address(
+    mailed_token, create_user, create_client
+):
+    other_client = create_client(create_user(email="lena@example.org", is_email_verified=False))
+    accept_invite(other_client, mailed_token)
+    other_client.post("/me/email/correct", json={"email": "jonas@example.org"})
+
+    assert accept_invite(other_client, mailed_token).json()["code"] == "invite_email_unverified"
+
+
 def test_member_does_not_use_up_a_link(create_invite_link, owner_client, invitee_client):
     token = create_invite_link()["token"]
     assert accept_invite(owner_client, token).json()["code"] == "already_member"
