@@ -13,12 +13,10 @@ from nahbei.benefits.placeholders import (
     list_text_problems,
 )
 from nahbei.benefits.schemas import BenefitPublic
+from nahbei.legal_parameters.succession import is_plausible_change, list_validity_problems
 from nahbei.letters.models import LetterType
 
-MIN_PLAUSIBLE_CENTS = 1_000
 MAX_PLAUSIBLE_CENTS = 2_000_000
-# A slipped digit changes an amount tenfold. No reform has changed one by more than this factor.
-MAX_PLAUSIBLE_CHANGE_FACTOR = 4
 
 
 def check_benefits(session: Session, today: date) -> list[str]:
@@ -39,7 +37,11 @@ def check_benefits(session: Session, today: date) -> list[str]:
         problems += [f"{describe_row(benefit)}: {problem}" for problem in row_problems]
     for earlier, later in pairwise(benefits):
         if earlier.code == later.code:
-            problems += [f"{describe_row(later)}: {text}" for text in _check_change(earlier, later)]
+            row_problems = [
+                *_check_change(earlier, later),
+                *_check_budget_parts(earlier, later, benefits),
+            ]
+            problems += [f"{describe_row(later)}: {problem}" for problem in row_problems]
     return problems
 
 
@@ -58,7 +60,7 @@ def _check_levels(benefit: BenefitPublic) -> Iterator[str]:
 def _check_amounts(benefit: BenefitPublic) -> Iterator[str]:
     amounts = get_amounts_by_level(benefit)
     for amount_cents in sorted(set(amounts.values())):
-        if not MIN_PLAUSIBLE_CENTS <= amount_cents <= MAX_PLAUSIBLE_CENTS:
+        if amount_cents > MAX_PLAUSIBLE_CENTS:
             yield f"implausible amount of {amount_cents} cents"
     for lower_level, higher_level in pairwise(amounts):
         if amounts[higher_level] < amounts[lower_level]:
@@ -83,22 +85,29 @@ def _check_review(benefit: BenefitPublic, today: date) -> Iterator[str]:
 
 
 def _check_change(earlier: BenefitPublic, later: BenefitPublic) -> Iterator[str]:
-    if earlier.valid_to is None or earlier.valid_to > later.valid_from:
-        yield f"overlaps the row from {earlier.valid_from}"
-    elif earlier.valid_to < later.valid_from:
-        yield f"leaves a gap after the row that ends on {earlier.valid_to}"
-
+    yield from list_validity_problems(earlier, later)
     later_amounts = get_amounts_by_level(later)
     for care_level, earlier_cents in get_amounts_by_level(earlier).items():
+        later_cents = later_amounts.get(care_level)
         if not later_amounts:
             yield f"no amount for care level {care_level}, unlike the row before"
-        elif care_level in later_amounts:
-            smaller, larger = sorted((earlier_cents, later_amounts[care_level]))
-            if larger > smaller * MAX_PLAUSIBLE_CHANGE_FACTOR:
-                yield (
-                    f"implausible change from {earlier_cents} to {later_amounts[care_level]} "
-                    f"cents for care level {care_level}"
-                )
+        elif later_cents is not None and not is_plausible_change(earlier_cents, later_cents):
+            yield (
+                f"implausible change from {earlier_cents} to {later_cents} cents "
+                f"for care level {care_level}"
+            )
+
+
+def _check_budget_parts(
+    earlier: BenefitPublic, later: BenefitPublic, benefits: list[BenefitPublic]
+) -> Iterator[str]:
+    """When a budget's amount changes, so do those of the benefits that are paid from it."""
+    if get_amounts_by_level(earlier) == get_amounts_by_level(later):
+        return
+    for part in benefits:
+        spans_change = part.valid_from < later.valid_from < (part.valid_to or date.max)
+        if part.budget_code == later.code and spans_change and get_amounts_by_level(part):
+            yield f"'{part.code}' is paid from it and needs a new row from the same day"
 
 
 def _list_texts(benefit: BenefitPublic) -> list[str]:

@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import JSON, CheckConstraint, UniqueConstraint
 from sqlmodel import Field
 
+from nahbei.core.schemas import Language
 from nahbei.core.tables import (
     TableModel,
     create_foreign_key_field,
@@ -17,6 +18,9 @@ from nahbei.core.tables import (
 from nahbei.profiles.models import LivingSituation
 
 MAX_CODE_LENGTH = 60
+# No benefit is this small, so a lower amount was typed in euros.
+MIN_AMOUNT_CENTS = 1_000
+TEXT_COLUMN_NAMES = ("name", "summary", "description", "conditions", "change_note", "open_question")
 
 
 class BenefitPeriod(StrEnum):
@@ -62,6 +66,15 @@ def create_choice_constraint(column_name: str, choices: type[StrEnum]) -> CheckC
     return CheckConstraint(f"{column_name} IN ({values})", name=column_name)
 
 
+def create_languages_constraint(column_name: str, path: str = "$") -> CheckConstraint:
+    condition = " AND ".join(
+        f"JSON_EXTRACT({column_name}, '{path}.{language}') IS NOT NULL" for language in Language
+    )
+    return CheckConstraint(
+        f"{column_name} IS NULL OR ({condition})", name=f"{column_name}_has_de_and_en"
+    )
+
+
 class Benefit(TableModel, table=True):
     """Choices are plain strings here, so that one unknown value cannot fail the whole query."""
 
@@ -72,9 +85,12 @@ class Benefit(TableModel, table=True):
             "care_level_min >= 0 AND care_level_min <= care_level_max AND care_level_max <= 5",
             name="care_levels",
         ),
-        CheckConstraint("amount_cents > 0", name="amount_cents"),
+        CheckConstraint(f"amount_cents >= {MIN_AMOUNT_CENTS}", name="amount_is_in_cents"),
         CheckConstraint("amount_cents IS NULL OR period IS NOT NULL", name="amount_has_period"),
         CheckConstraint("payment_mode IS NOT NULL OR section = 'outside_fund'", name="has_mode"),
+        CheckConstraint("LENGTH(id) = 32", name="id_is_uuid"),
+        *(create_languages_constraint(column_name) for column_name in TEXT_COLUMN_NAMES),
+        create_languages_constraint("how_to", "$[0]"),
         create_choice_constraint("period", BenefitPeriod),
         create_choice_constraint("payment_mode", PaymentMode),
         create_choice_constraint("section", BenefitSection),
@@ -137,7 +153,7 @@ class Benefit(TableModel, table=True):
 class BenefitRate(TableModel, table=True):
     __table_args__ = create_table_args(
         CheckConstraint("care_level BETWEEN 1 AND 5", name="care_level"),
-        CheckConstraint("amount_cents > 0", name="amount_cents"),
+        CheckConstraint(f"amount_cents >= {MIN_AMOUNT_CENTS}", name="amount_is_in_cents"),
         comment="The amounts of a benefit row that differ by care level. One row per level.",
     )
 

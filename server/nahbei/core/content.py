@@ -8,7 +8,7 @@ from typing import Protocol, TypeVar
 
 import yaml
 from pydantic import TypeAdapter, ValidationError
-from sqlmodel import Session, select
+from sqlmodel import Field, Session, select
 
 from nahbei.core.settings import SERVER_DIRECTORY
 from nahbei.core.tables import TableModel
@@ -31,6 +31,13 @@ class ContentError(Exception):
     """A content file is malformed."""
 
 
+class LoadedContentKey(TableModel, table=True):
+    """A row that has been loaded once. If it is missing later, an editor has deleted it."""
+
+    table_name: str = Field(primary_key=True, max_length=64)
+    row_key: str = Field(primary_key=True, max_length=255)
+
+
 def read_content_file(path: Path, schema: type[Content]) -> Content:
     """Parse the YAML or JSON file `path` and validate it as `schema`, such as `list[Article]`."""
     text = path.read_text(encoding="utf-8")
@@ -44,19 +51,25 @@ def read_content_file(path: Path, schema: type[Content]) -> Content:
 def store_content_rows(
     session: Session, rows: Sequence[Row], *, key_fields: Sequence[str], overwrite: bool
 ) -> int:
-    """Insert the `rows` that are missing and return the count of written rows.
+    """Insert the `rows` that have not been loaded before and return the count of written rows.
 
-    `key_fields` identify a row. An existing row may hold an editor's changes, so it is updated
-    only with `overwrite`, and it keeps its `id`.
+    `key_fields` identify a row. An editor may have changed or deleted a loaded row, so it is
+    written again only with `overwrite`. An existing row keeps its `id`.
     """
     if not rows:
         return 0
 
-    def get_key(row: Row) -> tuple[object, ...]:
-        return tuple(getattr(row, name) for name in key_fields)
+    def get_key(row: Row) -> str:
+        return "/".join(str(getattr(row, name)) for name in key_fields)
 
     model = type(rows[0])
+    table_name = str(model.__tablename__)
     stored_rows = {get_key(row): row for row in session.exec(select(model))}
+    loaded_keys = set(
+        session.exec(
+            select(LoadedContentKey.row_key).where(LoadedContentKey.table_name == table_name)
+        )
+    )
     seen_keys = set()
     written_count = 0
     for row in rows:
@@ -64,7 +77,9 @@ def store_content_rows(
         if key in seen_keys:
             raise ContentError(f"Two {model.__name__} rows have the key {key}")
         seen_keys.add(key)
-        if key not in stored_rows:
+        if key not in loaded_keys:
+            session.add(LoadedContentKey(table_name=table_name, row_key=key))
+        if key not in stored_rows and (overwrite or key not in loaded_keys):
             session.add(row)
             written_count += 1
         elif overwrite:

@@ -3,10 +3,10 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import JSON
+from sqlalchemy import JSON, CheckConstraint
 from sqlmodel import Field
 
-from nahbei.core.columns import Timestamp, create_enum_type
+from nahbei.core.columns import Timestamp
 from nahbei.core.tables import (
     TableModel,
     create_foreign_key_field,
@@ -37,11 +37,15 @@ def create_json_field(comment: str) -> Any:
 
 
 class Article(TableModel, table=True):
-    __table_args__ = create_table_args(comment="Guidance articles. Texts are JSON: {de, en}.")
+    __table_args__ = create_table_args(
+        CheckConstraint("LENGTH(id) = 32", name="id_is_uuid"),
+        comment="Guidance articles. Texts are JSON: {de, en}.",
+    )
 
     id: UUID = create_id_field()
     slug: str = Field(unique=True, max_length=MAX_CODE_LENGTH)
-    category: ArticleCategory = Field(sa_type=create_enum_type(ArticleCategory))
+    # Choices are plain strings, so that one unknown value cannot fail the whole query.
+    category: str = Field(max_length=40)
     position: int = Field(sa_column_kwargs={"comment": "Orders equally relevant articles."})
     tags: list[str] = create_json_field("Profile topics, the main one first.")
     care_levels: list[int] = create_json_field("Levels 1 to 5, and 0 for no level yet.")
@@ -73,7 +77,7 @@ class HelpLine(TableModel, table=True):
     __table_args__ = create_table_args(comment="Phone numbers of the help screen.")
 
     code: str = Field(primary_key=True, max_length=MAX_CODE_LENGTH)
-    group: HelpLineGroup = Field(sa_type=create_enum_type(HelpLineGroup))
+    group: str = Field(max_length=40)
     position: int
     phone_number: str = Field(max_length=30)
     name: dict[str, str] = create_json_field("{de, en}")

@@ -1,5 +1,6 @@
 from nahbei.core.feature import Feature
-from nahbei.legal_parameters.content import check_legal_parameters, load_legal_parameters
+from nahbei.legal_parameters.checks import check_legal_parameters
+from nahbei.legal_parameters.content import load_legal_parameters
 from nahbei.legal_parameters.router import router
 
 feature = Feature(

@@ -16,10 +16,13 @@ class LegalParameters:
             self._rows_by_code[row.code].append(row)
 
     def find_row(self, code: str, *, on: date) -> LegalParameter | None:
-        for row in self._rows_by_code.get(code, ()):
-            if row.valid_from <= on and (row.valid_to is None or on < row.valid_to):
-                return row
-        return None
+        """Of overlapping rows the newest wins, as it does on the phone."""
+        valid_rows = (
+            row
+            for row in self._rows_by_code.get(code, ())
+            if row.valid_from <= on and (row.valid_to is None or on < row.valid_to)
+        )
+        return max(valid_rows, key=lambda row: row.valid_from, default=None)
 
     def get_row(self, code: str, *, on: date) -> LegalParameter:
         row = self.find_row(code, on=on)

@@ -37,7 +37,12 @@ def build_role_statements(*, role: str, database: str) -> list[str]:
         f"GRANT SELECT, INSERT, UPDATE, DELETE ON {database}.`{table_name}` TO {role}"
         for table_name in CONTENT_TABLE_NAMES
     ]
-    return [f"CREATE ROLE IF NOT EXISTS {role}", *grants]
+    return [
+        f"CREATE ROLE IF NOT EXISTS {role}",
+        # Editors copy a row through a temporary table (docs/content.md).
+        f"GRANT CREATE TEMPORARY TABLES ON {database}.* TO {role}",
+        *grants,
+    ]
 
 
 def _quote_identifier(name: str) -> str:

@@ -33,9 +33,8 @@ def test_list_benefits_includes_rows_that_ended_with_2026(client):
 @pytest.mark.parametrize(
     "assignment",
     [
-        """how_to = '"Ask the fund"'""",
-        """how_to = '[{"de": "Nur Deutsch"}]'""",
-        "name = '[]'",
+        """how_to = '[{"de": "Eins", "en": "One"}, {"de": "Nur Deutsch"}]'""",
+        """name = '{"de": "Tagespflege", "en": ""}'""",
         "period = 'Month'",
     ],
 )
@@ -66,7 +65,10 @@ def test_list_benefits_runs_two_queries(client, record_queries):
         "UPDATE benefit SET period = NULL",
         "UPDATE benefit SET payment_mode = 'cash'",
         "UPDATE benefit SET valid_from = '2020-01-01'",
-        "UPDATE benefit_rate SET amount_cents = 0",
+        "UPDATE benefit SET id = '43' WHERE code = 'care_course'",
+        """UPDATE benefit SET change_note = '{"de": "Nur Deutsch"}'""",
+        """UPDATE benefit SET how_to = '"Ask the fund"'""",
+        "UPDATE benefit_rate SET amount_cents = 360",
     ],
 )
 def test_database_refuses_impossible_content(session, statement):
@@ -84,3 +86,21 @@ def test_load_benefits_replaces_an_edited_rate_only_with_overwrite(
     session.commit()
 
     assert find_rows(client, "care_allowance")[0]["rates"][0]["amountCents"] == expected_cents
+
+
+def test_load_benefits_adds_no_rates_to_an_edited_row(client, session):
+    execute(session, "DELETE FROM benefit_rate")
+
+    load_benefits(session, overwrite=False)
+    session.commit()
+
+    assert find_rows(client, "care_allowance")[0]["rates"] == []
+
+
+def test_load_benefits_leaves_out_a_deleted_benefit(client, session):
+    execute(session, "DELETE FROM benefit WHERE code = 'care_allowance'")
+
+    load_benefits(session, overwrite=False)
+    session.commit()
+
+    assert find_rows(client, "care_allowance") == []

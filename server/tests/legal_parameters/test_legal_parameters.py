@@ -5,8 +5,9 @@ from sqlmodel import delete
 
 from nahbei.core.content import ContentError
 from nahbei.legal_parameters import content
+from nahbei.legal_parameters.checks import check_legal_parameters
 from nahbei.legal_parameters.models import LegalParameter
-from nahbei.legal_parameters.service import get_legal_parameters
+from nahbei.legal_parameters.service import get_legal_parameters, list_parameter_rows
 
 FILE_TEMPLATE = """
 - {{code: test_days, value: 3, valid_from: 2020-01-01, valid_to: {first_valid_to}, {source}}}
@@ -40,6 +41,12 @@ def test_get_value_selects_the_row_by_date(load, session, day, expected):
     assert get_legal_parameters(session).get_value("test_days", on=day) == expected
 
 
+def test_get_value_prefers_the_newer_of_overlapping_rows(load, session):
+    load(first_valid_to="null")
+
+    assert get_legal_parameters(session).get_value("test_days", on=date(2027, 1, 1)) == 4
+
+
 def test_get_value_names_a_date_without_a_row(load, session):
     load()
 
@@ -65,6 +72,16 @@ def test_an_editors_change_is_replaced_only_with_overwrite(load, session, overwr
     assert get_legal_parameters(session).get_value("test_days", on=date(2027, 1, 1)) == expected
 
 
+@pytest.mark.parametrize(("overwrite", "expected_row_count"), [(False, 0), (True, 2)])
+def test_deleted_rows_return_only_with_overwrite(load, session, overwrite, expected_row_count):
+    load()
+    session.exec(delete(LegalParameter))
+
+    load(overwrite=overwrite)
+
+    assert len(list_parameter_rows(session)) == expected_row_count
+
+
 def test_row_in_two_files_is_refused(load):
     load("first.yaml")
 
@@ -84,6 +101,22 @@ def test_row_in_two_files_is_refused(load):
 def test_check_names_the_problem(load, session, first_valid_to, today, expected_text):
     load(first_valid_to=first_valid_to)
 
-    [problem] = content.check_legal_parameters(session, today)
+    [problem] = check_legal_parameters(session, today)
+
+    assert expected_text in problem
+
+
+@pytest.mark.parametrize(
+    ("change", "expected_text"),
+    [
+        ({"value": 40}, "implausible change from 3 to 40"),
+        ({"valid_to": date(2028, 1, 1)}, "needs a last row whose valid_to is NULL"),
+    ],
+)
+def test_check_names_a_mistake_in_the_last_row(load, session, change, expected_text):
+    load()
+    session.get(LegalParameter, ("test_days", date(2025, 1, 1))).sqlmodel_update(change)
+
+    [problem] = check_legal_parameters(session, date(2027, 1, 10))
 
     assert expected_text in problem

@@ -12,7 +12,7 @@ PERSONAL_TABLE_NAMES = {
     model.__tablename__
     for model in (*(table.model for table in EXPORTED_TABLES), *UNEXPORTED_MODELS)
 }
-OPERATIONAL_TABLE_NAMES = {"job", "provider_account", "provider_session"}
+OPERATIONAL_TABLE_NAMES = {"job", "loaded_content_key", "provider_account", "provider_session"}
 RETAINED_TABLE_NAMES = {"deletion_request", "payment"}
 
 # Hashes aside, all text that is stored in the clear. The privacy notice must cover it.

@@ -1,12 +1,18 @@
 """Needs a DATABASE_URL whose user may create users and roles."""
 
+import re
 import secrets
+from datetime import date
 
 import pytest
-from sqlalchemy import NullPool, create_engine
+from sqlalchemy import NullPool, create_engine, text
 from sqlalchemy.exc import OperationalError
 from sqlmodel import SQLModel
 
+from nahbei.benefits.catalogue import read_catalogue
+from nahbei.core.settings import SERVER_DIRECTORY
+from nahbei.features import find_content_problems
+from nahbei.legal_parameters.service import get_legal_parameters
 from nahbei.privacy.editor_role import CONTENT_TABLE_NAMES, build_role_statements
 
 
@@ -43,5 +49,20 @@ def test_editor_reads_content_tables_only(editor_connection):
     assert set(filter(is_readable, SQLModel.metadata.tables)) == set(CONTENT_TABLE_NAMES)
 
 
-def test_editor_changes_content(editor_connection):
-    assert editor_connection.exec_driver_sql("UPDATE article SET position = 99").rowcount > 0
+def test_editor_can_run_the_documented_statements(editor_connection, session):
+    manual = (SERVER_DIRECTORY.parent / "docs" / "content.md").read_text(encoding="utf-8")
+    instructions = manual.partition("## Next year's amounts")[2]
+
+    for script in re.findall(r"```sql\n(.*?);\n```", instructions, re.DOTALL):
+        for statement in script.split(";\n"):
+            editor_connection.execute(text(statement.replace(":", r"\:")))
+    editor_connection.commit()
+
+    allowances = [row for row in read_catalogue(session).benefits if row.code == "care_allowance"]
+    objection_row = get_legal_parameters(session).get_row("objection_months", on=date(2029, 1, 1))
+    assert allowances[-1].valid_from == objection_row.valid_from == date(2029, 1, 1)
+    # The example is shorter than a real article, and nothing else is wrong with it.
+    problems = find_content_problems(session, today=date(2027, 1, 10))
+    assert {re.sub(r"the .. body has \d+ words.*", "too short", line) for line in problems} == {
+        "article 'hot-days': too short"
+    }
