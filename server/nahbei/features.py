@@ -16,6 +16,7 @@ from nahbei.letters.feature import feature as letters
 from nahbei.live.feature import feature as live
 from nahbei.logbook.feature import feature as logbook
 from nahbei.operations.feature import feature as operations
+from nahbei.pages.feature import feature as pages
 from nahbei.privacy.feature import feature as privacy
 from nahbei.profiles.feature import feature as profiles
 from nahbei.provider_portal.feature import feature as provider_portal
@@ -25,6 +26,7 @@ from nahbei.sync.feature import feature as sync
 # Content is loaded in this order.
 FEATURES = (
     operations,
+    pages,
     accounts,
     profiles,
     legal_parameters,

@@ -11,7 +11,7 @@ from sqlmodel import Session
 from nahbei.accounts.models import User
 from nahbei.accounts.push import enqueue_push
 from nahbei.bookings.models import Booking, BookingEvent
-from nahbei.bookings.rules import get_booking_number
+from nahbei.bookings.rules import get_booking_number, get_cancellation_deadline, get_slots
 from nahbei.core.events import publish_event
 from nahbei.core.formatting import format_date, format_euro, format_instant
 from nahbei.core.jobs import enqueue_job
@@ -89,13 +89,19 @@ def announce_event(
 
 def notify_user(session: Session, *, booking: Booking, title: LocalizedText, now: datetime) -> None:
     user = session.get_one(User, booking.user_id)
+    deadline = get_cancellation_deadline(booking.confirmed_slot)
+    values = {
+        **build_mail_values(booking),
+        "title": title.get_text(user.language),
+        "cancellable_until": format_instant(deadline) if deadline and now <= deadline else None,
+    }
     enqueue_push(session, user_id=user.id, title=title, body=PUSH_BODY, now=now)
     enqueue_mail(
         session,
         to=user.email,
         template="bookings/booking_changed",
         language=user.language,
-        values={"title": title.get_text(user.language), **build_mail_values(booking)},
+        values=values,
         now=now,
     )
 
@@ -108,7 +114,10 @@ def notify_provider(
         "provider_id": str(booking.provider_id),
         "booking_id": str(booking.id),
         "notice": notice,
-        "values": build_mail_values(booking),
+        "values": {
+            **build_mail_values(booking),
+            "requested_slots": [format_instant(slot) for slot in get_slots(booking)],
+        },
     }
     enqueue_job(session, kind=NOTIFY_PROVIDER_JOB, payload=payload, now=now)
 

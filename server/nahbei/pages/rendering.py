@@ -19,8 +19,9 @@ def create_page_templates(feature_directory: Path) -> Jinja2Templates:
 
 
 def get_browser_language(request: Request) -> Language:
-    prefers_english = request.headers.get("accept-language", "").startswith(Language.ENGLISH)
-    return Language.ENGLISH if prefers_english else Language.GERMAN
+    """Return the first supported language in Accept-Language, which browsers sort by preference."""
+    codes = (tag.strip()[:2] for tag in request.headers.get("accept-language", "").split(","))
+    return next((Language(code) for code in codes if code in list(Language)), Language.GERMAN)
 
 
 def _get_shared_values(request: Request) -> dict[str, object]:

@@ -149,6 +149,18 @@ def test_change_reaches_the_user_by_push_mail_and_live_event(
     assert [(event.topic, event.id) for event in event_bus.events] == [("booking", booking.id)]
 
 
+@pytest.mark.parametrize(("lead_hours", "has_deadline"), [(72, True), (24, False)])
+def test_confirmation_mail_names_a_cancellation_deadline_that_lies_ahead(
+    create_booking, clock, run_jobs, mailbox, owner, lead_hours, has_deadline
+):
+    create_booking(is_accepted=True, slots=[clock.get_now() + timedelta(hours=lead_hours)])
+
+    run_jobs()
+
+    [mail] = [mail for mail in mailbox.messages if mail.to == owner.email]
+    assert ("Kostenlos stornieren: bis" in mail.text) == has_deadline
+
+
 def test_notifications_to_the_user_name_no_offer_provider_or_free_text(
     create_paid_booking, perform_action, run_jobs, owner, push_sender, mailbox
 ):

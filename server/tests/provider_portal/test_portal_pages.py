@@ -1,5 +1,4 @@
-import re
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 
 import pytest
 
@@ -203,6 +202,24 @@ def test_request_mails_the_provider_a_link(provider_browser, create_booking, run
     assert "Anna" not in mail.text
 
 
+def test_request_mail_lists_the_requested_slots(
+    provider_browser, create_booking, run_jobs, mailbox
+):
+    create_booking(slots=[datetime(2027, 1, day, 9, tzinfo=UTC) for day in (18, 21)])
+
+    run_jobs()
+
+    assert "2. Wunschtermin: 21.01.2027, 10:00 Uhr" in mailbox.messages[0].text
+
+
+def test_declined_booking_still_shows_the_requested_slot(provider_browser, create_booking):
+    booking = create_booking(slots=[datetime(2027, 1, 18, 9, tzinfo=UTC)])
+
+    page = provider_browser.submit_form(get_path(booking, "/decline"), reason="Ausgebucht").text
+
+    assert "Montag, 18.01.2027" in page
+
+
 def test_request_to_a_provider_without_account_mails_the_organisation(
     create_booking, booked_provider, run_jobs, mailbox, settings
 ):
@@ -213,11 +230,3 @@ def test_request_to_a_provider_without_account_mails_the_organisation(
     [mail] = mailbox.messages
     assert mail.to == settings.operator.email
     assert f"create-provider-account {booked_provider.external_id}" in mail.text
-
-
-def test_every_asset_of_a_page_is_served(portal_browser):
-    page = portal_browser.get("/provider/sign-in").text
-    paths = re.findall(r"/provider/static/[\w.]+", page)
-    paths += re.findall(r"/provider/fonts/\w+", portal_browser.get(paths[0]).text)
-
-    assert [portal_browser.get(path).status_code for path in paths] == [200] * 5

@@ -10,8 +10,8 @@
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <meta name="robots" content="noindex">
     <title>{% block document_title %}{{ self.title() }} · Nahbei{% endblock %}</title>
-    <link rel="stylesheet" href="/provider/static/base.css">
-    <link rel="stylesheet" href="/provider/static/components.css">
+    <link rel="stylesheet" href="/static/base.css">
+    <link rel="stylesheet" href="/static/components.css">
   </head>
   <body>
     {% block header %}
@@ -22,10 +22,10 @@
       {% block content %}{% endblock %}
     </main>
     <footer>
-      <p>{{ operator.name }} · {{ operator.street }}, {{ operator.postcode }} {{ operator.city }}</p>
-      <p>{{ footer_texts.represented_by }} {{ operator.represented_by }} · {{ operator.register_entry }}</p>
-      <p>{{ footer_texts.questions }} {{ operator.phone }} · <a href="mailto:{{ operator.email }}">{{ operator.email }}</a></p>
-      <p>{% block cookie_notice %}{{ footer_texts.cookies }}{% endblock %} {{ footer_texts.privacy }}: <a href="mailto:{{ operator.privacy_email }}">{{ operator.privacy_email }}</a></p>
+      <p><strong>{{ operator.name }}</strong><br>{{ operator.street }}, {{ operator.postcode }}&nbsp;{{ operator.city }}</p>
+      <p>{{ footer_texts.represented_by }} {{ operator.represented_by }}<br>{{ operator.register_entry }}</p>
+      <p>{{ footer_texts.questions }} {{ operator.phone }}<br><a href="mailto:{{ operator.email }}">{{ operator.email }}</a></p>
+      <p>{% block cookie_notice %}{{ footer_texts.cookies }}{% endblock %}<br>{{ footer_texts.privacy }}: <a href="mailto:{{ operator.privacy_email }}">{{ operator.privacy_email }}</a></p>
     </footer>
   </body>
 </html>

@@ -21,17 +21,23 @@
     {{ parts.render_state(booking) }}
     {% if booking.last_event %}<p role="status">{{ EVENT_TEXTS[booking.last_event] }}</p>{% endif %}
     {% if booking.withdrawn_at %}
-      <p class="notice">Die Familie hat den Vertrag am {{ booking.withdrawn_at | day }} widerrufen.</p>
+      <p class="notice">Die Familie hat den Vertrag am {{ booking.withdrawn_at | day }} widerrufen.
+        {% if booking.state == "confirmed" %}Wenn Sie noch nichts geleistet haben, sagen Sie den Termin bitte unten ab.{% endif %}</p>
     {% endif %}
     <dl>
-      {% if booking.confirmed_slot %}<dt>Termin</dt><dd>{{ booking.confirmed_slot | slot }}</dd>{% endif %}
+      {% if booking.confirmed_slot %}
+        <dt>Termin</dt><dd>{{ booking.confirmed_slot | slot }}</dd>
+      {% elif not is_requested %}
+        <dt>Angefragt für</dt><dd>{% for slot in slots %}<div>{{ slot | slot }}</div>{% endfor %}</dd>
+      {% endif %}
       <dt>Umfang</dt>
       <dd>{{ parts.render_quantity(booking) }}</dd>
       <dt>Preis</dt>
       <dd>
         {% if booking.billing_mode == "free" %}Kostenlos
-        {% elif booking.billing_mode == "care_fund" %}{{ booking.amount_cents | euro }} laut Angebot. Sie rechnen selbst mit Pflegekasse und Familie ab.
-        {% else %}{{ booking.amount_cents | euro }}, {{ PAYMENT_LABELS.get(booking.payment_status, "Zahlung über die App") }}
+        {% elif booking.billing_mode == "care_fund" %}{{ booking.amount_cents | euro }} laut Angebot
+          {% if booking.state not in ("declined", "cancelled") %}<div class="secondary multiline">Sie rechnen selbst mit Pflegekasse und Familie ab.</div>{% endif %}
+        {% else %}{{ booking.amount_cents | euro }}, {{ PAYMENT_LABELS.get(booking.payment_status, "nicht bezahlt" if booking.closed_at else "Zahlung über die App") }}
         {% endif %}
       </dd>
       {% if booking.provider_message %}<dt>Ihre Begründung</dt><dd class="multiline">{{ booking.provider_message }}</dd>{% endif %}

@@ -7,7 +7,6 @@
   "completed": "Abgeschlossen",
 } %}
 {% set UNIT_NAMES = {
-  "once": ("Mal", "Mal"),
   "hour": ("Stunde", "Stunden"),
   "day": ("Tag", "Tage"),
   "month": ("Monat", "Monate"),
@@ -18,7 +17,8 @@
 {% endmacro %}
 
 {% macro render_quantity(booking) -%}
-  {{ booking.quantity }} {{ UNIT_NAMES[booking.unit][0 if booking.quantity == 1 else 1] }}
+  {% if booking.unit == "once" %}einmalig
+  {%- else %}{{ booking.quantity }} {{ UNIT_NAMES[booking.unit][0 if booking.quantity == 1 else 1] }}{% endif %}
 {%- endmacro %}
 
 {% macro render_list(bookings) %}
@@ -30,7 +30,7 @@
           <strong>{{ booking.offer_title }}</strong>
           <span>
             {{ (booking.confirmed_slot or booking.slots[0]) | slot }}
-            {% if other_count %}oder {{ "ein anderer Termin" if other_count == 1 else "zwei andere Termine" }}{% endif %}
+            {% if other_count %}oder {{ "ein Ausweichtermin" if other_count == 1 else "zwei Ausweichtermine" }}{% endif %}
           </span>
           <span class="secondary">Nr. {{ booking.id | booking_number }} · {{ render_quantity(booking) }}</span>
           {{ render_state(booking) }}

@@ -120,7 +120,8 @@ nav a[aria-current] {
 .rows a:hover strong {
   text-decoration: underline;
 }
-.rows a::after {
+.rows a::after,
+summary::after {
   position: absolute;
   top: calc(50% - 5px);
   right: 4px;
@@ -136,6 +137,17 @@ dd + dt {
 }
 dd {
   font-weight: 600;
+}
+@media (min-width: 36rem) {
+  dl {
+    display: grid;
+    grid-template-columns: 9rem 1fr;
+    align-items: baseline;
+    gap: 0.6rem;
+  }
+  dd + dt {
+    margin-top: 0;
+  }
 }
 .multiline {
   font-weight: 400;
@@ -167,6 +179,12 @@ textarea {
 }
 .field [aria-invalid] {
   border: 2px solid var(--error);
+  outline-color: var(--error);
+  outline-offset: -1px;
+}
+input[readonly] {
+  border-color: transparent;
+  background: var(--neutral-container);
 }
 .error {
   color: var(--error);
@@ -238,10 +256,21 @@ details form {
   padding-bottom: 16px;
 }
 summary {
+  position: relative;
+  display: block;
   padding-block: 14px;
   color: var(--error);
   font-weight: 700;
   cursor: pointer;
+}
+summary::-webkit-details-marker {
+  display: none;
+}
+summary::after {
+  rotate: 135deg;
+}
+[open] summary::after {
+  rotate: -45deg;
 }
 .code {
   letter-spacing: 0.04em;

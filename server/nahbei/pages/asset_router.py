@@ -3,18 +3,17 @@
 from pathlib import Path
 from typing import Literal
 
+from fastapi import APIRouter
 from fastapi.responses import FileResponse
 from font_roboto import font_files
-
-from nahbei.provider_portal.dependencies import create_page_router
 
 STATIC_DIRECTORY = Path(__file__).parent / "static"
 CACHE_HEADERS = {"Cache-Control": "max-age=86400"}
 
-router = create_page_router()
+router = APIRouter(prefix="/static", include_in_schema=False)
 
 
-@router.get("/static/{file_name}")
+@router.get("/{file_name}")
 async def get_stylesheet(file_name: Literal["base.css", "components.css"]) -> FileResponse:
     return FileResponse(STATIC_DIRECTORY / file_name, headers=CACHE_HEADERS)
 

@@ -46,19 +46,19 @@
   font-family: Roboto;
   font-weight: 400;
   font-display: swap;
-  src: url('/provider/fonts/Roboto');
+  src: url('/static/fonts/Roboto');
 }
 @font-face {
   font-family: Roboto;
   font-weight: 600;
   font-display: swap;
-  src: url('/provider/fonts/RobotoMedium');
+  src: url('/static/fonts/RobotoMedium');
 }
 @font-face {
   font-family: Roboto;
   font-weight: 700;
   font-display: swap;
-  src: url('/provider/fonts/RobotoBold');
+  src: url('/static/fonts/RobotoBold');
 }
 
 * {
@@ -113,6 +113,8 @@ fieldset,
   gap: 0.5rem;
 }
 footer {
+  grid-template-columns: repeat(auto-fit, minmax(min(16rem, 100%), 1fr));
+  gap: 0.75rem 1.5rem;
   padding-top: 1rem;
   border-top: 1px solid var(--divider);
 }
