@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query
 from nahbei.accounts.dependencies import CurrentUser
 from nahbei.core.dependencies import DatabaseSession, Today, commit_in_handler_thread
 from nahbei.providers import search, service
-from nahbei.providers.schemas import ProviderPage, ProviderPublic, ProviderSearch
+from nahbei.providers.schemas import OfferPublic, ProviderPage, ProviderPublic, ProviderSearch
 
 router = APIRouter(prefix="/providers", tags=["providers"])
 
@@ -29,3 +29,10 @@ def get_provider(
 ) -> ProviderPublic:
     """Return a provider with its offers, without a distance."""
     return service.get_public_provider(session, provider_id=provider_id, today=today)
+
+
+@router.get("/{provider_id}/offers")
+def list_provider_offers(
+    provider_id: UUID, user: CurrentUser, session: DatabaseSession, today: Today
+) -> list[OfferPublic]:
+    return service.get_public_provider(session, provider_id=provider_id, today=today).offers

@@ -36,6 +36,7 @@ OPERATIONS = {
         sign_out get_me update_me list_consents set_health_consent verify_email
         resend_verification_code correct_email set_push_token list_devices sign_out_other_devices
         change_password request_email_change confirm_email_change list_profiles create_profile
+        list_provider_offers
         search_providers get_provider list_bookings list_payment_methods list_article_progress
         set_article_step set_article_bookmark get_data_summary delete_health_data download_export
         mail_export_link delete_account synchronize accept_invite

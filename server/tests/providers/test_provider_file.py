@@ -95,7 +95,7 @@ def test_parse_cents(text, expected_cents):
         ("01.03.2027", "", 'Row 4, column "Frei ab": needs a date'),
         ("08.01.2027", "08.01.2028", 'Row 2, column "Stand": 2028-01-08 is in the future'),
         ("51,3412;12,3651", "12,3651;51,3412", 'Row 2, column "Breitengrad"'),
-        (";ja;ja;", ";ja;nein;", 'day_night_care needs "ja" in "Versorgungsvertrag"'),
+        (";ja;ja;", ";ja;nein;", 'Tagespflege needs "ja" in "Versorgungsvertrag"'),
         ("Pflegekasse;97", "App;97", 'Row 2, column "Abrechnung"'),
         ("Mit Mittagessen.", "Mit Essen; gern", "Row 3: a value has no column header"),
         (";Privatanteil;", ";Eigenanteil;", 'column "Privatanteil": the column is missing'),

@@ -146,6 +146,14 @@ def test_provider_has_its_active_offers(owner_client, create_provider):
     assert [offer["title"] for offer in body["offers"]] == ["Tag"]
 
 
+def test_offers_resource_lists_the_active_offers(owner_client, create_provider):
+    provider = create_provider(offers=[{"title": "Tag"}, {"is_active": False}])
+
+    offers = owner_client.get(f"/providers/{provider.id}/offers").json()
+
+    assert [offer["title"] for offer in offers] == ["Tag"]
+
+
 def test_retired_provider_stays_readable_without_offers(owner_client, create_provider):
     provider = create_provider(is_active=False)
 

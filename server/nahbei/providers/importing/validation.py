@@ -5,6 +5,7 @@ from datetime import date
 
 from nahbei.providers.distance import Coordinates
 from nahbei.providers.importing.columns import (
+    BENEFIT_LABELS,
     HEADERS,
     OFFER_COLUMNS,
     PROVIDER_COLUMNS,
@@ -41,6 +42,7 @@ REQUIRED_STATUSES = {
 }
 # §§ 41, 120(4) SGB XI: the provider bills these to the fund, never to the family's card.
 FUND_BILLED_CODES = {"home_care_in_kind", "day_night_care"}
+LABELS_BY_BENEFIT_CODE = {code: label for label, code in BENEFIT_LABELS.items()}
 
 
 def validate_provider(
@@ -88,10 +90,11 @@ def validate_offer(cell_values: Fields, *, provider: Fields) -> Fields:
     if offer["billing_mode"] == BillingMode.CARE_FUND and not offer["benefit_codes"]:
         raise CellError(HEADERS["benefit_codes"], "name the benefit that is billed to the fund")
     for code in offer["benefit_codes"]:
+        label = LABELS_BY_BENEFIT_CODE[code]
         statuses = REQUIRED_STATUSES.get(code)
         if statuses and not any(provider[status] for status in statuses):
             headers = " or ".join(f'"{HEADERS[status]}"' for status in statuses)
-            raise CellError(HEADERS["benefit_codes"], f'{code} needs "ja" in {headers}')
+            raise CellError(HEADERS["benefit_codes"], f'{label} needs "ja" in {headers}')
         if code in FUND_BILLED_CODES and offer["billing_mode"] == BillingMode.IN_APP:
-            raise CellError(HEADERS["billing_mode"], f'{code} must be billed to "Pflegekasse"')
+            raise CellError(HEADERS["billing_mode"], f'{label} must be billed to "Pflegekasse"')
     return offer
