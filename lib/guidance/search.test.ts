@@ -36,8 +36,22 @@ test('the beginning of a word finds the article', () => {
   expect(listSlugs('inkon')[0]).toBe('incontinence');
 });
 
-test('a word that occurs only in a body is not found', () => {
-  expect(listSlugs('Franzbranntwein')).toEqual([]);
+test('a word that occurs only in a body finds its article', () => {
+  expect(listSlugs('Franzbranntwein')).toEqual(['preventing-pressure-sores']);
+});
+
+test('link targets and placeholders in a body are not searched', () => {
+  expect(listSlugs('glossary')).toEqual([]);
+});
+
+test('a misspelled phrase of stop words finds its article', () => {
+  expect(listSlugs('ich kan nicht mer')[0]).toBe('overload');
+});
+
+test('an English question gives the same results whatever the language of the app', () => {
+  const query = 'i feel bad about putting her in a home';
+
+  expect(searchInGerman(query)).toEqual(createSearch(articles, 'en')(query));
 });
 
 test.each(['', '   ', '?!', '(.*', 'Xylophon', 'meine Mutter hat'])('"%s" finds nothing', (query) => {

@@ -1,12 +1,14 @@
 import Fuse from 'fuse.js';
 
+import { getSpellingKey } from './searchWords';
+
 const MIN_INFIX_LENGTH = 4;
 const MIN_FUZZY_LENGTH = 5;
 const MAX_ENDING_LENGTH = 2;
 /** Two typing errors need a word of eight letters. */
 const FUSE_OPTIONS = { threshold: 0.26, distance: 10, includeScore: true, isCaseSensitive: true };
 
-const SIMILARITY = { equal: 1, prefix: 0.8, compoundPart: 0.6, typingError: 0.7 };
+const SIMILARITY = { equal: 1, misspelling: 0.9, prefix: 0.8, compoundPart: 0.6, typingError: 0.7 };
 
 /** Maps each similar word to its similarity, from 0 to 1. */
 export type FindSimilarWords = (queryWord: string) => Map<string, number>;
@@ -31,6 +33,7 @@ function getLiteralSimilarity(word: string, queryWord: string): number {
  * Fuse compares only words with the same first letter, which keeps a keystroke within one frame.
  */
 export function createVocabulary(words: readonly string[]): FindSimilarWords {
+  const entries = words.map((word) => ({ word, spellingKey: getSpellingKey(word) }));
   const fuseByInitial = new Map<string, Fuse<string>>();
 
   function getFuse(initial: string): Fuse<string> {
@@ -46,11 +49,17 @@ export function createVocabulary(words: readonly string[]): FindSimilarWords {
 
   return (queryWord) => {
     const similarities = new Map<string, number>();
-    for (const word of words) {
-      const similarity = getLiteralSimilarity(word, queryWord);
+    const queryKey = getSpellingKey(queryWord);
+    for (const { word, spellingKey } of entries) {
+      const similarity = Math.max(
+        getLiteralSimilarity(word, queryWord),
+        spellingKey === queryKey ? SIMILARITY.misspelling : 0,
+      );
       if (similarity > 0) similarities.set(word, similarity);
     }
-    if (queryWord.length < MIN_FUZZY_LENGTH) return similarities;
+    // Guessing at typing errors in a known word would add unrelated ones, such as "choosing" for "choking".
+    const isKnownWord = Math.max(...similarities.values()) >= SIMILARITY.misspelling;
+    if (isKnownWord || queryWord.length < MIN_FUZZY_LENGTH) return similarities;
 
     for (const { item, score = 0 } of getFuse(queryWord.charAt(0)).search(queryWord)) {
       similarities.set(item, Math.max(similarities.get(item) ?? 0, SIMILARITY.typingError * (1 - score)));
