@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/types';
 import { getBenefitBadge } from '@/components/benefits/benefitBadges';
+import { InsuranceNote } from '@/components/benefits/BenefitNotes';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
@@ -23,7 +24,8 @@ export function BenefitChangesScreen({ route, navigation }: ScreenProps<'Benefit
   const fillPlaceholders = usePlaceholderFiller();
   const today = useToday();
   const { profileId } = route.params;
-  const query = useEntitlements(useProfile(profileId));
+  const profile = useProfile(profileId);
+  const query = useEntitlements(profile);
 
   return (
     <Screen title={t('benefits.changes.title', { year: today.slice(0, 4) })}>
@@ -48,6 +50,7 @@ export function BenefitChangesScreen({ route, navigation }: ScreenProps<'Benefit
           ));
         }}
       </QueryBoundary>
+      <InsuranceNote profile={profile} hasFullAmounts />
     </Screen>
   );
 }

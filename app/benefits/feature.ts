@@ -20,7 +20,7 @@ export const benefitsFeature: AppFeature<keyof BenefitsParamList> = {
     Benefit: { component: BenefitScreen, access: 'public', path: 'benefits/:code' },
     BenefitsByLevel: { component: BenefitsByLevelScreen, access: 'public' },
     BenefitChanges: { component: BenefitChangesScreen },
-    Budgets: { component: BudgetsScreen, path: 'profiles/:profileId/budgets' },
+    Budgets: { component: BudgetsScreen },
     Combination: { component: CombinationScreen },
   },
 };

@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { useBenefitTexts } from '@/hooks/benefits/useBenefitTexts';
 import { useFormat } from '@/hooks/useFormat';
 import type { Balance } from '@/lib/benefits/budgets';
+import { listAmountsCents } from '@/lib/benefits/rules';
 import type { Benefit } from '@/lib/benefits/types';
 
 import { HeroAmount, HeroBalance } from './HeroAmount';
@@ -13,6 +14,7 @@ import { HeroAmount, HeroBalance } from './HeroAmount';
 interface Props {
   benefit: Benefit;
   amountCents: number | null;
+  /** Without a level, the hero shows the amounts of all levels. */
   careLevel: number | null;
   balance?: Balance;
 }
@@ -25,6 +27,18 @@ export function BenefitHero({ benefit, amountCents, careLevel, balance }: Props)
 
   function renderFigure() {
     if (balance) return <HeroBalance label={label} balance={balance} />;
+    const amounts = listAmountsCents(benefit);
+    if (careLevel === null && amounts.length > 0) {
+      const [lowestCents, highestCents] = [Math.min(...amounts), Math.max(...amounts)];
+      const amount =
+        lowestCents === highestCents
+          ? getAmountText(benefit, highestCents)
+          : t('benefits.amount.range', {
+              lowest: formatEuro(lowestCents),
+              highest: formatEuro(highestCents),
+            });
+      return <HeroAmount label={label} amount={amount} caption={getPeriodText(benefit)} />;
+    }
     if (amountCents === null) return <HeroAmount label={label} amount={localize(benefit.summary)} />;
     const caption = t('benefits.detail.periodAtLevel', { period: getPeriodText(benefit), level: careLevel });
     return <HeroAmount label={label} amount={getAmountText(benefit, amountCents)} caption={caption} />;

@@ -11,6 +11,7 @@ import type { Profile } from '@/lib/profiles/profile';
 
 import { BenefitExplanation } from './BenefitExplanation';
 import { BenefitHero } from './BenefitHero';
+import { InsuranceNote } from './BenefitNotes';
 import { BenefitReferences } from './BenefitReferences';
 import { MissingFactNotice } from './MissingFactNotice';
 
@@ -26,15 +27,11 @@ interface Props {
 export function BenefitInformation({ benefit, entitlements, profile, careLevel, onOpen }: Props) {
   const { t } = useTranslation();
   const { localize } = useFormat();
-  const { getAmountText, getPeriodText, getReasonText } = useBenefitTexts();
+  const { getReasonText } = useBenefitTexts();
   const entitlement = entitlements.find((candidate) => candidate.benefit.code === benefit.code);
   const isObtainable = entitlement && entitlement.eligibility !== 'ineligible';
   // Without a care level, nothing is ruled out yet.
   const isRuledOut = !isObtainable && careLevel !== null;
-  const amountText =
-    benefit.amountCents === null
-      ? undefined
-      : `${getAmountText(benefit, benefit.amountCents)} ${getPeriodText(benefit)}`;
   const levelText =
     (careLevel ?? 0) < benefit.careLevelMin
       ? t('benefits.ineligible.belowLevel', { level: benefit.careLevelMin })
@@ -42,20 +39,20 @@ export function BenefitInformation({ benefit, entitlements, profile, careLevel, 
 
   return (
     <Screen title={localize(benefit.name)} isRefreshable>
-      {isObtainable ? (
-        <BenefitHero benefit={benefit} amountCents={entitlement.amountCents} careLevel={careLevel} />
+      {isRuledOut ? (
+        <Heading title={benefit.officialName} />
       ) : (
-        <>
-          <Heading title={benefit.officialName} description={isRuledOut ? undefined : amountText} />
-          <Notice
-            title={isRuledOut ? t('benefits.ineligible.title') : undefined}
-            text={
-              entitlement?.eligibility === 'ineligible'
-                ? getReasonText(benefit, entitlement.reason)
-                : levelText
-            }
-          />
-        </>
+        <BenefitHero benefit={benefit} amountCents={entitlement?.amountCents ?? null} careLevel={careLevel} />
+      )}
+      {isObtainable ? (
+        entitlement.amountCents !== null && <InsuranceNote profile={profile} />
+      ) : (
+        <Notice
+          title={isRuledOut ? t('benefits.ineligible.title') : undefined}
+          text={
+            entitlement?.eligibility === 'ineligible' ? getReasonText(benefit, entitlement.reason) : levelText
+          }
+        />
       )}
       {entitlement?.eligibility === 'unknown' && profile && (
         <MissingFactNotice profile={profile} benefit={benefit} fact={entitlement.missingFact} />
@@ -64,7 +61,7 @@ export function BenefitInformation({ benefit, entitlements, profile, careLevel, 
       <BenefitReferences
         benefit={benefit}
         entitlements={isObtainable ? entitlements : []}
-        hasBeihilfe={profile?.hasBeihilfe ?? false}
+        profile={profile}
         onOpen={onOpen}
       />
     </Screen>

@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
 import { useBenefitTexts } from '@/hooks/benefits/useBenefitTexts';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
@@ -19,7 +20,7 @@ const MIN_BADGE_WINDOW_WIDTH = 350;
 export interface RowDetails {
   /** Replaces the benefit's summary. */
   subtitle?: string;
-  /** Replaces the subtitle. */
+  /** Replaces the benefit's summary too. */
   pill?: ReactNode;
 }
 
@@ -57,10 +58,10 @@ interface RowProps extends RowDetails {
 
 function BenefitRow({ entitlement, isAlternative, subtitle, pill, onPress }: RowProps) {
   const { t } = useTranslation();
-  const { localize } = useFormat();
+  const { localize, language } = useFormat();
   const { getAmountText, getPeriodText, getReasonText } = useBenefitTexts();
   const isLargeText = useIsLargeText();
-  const { benefit, amountCents } = entitlement;
+  const { benefit, amountCents, isAmountShared } = entitlement;
   const name = localize(benefit.name);
   const badge = useWindowDimensions().width < MIN_BADGE_WINDOW_WIDTH ? undefined : getBenefitBadge(benefit);
 
@@ -69,8 +70,19 @@ function BenefitRow({ entitlement, isAlternative, subtitle, pill, onPress }: Row
     return <ListRow title={name} subtitle={reason} icon={badge?.icon} tint="neutral" onPress={onPress} />;
   }
 
-  const amount = amountCents !== null && (
-    <View style={!isLargeText && styles.amount}>
+  function getSubtitle(): string | undefined {
+    if (entitlement.eligibility === 'unknown') {
+      return getReasonText(
+        benefit,
+        entitlement.missingFact === 'birthDate' ? 'ageLimit' : 'careLevelStartDate',
+      );
+    }
+    return pill ? undefined : (subtitle ?? localize(benefit.summary));
+  }
+
+  // Repeating a shared amount would read as several budgets.
+  const amount = amountCents !== null && !isAmountShared && (
+    <View style={isLargeText ? styles.inlineAmount : styles.amount}>
       <Text variant="button">{getAmountText(benefit, amountCents)}</Text>
       <Text variant="secondary" color="onSurfaceVariant">
         {getPeriodText(benefit)}
@@ -80,8 +92,12 @@ function BenefitRow({ entitlement, isAlternative, subtitle, pill, onPress }: Row
   return (
     <ListRow
       {...badge}
-      title={isAlternative ? t('benefits.list.alternative', { name }) : name}
-      subtitle={pill ? undefined : (subtitle ?? localize(benefit.summary))}
+      title={
+        isAlternative
+          ? t('benefits.list.alternative', { name: language === 'en' ? name.toLowerCase() : name })
+          : name
+      }
+      subtitle={getSubtitle()}
       value={amount}
       onPress={onPress}
     >
@@ -90,4 +106,7 @@ function BenefitRow({ entitlement, isAlternative, subtitle, pill, onPress }: Row
   );
 }
 
-const styles = StyleSheet.create({ amount: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({
+  amount: { alignItems: 'flex-end' },
+  inlineAmount: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+});

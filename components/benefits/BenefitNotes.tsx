@@ -5,11 +5,18 @@ import { useFormat } from '@/hooks/useFormat';
 import type { Entitlement } from '@/lib/benefits/entitlements';
 import type { Profile } from '@/lib/profiles/profile';
 
+interface InsuranceProps {
+  profile: Profile | undefined;
+  /** True if the amounts beside the note are the statutory ones, not the fund's share. */
+  hasFullAmounts?: boolean;
+}
+
 /** Says how the profile's insurance changes the amounts, where it does. */
-export function InsuranceNote({ profile }: { profile: Profile | undefined }) {
+export function InsuranceNote({ profile, hasFullAmounts }: InsuranceProps) {
   const { t } = useTranslation();
   if (profile?.insuranceType === 'private') return <Note text={t('benefits.list.privateInsurance')} />;
-  return profile?.hasBeihilfe ? <Note text={t('benefits.list.beihilfe')} /> : null;
+  if (!profile?.hasBeihilfe) return null;
+  return <Note text={t(hasFullAmounts ? 'benefits.detail.fullRates' : 'benefits.list.beihilfe')} />;
 }
 
 /** Closes a list of benefits with the date of its oldest review. */
@@ -19,5 +26,13 @@ export function ReviewNote({ entitlements }: { entitlements: readonly Entitlemen
   const reviewedOn = entitlements.map(({ benefit }) => benefit.reviewedOn).sort()[0];
   if (!reviewedOn) return null;
   const reviewText = t('common.reviewedOn', { date: formatDate(reviewedOn) });
-  return <Note icon="scale-balance" text={`${t('benefits.list.noTotal')} ${reviewText}`} />;
+  const hasSharedBudget = entitlements.some(
+    ({ benefit, eligibility }) => eligibility === 'eligible' && benefit.reducedCode,
+  );
+  return (
+    <Note
+      icon="scale-balance"
+      text={hasSharedBudget ? `${t('benefits.list.noTotal')} ${reviewText}` : reviewText}
+    />
+  );
 }

@@ -6,8 +6,10 @@ import { Section } from '@/components/ui/Section';
 import { useBenefitTexts } from '@/hooks/benefits/useBenefitTexts';
 import { useFormat } from '@/hooks/useFormat';
 import type { Entitlement } from '@/lib/benefits/entitlements';
+import { getCareFacts } from '@/lib/benefits/facts';
 import { getRelatedEntitlements } from '@/lib/benefits/grouping';
 import type { Benefit } from '@/lib/benefits/types';
+import type { Profile } from '@/lib/profiles/profile';
 
 import { BenefitList } from './BenefitList';
 import { ValueRow } from './ValueRow';
@@ -17,12 +19,12 @@ const RELATIONS = ['sharingBudget', 'reduced', 'reducing'] as const;
 interface Props {
   benefit: Benefit;
   entitlements: readonly Entitlement[];
-  hasBeihilfe: boolean;
+  profile: Profile | undefined;
   onOpen: (code: string) => void;
 }
 
 /** The end of a benefit's page: related benefits, the amounts of all levels, and the legal source. */
-export function BenefitReferences({ benefit, entitlements, hasBeihilfe, onOpen }: Props) {
+export function BenefitReferences({ benefit, entitlements, profile, onOpen }: Props) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const { getAmountText } = useBenefitTexts();
@@ -38,7 +40,7 @@ export function BenefitReferences({ benefit, entitlements, hasBeihilfe, onOpen }
       {benefit.rates.length > 0 && (
         <Section
           title={t('benefits.detail.rates')}
-          description={hasBeihilfe ? t('benefits.detail.fullRates') : undefined}
+          description={getCareFacts(profile).hasBeihilfe ? t('benefits.detail.fullRates') : undefined}
           gap="sm"
         >
           <Card>

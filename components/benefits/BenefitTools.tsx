@@ -25,7 +25,8 @@ export function BenefitTools({ profile, entitlements, hasExpenses }: Props) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const profileId = profile.id;
   const changeCount = listChangedEntitlements(entitlements, today).length;
-  const nextCareLevel = Math.min((getCareLevelNumber(profile.careLevel) ?? 1) + 1, CARE_LEVELS.length);
+  const careLevel = getCareLevelNumber(profile.careLevel) ?? 1;
+  const nextCareLevel = Math.min(careLevel + 1, CARE_LEVELS.length);
   const canAddExpense =
     getCapabilities(profile).canManage &&
     entitlements.some(({ benefit, eligibility }) => benefit.acceptsExpenses && eligibility === 'eligible');
@@ -63,7 +64,11 @@ export function BenefitTools({ profile, entitlements, hasExpenses }: Props) {
           icon="stairs-up"
           tint="visit"
           title={t('benefits.byLevel.link')}
-          subtitle={t('benefits.byLevel.linkText')}
+          subtitle={t(
+            careLevel === 1 && profile.livingSituation !== 'facility'
+              ? 'benefits.byLevel.allowanceHint'
+              : 'benefits.byLevel.linkText',
+          )}
           onPress={() => navigation.navigate('BenefitsByLevel', { careLevel: nextCareLevel, profileId })}
         />
       </List>

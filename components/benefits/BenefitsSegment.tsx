@@ -2,17 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { NotAssessedState } from '@/components/application/NotAssessedState';
+import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { useBenefitTexts } from '@/hooks/benefits/useBenefitTexts';
 import { useBenefitTrackings } from '@/hooks/benefits/useBenefitTracking';
 import { useBudgets } from '@/hooks/benefits/useBudgets';
 import { useEntitlements } from '@/hooks/benefits/useEntitlements';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
+import { findCombinedAllowanceCents } from '@/lib/benefits/allowance';
 import { findCombinationLimits } from '@/lib/benefits/combination';
 import type { Entitlement } from '@/lib/benefits/entitlements';
-import { selectGroup } from '@/lib/benefits/grouping';
+import { findFeaturedEntitlement } from '@/lib/benefits/grouping';
 import { findBalance } from '@/lib/benefits/overview';
+import { ALLOWANCE_CODE } from '@/lib/benefits/rules';
 import { getTrackingStatus } from '@/lib/benefits/tracking';
 import { getCareLevelNumber, type Profile } from '@/lib/profiles/profile';
 
@@ -39,21 +43,27 @@ export function BenefitsSegment({ profile }: { profile: Profile }) {
 
 function BenefitOverview({ profile, entitlements }: { profile: Profile; entitlements: Entitlement[] }) {
   const { t } = useTranslation();
-  const { formatEuro } = useFormat();
+  const { formatEuro, localize } = useFormat();
+  const { getReasonText } = useBenefitTexts();
   const navigation = useNavigation();
   const today = useToday();
   const trackings = useBenefitTrackings(profile.id);
   const { balances = [], claims = [], settlements = [] } = useBudgets(profile).data ?? {};
   const profileId = profile.id;
-  const [featured] = selectGroup(entitlements, 'featured');
+  const featured = findFeaturedEntitlement(entitlements);
+  const combinedAllowanceCents = findCombinedAllowanceCents(entitlements, balances);
   const openBenefit = (code: string) => navigation.navigate('Benefit', { code, profileId });
 
-  function getRowDetails({ benefit, eligibility }: Entitlement): RowDetails {
-    if (eligibility === 'unknown') {
-      return { pill: <Pill icon="help-circle-outline" tint="task" label={t('benefits.list.factMissing')} /> };
+  function getRowDetails(entitlement: Entitlement): RowDetails {
+    const { benefit, isAmountShared } = entitlement;
+    if (entitlement.eligibility === 'unknown') {
+      return { pill: <Pill tint="task" label={t(`benefits.missingFact.${entitlement.missingFact}.pill`)} /> };
+    }
+    if (benefit.code === ALLOWANCE_CODE && combinedAllowanceCents !== null) {
+      return { subtitle: t('benefits.allowance.thisMonth', { amount: formatEuro(combinedAllowanceCents) }) };
     }
     const balance = findBalance(balances, benefit.code);
-    if (balance && balance.remainingCents < balance.limitCents) {
+    if (balance && !isAmountShared && balance.remainingCents < balance.limitCents) {
       return { subtitle: t('benefits.budgets.remaining', { amount: formatEuro(balance.remainingCents) }) };
     }
     const status = getTrackingStatus(trackings, benefit, today);
@@ -62,7 +72,8 @@ function BenefitOverview({ profile, entitlements }: { profile: Profile; entitlem
     return isUnusedExtra ? { subtitle: t('benefits.list.notUsedYet') } : {};
   }
 
-  const listProps = { entitlements, getRowDetails, onOpen: openBenefit };
+  const rowEntitlements = entitlements.filter((entitlement) => entitlement !== featured);
+  const listProps = { entitlements: rowEntitlements, getRowDetails, onOpen: openBenefit };
   const combineAction = {
     label: t('benefits.list.combine'),
     onPress: () => navigation.navigate('Combination', { profileId }),
@@ -73,11 +84,20 @@ function BenefitOverview({ profile, entitlements }: { profile: Profile; entitlem
       {featured?.eligibility === 'unknown' && (
         <MissingFactNotice profile={profile} benefit={featured.benefit} fact={featured.missingFact} />
       )}
+      {featured?.eligibility === 'ineligible' && (
+        <Notice
+          tint="neutral"
+          title={t('benefits.ineligible.named', { name: localize(featured.benefit.name) })}
+          text={getReasonText(featured.benefit, featured.reason)}
+          action={{ label: t('benefits.detail.open'), onPress: () => openBenefit(featured.benefit.code) }}
+        />
+      )}
       {featured?.eligibility === 'eligible' && (
         <FeaturedBenefit
           benefit={featured.benefit}
           amountCents={featured.amountCents ?? 0}
           balance={findBalance(balances, featured.benefit.code)}
+          status={getTrackingStatus(trackings, featured.benefit, today)}
           onOpen={() => openBenefit(featured.benefit.code)}
         />
       )}

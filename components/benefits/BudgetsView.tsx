@@ -15,6 +15,7 @@ import { Stack } from '@/components/ui/Stack';
 import { useBudgets } from '@/hooks/benefits/useBudgets';
 import { useVisibleItems } from '@/hooks/useVisibleItems';
 import type { Balance, Settlement } from '@/lib/benefits/budgets';
+import { type Claim, getClaimStatus } from '@/lib/benefits/claims';
 import { selectRootBalances } from '@/lib/benefits/overview';
 import type { Expense } from '@/lib/benefits/types';
 import type { Profile } from '@/lib/profiles/profile';
@@ -49,7 +50,8 @@ export function BudgetsView({ profile }: { profile: Profile }) {
             <ClaimNotices profileId={profile.id} claims={claims} />
             <Balances profileId={profile.id} balances={balances} />
             <InsuranceNote profile={profile} />
-            <Expenses settlements={settlements} onOpen={setOpenExpense} />
+            <Expenses settlements={settlements} claims={claims} onOpen={setOpenExpense} />
+            {hasBudgets && <BalanceNotes profileId={profile.id} />}
           </>
         )}
       </QueryBoundary>
@@ -74,6 +76,15 @@ function Balances({ profileId, balances }: { profileId: string; balances: readon
           onPress={() => navigation.navigate('Benefit', { code: balance.benefit.code, profileId })}
         />
       ))}
+    </Stack>
+  );
+}
+
+function BalanceNotes({ profileId }: { profileId: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Stack>
       <PermissionNotice kind="benefit" />
       <Note text={t('benefits.budgets.note')} />
       <LinkButton
@@ -85,13 +96,13 @@ function Balances({ profileId, balances }: { profileId: string; balances: readon
   );
 }
 
-function Expenses({
-  settlements,
-  onOpen,
-}: {
+interface ExpensesProps {
   settlements: readonly Settlement[];
+  claims: readonly Claim[];
   onOpen: (expense: Expense) => void;
-}) {
+}
+
+function Expenses({ settlements, claims, onOpen }: ExpensesProps) {
   const { t } = useTranslation();
   const newestFirst = [...settlements].reverse();
   const { visibleItems, showMore } = useVisibleItems(newestFirst, {
@@ -114,6 +125,7 @@ function Expenses({
           <ExpenseRow
             key={settlement.expense.id}
             settlement={settlement}
+            claimStatus={getClaimStatus(settlement, claims)}
             onPress={() => onOpen(settlement.expense)}
           />
         ))}

@@ -13,9 +13,12 @@ export function ClaimNotices({ profileId, claims }: { profileId: string; claims:
   const openTarget = useOpenTarget();
 
   return claims.map((claim) => {
+    const [{ providerName, serviceDate }] = claim.expenses;
     const text = t('benefits.claims.text', {
       name: localize(claim.benefit.name),
       count: claim.expenses.length,
+      provider: providerName,
+      date: formatDate(serviceDate, 'numeric'),
     });
     return (
       <Notice

@@ -11,8 +11,12 @@ import { Screen } from '@/components/ui/Screen';
 import { useEntitlements } from '@/hooks/benefits/useEntitlements';
 import { usePlaceholderFiller } from '@/hooks/benefits/usePlaceholderFiller';
 import { useFormat } from '@/hooks/useFormat';
-import { calculateCombination, findCombinationLimits, getSwitchPrefill } from '@/lib/benefits/combination';
-import { getCareFacts } from '@/lib/benefits/facts';
+import {
+  calculateCombination,
+  findCombinationLimits,
+  getSwitchPrefill,
+  SWITCH_LETTER_TYPE,
+} from '@/lib/benefits/combination';
 import { getCapabilities, type Profile } from '@/lib/profiles/profile';
 
 import { InsuranceNote } from './BenefitNotes';
@@ -55,7 +59,7 @@ export function CombinationCalculator({ profile }: { profile: Profile }) {
   const openLetter = () =>
     navigation.navigate('Letter', {
       profileId: profile.id,
-      letterType: 'benefit_type_change',
+      letterType: SWITCH_LETTER_TYPE,
       prefill: getSwitchPrefill(careServiceCents, limits),
     });
 
@@ -78,6 +82,7 @@ export function CombinationCalculator({ profile }: { profile: Profile }) {
           ringFraction={combination.allowanceCents / limits.fullAllowanceCents}
         />
       </HeroCard>
+      <InsuranceNote profile={profile} hasFullAmounts />
       <CostSlider
         label={t('benefits.combination.careServiceCost')}
         hint={t('benefits.combination.careServiceHint', { amount: formatEuro(limits.inKindLimitCents) })}
@@ -95,15 +100,10 @@ export function CombinationCalculator({ profile }: { profile: Profile }) {
         text={supportText}
         onChangeText={setSupportText}
       />
-      {getCareFacts(profile).hasBeihilfe ? (
-        <Note text={t('benefits.detail.fullRates')} />
-      ) : (
-        <InsuranceNote profile={profile} />
-      )}
       {rule && (
         <Note
           icon="scale-balance"
-          text={`${fillPlaceholders(localize(rule.conditions))} ${rule.legalBasis}`}
+          text={`${fillPlaceholders(localize(rule.conditions))} ${rule.legalBasis.replaceAll(' ', '\u00a0')}`}
         />
       )}
     </Screen>

@@ -6,14 +6,26 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { getCostCents, type Settlement } from '@/lib/benefits/budgets';
-import { isClaimable } from '@/lib/benefits/claims';
+import type { ClaimStatus } from '@/lib/benefits/claims';
 
 import { getBenefitBadge } from './benefitBadges';
 
-export function ExpenseRow({ settlement, onPress }: { settlement: Settlement; onPress: () => void }) {
+const STATUS_STYLES = {
+  claimed: { icon: 'check' },
+  unclaimed: { tint: 'task' },
+  expired: { tint: 'error' },
+} as const;
+
+interface Props {
+  settlement: Settlement;
+  claimStatus: ClaimStatus | null;
+  onPress: () => void;
+}
+
+export function ExpenseRow({ settlement, claimStatus, onPress }: Props) {
   const { t } = useTranslation();
   const { localize, formatEuro, formatDate } = useFormat();
-  const { expense, benefit, coveredCents, ownShareCents } = settlement;
+  const { expense, benefit, ownShareCents } = settlement;
   const date = formatDate(expense.serviceDate, 'numeric');
   return (
     <ListRow
@@ -24,9 +36,8 @@ export function ExpenseRow({ settlement, onPress }: { settlement: Settlement; on
       onPress={onPress}
     >
       <Row gap="xs" isWrapping>
-        {expense.isClaimed && <Pill icon="check" label={t('benefits.expenses.claimed')} />}
-        {!expense.isClaimed && isClaimable(benefit) && coveredCents > 0 && (
-          <Pill tint="task" label={t('benefits.expenses.unclaimed')} />
+        {claimStatus && (
+          <Pill label={t(`benefits.expenses.${claimStatus}`)} {...STATUS_STYLES[claimStatus]} />
         )}
         {ownShareCents > 0 && (
           <Pill tint="error" label={t('benefits.expenses.ownShare', { amount: formatEuro(ownShareCents) })} />

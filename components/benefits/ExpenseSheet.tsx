@@ -16,7 +16,7 @@ import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useFormat } from '@/hooks/useFormat';
 import { useToast } from '@/hooks/useToast';
-import { isCloseRelative, SUBSTITUTE_CARE_CODE } from '@/lib/benefits/budgets';
+import { getCostCents, isCloseRelative, SUBSTITUTE_CARE_CODE } from '@/lib/benefits/budgets';
 import { isClaimable } from '@/lib/benefits/claims';
 import {
   listRecentProviders,
@@ -41,9 +41,8 @@ export function ExpenseSheet(props: Props) {
 
 function ExpenseForm({ profile, expense, rules, onClose }: Props & { rules: BenefitRules }) {
   const { t } = useTranslation();
-  const { localize } = useFormat();
   const { showToast } = useToast();
-  const { form, benefits, benefit, substituteKind } = useExpenseForm(profile, rules, expense, () => {
+  const { form, benefitChoices, benefit, substituteKind } = useExpenseForm(profile, rules, expense, () => {
     showToast(t('common.saved'));
     onClose();
   });
@@ -70,7 +69,7 @@ function ExpenseForm({ profile, expense, rules, onClose }: Props & { rules: Bene
         name="benefitCode"
         label={t('benefits.expenses.benefit')}
         layout="chips"
-        choices={benefits.map(({ code, name }) => ({ value: code, label: localize(name) }))}
+        choices={benefitChoices}
       />
       <TextField control={control} name="providerName" kind="name" label={t('benefits.expenses.provider')} />
       {recentProviders.length > 0 && (
@@ -178,7 +177,7 @@ function DeleteButton({
     const isConfirmed = await confirm({
       title: t('benefits.expenses.deleteTitle'),
       text: t('benefits.expenses.deleteText', {
-        amount: formatEuro(expense.amountCents),
+        amount: formatEuro(getCostCents(expense)),
         provider: expense.providerName,
       }),
       confirmLabel: t('common.delete'),

@@ -3,7 +3,9 @@ import { useWatch } from 'react-hook-form';
 import { useDraft } from '@/hooks/forms/useDraft';
 import { useDraftForm } from '@/hooks/forms/useDraftForm';
 import { useAdapters } from '@/hooks/useAdapters';
+import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
+import { findExpenseEntitlement } from '@/lib/benefits/entitlements';
 import { createExpenseSchema, getExpenseFormValues, listExpenseBenefits } from '@/lib/benefits/expenseForm';
 import { getCareFacts } from '@/lib/benefits/facts';
 import { findBenefit } from '@/lib/benefits/rules';
@@ -21,6 +23,7 @@ export function useExpenseForm(
   onSaved: () => void,
 ) {
   const { createUuid } = useAdapters();
+  const { localize } = useFormat();
   const { saveExpense } = useExpenseActions(profile.id);
   const today = useToday();
   const facts = getCareFacts(profile);
@@ -52,10 +55,15 @@ export function useExpenseForm(
   });
   const serviceDate = parseDate(serviceDateText).value ?? today;
   const datedBenefits = listExpenseBenefits(rules, facts, serviceDate);
-  return {
-    form,
-    benefits: datedBenefits.length > 0 ? datedBenefits : currentBenefits,
-    benefit: findBenefit(rules, benefitCode, serviceDate),
-    substituteKind,
-  };
+  const benefit =
+    findExpenseEntitlement(rules, facts, { benefitCode, serviceDate })?.benefit ??
+    findBenefit(rules, benefitCode, serviceDate);
+  // The choice stays selected when another date swaps the regular and the transitional relief amount.
+  const benefitChoices = (datedBenefits.length > 0 ? datedBenefits : currentBenefits).map(
+    ({ code, name }) => ({
+      value: code === benefit?.code ? benefitCode : code,
+      label: localize(name),
+    }),
+  );
+  return { form, benefitChoices, benefit, substituteKind };
 }

@@ -1,5 +1,6 @@
 import { queryOptions, useQueryClient } from '@tanstack/react-query';
 
+import { invalidateProfile } from '@/hooks/profiles/invalidateProfile';
 import type { Expense } from '@/lib/benefits/types';
 import { listExpensesQueryKey } from '@/services/api/generated/@tanstack/react-query.gen';
 import * as api from '@/services/api/generated/sdk.gen';
@@ -38,7 +39,8 @@ export function useExpenseActions(profileId: string): ExpenseActions {
       queryKey,
       (expenses) => expenses && [...expenses.filter(({ id }) => id !== expenseId), ...replacements],
     );
-    void queryClient.invalidateQueries({ queryKey });
+    // An unsent letter that lists the expense is now outdated.
+    invalidateProfile(queryClient, profileId);
   }
 
   return {

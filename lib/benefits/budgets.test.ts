@@ -54,6 +54,23 @@ test('the relief amount of 2026 accrues from the month of the care level', () =>
   ]);
 });
 
+test.each([
+  ['2026-06-30', 104800 + 78600],
+  ['2026-07-01', 91700],
+])('on %s the relief amount with the rest of 2025 covers %i cents', (serviceDate, expected) => {
+  expect(settleBudgets(createFacts(2), [{ serviceDate, amountCents: 200000 }]).coveredCents).toEqual([
+    expected,
+  ]);
+});
+
+test('a receipt of 2024 is settled with the amount of 2024', () => {
+  const facts = createFacts(2, { careLevelHistory: [{ careLevel: 2, startDate: '2024-11-01' }] });
+
+  expect(settleBudgets(facts, [{ serviceDate: '2024-12-10', amountCents: 30000 }]).coveredCents).toEqual([
+    25000,
+  ]);
+});
+
 test('an expense of 2026 leaves the budget of 2027 untouched', () => {
   const result = settleBudgets(createFacts(2), [{ serviceDate: '2026-12-31' }]);
 

@@ -81,12 +81,29 @@ function findRelativeLimit(
   return { key: `${getLimitKey(benefit, date)}/relative`, limitCents: allowanceCents * monthCount };
 }
 
+/** § 45b SGB XI until 2026: what was left of a year could be used in the first months of the next. */
+function findCarryOverLimit(
+  rules: BenefitRules,
+  facts: CareFacts,
+  { code }: Benefit,
+  date: string,
+): Limit | undefined {
+  const monthCount = findParameter(rules, `${code}_carry_over_months`, date) ?? 0;
+  if (Number(date.slice(5, 7)) > monthCount) return undefined;
+  const previousYearEnd = `${Number(date.slice(0, 4)) - 1}-12-31`;
+  const previousBenefit = findBenefit(rules, code, previousYearEnd);
+  return previousBenefit && getOwnLimit(rules, facts, previousBenefit, previousYearEnd);
+}
+
 function getRemainingCents(usedCents: ReadonlyMap<string, number>, limits: readonly Limit[]): number {
   return Math.max(0, Math.min(...limits.map((limit) => limit.limitCents - (usedCents.get(limit.key) ?? 0))));
 }
 
-function addUsage(usedCents: Map<string, number>, limit: Limit, amountCents: number): void {
-  usedCents.set(limit.key, (usedCents.get(limit.key) ?? 0) + amountCents);
+/** Adds as much of `amountCents` to `usedCents` as all `limits` allow, and returns that part. */
+function drawOnLimits(usedCents: Map<string, number>, limits: readonly Limit[], amountCents: number): number {
+  const drawnCents = Math.min(amountCents, getRemainingCents(usedCents, limits));
+  for (const { key } of limits) usedCents.set(key, (usedCents.get(key) ?? 0) + drawnCents);
+  return drawnCents;
 }
 
 export function isCloseRelative(expense: Pick<Expense, 'substituteKind'>): boolean {
@@ -117,20 +134,19 @@ function chargeExpense(
     };
   }
 
+  const fundFeeCents = getFundShareCents(rules, facts, expense.amountCents, serviceDate) ?? 0;
+  const carryOverLimit = findCarryOverLimit(rules, facts, benefit, serviceDate);
+  const carriedCents = carryOverLimit ? drawOnLimits(usedCents, [carryOverLimit], fundFeeCents) : 0;
+
   const limits = listLimits(rules, facts, benefit, serviceDate);
   const relativeLimit = isCloseRelative(expense)
     ? findRelativeLimit(rules, facts, benefit, serviceDate)
     : undefined;
   const feeLimits = relativeLimit ? [...limits, relativeLimit] : limits;
-  const fundFeeCents = getFundShareCents(rules, facts, expense.amountCents, serviceDate) ?? 0;
-  const feeCents = Math.min(fundFeeCents, getRemainingCents(usedCents, feeLimits));
-  const coveredCents = Math.min(
-    feeCents + fundCostCents - fundFeeCents,
-    getRemainingCents(usedCents, limits),
-  );
-
-  limits.forEach((limit) => addUsage(usedCents, limit, coveredCents));
-  if (relativeLimit) addUsage(usedCents, relativeLimit, feeCents);
+  const coveredCents =
+    carriedCents +
+    drawOnLimits(usedCents, feeLimits, fundFeeCents - carriedCents) +
+    drawOnLimits(usedCents, limits, fundCostCents - fundFeeCents);
   const ownShareCents = Math.round((costCents * (fundCostCents - coveredCents)) / fundCostCents);
   return { expense, benefit, coveredCents, ownShareCents };
 }

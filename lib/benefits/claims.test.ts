@@ -1,6 +1,6 @@
 import { createExpense, createFacts, rules } from '@/test/benefitContent';
 
-import { getLetterPrefill } from './claims';
+import { getClaimStatus, getLetterPrefill } from './claims';
 import { getBudgetOverview } from './overview';
 import { getClaimPriority } from './reminders';
 
@@ -38,6 +38,26 @@ test('substitute care is due by the end of the following year', () => {
 
 test('substitute care past its deadline forms no claim', () => {
   expect(getClaims([{ ...SUBSTITUTE, serviceDate: '2025-08-01' }])).toEqual([]);
+});
+
+test.each([
+  ['2025-08-01', 'expired'],
+  ['2026-08-01', 'unclaimed'],
+])('substitute care of %s is %s', (serviceDate, expected) => {
+  const expenses = [createExpense({ ...SUBSTITUTE, serviceDate })];
+
+  const { settlements, claims } = getBudgetOverview(rules, createFacts(3), expenses, '2027-05-01');
+
+  expect(getClaimStatus(settlements[0], claims)).toBe(expected);
+});
+
+test.each([
+  ['2027-05-01', null],
+  ['2028-05-01', '2029-12-31'],
+])('on %s a relief receipt of 2025 has the due date %s', (today, expected) => {
+  const expenses = [createExpense({ serviceDate: '2025-08-01' })];
+
+  expect(getBudgetOverview(rules, createFacts(3), expenses, today).claims[0].dueOn).toBe(expected);
 });
 
 test('the prefill for substitute care names the substitute and each expense', () => {

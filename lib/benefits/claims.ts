@@ -10,9 +10,10 @@ export type Claim = {
   key: string;
   benefit: Benefit;
   letterType: string;
-  expenses: Expense[];
+  /** Oldest first. */
+  expenses: [Expense, ...Expense[]];
   coveredCents: number;
-  /** The last day to claim, if the statute sets a short limit. */
+  /** The last day to claim, if that is this year or the next, or has passed. */
   dueOn: string | null;
 };
 
@@ -27,9 +28,18 @@ function getClaimKey(benefitCode: string, { providerName, substituteKind, servic
     : [benefitCode, getPeriodEnd('quarter', serviceDate)].join('/');
 }
 
-function getClaimDueOn(rules: BenefitRules, { benefitCode, serviceDate }: Expense): string | null {
-  const yearCount = findParameter(rules, `${benefitCode}_claim_years`, serviceDate);
-  return yearCount === undefined ? null : `${Number(serviceDate.slice(0, 4)) + yearCount}-12-31`;
+function getClaimDueOn(
+  rules: BenefitRules,
+  { benefitCode, serviceDate }: Expense,
+  today: string,
+): string | null {
+  const yearCount =
+    findParameter(rules, `${benefitCode}_claim_years`, serviceDate) ??
+    findParameter(rules, 'benefit_claim_years', serviceDate) ??
+    Infinity;
+  const dueYear = Number(serviceDate.slice(0, 4)) + yearCount;
+  // A date that is years away would only invite the family to wait.
+  return dueYear <= Number(today.slice(0, 4)) + 1 ? `${dueYear}-12-31` : null;
 }
 
 /** Lists the claims for which the fund would still pay something, oldest first. */
@@ -38,21 +48,32 @@ export function listClaims(rules: BenefitRules, settlements: readonly Settlement
   for (const { expense, benefit, coveredCents } of settlements) {
     if (expense.isClaimed || !isClaimable(benefit)) continue;
     const key = getClaimKey(benefit.code, expense);
-    const claim = claimsByKey.get(key) ?? {
-      key,
-      benefit,
-      letterType: benefit.letterType,
-      expenses: [],
-      coveredCents: 0,
-      dueOn: getClaimDueOn(rules, expense),
-    };
-    claim.expenses.push(expense);
-    claim.coveredCents += coveredCents;
-    claimsByKey.set(key, claim);
+    const claim = claimsByKey.get(key);
+    if (claim) {
+      claim.expenses.push(expense);
+      claim.coveredCents += coveredCents;
+    } else {
+      const { letterType } = benefit;
+      const dueOn = getClaimDueOn(rules, expense, today);
+      claimsByKey.set(key, { key, benefit, letterType, expenses: [expense], coveredCents, dueOn });
+    }
   }
   return [...claimsByKey.values()].filter(
     (claim) => claim.coveredCents > 0 && today <= (claim.dueOn ?? today),
   );
+}
+
+export type ClaimStatus = 'claimed' | 'unclaimed' | 'expired';
+
+/** Returns null if there is nothing to claim, as when the provider bills the fund. */
+export function getClaimStatus(
+  { expense, benefit, coveredCents }: Settlement,
+  claims: readonly Claim[],
+): ClaimStatus | null {
+  if (!isClaimable(benefit)) return null;
+  if (expense.isClaimed) return 'claimed';
+  if (coveredCents === 0) return null;
+  return claims.some((claim) => claim.expenses.includes(expense)) ? 'unclaimed' : 'expired';
 }
 
 /** Returns the letter's fields for `claim`. Each `expenseId` is marked as claimed when the letter is sent. */
@@ -69,8 +90,8 @@ export function getLetterPrefill({ benefit, expenses }: Claim): LetterValues {
     };
   }
   return {
-    substituteName: expenses[0]?.providerName ?? null,
-    substituteKind: expenses[0]?.substituteKind ?? null,
+    substituteName: expenses[0].providerName,
+    substituteKind: expenses[0].substituteKind,
     extraExpensesCents: expenses.reduce((sum, expense) => sum + expense.extraExpensesCents, 0) || null,
     periods: expenses.map(({ id, serviceDate, amountCents }) => ({
       expenseId: id,

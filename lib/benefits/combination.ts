@@ -4,6 +4,8 @@ import type { Entitlement } from './entitlements';
 import { ALLOWANCE_CODE, IN_KIND_CODE } from './rules';
 import type { Benefit } from './types';
 
+export const SWITCH_LETTER_TYPE = 'benefit_type_change';
+
 const FULL_BASIS_POINTS = 10_000;
 
 export type CombinationInput = {

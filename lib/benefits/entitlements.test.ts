@@ -4,7 +4,7 @@ import vectors from '@/test/vectors/entitlements.json';
 
 import { findEntitlement, listChangedEntitlements, listEntitlements } from './entitlements';
 import { assumeCareLevel, getCareFacts } from './facts';
-import { getRelatedEntitlements } from './grouping';
+import { findFeaturedEntitlement, getRelatedEntitlements } from './grouping';
 import { findBenefit } from './rules';
 
 const TODAY = '2027-01-10';
@@ -95,4 +95,21 @@ test('substitute care shares the bridging budget and reduces the allowance', () 
 
   expect(getCodes(related.sharingBudget)).toEqual(['bridging_amount', 'short_term_care', 'acute_home_care']);
   expect(getCodes(related.reduced)).toEqual(['care_allowance']);
+});
+
+test.each([
+  ['short_term_care', true],
+  ['substitute_care', false],
+  ['bridging_amount', false],
+])('whether %s has only the amount of its shared budget: %s', (code, expected) => {
+  expect(findEntitlement(rules, createFacts(3), code, TODAY).isAmountShared).toBe(expected);
+});
+
+test.each([
+  ['home', 'relief_amount'],
+  ['facility', 'residential_care'],
+])('the list for the living situation %s is headed by %s', (livingSituation, expected) => {
+  const entitlements = listEntitlements(rules, createFacts(3, { livingSituation }), TODAY);
+
+  expect(findFeaturedEntitlement(entitlements).benefit.code).toBe(expected);
 });

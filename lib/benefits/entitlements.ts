@@ -16,6 +16,8 @@ export type Entitlement = Eligibility & {
   benefit: Benefit;
   /** The fund's share, or null if the benefit has no fixed amount. */
   amountCents: number | null;
+  /** True if the amount is only that of the budget which the benefit shares with others. */
+  isAmountShared: boolean;
 };
 
 function getEligibility(benefit: Benefit, facts: CareFacts, date: string): Eligibility {
@@ -47,9 +49,12 @@ export function findEntitlement(
 ): Entitlement | undefined {
   const benefit = findBenefit(rules, code, date);
   if (!benefit || !coversCareLevel(benefit, getCareLevelOn(facts, date))) return undefined;
+  const amountCents = getFundAmountCents(rules, facts, benefit, date);
+  const budget = benefit.budgetCode === null ? undefined : findBenefit(rules, benefit.budgetCode, date);
   return {
     benefit,
-    amountCents: getFundAmountCents(rules, facts, benefit, date),
+    amountCents,
+    isAmountShared: budget !== undefined && amountCents === getFundAmountCents(rules, facts, budget, date),
     ...getEligibility(benefit, facts, date),
   };
 }
@@ -76,7 +81,7 @@ export function listExpenseEntitlements(rules: BenefitRules, facts: CareFacts, d
 }
 
 /**
- * Returns the entitlement that pays `expense`. After a backdated change of level, that can be another
+ * Returns the entitlement that pays `expense`. For an earlier date or a corrected level, that can be another
  * benefit with the same reimbursement letter, as with the regular and the transitional relief amount.
  */
 export function findExpenseEntitlement(
@@ -86,11 +91,15 @@ export function findExpenseEntitlement(
 ): Entitlement | undefined {
   const entitlement = findEntitlement(rules, assumeCareAtHome(facts), benefitCode, serviceDate);
   if (entitlement) return acceptsExpenses(entitlement) ? entitlement : undefined;
-  const letterType = findBenefit(rules, benefitCode, serviceDate)?.letterType;
+  const letterType = rules.benefits.findLast(({ code }) => code === benefitCode)?.letterType;
   if (!letterType) return undefined;
   return listExpenseEntitlements(rules, facts, serviceDate).find(
     ({ benefit }) => benefit.letterType === letterType,
   );
+}
+
+export function isForOtherLivingSituation(entitlement: Entitlement): boolean {
+  return entitlement.eligibility === 'ineligible' && entitlement.reason === 'livingSituation';
 }
 
 /** Lists this year's changes in the law. A benefit lost to one is included; one of another setting is not. */
@@ -99,6 +108,6 @@ export function listChangedEntitlements(entitlements: readonly Entitlement[], to
     (entitlement) =>
       entitlement.benefit.changeNote !== null &&
       isInSameYear(entitlement.benefit.validFrom, today) &&
-      !(entitlement.eligibility === 'ineligible' && entitlement.reason === 'livingSituation'),
+      !isForOtherLivingSituation(entitlement),
   );
 }

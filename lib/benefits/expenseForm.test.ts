@@ -27,6 +27,14 @@ test.each([
   expect(parseForm(values).error.issues).toMatchObject([{ path: [field], message }]);
 });
 
+test('a receipt of 2026 at level 1 is saved on the relief amount of that year', () => {
+  const expense = createExpense({ benefitCode: 'relief_amount_transitional', serviceDate: '2026-12-15' });
+
+  const result = createExpenseSchema(rules, createFacts(1)).parse(getExpenseFormValues(expense));
+
+  expect(result.benefitCode).toBe('relief_amount');
+});
+
 test('answers for another benefit are dropped', () => {
   const values = {
     benefitCode: 'day_night_care',

@@ -55,6 +55,7 @@ export function createExpenseSchema(rules: BenefitRules, facts: CareFacts) {
       const substituteKind = isSubstituteCare ? values.substituteKind : null;
       return {
         ...values,
+        benefitCode: entitlement?.benefit.code ?? values.benefitCode,
         serviceType: needsServiceType(entitlement?.benefit) ? values.serviceType : null,
         substituteKind,
         extraExpensesCents: isCloseRelative({ substituteKind }) ? (values.extraExpensesCents ?? 0) : 0,

@@ -1,4 +1,4 @@
-import type { Entitlement } from './entitlements';
+import { type Entitlement, isForOtherLivingSituation } from './entitlements';
 import type { Benefit, PaymentMode } from './types';
 
 export type GroupKey = Exclude<Benefit['section'], 'general'> | PaymentMode | 'ineligible';
@@ -10,6 +10,14 @@ function getGroupKey({ benefit, eligibility }: Entitlement): GroupKey {
 
 export function selectGroup(entitlements: readonly Entitlement[], key: GroupKey): Entitlement[] {
   return entitlements.filter((entitlement) => getGroupKey(entitlement) === key);
+}
+
+/** Returns what heads the list: the featured benefit of the living situation, or else its main one. */
+export function findFeaturedEntitlement(entitlements: readonly Entitlement[]): Entitlement | undefined {
+  const candidates = entitlements.filter((entitlement) => !isForOtherLivingSituation(entitlement));
+  const findInSection = (section: Benefit['section']) =>
+    candidates.find(({ benefit }) => benefit.section === section);
+  return findInSection('featured') ?? findInSection('main');
 }
 
 export type RelatedEntitlements = {

@@ -1,4 +1,4 @@
-import { CARE_LEVELS, findBenefit, findParameter, getAmountCents } from './rules';
+import { findBenefit, findParameter, listAmountsCents } from './rules';
 import type { BenefitRules } from './types';
 
 const PLACEHOLDER_PATTERN = /\{\{(benefit|euro|number):([a-z0-9_]+)(?::([1-5]))?\}\}/g;
@@ -30,9 +30,8 @@ export function fillPlaceholders(
   return text.replace(PLACEHOLDER_PATTERN, (_match, kind: string, code: string, careLevel?: string) => {
     if (kind === 'benefit') {
       const benefit = findBenefit(rules, code, date);
-      const careLevels = careLevel ? [Number(careLevel)] : CARE_LEVELS;
-      const amounts = benefit ? careLevels.flatMap((level) => getAmountCents(benefit, level) ?? []) : [];
-      return formatAmounts(amounts, format);
+      const careLevels = careLevel ? [Number(careLevel)] : undefined;
+      return formatAmounts(benefit ? listAmountsCents(benefit, careLevels) : [], format);
     }
     const value = findParameter(rules, code, date);
     if (value === undefined) return format.missingText;

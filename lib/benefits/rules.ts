@@ -34,6 +34,10 @@ export function getAmountCents(benefit: Benefit, careLevel: number): number | nu
   return benefit.rates.find((rate) => rate.careLevel === careLevel)?.amountCents ?? benefit.amountCents;
 }
 
+export function listAmountsCents(benefit: Benefit, careLevels: readonly number[] = CARE_LEVELS): number[] {
+  return careLevels.flatMap((careLevel) => getAmountCents(benefit, careLevel) ?? []);
+}
+
 /** Returns the level held on `date`, or 0 for none. An entry without a date holds for all earlier days. */
 export function getCareLevelOn(facts: CareFacts, date: string): number {
   return facts.careLevelHistory.findLast((entry) => (entry.startDate ?? '') <= date)?.careLevel ?? 0;

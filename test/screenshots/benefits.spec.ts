@@ -20,7 +20,7 @@ test('the benefits of the demo family', async ({ page, api }) => {
   await captureSubscreen(page, /^Entlastungsbetrag/, '02-relief-amount');
   await captureSubscreen(page, /^Pflegegeld Bewilligt/, '03-allowance');
   await captureSubscreen(page, /^Neu seit 2027/, '04-changes');
-  await captureSubscreen(page, /^Anderer Pflegegrad/, '05-another-level');
+  await captureSubscreen(page, /^Pflegegrade vergleichen/, '05-another-level');
   await pressButton(page, /^Gilt hier nicht/);
   await captureSubscreen(page, /^Handschuhe/, '06-ineligible');
   await pressButton(page, 'Kombinieren');

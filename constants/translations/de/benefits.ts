@@ -19,7 +19,7 @@ export const benefits = {
     paid_out: 'Wird ausgezahlt',
     provider_billed: 'Der Anbieter rechnet ab',
     reimbursed: 'Wird erstattet',
-    free_service: 'Kostenlos für Sie',
+    free_service: 'Kostenlos',
     special_housing: 'Besondere Wohnformen',
     outside_fund: 'Steuer, Beruf und Sozialamt',
     ineligible: 'Gilt hier nicht',
@@ -28,7 +28,6 @@ export const benefits = {
     alternative: 'oder {{name}}',
     combine: 'Kombinieren',
     notUsedYet: 'Noch nicht genutzt',
-    factMissing: 'Angabe fehlt',
     tools: 'Alles im Blick',
     count_one: '{{count}} Leistung',
     count_other: '{{count}} Leistungen',
@@ -39,12 +38,13 @@ export const benefits = {
   },
   ineligible: {
     title: 'Darauf besteht hier kein Anspruch',
+    named: '{{name}}: kein Anspruch',
     home: 'Nur bei Pflege zu Hause',
     facility: 'Nur im Pflegeheim',
-    ageLimit: 'Nur bis zum {{age}}. Geburtstag',
+    ageLimit: 'Nur bis zum {{age}}.\u00a0Geburtstag',
     careLevelStartDate: 'Nur wenn der Pflegegrad am {{date}} schon bestand',
-    belowLevel: 'Erst ab Pflegegrad {{level}}',
-    aboveLevel: 'Nur bis Pflegegrad {{level}}',
+    belowLevel: 'Erst ab Pflegegrad\u00a0{{level}}',
+    aboveLevel: 'Nur bis Pflegegrad\u00a0{{level}}',
   },
   missingFact: {
     birthDate: {
@@ -52,12 +52,14 @@ export const benefits = {
       question_self: 'Wann sind Sie geboren?',
       reason: 'Ob es diese Leistung gibt, hängt vom Alter ab.',
       label: 'Geburtsdatum',
+      pill: 'Geburtsdatum fehlt',
     },
     careLevelStartDate: {
       question: 'Seit wann hat {{name}} den Pflegegrad?',
       question_self: 'Seit wann haben Sie den Pflegegrad?',
       reason: 'Davon hängt ab, ob die Leistung „{{benefit}}“ noch gilt. Das Datum steht im Bescheid.',
       label: 'Pflegegrad seit',
+      pill: 'Datum fehlt',
     },
     enter: 'Datum eintragen',
   },
@@ -69,7 +71,8 @@ export const benefits = {
     conditions: 'Das gilt',
     howTo: 'So bekommen Sie es',
     openQuestion: 'Noch nicht geklärt',
-    writeLetter: 'Brief schreiben',
+    open: 'Mehr erfahren',
+    writeApplication: 'Antrag schreiben',
     findProvider: 'Anbieter finden',
     findHouseholdHelp: 'Haushaltshilfe finden',
     sharingBudget: 'Aus demselben Topf',
@@ -78,6 +81,16 @@ export const benefits = {
     rates: 'Beträge nach Pflegegrad',
     fullRates: 'Die vollen Beträge. Mit Beihilfe zahlt die Pflegekasse davon ihren Anteil.',
     source: '{{legalBasis}} · Stand: {{date}}. Entscheiden wird die zuständige Stelle.',
+  },
+  allowance: {
+    partMonth_one:
+      'Der Pflegegrad gilt seit dem {{date}}. Für diesen einen Tag des ersten Monats gibt es {{amount}}.',
+    partMonth_other:
+      'Der Pflegegrad gilt seit dem {{date}}. Für die {{count}} Tage des ersten Monats gibt es {{amount}}.',
+    combined: 'Neben dem eingetragenen Pflegedienst bleiben diesen Monat {{amount}} Pflegegeld.',
+    thisMonth: 'Diesen Monat {{amount}}',
+    halved:
+      'Volles Pflegegeld sinkt solange von {{full}} auf {{reduced}} am Tag, in der Regel nicht am ersten und letzten Tag.',
   },
   tracking: {
     title: 'Ihr Stand',
@@ -93,12 +106,13 @@ export const benefits = {
     none: 'In diesem Jahr hat sich für Sie nichts geändert.',
   },
   byLevel: {
-    link: 'Anderer Pflegegrad',
-    linkText: 'Was würde er bringen?',
+    link: 'Pflegegrade vergleichen',
+    linkText: 'Was würde ein anderer bringen?',
+    allowanceHint: 'Pflegegeld gibt es ab Pflegegrad\u00a02',
     title: 'Was bringt welcher Pflegegrad?',
     label: 'Pflegegrad',
-    more: '{{amount}} mehr als jetzt',
-    less: '{{amount}} weniger als jetzt',
+    more: '{{amount}} mehr',
+    less: '{{amount}} weniger',
     allowance: '{{amount}} {{name}} {{period}}',
     andMore: 'und weitere Leistungen mit Pflegegrad {{level}}',
     overview: 'Leistungen mit Pflegegrad {{level}}',
@@ -121,8 +135,8 @@ export const benefits = {
   },
   claims: {
     title: '{{amount}} zurückholen',
-    text_one: '{{name}}: Eine Ausgabe ist noch nicht eingereicht.',
-    text_other: '{{name}}: {{count}} Ausgaben sind noch nicht eingereicht.',
+    text_one: '{{name}}: Die Ausgabe vom {{date}} ({{provider}}) ist noch nicht eingereicht.',
+    text_other: '{{name}}: {{count}} Ausgaben ab dem {{date}} sind noch nicht eingereicht.',
     dueOn: 'Das geht bis zum {{date}}.',
     action: 'Erstattung beantragen',
     step: '{{amount}} von der Pflegekasse zurückholen',
@@ -139,6 +153,7 @@ export const benefits = {
     ownShare: 'Ihr Anteil: {{amount}}',
     claimed: 'Eingereicht',
     unclaimed: 'Noch nicht eingereicht',
+    expired: 'Frist abgelaufen',
     benefit: 'Aus welchem Topf?',
     provider: 'Wer hat geholfen?',
     amount: 'Betrag in Euro',
@@ -171,7 +186,7 @@ export const benefits = {
   },
   combination: {
     title: 'Kombinieren',
-    link: 'Pflegegeld ausrechnen',
+    link: 'Kombination ausrechnen',
     remainingAllowance: 'Vom Pflegegeld bleiben',
     ofFullAllowance: 'von {{amount}} im Monat',
     explanation:
@@ -191,7 +206,8 @@ export const benefits = {
     unavailableText: 'Pflegegeld und Pflegedienst gibt es ab Pflegegrad 2 für die Pflege zu Hause.',
   },
   errors: {
-    no_entitlement_on_date: 'An diesem Tag gab es diese Leistung oder den nötigen Pflegegrad nicht.',
+    no_entitlement_on_date:
+      'Für diesen Tag kennen wir keinen Anspruch darauf. Bitte prüfen Sie das Datum und seit wann der Pflegegrad gilt.',
     expense_limit_reached: 'Mehr Ausgaben passen nicht in dieses Profil. Bitte löschen Sie alte Einträge.',
   },
 };

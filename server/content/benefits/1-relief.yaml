@@ -25,6 +25,12 @@
     - de: Schicken Sie die Rechnungen an die Pflegekasse. Soll der Anbieter selbst abrechnen, müssen Sie das der Kasse vorher mitteilen.
       en: Send the invoices to the care fund. If the provider is to bill the fund, you must notify the fund first.
   versions:
+    - valid_from: 2024-01-01
+      valid_to: 2025-01-01
+      period: month
+      care_level_min: 1
+      amount_cents: 12500
+      is_accruing: true
     - valid_from: 2025-01-01
       valid_to: 2027-01-01
       period: month

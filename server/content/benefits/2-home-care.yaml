@@ -78,8 +78,8 @@
   review_due_on: 2027-07-01
   summary: { de: Beides anteilig nutzen, en: Use a share of both }
   description:
-    de: Sie pflegen selbst, und ein Pflegedienst übernimmt einen Teil. Braucht der Dienst die Hälfte seines Betrags, bleibt die Hälfte des Pflegegelds.
-    en: You give the care, and a care service takes on part of it. If the service uses half of its amount, half of the care allowance remains.
+    de: Angehörige pflegen, und ein Pflegedienst übernimmt einen Teil. Braucht der Dienst die Hälfte seines Betrags, bleibt die Hälfte des Pflegegelds.
+    en: Relatives give the care, and a care service takes on part of it. If the service uses half of its amount, half of the care allowance remains.
   conditions:
     de: An die gewählte Aufteilung sind Sie {{number:combination_binding_months}} Monate gebunden.
     en: The split that you choose is binding for {{number:combination_binding_months}} months.

@@ -81,8 +81,8 @@
     de: Ein Knopf am Arm oder um den Hals ruft Hilfe, etwa nach einem Sturz.
     en: A button on the wrist or around the neck calls for help, for instance after a fall.
   conditions:
-    de: In der Regel ist die Person große Teile des Tages allein und kann im Notfall kein normales Telefon bedienen.
-    en: As a rule, the person is alone for much of the day and could not use an ordinary phone in an emergency.
+    de: In der Regel für Menschen, die große Teile des Tages allein sind und im Notfall kein normales Telefon bedienen können.
+    en: As a rule, for people who are alone for much of the day and could not use an ordinary phone in an emergency.
   open_question:
     de: Das Gesetz nennt keinen Betrag. Fragen Sie Kasse oder Anbieter, was übernommen wird und was extra kostet.
     en: The law names no amount. Ask the fund or the provider what is covered and what costs extra.

@@ -13,8 +13,8 @@
     de: Die Pflegekasse zahlt Rentenbeiträge für die Person, die pflegt. Dazu kommen Unfallschutz und unter Umständen die Arbeitslosenversicherung.
     en: The care fund pays pension contributions for the caregiver. Accident cover comes with it, and in some cases unemployment insurance.
   conditions:
-    de: Sie pflegen nicht beruflich, mindestens {{number:caregiver_min_weekly_hours}} Stunden an mindestens {{number:caregiver_min_weekly_days}} Tagen der Woche. Rentenbeiträge gibt es nur bei höchstens {{number:caregiver_max_weekly_work_hours}} Stunden Erwerbsarbeit in der Woche.
-    en: You give care, not as your job, for at least {{number:caregiver_min_weekly_hours}} hours on at least {{number:caregiver_min_weekly_days}} days a week. Pension contributions require no more than {{number:caregiver_max_weekly_work_hours}} hours of paid work a week.
+    de: Die Pflegeperson pflegt nicht beruflich, mindestens {{number:caregiver_min_weekly_hours}} Stunden an mindestens {{number:caregiver_min_weekly_days}} Tagen der Woche. Rentenbeiträge gibt es nur bei höchstens {{number:caregiver_max_weekly_work_hours}} Stunden Erwerbsarbeit in der Woche.
+    en: The caregiver gives care, not as a job, for at least {{number:caregiver_min_weekly_hours}} hours on at least {{number:caregiver_min_weekly_days}} days a week. Pension contributions require no more than {{number:caregiver_max_weekly_work_hours}} hours of paid work a week.
   how_to:
     - de: Nennen Sie der Pflegekasse, wer pflegt und wie viele Stunden.
       en: Tell the care fund who gives the care and for how many hours.
@@ -65,10 +65,10 @@
   legal_basis: § 44a Abs. 1 SGB XI
   reviewed_on: 2027-01-10
   review_due_on: 2027-07-01
-  summary: { de: Für Ihre Versicherung, en: For your own insurance }
+  summary: { de: Für Angehörige im Beruf, en: For relatives on leave }
   description:
-    de: Steigen Sie für die Pflege eine Zeit lang aus dem Beruf aus, zahlt die Kasse die Mindestbeiträge zu Ihrer Kranken- und Pflegeversicherung.
-    en: If you take leave from work to give care, the fund pays the minimum contributions to your health and care insurance.
+    de: Wer für die Pflege eine Zeit lang aus dem Beruf aussteigt, bekommt die Mindestbeiträge zur Kranken- und Pflegeversicherung bezahlt.
+    en: For a relative who takes leave from work to give care, the fund pays the minimum contributions to health and care insurance.
   conditions:
     de: Sie sind in der Pflegezeit ganz freigestellt oder arbeiten nur noch im Minijob. Eine kostenlose Familienversicherung ist nicht möglich.
     en: You are on full care leave or have cut your hours to a mini-job. Free family cover is not possible.
@@ -79,7 +79,7 @@
     - valid_from: 2025-01-01
 
 - code: caregiver_rehabilitation_care
-  name: { de: Pflege während Ihrer Reha, en: Care during your rehab }
+  name: { de: Reha für Pflegende, en: Rehab for caregivers }
   official_name: Versorgung bei Vorsorge oder Rehabilitation der Pflegeperson
   section: general
   payment_mode: provider_billed
@@ -91,13 +91,13 @@
   review_due_on: 2027-07-01
   summary: { de: Gemeinsam zur Kur, en: Go to the clinic together }
   description:
-    de: Gehen Sie zur Kur oder Reha, kann die gepflegte Person mitkommen oder so lange in einem Pflegeheim wohnen. Die Kasse zahlt Pflege, Unterkunft, Essen und Fahrt.
-    en: If you go to a clinic for prevention or rehabilitation, the person you care for can come along or stay in a care home meanwhile. The fund pays for care, lodging, meals and travel.
+    de: Geht die Pflegeperson zur Kur oder Reha, kann die gepflegte Person mitkommen oder so lange in einem Pflegeheim wohnen. Die Kasse zahlt Pflege, Unterkunft, Essen und Fahrt.
+    en: If the caregiver goes to a clinic for prevention or rehabilitation, the person in their care can come along or stay in a care home meanwhile. The fund pays for care, lodging, meals and travel.
   conditions:
-    de: Ihre Kur oder Reha ist stationär. Das Pflegegeld ruht in dieser Zeit.
-    en: Your stay is as an inpatient. The care allowance is paused during this time.
+    de: Die Kur oder Reha ist stationär. Das Pflegegeld ruht in dieser Zeit.
+    en: The stay is as an inpatient. The care allowance is paused during this time.
   how_to:
-    - de: Geben Sie den Wunsch in Ihrem eigenen Antrag auf Kur oder Reha an. Das genügt, wenn die gepflegte Person zustimmt.
-      en: State the wish in your own application for the stay. That is enough if the person you care for agrees.
+    - de: Geben Sie den Wunsch im Antrag auf Kur oder Reha an. Das genügt, wenn die gepflegte Person zustimmt.
+      en: State the wish in the application for the stay. That is enough if the person in care agrees.
   versions:
     - valid_from: 2025-01-01

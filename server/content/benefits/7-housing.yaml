@@ -68,7 +68,7 @@
     en: A flat grant in housing that has its own care contract with the funds.
   conditions:
     de: Es besteht ein Vertrag nach § 92c SGB XI. Verhinderungspflege, Tagespflege, Entlastungsbetrag und Wohngruppenzuschlag sind daneben nicht vorgesehen.
-    en: There is a contract under § 92c SGB XI. Stand-in care, day care, the relief amount and the group home supplement are not provided beside it.
+    en: There is a contract under § 92c SGB XI. Substitute care, day care, the relief amount and the group home supplement are not provided beside it.
   how_to:
     - de: Fragen Sie den Anbieter, ob er diesen Vertrag hat.
       en: Ask the provider whether it has this contract.
@@ -127,8 +127,8 @@
     de: Ein kleiner Zuschuss zu den Heimkosten mit Pflegegrad 1.
     en: A small grant towards care home costs at care level 1.
   conditions:
-    de: Die Person hat den Zuschuss schon 2026 im Heim bekommen.
-    en: The person already received the grant in a care home in 2026.
+    de: Für Menschen, die den Zuschuss schon 2026 im Heim bekommen haben.
+    en: For people who already received the grant in a care home in 2026.
   how_to:
     - de: Prüfen Sie, ob der Zuschuss weiter ankommt. Fehlt er, wenden Sie sich an die Pflegekasse.
       en: Check that the grant still arrives. If it is missing, contact the care fund.
@@ -201,8 +201,8 @@
     de: Die Kasse übernimmt {{number:disability_facility_percent}} % des Entgelts, bis zum Höchstbetrag.
     en: The fund pays {{number:disability_facility_percent}} % of the fee, up to the maximum.
   conditions:
-    de: Die Person lebt in einer Einrichtung für Menschen mit Behinderungen, nicht in einem Pflegeheim.
-    en: The person lives in a facility for people with disabilities, not in a care home.
+    de: Gilt in einer Einrichtung für Menschen mit Behinderungen, nicht in einem Pflegeheim.
+    en: Applies in a facility for people with disabilities, not in a care home.
   how_to:
     - de: Stellen Sie den Antrag bei der Pflegekasse und nennen Sie die Einrichtung.
       en: Apply to the care fund and name the facility.

@@ -12,8 +12,8 @@
     de: Ihr zu versteuerndes Einkommen sinkt im Jahr um {{euro:care_tax_allowance_level_2_cents}} bei Pflegegrad 2, um {{euro:care_tax_allowance_level_3_cents}} bei Pflegegrad 3 und um {{euro:care_tax_allowance_level_4_cents}} ab Pflegegrad 4.
     en: Your taxable income falls each year by {{euro:care_tax_allowance_level_2_cents}} at care level 2, by {{euro:care_tax_allowance_level_3_cents}} at level 3 and by {{euro:care_tax_allowance_level_4_cents}} from level 4.
   conditions:
-    de: Sie pflegen selbst und unbezahlt, bei sich oder bei der gepflegten Person. Mehrere Pflegende teilen sich den Betrag. Es zählt der höchste Pflegegrad des Jahres.
-    en: You give the care yourself and unpaid, in your home or theirs. Several caregivers share the amount. The year’s highest care level counts.
+    de: Für alle, die selbst und unbezahlt pflegen, bei sich oder bei der gepflegten Person. Mehrere Pflegende teilen sich den Betrag. Es zählt der höchste Pflegegrad des Jahres.
+    en: For anyone who gives the care personally and unpaid, in either home. Several caregivers share the amount. The year’s highest care level counts.
   open_question:
     de: Eine Änderung des Steuerrechts zum 1. Januar 2027 konnten wir noch nicht prüfen. Fragen Sie das Finanzamt, ob die Beträge für 2027 gelten.
     en: We have not yet been able to check a change in tax law of 1 January 2027. Ask the tax office whether these amounts apply to 2027.

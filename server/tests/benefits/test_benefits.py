@@ -25,6 +25,7 @@ def test_list_benefits_includes_rows_that_ended_with_2026(client):
     rows = find_rows(client, "relief_amount")
 
     assert [(row["validTo"], row["period"], row["amountCents"]) for row in rows] == [
+        ("2025-01-01", "month", 12500),
         ("2027-01-01", "month", 13100),
         (None, "quarter", 39300),
     ]

@@ -9,7 +9,7 @@ import type { TestApi } from './testApi';
 
 export async function openBenefits(page: Page): Promise<void> {
   await openTab(page, 'Ansprüche');
-  await page.getByRole('heading', { name: 'Kostenlos für Sie' }).waitFor();
+  await page.getByRole('heading', { name: 'Kostenlos' }).waitFor();
 }
 
 /** Signs in to a new account whose profile has `fields` and `expenses`, and opens its benefits. */
