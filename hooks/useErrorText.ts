@@ -14,6 +14,11 @@ export function useErrorText(): ErrorTexts {
   const textsByCode: Record<string, string> = errors;
   return {
     getErrorText: (error) => textsByCode[getErrorCode(error)] ?? errors.unknown,
-    getFieldErrorText: (code) => textsByCode[code] ?? errors.invalid,
+    getFieldErrorText(code) {
+      // A code can name a character by its hexadecimal code point, as in `unprintable_character:1F337`.
+      const [name = code, codePoint] = code.split(':');
+      const text = textsByCode[name] ?? errors.invalid;
+      return codePoint ? text.replace('{{character}}', String.fromCodePoint(parseInt(codePoint, 16))) : text;
+    },
   };
 }

@@ -38,7 +38,9 @@ export function createApplication({ deadlines, ...overrides }: ApplicationOverri
     hasRemedyInstruction: true,
     decidedCareLevel: null,
     decidedPoints: null,
+    previousCareLevel: 0,
     finalCareLevel: null,
+    levelStatus: null,
     levelStartsOn: null,
     levelEndsOn: null,
     objectionSentOn: null,
@@ -48,6 +50,8 @@ export function createApplication({ deadlines, ...overrides }: ApplicationOverri
     isAccepted: false,
     ...overrides,
     deadlines: {
+      assumedReceipt: null,
+      levelEnd: null,
       benefitStart: null,
       assessment: null,
       assessorList: null,

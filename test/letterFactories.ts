@@ -29,6 +29,7 @@ export function createStep(id: string, fields: LetterField[], options: Partial<L
     id,
     title: { de: id, en: id },
     selfTitle: null,
+    selfHelp: null,
     glossaryCode: null,
     help: null,
     when: {},

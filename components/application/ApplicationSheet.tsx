@@ -6,7 +6,12 @@ import { PastDateField } from '@/components/sheets/DateField';
 import { FormSheet } from '@/components/sheets/FormSheet';
 import { Button } from '@/components/ui/Button';
 import { type StepSheetProps, useStepForm } from '@/hooks/application/useStepForm';
-import { applicationSchema, getDateInputs, SHORT_LIMIT_REASONS } from '@/lib/application/forms';
+import {
+  APPLICATION_KINDS,
+  applicationSchema,
+  getDateInputs,
+  SHORT_LIMIT_REASONS,
+} from '@/lib/application/forms';
 import { getCareLevelNumber } from '@/lib/profiles/profile';
 
 import { KindField } from './StepFields';
@@ -21,7 +26,7 @@ export function ApplicationSheet(props: StepSheetProps) {
     schema: applicationSchema,
     defaultValues: {
       ...getDateInputs(application, ['sentOn', 'receivedOn', 'needStartedOn']),
-      kind: application?.kind ?? (hasCareLevel ? 'upgrade' : 'initial'),
+      kind: (application ? application.kind === 'initial' : !hasCareLevel) ? 'initial' : 'upgrade',
       shortLimitReason: application?.shortLimitReason ?? 'none',
       isUrgent: application?.isUrgent ?? false,
     },
@@ -45,7 +50,14 @@ export function ApplicationSheet(props: StepSheetProps) {
         hint={t('application.form.needStartedOnHint')}
         isOptional
       />
-      {hasCareLevel && <KindField control={control} name="kind" />}
+      {hasCareLevel && (
+        <KindField
+          control={control}
+          name="kind"
+          label={t('application.form.kind')}
+          kinds={APPLICATION_KINDS}
+        />
+      )}
       <ChoiceField
         control={control}
         name="shortLimitReason"

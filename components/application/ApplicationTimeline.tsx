@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PermissionNotice } from '@/components/reminders/PermissionNotice';
@@ -7,10 +6,12 @@ import type { IconName } from '@/components/ui/Icon';
 import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
 import { Note } from '@/components/ui/Note';
+import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { TimelineItem } from '@/components/ui/TimelineItem';
 import { useApplicationActions } from '@/hooks/application/useApplicationActions';
+import { useWording } from '@/hooks/application/useWording';
 import { useToday } from '@/hooks/useToday';
 import { type ActionId, getStageActions } from '@/lib/application/actions';
 import type { Step } from '@/lib/application/forms';
@@ -36,6 +37,7 @@ const ACTION_ICONS: Partial<Record<ActionId, IconName>> = {
   recordNotice: 'email-open-outline',
   recordObjection: 'calendar-check-outline',
   findAdvice: 'phone-outline',
+  showBenefits: 'hand-coin-outline',
   reopen: 'undo',
 };
 
@@ -46,7 +48,7 @@ export function ApplicationTimeline({
   profile: Profile;
   application: CareApplication;
 }) {
-  const { t } = useTranslation();
+  const { t, formatNearDate } = useWording();
   const today = useToday();
   const [openStep, setOpenStep] = useState<Step | null>(null);
   const actions = useApplicationActions(profile.id, application, setOpenStep);
@@ -54,6 +56,7 @@ export function ApplicationTimeline({
   const stage = getStage(application, today);
   const followingStep = FOLLOWING_STEPS[stage];
   const furtherActions = getStageActions(application, today).further;
+  const { assumedReceipt } = application.deadlines;
 
   return (
     <>
@@ -76,6 +79,17 @@ export function ApplicationTimeline({
         )}
       </View>
       {!canManage && <Note icon="eye-outline" text={t('application.readOnly')} />}
+      {canManage && assumedReceipt?.isDecisive && stage !== 'closed' && (
+        <Notice
+          icon="email-search-outline"
+          title={t('application.receiptQuestion.title')}
+          text={t('application.receiptQuestion.text', { date: formatNearDate(assumedReceipt.receivedOn) })}
+          action={{
+            label: t('application.receiptQuestion.action'),
+            onPress: () => setOpenStep('application'),
+          }}
+        />
+      )}
       {!STAGES_WITHOUT_REMINDERS.includes(stage) && <PermissionNotice kind="deadline" />}
       {canManage && furtherActions.length > 0 && (
         <Section title={t('application.furtherActions')}>

@@ -112,7 +112,8 @@ function LevelMismatchNotice({ profile, application }: { profile: Profile; appli
   const today = useToday();
   const recordLevel = useRecordLevel(profile);
   // After a closed application, another level in the profile is a later change and no oversight.
-  const isCurrent = getStage(application, today) !== 'closed' || profile.careLevel === 'applied';
+  const isOpen = getStage(application, today) !== 'closed' || profile.careLevel === 'applied';
+  const isCurrent = isOpen && !application.levelStatus;
 
   if (!isCurrent || isLevelInProfile(application, profile) || !getCapabilities(profile).canManage)
     return null;
@@ -150,13 +151,16 @@ function EarlierApplications({
   return (
     <Section title={t('application.earlierApplications')}>
       <List>
-        {applications.map(({ id, kind, sentOn, finalCareLevel }) => (
+        {applications.map(({ id, kind, sentOn, noticeOn, finalCareLevel }) => (
           <ListRow
             key={id}
             icon="history"
             tint="neutral"
             title={t(`application.kinds.${kind}`)}
-            subtitle={[sentOn && formatDate(sentOn), finalCareLevel !== null && getLevelLabel(finalCareLevel)]
+            subtitle={[
+              formatDate(sentOn ?? noticeOn ?? ''),
+              finalCareLevel !== null && getLevelLabel(finalCareLevel),
+            ]
               .filter(Boolean)
               .join(' · ')}
             onPress={() =>

@@ -11,7 +11,7 @@ import type { ApplicationActions } from '@/hooks/application/useApplicationActio
 import { useWording } from '@/hooks/application/useWording';
 import { useToday } from '@/hooks/useToday';
 import { getStageActions } from '@/lib/application/actions';
-import { type CurrentStep, getCurrentStep } from '@/lib/application/currentStep';
+import { type CurrentStep, getCurrentStep, listStepNotes } from '@/lib/application/currentStep';
 import { describeRemainingDays } from '@/lib/application/explanations';
 import type { CareApplication } from '@/lib/application/stage';
 import { countDaysBetween } from '@/lib/dates/berlin';
@@ -26,12 +26,17 @@ interface Props {
 }
 
 export function CurrentStepCard({ application, actions }: Props) {
-  const { t, formatNearDate } = useWording();
+  const { t, formatNearDate, getLevelLabel } = useWording();
   const today = useToday();
   const [isExplaining, setIsExplaining] = useState(false);
   const step = getCurrentStep(application, today);
   const { variant, date, deadlineKind } = step;
-  const objectionDueOn = application.deadlines.objection?.dueOn;
+  const { deadlines, levelStartsOn } = application;
+  const noteValues = {
+    objectionDate: deadlines.objection && formatNearDate(deadlines.objection.dueOn),
+    startDate: levelStartsOn && formatNearDate(levelStartsOn),
+    previousLevel: getLevelLabel(application.previousCareLevel),
+  };
 
   return (
     <Card>
@@ -48,11 +53,11 @@ export function CurrentStepCard({ application, actions }: Props) {
             components={{ b: <Text variant="bodyStrong" /> }}
           />
         </Text>
-        {variant === 'objected' && objectionDueOn && today <= objectionDueOn && (
-          <Text color="onSurfaceVariant">
-            {t('application.arrivalCheck', { date: formatNearDate(objectionDueOn) })}
+        {listStepNotes(application, today).map((note) => (
+          <Text key={note} color="onSurfaceVariant">
+            {t(`application.stepNotes.${note}`, noteValues)}
           </Text>
-        )}
+        ))}
         {deadlineKind && (
           <LinkButton
             icon="help-circle-outline"
@@ -79,7 +84,7 @@ export function CurrentStepCard({ application, actions }: Props) {
         <ExplanationSheet
           entry={{
             kind: deadlineKind,
-            dueOn: application.deadlines[deadlineKind]?.dueOn ?? null,
+            dueOn: deadlines[deadlineKind]?.dueOn ?? null,
             application,
           }}
           onClose={() => setIsExplaining(false)}

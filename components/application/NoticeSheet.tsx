@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { GlossaryLink } from '@/components/guidance/GlossaryLink';
@@ -10,37 +11,46 @@ import { Button } from '@/components/ui/Button';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { type StepSheetProps, useStepForm } from '@/hooks/application/useStepForm';
 import { useFormat } from '@/hooks/useFormat';
-import { getDateInputs, noticeSchema } from '@/lib/application/forms';
+import { getDateInputs, NOTICE_KINDS, noticeSchema } from '@/lib/application/forms';
 
 import { CareLevelField, KindField } from './StepFields';
 
-const DETAIL_FIELDS = ['noticeReceivedOn', 'levelStartsOn', 'levelEndsOn'] as const;
+const DETAIL_FIELDS = ['noticeReceivedOn', 'levelEndsOn'] as const;
 
 export function NoticeSheet(props: StepSheetProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const { application, profile, onClose } = props;
   const points = application?.decidedPoints ?? null;
-  const mayBeUpgrade = application ? application.kind === 'upgrade' : profile.careLevelHistory.length > 0;
+  const isKindAsked = !application?.sentOn && profile.careLevelHistory.length > 0;
   const form = useStepForm({
     ...props,
     step: 'notice',
     schema: noticeSchema,
     defaultValues: {
-      ...getDateInputs(application, ['noticeOn', 'sentOn', ...DETAIL_FIELDS]),
-      kind: application?.kind ?? 'initial',
+      ...getDateInputs(application, ['noticeOn', 'sentOn', 'visitOn', 'levelStartsOn', ...DETAIL_FIELDS]),
+      kind: application?.kind ?? (isKindAsked ? null : 'initial'),
       decidedCareLevel: application?.decidedCareLevel ?? null,
       decidedPoints: points === null ? '' : formatNumber(points),
       hasRemedyInstruction: application?.hasRemedyInstruction ?? true,
     },
   });
   const { control } = form;
+  const kind = useWatch({ control, name: 'kind' });
   const [isExpanded, setIsExpanded] = useState(
     () => form.getValues(DETAIL_FIELDS).some(Boolean) || !form.getValues('hasRemedyInstruction'),
   );
 
   return (
     <FormSheet title={t('application.form.notice')} form={form} onClose={onClose}>
+      {isKindAsked && (
+        <KindField
+          control={control}
+          name="kind"
+          label={t('application.form.noticeKind')}
+          kinds={NOTICE_KINDS}
+        />
+      )}
       <PastDateField
         control={control}
         name="noticeOn"
@@ -51,15 +61,26 @@ export function NoticeSheet(props: StepSheetProps) {
         control={control}
         name="decidedCareLevel"
         label={t('application.form.careLevel')}
-        hint={mayBeUpgrade ? t('application.form.careLevelHint') : undefined}
+        hint={kind === 'upgrade' ? t('application.form.careLevelHint') : undefined}
       />
-      <PastDateField
+      <DateField
         control={control}
-        name="sentOn"
-        label={t('application.form.sentOn')}
-        hint={t('application.form.sentOnHint')}
+        name="levelStartsOn"
+        label={t('application.form.levelStartsOn')}
+        hint={t('application.form.levelStartsOnHint')}
+        isOptional
       />
-      {!application && mayBeUpgrade && <KindField control={control} name="kind" />}
+      {kind === 'reassessment' && (
+        <PastDateField control={control} name="visitOn" label={t('application.form.visitOn')} />
+      )}
+      {kind !== 'reassessment' && (
+        <PastDateField
+          control={control}
+          name="sentOn"
+          label={t('application.form.sentOn')}
+          hint={t('application.form.sentOnHint')}
+        />
+      )}
       <TextField
         control={control}
         name="decidedPoints"
@@ -73,12 +94,6 @@ export function NoticeSheet(props: StepSheetProps) {
             control={control}
             name="noticeReceivedOn"
             label={t('application.form.noticeReceivedOn')}
-            isOptional
-          />
-          <PastDateField
-            control={control}
-            name="levelStartsOn"
-            label={t('application.form.levelStartsOn')}
             isOptional
           />
           <DateField

@@ -12,7 +12,7 @@ import { useWording } from '@/hooks/application/useWording';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import type { Step } from '@/lib/application/forms';
-import type { CareApplication } from '@/lib/application/stage';
+import { type CareApplication, getRuleSetDate } from '@/lib/application/stage';
 
 interface RecordedStep {
   step: Step;
@@ -66,7 +66,7 @@ function useRecordedSteps(application: CareApplication): RecordedStep[] {
   const { t, formatNearDate, getLevelLabel } = useWording();
   const { formatNumber } = useFormat();
   const today = useToday();
-  const year = useRuleSetYear(application.appliedOn);
+  const year = useRuleSetYear(getRuleSetDate(application));
   const {
     sentOn,
     visitOn,
@@ -84,14 +84,18 @@ function useRecordedSteps(application: CareApplication): RecordedStep[] {
       ? t(`application.timeline.${step}`)
       : t(`application.timeline.${step}WithLevel`, { level: getLevelLabel(level) });
 
+  const isReassessment = application.kind === 'reassessment';
   const steps: RecordedStep[] = [
     {
-      step: 'application',
+      step: isReassessment ? 'visit' : 'application',
       title: t(`application.timeline.${application.kind}`),
-      details: [describeDate(sentOn), year !== undefined && t('application.timeline.ruleSet', { year })],
+      details: [
+        describeDate(isReassessment ? visitOn : sentOn),
+        year !== undefined && t('application.timeline.ruleSet', { year }),
+      ],
     },
   ];
-  if (noticeOn || (visitOn && visitOn < today)) {
+  if (!isReassessment && (noticeOn || (visitOn && visitOn < today))) {
     steps.push({ step: 'visit', title: t('application.timeline.visit'), details: [describeDate(visitOn)] });
   }
   if (noticeOn) {

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@/components/sheets/ChoiceField';
 import type { FieldBinding, FieldTexts } from '@/components/sheets/FieldFrame';
-import { APPLICATION_KINDS, DECISION_CARE_LEVELS } from '@/lib/application/forms';
+import { DECISION_CARE_LEVELS } from '@/lib/application/forms';
+import type { CareApplication } from '@/lib/application/stage';
 
 type Props<Values extends FieldValues, Output> = FieldBinding<Values, Output> & FieldTexts;
 
@@ -16,8 +17,11 @@ export function CareLevelField<Values extends FieldValues, Output>(props: Props<
   return <ChoiceField {...props} layout="chips" choices={choices} />;
 }
 
-export function KindField<Values extends FieldValues, Output>(props: FieldBinding<Values, Output>) {
+export function KindField<Values extends FieldValues, Output>({
+  kinds,
+  ...props
+}: Props<Values, Output> & { kinds: readonly CareApplication['kind'][] }) {
   const { t } = useTranslation();
-  const choices = APPLICATION_KINDS.map((value) => ({ value, label: t(`application.kinds.${value}`) }));
-  return <ChoiceField {...props} label={t('application.form.kind')} layout="chips" choices={choices} />;
+  const choices = kinds.map((value) => ({ value, label: t(`application.kinds.${value}`) }));
+  return <ChoiceField {...props} choices={choices} />;
 }

@@ -2,9 +2,12 @@ import { useState } from 'react';
 
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Screen } from '@/components/ui/Screen';
+import { useBudgets } from '@/hooks/benefits/useBudgets';
+import { combineQueryStates } from '@/hooks/combineQueryStates';
 import { useLetter } from '@/hooks/letters/useLetters';
 import { useFormat } from '@/hooks/useFormat';
-import { getEditableValues, resolveFlow } from '@/lib/letters/flow';
+import { findExpenseListName, refreshExpenseValues } from '@/lib/letters/expenses';
+import { findStepOfField, getEditableValues, resolveFlow } from '@/lib/letters/flow';
 import type { Profile } from '@/lib/profiles/profile';
 import type { LetterContext, LetterTypePublic } from '@/services/api/generated/types.gen';
 
@@ -24,18 +27,25 @@ interface Props {
 export function FinishedLetter({ profile, letterType, context, letterId, stepCount }: Props) {
   const { localize } = useFormat();
   const query = useLetter(profile.id, letterId);
+  const budgets = useBudgets(profile);
+  const letter = query.data;
   const [isAnswersSheetOpen, setIsAnswersSheetOpen] = useState(false);
   const [editedStepId, setEditedStepId] = useState<string | null>(null);
 
-  if (!query.data) {
+  if (!letter || (letter.isOutdated && !budgets.data)) {
     return (
       <Screen title={localize(letterType.title)}>
-        <QueryBoundary query={query}>{() => null}</QueryBoundary>
+        <QueryBoundary query={combineQueryStates(undefined, query, budgets)}>{() => null}</QueryBoundary>
       </Screen>
     );
   }
 
-  const values = getEditableValues(letterType, context, query.data.values);
+  const answers = letter.isOutdated
+    ? refreshExpenseValues(letter, budgets.data?.claims ?? [])
+    : letter.values;
+  const values = getEditableValues(letterType, context, answers);
+  const flow = resolveFlow(letterType, context.facts, values);
+  const expenseStep = findStepOfField(flow, findExpenseListName(letter.values) ?? '');
   if (editedStepId) {
     return (
       <LetterSteps
@@ -60,14 +70,15 @@ export function FinishedLetter({ profile, letterType, context, letterId, stepCou
       <LetterResult
         profileId={profile.id}
         letterType={letterType}
-        letter={query.data}
+        letter={letter}
         stepCount={stepCount}
         onEdit={() => setIsAnswersSheetOpen(true)}
+        onUpdate={() => setEditedStepId(expenseStep?.step.id ?? null)}
       />
       {isAnswersSheetOpen && (
         <AnswersSheet
           profile={profile}
-          flow={resolveFlow(letterType, context.facts, values)}
+          flow={flow}
           onSelectStep={editStep}
           onClose={() => setIsAnswersSheetOpen(false)}
         />

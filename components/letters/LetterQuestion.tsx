@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { GlossaryLink } from '@/components/guidance/GlossaryLink';
 import { Button } from '@/components/ui/Button';
 import { Heading } from '@/components/ui/Heading';
+import { Note } from '@/components/ui/Note';
 import { Notice } from '@/components/ui/Notice';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Screen } from '@/components/ui/Screen';
@@ -44,6 +45,10 @@ export function LetterQuestion({ profile, letterType, flow, flowStep, onCancelEd
   const stepScope = { ...scope, ...stepChoices };
   // The server has checked the profile already, so only a new answer can rule the letter out.
   const isNotApplicable = isRuledOut(letterType.requires, stepChoices);
+  const shownFields = step.fields.filter(({ when }) => isSatisfied(when, stepScope));
+  const hasFreeText = shownFields.some((field) =>
+    [field, ...field.fields].some(({ kind }) => kind === 'long_text'),
+  );
   const finishLabel = onCancelEdit ? t('common.apply') : t('letters.create');
 
   const screenProps = {
@@ -58,19 +63,18 @@ export function LetterQuestion({ profile, letterType, flow, flowStep, onCancelEd
     ),
     children: (
       <>
-        <Heading title={texts.getStepTitle(step)} description={texts.getHint(step.help)} />
+        <Heading title={texts.getStepTitle(step)} description={texts.getStepHelp(step)} />
         {isNotApplicable && (
           <Notice text={texts.getHint(letterType.notApplicable) ?? t('letters.notApplicable')} />
         )}
-        {step.fields
-          .filter(({ when }) => isSatisfied(when, stepScope))
-          .map((field) =>
-            field.kind === 'list' ? (
-              <LetterListInput key={field.name} control={control} field={field} texts={texts} />
-            ) : (
-              <LetterInput key={field.name} control={control} name={field.name} field={field} texts={texts} />
-            ),
-          )}
+        {shownFields.map((field) =>
+          field.kind === 'list' ? (
+            <LetterListInput key={field.name} control={control} field={field} texts={texts} />
+          ) : (
+            <LetterInput key={field.name} control={control} name={field.name} field={field} texts={texts} />
+          ),
+        )}
+        {hasFreeText && <Note icon="printer-outline" text={t('letters.printedAsTyped')} />}
         {step.glossaryCode && <GlossaryLink code={step.glossaryCode} />}
       </>
     ),

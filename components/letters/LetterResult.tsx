@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Heading } from '@/components/ui/Heading';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { StepScreen } from '@/components/ui/StepScreen';
 import { useLetterActions } from '@/hooks/letters/useLetterActions';
@@ -28,17 +29,19 @@ interface Props {
   /** Set when the letter has just been written, so that it shows as the flow's last step. */
   stepCount?: number;
   onEdit: () => void;
+  /** Opens the review of an outdated letter's expenses. */
+  onUpdate: () => void;
 }
 
-export function LetterResult({ profileId, letterType, letter, stepCount, onEdit }: Props) {
-  const { t } = useTranslation();
+export function LetterResult({ profileId, letterType, letter, stepCount, onEdit, onUpdate }: Props) {
+  const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const openTarget = useOpenTarget();
   const confirm = useConfirm();
   const { localize, formatDate } = useFormat();
   const { shareLetter, isSharing, deleteLetter } = useLetterActions(profileId);
   const [isSendingSheetOpen, setIsSendingSheetOpen] = useState(false);
-  const { sentOn } = letter;
+  const { sentOn, isOutdated } = letter;
   const isOnTimeline = letterType.group === 'application' || letterType.group === 'objection';
   const deletion = useAction(async () => {
     await deleteLetter(letter.id);
@@ -53,6 +56,15 @@ export function LetterResult({ profileId, letterType, letter, stepCount, onEdit 
       isDestructive: true,
     });
     if (isConfirmed) await deletion.run();
+  }
+
+  function getHeading(): { title: string; description?: string } {
+    if (isOutdated) return { title: t('letters.outdated.title'), description: t('letters.outdated.text') };
+    if (!sentOn) return { title: t('letters.ready') };
+    return {
+      title: t('letters.sent.title'),
+      description: t('letters.sent.text', { date: formatDate(sentOn) }),
+    };
   }
 
   const shareButton = (
@@ -74,7 +86,11 @@ export function LetterResult({ profileId, letterType, letter, stepCount, onEdit 
     </>
   ) : (
     <>
-      {shareButton}
+      {isOutdated ? (
+        <Button label={t('letters.outdated.action')} icon="refresh" onPress={onUpdate} />
+      ) : (
+        shareButton
+      )}
       <Button label={t('letters.markSent')} variant="text" onPress={() => setIsSendingSheetOpen(true)} />
     </>
   );
@@ -84,10 +100,10 @@ export function LetterResult({ profileId, letterType, letter, stepCount, onEdit 
     footer,
     children: (
       <>
-        <Heading
-          title={t(sentOn ? 'letters.sent.title' : 'letters.ready')}
-          description={sentOn ? t('letters.sent.text', { date: formatDate(sentOn) }) : undefined}
-        />
+        <Heading {...getHeading()} />
+        {i18n.language === 'en' && letterType.englishSummary && (
+          <Notice icon="translate" tint="note" text={letterType.englishSummary} />
+        )}
         <LetterPreview document={letter.document} onEdit={sentOn ? undefined : onEdit} />
         {!sentOn && <SendingAdvice letterType={letterType} letter={letter} />}
         <FollowUpLetters profileId={profileId} letterType={letterType} letter={letter} />

@@ -10,6 +10,7 @@ import { useDiscardLetterDraft } from '@/hooks/letters/useLetterDrafts';
 import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useFormat } from '@/hooks/useFormat';
+import { useNearDateFormatter } from '@/hooks/useNearDateFormatter';
 import type { LetterSummary, LetterTypePublic } from '@/services/api/generated/types.gen';
 
 import { LetterTypeRow } from './LetterTypeRow';
@@ -27,7 +28,8 @@ interface Props {
 export function OwnLetters({ profileId, letterTypes, drafts, letters }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { localize, formatDate } = useFormat();
+  const { localize } = useFormat();
+  const formatNearDate = useNearDateFormatter();
   const confirm = useConfirm();
   const discardDraft = useAction(useDiscardLetterDraft(profileId));
   const [isExpanded, setIsExpanded] = useState(false);
@@ -76,7 +78,7 @@ export function OwnLetters({ profileId, letterTypes, drafts, letters }: Props) {
               <Pill icon="pencil-outline" tint="neutral" label={t('letters.status.draft')} />
             </LetterTypeRow>
           ))}
-        {shownLetters.map(({ id, letterType: code, sentOn }) => {
+        {shownLetters.map(({ id, letterType: code, sentOn, isOutdated }) => {
           const letterType = letterTypes.find((candidate) => candidate.code === code);
           if (!letterType) return null;
           return (
@@ -86,12 +88,13 @@ export function OwnLetters({ profileId, letterTypes, drafts, letters }: Props) {
               onPress={() => navigation.navigate('Letter', { profileId, letterType: code, letterId: id })}
             >
               {sentOn ? (
-                <Pill
-                  icon="check"
-                  label={t('letters.status.sent', { date: formatDate(sentOn, 'numeric') })}
-                />
+                <Pill icon="check" label={t('letters.status.sent', { date: formatNearDate(sentOn) })} />
               ) : (
-                <Pill icon="email-fast-outline" tint="task" label={t('letters.status.ready')} />
+                <Pill
+                  icon="email-fast-outline"
+                  tint="task"
+                  label={t(`letters.status.${isOutdated ? 'outdated' : 'ready'}`)}
+                />
               )}
             </LetterTypeRow>
           );

@@ -46,6 +46,7 @@ export function useApplicationActions(
       recordVisit: () => openStep('visit'),
       changeVisit: () => openStep('visit'),
       recordNotice: () => openStep('notice'),
+      extendLevel: () => openStep('notice'),
       recordObjection: () => openStep('objection'),
       recordAnswer: () => openStep('answer'),
       remindFund: openLetter('overdue_decision_reminder'),

@@ -14,6 +14,7 @@ export function useRecordLevel(profile: Profile): Action<[application: CareAppli
 
   return useAction(async (application: CareApplication) => {
     const isConfirmed =
+      application.levelStatus === 'suspended' ||
       isLevelInProfile(application, profile) ||
       (await confirm({
         title: t('application.levelConfirmation.title', {

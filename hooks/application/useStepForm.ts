@@ -62,7 +62,9 @@ export function useStepForm<Input extends FieldValues, Output extends CareApplic
     },
   });
 
-  const action = step === 'application' ? 'delete' : 'remove';
+  // Without an application date, the notice is all that the application consists of.
+  const isDeletion = step === 'application' || (step === 'notice' && !application?.sentOn);
+  const action = isDeletion ? 'delete' : 'remove';
   const removeStep = useAction(async () => {
     const isConfirmed = await confirm({
       title: t(`application.form.${action}Confirmation.title`),
@@ -71,7 +73,7 @@ export function useStepForm<Input extends FieldValues, Output extends CareApplic
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await (step === 'application'
+    await (isDeletion
       ? deleteApplication(applicationId)
       : saveApplication(applicationId, STEP_REMOVALS[step]));
     form.discardDraft();

@@ -16,6 +16,7 @@ export interface LetterTexts {
   getText: (text: LocalizedText) => string;
   getHint: (text: LocalizedText | null) => string | undefined;
   getStepTitle: (step: LetterStep) => string;
+  getStepHelp: (step: LetterStep) => string | undefined;
   /** Sums up the answers to `fields` in one line. */
   summarizeAnswers: (fields: readonly LetterItemField[], values: Record<string, LetterValue>) => string;
 }
@@ -27,6 +28,7 @@ export function useLetterTexts(profile: Profile): LetterTexts {
   const { localize, formatEuro } = useFormat();
   const { name, context } = getPersonOptions(profile);
   const getText = (text: LocalizedText) => localize(text).split('{name}').join(name);
+  const getHint = (text: LocalizedText | null) => (text ? getText(text) : undefined);
 
   function summarizeAnswer(field: LetterField | LetterItemField, value: LetterValue): string {
     if (value === null || field.kind === 'reference') return '';
@@ -52,8 +54,9 @@ export function useLetterTexts(profile: Profile): LetterTexts {
 
   return {
     getText,
-    getHint: (text) => (text ? getText(text) : undefined),
+    getHint,
     getStepTitle: ({ title, selfTitle }) => getText(context === 'self' && selfTitle ? selfTitle : title),
+    getStepHelp: ({ help, selfHelp }) => getHint(context === 'self' && selfHelp ? selfHelp : help),
     summarizeAnswers: (fields, values) =>
       fields
         .map((field) => summarizeAnswer(field, values[field.name] ?? null))

@@ -1,4 +1,12 @@
-import { canReopen, type CareApplication, getLateArrivalDueOn, getStage, isDecisionOverdue } from './stage';
+import {
+  canReopen,
+  type CareApplication,
+  getLateArrivalDueOn,
+  getStage,
+  hasLevelEnded,
+  isDecisionOverdue,
+  isLevelRaisedByAnswer,
+} from './stage';
 
 export const MAX_CARE_LEVEL = 5;
 
@@ -7,6 +15,7 @@ export type ActionId =
   | 'changeVisit'
   | 'prepareVisit'
   | 'recordNotice'
+  | 'extendLevel'
   | 'remindFund'
   | 'compareReport'
   | 'requestReport'
@@ -31,6 +40,7 @@ export function getStageActions(application: CareApplication, today: string): St
   const applyAgain = listNewApplicationActions(application.finalCareLevel);
   const claimPayment: ActionId[] = application.deadlines.latePayment ? ['remindFund'] : [];
 
+  if (hasLevelEnded(application, today)) return { main: ['reapply', 'extendLevel'], further: ['findAdvice'] };
   switch (getStage(application, today)) {
     case 'sent':
       return isDecisionOverdue(application, today)
@@ -61,7 +71,9 @@ export function getStageActions(application: CareApplication, today: string): St
             further: ['writeReasons', 'requestReport', 'prepareVisit'],
           };
     case 'answered':
-      return { main: ['findAdvice', 'accept'], further: applyAgain };
+      return isLevelRaisedByAnswer(application)
+        ? { main: ['accept'], further: ['showBenefits', 'findAdvice'] }
+        : { main: ['findAdvice', 'accept'], further: applyAgain };
     case 'closed': {
       const reopen: ActionId[] = canReopen(application, today) ? ['reopen'] : [];
       return application.finalCareLevel === 0

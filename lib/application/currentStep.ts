@@ -2,14 +2,18 @@ import {
   type CareApplication,
   getLateArrivalDueOn,
   getStage,
+  hasLevelEnded,
   isDecisionOverdue,
+  isDowngrade,
+  isLevelRaisedByAnswer,
   isObjectionLate,
   type Stage,
 } from './stage';
 
 export interface CurrentStep {
   /** Selects the title and text. */
-  variant: Stage | 'overdue' | 'lateArrival' | 'lateObjection' | 'reasonsSent' | 'refused';
+  variant:
+    Stage | 'overdue' | 'lateArrival' | 'lateObjection' | 'reasonsSent' | 'upheld' | 'refused' | 'levelEnded';
   date?: string | null;
   /** The deadline that `date` comes from. */
   deadlineKind?: 'decision' | 'objection' | 'courtAction';
@@ -21,6 +25,8 @@ export function getCurrentStep(application: CareApplication, today: string): Cur
   const objection = { date: application.deadlines.objection?.dueOn, deadlineKind: 'objection' } as const;
   const lateArrivalDueOn = getLateArrivalDueOn(application, today);
 
+  if (hasLevelEnded(application, today))
+    return { variant: 'levelEnded', date: application.deadlines.levelEnd };
   if (stage === 'visitScheduled') return { variant: stage, date: application.visitOn };
   if (isDecisionOverdue(application, today))
     return { variant: 'overdue', date: application.deadlines.decision?.dueOn, deadlineKind: 'decision' };
@@ -30,7 +36,28 @@ export function getCurrentStep(application: CareApplication, today: string): Cur
   if (stage === 'objected' && isObjectionLate(application)) return { ...objection, variant: 'lateObjection' };
   if (stage === 'objected' && application.objectionReasonsSentOn) return { variant: 'reasonsSent' };
   if (stage === 'answered')
-    return { variant: stage, date: application.deadlines.courtAction?.dueOn, deadlineKind: 'courtAction' };
+    return {
+      variant: isLevelRaisedByAnswer(application) ? 'upheld' : stage,
+      date: application.deadlines.courtAction?.dueOn,
+      deadlineKind: 'courtAction',
+    };
   if (stage === 'closed' && application.finalCareLevel === 0) return { variant: 'refused' };
   return { variant: stage };
+}
+
+export type StepNote = 'arrivalCheck' | 'canSuspend' | 'suspended' | 'notSuspended' | 'pending';
+
+/** Lists what the card adds to its text: the objection's arrival, and which level applies meanwhile. */
+export function listStepNotes(application: CareApplication, today: string): StepNote[] {
+  const stage = getStage(application, today);
+  const { levelStatus, objectionReasonsSentOn, deadlines } = application;
+  const isObjectionOpen = today <= (deadlines.objection?.dueOn ?? '');
+  const notes: (StepNote | false)[] = [
+    levelStatus === 'pending' && 'pending',
+    levelStatus === 'suspended' && 'suspended',
+    isDowngrade(application) && stage === 'decided' && 'canSuspend',
+    isDowngrade(application) && stage === 'answered' && 'notSuspended',
+    stage === 'objected' && !objectionReasonsSentOn && isObjectionOpen && 'arrivalCheck',
+  ];
+  return notes.filter((note) => note !== false);
 }

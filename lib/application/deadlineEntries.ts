@@ -2,7 +2,7 @@ import type { CareTimeline } from '@/services/api/generated/types.gen';
 
 import { type CareApplication, getLateArrivalDueOn, getStage } from './stage';
 
-export type DeadlineKind = keyof CareApplication['deadlines'] | 'levelEnd';
+export type DeadlineKind = Exclude<keyof CareApplication['deadlines'], 'assumedReceipt'>;
 
 export interface DeadlineEntry {
   kind: DeadlineKind;
@@ -35,16 +35,9 @@ export function listApplicationEntries(application: CareApplication, today: stri
   return dueDates.flatMap(([kind, dueOn]) => (dueOn || dueOn === null ? [{ kind, dueOn, application }] : []));
 }
 
-/** The end of a time-limited level. A newer notice lifts it, unless that only refuses an upgrade. */
 export function findLevelEndEntry({ applications }: CareTimeline): DeadlineEntry | undefined {
-  const decided = applications.filter(({ noticeOn }) => noticeOn);
-  const application = decided.find(
-    ({ kind, levelEndsOn, finalCareLevel }, index) =>
-      levelEndsOn || kind !== 'upgrade' || finalCareLevel !== decided[index + 1]?.finalCareLevel,
-  );
-  return application?.levelEndsOn
-    ? { kind: 'levelEnd', dueOn: application.levelEndsOn, application }
-    : undefined;
+  const application = applications.find(({ deadlines }) => deadlines.levelEnd);
+  return application && { kind: 'levelEnd', dueOn: application.deadlines.levelEnd, application };
 }
 
 /**

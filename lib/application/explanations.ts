@@ -28,11 +28,14 @@ export function describeDueDate(
 
 export function explainDeadline({ kind, application }: DeadlineEntry, wording: Wording): Explanation {
   const { t, formatDate, formatEuro } = wording;
-  const { benefitStart, decision, latePayment } = application.deadlines;
+  const { assumedReceipt, benefitStart, decision, latePayment } = application.deadlines;
+  const assumption = assumedReceipt
+    ? [t('application.deadlines.assumedReceipt', { date: formatDate(assumedReceipt.receivedOn) })]
+    : [];
 
   if (kind === 'benefitStart' && benefitStart) {
     const paragraphs = [t(`application.deadlines.benefitStart.${benefitStart.reason}`)];
-    return { paragraphs: [...paragraphs, t('application.deadlines.benefitStart.receipt')] };
+    return { paragraphs: [...paragraphs, ...assumption, t('application.deadlines.benefitStart.receipt')] };
   }
   if (kind === 'decision' && decision)
     return { paragraphs: explainDecision(decision, wording), source: decision };
@@ -43,7 +46,7 @@ export function explainDeadline({ kind, application }: DeadlineEntry, wording: W
       weeklyAmount: formatEuro(latePayment.weeklyCents),
     });
     return {
-      paragraphs: [calculation, t('application.deadlines.latePayment.conditions')],
+      paragraphs: [calculation, ...assumption, t('application.deadlines.latePayment.conditions')],
       source: latePayment,
     };
   }

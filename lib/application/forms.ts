@@ -9,6 +9,7 @@ import { createOptionalSchema, createRequiredSchema, parsePastDate } from '@/lib
 import type { CareApplication } from './stage';
 
 export const APPLICATION_KINDS = ['initial', 'upgrade'] as const;
+export const NOTICE_KINDS = [...APPLICATION_KINDS, 'reassessment'] as const;
 export const DECISION_CARE_LEVELS = [1, 2, 3, 4, 5, 0] as const;
 export const SHORT_LIMIT_REASONS = ['none', 'hospital', 'palliative_care', 'care_leave'] as const;
 
@@ -36,17 +37,30 @@ export const applicationSchema = z.object({
 
 export const visitSchema = z.object({ visitOn: createRequiredSchema(parseDate) });
 
-export const noticeSchema = z.object({
-  noticeOn: pastDate,
-  decidedCareLevel: careLevel,
-  sentOn: pastDate,
-  decidedPoints: createOptionalSchema(parsePoints),
-  hasRemedyInstruction: z.boolean(),
-  noticeReceivedOn: optionalPastDate,
-  levelStartsOn: optionalPastDate,
-  levelEndsOn: createOptionalSchema(parseDate),
-  kind: z.enum(APPLICATION_KINDS),
-});
+export const noticeSchema = z
+  .object({
+    noticeOn: pastDate,
+    decidedCareLevel: careLevel,
+    sentOn: optionalPastDate,
+    visitOn: createOptionalSchema(parseDate),
+    decidedPoints: createOptionalSchema(parsePoints),
+    hasRemedyInstruction: z.boolean(),
+    noticeReceivedOn: optionalPastDate,
+    levelStartsOn: createOptionalSchema(parseDate),
+    levelEndsOn: createOptionalSchema(parseDate),
+    kind: z.enum(NOTICE_KINDS).nullable().pipe(z.enum(NOTICE_KINDS, 'choice_required')),
+  })
+  .transform(({ sentOn, visitOn, ...notice }, context) => {
+    // The date that selects the rule set is required. See `getRuleSetDate`.
+    const isReassessment = notice.kind === 'reassessment';
+    if ((isReassessment ? visitOn : sentOn) === null)
+      context.addIssue({
+        code: 'custom',
+        message: 'required',
+        path: [isReassessment ? 'visitOn' : 'sentOn'],
+      });
+    return isReassessment ? { ...notice, sentOn: null, visitOn } : { ...notice, sentOn };
+  });
 
 export const objectionSchema = z.object({
   objectionSentOn: pastDate,
@@ -97,7 +111,7 @@ export function isStepRemovable(application: CareApplication, step: Step): boole
   return {
     application: true,
     visit: !!application.visitOn,
-    notice: !!application.noticeOn && !!application.sentOn && !application.objectionSentOn,
+    notice: !!application.noticeOn && !application.objectionSentOn,
     objection: !!application.objectionSentOn && !application.answerOn,
     answer: !!application.answerOn,
   }[step];

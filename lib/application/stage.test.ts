@@ -5,8 +5,8 @@ import {
 } from '@/test/applicationFactories';
 
 import { getStageActions } from './actions';
-import { getCurrentStep } from './currentStep';
-import { parsePoints } from './forms';
+import { getCurrentStep, listStepNotes } from './currentStep';
+import { noticeSchema, parsePoints } from './forms';
 import { getStage } from './stage';
 
 const OBJECTED = { objectionSentOn: '2027-01-08' };
@@ -58,6 +58,39 @@ test('an objection sent after the deadline is pointed out', () => {
   const application = createDecidedApplication({ objectionSentOn: '2027-01-26' });
 
   expect(getCurrentStep(application, '2027-01-26').variant).toBe('lateObjection');
+});
+
+test('an expired level offers a new application', () => {
+  const application = createDecidedApplication({ isAccepted: true, deadlines: { levelEnd: '2027-01-09' } });
+
+  expect(getStageActions(application, '2027-01-10').main[0]).toBe('reapply');
+});
+
+test.each([
+  [['canSuspend'], {}],
+  [['suspended', 'arrivalCheck'], { ...OBJECTED, levelStatus: 'suspended' }],
+  [['notSuspended'], ANSWERED],
+])('a downgrade has the notes %j', (expected, fields) => {
+  const application = createDecidedApplication({ previousCareLevel: 3, ...fields });
+
+  expect(listStepNotes(application, '2027-01-10')).toEqual(expected);
+});
+
+test.each([
+  ['upgrade', 'sentOn'],
+  ['reassessment', 'visitOn'],
+])('a notice of the kind %s requires %s', (kind, field) => {
+  const dates = { sentOn: '', visitOn: '', noticeReceivedOn: '', levelStartsOn: '', levelEndsOn: '' };
+  const notice = {
+    noticeOn: '21.12.2024',
+    decidedCareLevel: 2,
+    decidedPoints: '',
+    hasRemedyInstruction: true,
+  };
+
+  const { error } = noticeSchema.safeParse({ ...dates, ...notice, kind });
+
+  expect(error.issues).toMatchObject([{ path: [field], message: 'required' }]);
 });
 
 test.each([

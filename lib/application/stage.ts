@@ -56,6 +56,22 @@ export function isLevelRaisedByAnswer({ answeredCareLevel, decidedCareLevel }: C
   return (answeredCareLevel ?? 0) > (decidedCareLevel ?? 0);
 }
 
+export function isDowngrade({ finalCareLevel, previousCareLevel }: CareApplication): boolean {
+  return finalCareLevel !== null && finalCareLevel < previousCareLevel;
+}
+
+/** Whether a time-limited level has expired and no remedy is running. */
+export function hasLevelEnded(application: CareApplication, today: string): boolean {
+  const { levelEnd } = application.deadlines;
+  const stage = getStage(application, today);
+  return !!levelEnd && levelEnd < today && ['closed', 'objectionMissed', 'decidedPrivately'].includes(stage);
+}
+
+/** § 142b SGB XI: the application's date selects the rule set, and for a repeat assessment the visit's. */
+export function getRuleSetDate({ kind, appliedOn, visitOn }: CareApplication): string | null {
+  return kind === 'reassessment' ? visitOn : appliedOn;
+}
+
 /** True also while no level is decided, since there is nothing to record then. */
 export function isLevelInProfile(
   { finalCareLevel }: CareApplication,

@@ -29,6 +29,15 @@ const stubLetter =
     target: { screen: 'Letter' },
   });
 
+function createAnsweredFacts(answeredCareLevel) {
+  const deadlines = { courtAction: createDeadline('2027-02-12') };
+  return {
+    timeline: createTimeline(
+      createDecidedApplication({ answerOn: '2027-01-08', answeredCareLevel, deadlines }),
+    ),
+  };
+}
+
 function findNextStep(facts) {
   return chooseNextStep(
     listCareSteps({
@@ -75,7 +84,12 @@ test.each([
   ['recordLevel', { ...APPLIED, timeline: createTimeline(createDecidedApplication({ isAccepted: true })) }],
   [
     'levelEnded',
-    { timeline: createTimeline(createDecidedApplication({ isAccepted: true, levelEndsOn: '2027-01-09' })) },
+    {
+      ...UNASSESSED,
+      timeline: createTimeline(
+        createDecidedApplication({ isAccepted: true, deadlines: { levelEnd: '2027-01-09' } }),
+      ),
+    },
   ],
   ['compareReport', { ...DECIDED, estimateStatus: 'unfinished' }],
   ['decideOnObjection', { ...DECIDED, hasReportComparison: true }],
@@ -86,6 +100,9 @@ test.each([
   ],
   ['sendObjection', { ...DECIDED, getUnsentLetter: stubLetter('objection') }],
   ['objectionMissed', { ...DECIDED, today: '2027-01-26' }],
+  [undefined, { ...DECIDED, today: '2027-03-01' }],
+  ['courtAction', createAnsweredFacts(2)],
+  ['objectionUpheld', createAnsweredFacts(3)],
   ['giveReasons', { timeline: createTimeline(createDecidedApplication({ objectionSentOn: '2027-01-08' })) }],
   ['adviceVisit', { timeline: { ...createTimeline(), adviceVisit }, today: '2027-05-15' }],
   [undefined, { timeline: { ...createTimeline(), adviceVisit } }],

@@ -11,6 +11,7 @@ import {
   getStage,
   getSuspensionEnd,
   isDecisionOverdue,
+  isLevelRaisedByAnswer,
 } from '@/lib/application/stage';
 import { BENEFITS_TARGET, getApplicationTarget, TIMELINE_TARGET } from '@/lib/application/targets';
 import { countDaysBetween } from '@/lib/dates/berlin';
@@ -51,6 +52,7 @@ export interface CareStepFacts {
 const MAILING_DAY_COUNT = 8;
 const URGENT_DAY_COUNT = 14;
 const UPCOMING_DAY_COUNT = 60;
+const RECENT_NOTICE_DAY_COUNT = 60;
 
 type StepId = keyof (typeof nextSteps)['steps'];
 
@@ -119,7 +121,9 @@ function findApplicationStep(facts: CareStepFacts, application: CareApplication)
     return createStep(facts, 'awaitVisit', { priority: 'upcoming', target: TIMELINE_TARGET });
   if (stage === 'visitDone')
     return createStep(facts, 'awaitNotice', { priority: 'upcoming', target: TIMELINE_TARGET });
-  if (stage === 'decidedPrivately') {
+  // A notice that the user never confirms must not occupy Home for good.
+  const isNoticeRecent = countDaysBetween(application.noticeOn ?? today, today) <= RECENT_NOTICE_DAY_COUNT;
+  if (stage === 'decidedPrivately' && isNoticeRecent) {
     return createStep(facts, 'checkPrivateDecision', { priority: 'upcoming', target: TIMELINE_TARGET });
   }
   if (stage === 'objected' && application.objectionReasonsSentOn) {
@@ -146,7 +150,7 @@ function findApplicationStep(facts: CareStepFacts, application: CareApplication)
   }
   return (
     findRemedyStep(facts, application) ??
-    (stage === 'objectionMissed'
+    (stage === 'objectionMissed' && isNoticeRecent
       ? createStep(facts, 'objectionMissed', { priority: 'suggestion', target: TIMELINE_TARGET })
       : undefined)
   );
@@ -161,8 +165,9 @@ function findRemedyStep(facts: CareStepFacts, application: CareApplication): Nex
   const stage = getStage(application, today);
   const target = getApplicationTarget(application, { profileId: profile.id, timeline });
   if (stage === 'answered') {
-    return createStep(facts, 'courtAction', {
-      priority: 'urgent',
+    const isUpheld = isLevelRaisedByAnswer(application);
+    return createStep(facts, isUpheld ? 'objectionUpheld' : 'courtAction', {
+      priority: isUpheld ? 'upcoming' : 'urgent',
       dueOn: application.deadlines.courtAction?.dueOn,
       target,
     });
@@ -181,8 +186,9 @@ function findLevelEndStep(facts: CareStepFacts): NextStep | undefined {
   const dueOn = findLevelEndEntry(timeline)?.dueOn;
   if (!dueOn || today <= dueOn) return findDistantDeadlineStep(facts, 'levelEnd', dueOn);
   const hasLevel = getCareLevelNumber(facts.profile.careLevel) !== null;
-  return hasLevel && countDaysBetween(dueOn, today) <= UPCOMING_DAY_COUNT
-    ? createStep(facts, 'levelEnded', { priority: 'upcoming', dueOn, target: TIMELINE_TARGET })
+  const hasApplied = timeline.applications.some(({ noticeOn }) => !noticeOn);
+  return !hasLevel && !hasApplied && countDaysBetween(dueOn, today) <= UPCOMING_DAY_COUNT
+    ? createStep(facts, 'levelEnded', { priority: 'urgent', dueOn, target: TIMELINE_TARGET })
     : undefined;
 }
 
@@ -238,7 +244,8 @@ function listPreparationSteps(facts: CareStepFacts): NextStep[] {
   if (profile.careLevel === 'applied' && !hasApplication) {
     steps.push(createStep(facts, 'recordApplication', { priority: 'upcoming', target: TIMELINE_TARGET }));
   }
-  if (profile.careLevel === 'applied' && timeline.applications[0]?.finalCareLevel) {
+  const [latest] = timeline.applications;
+  if (profile.careLevel === 'applied' && latest?.finalCareLevel && !latest.levelStatus) {
     steps.push(createStep(facts, 'recordLevel', { priority: 'upcoming', target: TIMELINE_TARGET }));
   }
   if (estimateStatus === 'unfinished') {

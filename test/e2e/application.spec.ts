@@ -162,7 +162,7 @@ test('a family joins with a notice from December 2026', async ({ page, api }) =>
   await expect(page.getByText('Mama · Pflegegrad 2')).toBeVisible();
   await expect(page.getByText('Es gelten die Regeln von 2026')).toBeVisible();
   const [profile] = await api.send(account, 'GET', '/profiles');
-  expect(profile.careLevelHistory).toEqual([{ careLevel: '2', startDate: '2026-11-16' }]);
+  expect(profile.careLevelHistory).toEqual([{ careLevel: '2', startDate: '2026-11-20' }]);
   await pressButton(page, 'Warum dieses Datum?');
   await expect(page.getByRole('dialog')).toContainText(
     /Eingang bis 25\.\sJanuar 2027.*am 25\.\sDezember 2026/,

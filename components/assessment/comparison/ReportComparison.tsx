@@ -5,7 +5,7 @@ import { Screen } from '@/components/ui/Screen';
 import { getReportDraftKey, useAssessorReport, type ReportDraft } from '@/hooks/assessment/useAssessorReport';
 import { useCurrentEstimate } from '@/hooks/assessment/useCurrentEstimate';
 import { useToday } from '@/hooks/useToday';
-import type { CareApplication } from '@/lib/application/stage';
+import { type CareApplication, getRuleSetDate } from '@/lib/application/stage';
 import { countUnanswered, EMPTY_ANSWERS } from '@/lib/assessment/answers';
 import { listDifferingModules, prefillReportAnswers, type Report } from '@/lib/assessment/comparison';
 import { getRuleSet } from '@/lib/assessment/instrument';
@@ -36,11 +36,12 @@ export function ReportComparison({ instrument, profile, application }: Props) {
   const { data: estimate } = editor;
   const { data: report, changeReport } = reportQuery;
   const { modules } = instrument;
-  const ruleSet = getRuleSet(instrument.ruleSets, application.appliedOn ?? today);
+  const ruleSet = getRuleSet(instrument.ruleSets, getRuleSetDate(application) ?? today);
   const rules = { modules, ruleSet };
   const title = t('assessment.comparison.title');
 
-  if (!application.appliedOn) return <MissingApplicationDate profile={profile} application={application} />;
+  if (!getRuleSetDate(application))
+    return <MissingApplicationDate profile={profile} application={application} />;
   if (estimate === undefined) return <PendingScreen title={title} query={editor} />;
   if (!estimate || countUnanswered(modules, estimate.answers) > 0) {
     return (

@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useOpenApplication } from '@/hooks/assessment/useOpenApplication';
 import { useToday } from '@/hooks/useToday';
+import { getRuleSetDate } from '@/lib/application/stage';
 import { getRuleSet } from '@/lib/assessment/instrument';
 import { inferSubject, type Subject } from '@/lib/assessment/subject';
 import type { RuleSet } from '@/lib/assessment/types';
@@ -32,7 +33,8 @@ export function Introduction({ profile, ruleSets, onStart }: Props) {
   const [chosenSubject, setChosenSubject] = useState<Subject>('other');
   const application = useOpenApplication(profile?.id);
   const ruleSet =
-    chosenRuleSet ?? getRuleSet(ruleSets, application?.appliedOn ?? application?.noticeOn ?? today);
+    chosenRuleSet ??
+    getRuleSet(ruleSets, (application && getRuleSetDate(application)) ?? application?.noticeOn ?? today);
   const age = ruleSet.minimumAge;
   const knownSubject = profile ? inferSubject(profile, age, today) : null;
   const subject = knownSubject ?? chosenSubject;

@@ -20,6 +20,7 @@ export const application = {
   kinds: {
     initial: 'Erster Antrag',
     upgrade: 'Antrag auf Höherstufung',
+    reassessment: 'Neue Begutachtung ohne Antrag',
   },
   unassessed: {
     label: 'Noch kein Pflegegrad',
@@ -78,23 +79,23 @@ export const application = {
       label: 'Ich habe schon einen Bescheid',
       hint: 'Wir rechnen aus, wie viel Zeit Ihnen bleibt',
     },
-    newTitle: 'Neuer Antrag',
-    knownTitle: 'Fristen im Blick behalten',
+    newTitle: 'Gibt es etwas Neues?',
+    knownTitle: 'Läuft schon etwas?',
     newApplication: {
       label: 'Neuen Antrag eintragen',
       hint: 'Wenn Sie ihn ohne Nahbei gestellt haben',
     },
     newNotice: {
       label: 'Neuen Bescheid eintragen',
-      hint: 'Etwa nach einer weiteren Begutachtung',
+      hint: 'Etwa wenn die Kasse den Pflegegrad ändert',
     },
     levelLabel: 'Im Profil eingetragen',
-    levelText:
-      'Ist mehr Hilfe nötig geworden? Dann kann ein höherer Pflegegrad in Frage kommen. Schätzen Sie ihn am besten vorher ein.',
+    levelText: 'Ist mehr Hilfe nötig geworden? Dann kann ein höherer Pflegegrad in Frage kommen.',
   },
   timeline: {
     initial: 'Antrag gestellt',
     upgrade: 'Höherstufung beantragt',
+    reassessment: 'Erneute Begutachtung',
     ruleSet: 'Es gelten die Regeln von {{year}}',
     noDate: 'Datum nicht eingetragen',
     visit: 'Begutachtung',
@@ -122,7 +123,7 @@ export const application = {
     },
     overdue: {
       title: 'Die Entscheidung ist fällig',
-      text: 'Die Frist der Kasse endete am <b>{{date}}</b>. Fragen Sie schriftlich nach, woran es liegt.',
+      text: 'Nach unserer Rechnung endete die Frist der Kasse am <b>{{date}}</b>. Fragen Sie schriftlich nach, woran es liegt.',
     },
     decided: {
       title: 'Passt der Bescheid?',
@@ -156,9 +157,17 @@ export const application = {
       title: 'Passt die Antwort?',
       text: 'Gegen einen Widerspruchsbescheid können Sie bis <b>{{date}}</b> beim Sozialgericht klagen, ohne Gerichtskosten. Lassen Sie sich vorher beraten.',
     },
+    upheld: {
+      title: 'Ihr Widerspruch hatte Erfolg',
+      text: 'Passt der Pflegegrad jetzt? Wenn nicht, lassen Sie sich bald beraten. Die Frist für eine Klage endet am <b>{{date}}</b>.',
+    },
+    levelEnded: {
+      title: 'Der Pflegegrad ist abgelaufen',
+      text: 'Er war bis <b>{{date}}</b> befristet, deshalb rechnen wir nicht mehr mit ihm. Ist weiter Hilfe nötig? Fragen Sie gleich bei der Kasse, was jetzt gilt.',
+    },
     closed: {
       title: 'Geschafft',
-      text: 'Dieser Antrag ist abgeschlossen. Wird mehr Hilfe nötig, können Sie jederzeit einen neuen stellen.',
+      text: 'Hier ist nichts mehr zu tun. Wird mehr Hilfe nötig, können Sie jederzeit einen neuen Antrag stellen.',
     },
     refused: {
       title: 'Diesmal kein Pflegegrad',
@@ -166,7 +175,20 @@ export const application = {
     },
   },
   overdue: 'Die Kasse ist spät dran',
-  arrivalCheck: 'Der Widerspruch muss bis {{date}} ankommen. Lassen Sie sich den Eingang bestätigen.',
+  stepNotes: {
+    arrivalCheck:
+      'Der Widerspruch muss bis {{objectionDate}} ankommen. Lassen Sie sich den Eingang bestätigen.',
+    pending: 'Der Bescheid gilt ab {{startDate}}.',
+    canSuspend: 'Ein Widerspruch hält die Herabstufung auf: Bis zur Antwort bleibt es bei {{previousLevel}}.',
+    suspended:
+      'Bis zur Antwort bleibt es bei {{previousLevel}}. Fragen Sie die Kasse, ob sie bei einer Ablehnung Geld zurückfordert.',
+    notSuspended: 'Eine Klage hält die Herabstufung nicht auf.',
+  },
+  receiptQuestion: {
+    title: 'Wann kam der Antrag bei der Kasse an?',
+    text: 'Davon hängt ab, wie viel sie zahlt. Bis Sie es wissen, rechnen wir vorsichtig mit dem {{date}}.',
+    action: 'Eingang eintragen',
+  },
   missedOptions: {
     review: {
       title: 'Überprüfung beantragen',
@@ -211,6 +233,10 @@ export const application = {
     recordNotice: {
       label: 'Bescheid eintragen',
       hint: 'Wenn der Brief der Kasse da ist',
+    },
+    extendLevel: {
+      label: 'Er wurde verlängert',
+      hint: 'Neues Datum eintragen',
     },
     remindFund: {
       label: 'Bei der Kasse nachhaken',

@@ -4,6 +4,8 @@ export const deadlines = {
   suspended: 'Zurzeit ohne feste Frist',
   workingDays:
     'Wir zählen Montag bis Freitag ohne bundesweite Feiertage, ab dem Tag nach dem Eingang. Das ist das früheste Datum: Postweg, Feiertage Ihres Landes oder fehlende Unterlagen können es verschieben.',
+  assumedReceipt:
+    'Der Eingang ist nicht eingetragen. Wegen des Postwegs rechnen wir vorsichtig mit dem {{date}}.',
   benefitStart: {
     title: 'Beginn der Leistungen',
     date: 'Voraussichtlich ab {{date}}',
@@ -15,8 +17,7 @@ export const deadlines = {
       'Die Kasse zahlt ab dem Antrag. War die Hilfe schon in einem früheren Monat nötig, zahlt sie ab dem Ersten des Antragsmonats (§ 33 SGB XI). Tragen Sie beim Antrag ein, seit wann Hilfe nötig ist.',
     upgrade:
       'Ein höherer Pflegegrad soll ab dem Tag gelten, an dem mehr Hilfe nötig wurde (§ 48 SGB X). Wie weit die Kassen zurückgehen, ist offen. Wir nennen deshalb den Tag des Antrags.',
-    receipt:
-      'Es zählt der Eingang bei der Kasse, nicht das Abschicken. Verbindlich ist das Datum im Bescheid.',
+    receipt: 'Verbindlich ist das Datum im Bescheid.',
   },
   assessment: {
     title: 'Schnelle Begutachtung',
@@ -75,7 +76,7 @@ export const deadlines = {
   inactivityAction: {
     title: 'Wenn keine Antwort kommt',
     date: 'Klage möglich nach dem {{date}}',
-    why: 'Hat die Kasse {{length}} Monate nach dem {{date}} nicht entschieden, können Sie beim Sozialgericht wegen Untätigkeit klagen. Gerechnet wird ab dem Eingang. Fragen Sie vorher bei der Kasse nach.',
+    why: 'Hat die Kasse {{length}} Monate nach dem Eingang (etwa am {{date}}) nicht entschieden, können Sie beim Sozialgericht wegen Untätigkeit klagen. Fragen Sie vorher bei der Kasse nach.',
   },
   levelEnd: {
     title: 'Ende des Pflegegrads',

@@ -11,7 +11,7 @@ export const nextSteps = {
       action: 'Einschätzung starten',
     },
     finishEstimate: {
-      title: 'Ihre Einschätzung ist noch nicht fertig',
+      title: 'Machen Sie mit Ihrer Einschätzung weiter',
       action: 'Weitermachen',
     },
     writeApplication: {
@@ -43,7 +43,7 @@ export const nextSteps = {
       action: 'Brief schreiben',
     },
     levelEnded: {
-      title: 'Der Pflegegrad war bis {{date}} befristet. Gilt er weiter?',
+      title: 'Der Pflegegrad ist am {{date}} abgelaufen. Ist weiter Hilfe nötig?',
       action: 'Das können Sie tun',
     },
     recordApplication: {
@@ -92,6 +92,10 @@ export const nextSteps = {
     },
     awaitAnswer: {
       title: 'Der Widerspruch ist begründet. Jetzt ist die Kasse dran.',
+      action: 'Zum Verlauf',
+    },
+    objectionUpheld: {
+      title: 'Ihr Widerspruch hatte Erfolg. Passt der Pflegegrad jetzt?',
       action: 'Zum Verlauf',
     },
     courtAction: {

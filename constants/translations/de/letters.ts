@@ -10,7 +10,12 @@ export const letters = {
     work: 'Pflege und Beruf',
     authority: 'Andere handeln lassen',
   },
-  status: { draft: 'Entwurf', ready: 'Noch abschicken', sent: 'Abgeschickt am {{date}}' },
+  status: {
+    draft: 'Entwurf',
+    ready: 'Noch abschicken',
+    outdated: 'Bitte aktualisieren',
+    sent: 'Abgeschickt am {{date}}',
+  },
   noLegalAdvice: 'Nahbei informiert allgemein und füllt Vorlagen aus. Das ist keine Rechtsberatung.',
   notApplicable: 'Dieser Brief passt hier nicht',
   checkProfile:
@@ -38,6 +43,12 @@ export const letters = {
     text: 'Ihre Antworten zu diesem Brief gehen verloren.',
   },
   ready: 'Ihr Brief ist fertig',
+  outdated: {
+    title: 'Der Brief ist nicht mehr aktuell',
+    text: 'Sie haben eine Ausgabe geändert oder gelöscht, die darin steht.',
+    action: 'Brief aktualisieren',
+  },
+  printedAsTyped: 'Ihr Text steht genau so im Brief.',
   signature: 'Unterschrift: {{signer}}',
   readAll: 'Ganzen Brief lesen',
   answers: { title: 'Was möchten Sie ändern?', empty: 'Keine Angabe' },
@@ -72,7 +83,7 @@ export const letters = {
     invalid_whole_number: 'Bitte geben Sie eine ganze Zahl an, etwa 5.',
     invalid_decimal: 'Bitte geben Sie eine Zahl an, etwa 6 oder 6,5.',
     unprintable_character:
-      'Ein Zeichen lässt sich nicht drucken. Bitte entfernen Sie Emojis, und schreiben Sie in lateinischer Schrift.',
+      'Das Zeichen „{{character}}“ lässt sich nicht drucken. Bitte löschen Sie es, oder schreiben Sie das Wort in lateinischer Schrift.',
     date_before_birthDate: 'Dieses Datum liegt vor dem Geburtsdatum.',
     date_before_startDate: 'Der letzte Tag liegt vor dem ersten.',
     date_before_noticeOn: 'Dieses Datum liegt vor dem Bescheid.',

@@ -8,24 +8,25 @@ import type { application as de } from '../de/application';
 export const application: typeof de = {
   remainingDays_one: '1 day left',
   remainingDays_other: '{{count}} days left',
-  lastDay: 'Only today left',
+  lastDay: 'Today is the last day',
   daysAhead_one: 'Tomorrow',
   daysAhead_other: 'In {{count}} days',
   noCareLevel: 'No care level',
   source: '{{legalBasis}} · As of {{date}}',
   disclaimer: 'Nahbei gives general information, not legal advice.',
-  readOnly: 'You can read along here. The person who created the profile makes the entries.',
+  readOnly: 'You can read this timeline. Only the person who created the profile can change it.',
   furtherActions: 'You can also',
   earlierApplications: 'Earlier applications',
   deletedApplication: 'This application no longer exists',
   kinds: {
     initial: 'First application',
-    upgrade: 'Upgrade request',
+    upgrade: 'Request for a higher level',
+    reassessment: 'New assessment without an application',
   },
   unassessed: {
     label: 'Not yet assessed',
     title: 'Apply by {{date}}',
-    text: 'The fund only pays from the application. If help was needed before this month, the whole month in which it arrives counts. Otherwise every day does.',
+    text: 'The fund only pays from the application. If help was needed before this month, the whole month in which it arrives counts. Otherwise every day counts.',
     letterActions: {
       none: 'Write the application',
       draft: 'Finish the application',
@@ -36,7 +37,7 @@ export const application: typeof de = {
     pendingText: 'With the date of the application we work out every deadline and tell you what comes next.',
     pendingAction: 'Enter the date',
     runningText:
-      'Once the notice arrives you will see all benefits here. They are paid back to the application.',
+      'Once the notice arrives you will see all benefits here. They are backdated to the application.',
     howTitle: 'How to get a care level',
     how: {
       apply: {
@@ -78,23 +79,23 @@ export const application: typeof de = {
       label: 'I already have a notice',
       hint: 'We work out how much time you have',
     },
-    newTitle: 'New application',
-    knownTitle: 'Keep track of deadlines',
+    newTitle: 'Anything new?',
+    knownTitle: 'Anything under way?',
     newApplication: {
       label: 'Record a new application',
       hint: 'If you made it without Nahbei',
     },
     newNotice: {
       label: 'Record a new notice',
-      hint: 'For instance after another assessment',
+      hint: 'For instance if the fund changes the level',
     },
     levelLabel: 'Recorded in the profile',
-    levelText:
-      'Has more help become necessary? Then a higher level may be possible. It is best to estimate it first.',
+    levelText: 'Has more help become necessary? Then a higher level may be possible.',
   },
   timeline: {
     initial: 'Application made',
-    upgrade: 'Upgrade requested',
+    upgrade: 'Higher level requested',
+    reassessment: 'Repeat assessment',
     ruleSet: 'The rules of {{year}} apply',
     noDate: 'No date recorded',
     visit: 'Assessment visit',
@@ -122,7 +123,7 @@ export const application: typeof de = {
     },
     overdue: {
       title: 'The decision is due',
-      text: 'The fund’s limit ended on <b>{{date}}</b>. Ask in writing what is holding it up.',
+      text: 'By our count, the fund’s time ran out on <b>{{date}}</b>. Ask in writing what is holding it up.',
     },
     decided: {
       title: 'Is the notice right?',
@@ -145,7 +146,7 @@ export const application: typeof de = {
       text: 'The deadline was <b>{{date}}</b>. Ask the fund whether it accepts the objection. If not, you have these options:',
     },
     objected: {
-      title: 'Now it needs its reasons',
+      title: 'Now give your reasons',
       text: 'Compare the report with your everyday life. The differences become your reasons. If the fund sets a date for them, keep to it.',
     },
     reasonsSent: {
@@ -156,9 +157,17 @@ export const application: typeof de = {
       title: 'Is the answer right?',
       text: 'You can challenge the decision on your objection at the social court until <b>{{date}}</b>, with no court fees. Get advice first.',
     },
+    upheld: {
+      title: 'Your objection succeeded',
+      text: 'Are you happy with the new level? If not, get advice soon. The time for a court action ends on <b>{{date}}</b>.',
+    },
+    levelEnded: {
+      title: 'The care level has expired',
+      text: 'It was limited until <b>{{date}}</b>, so our amounts no longer include it. Is help still needed? Ask the fund straight away what applies now.',
+    },
     closed: {
       title: 'All done',
-      text: 'This application is complete. If more help becomes necessary, you can apply again at any time.',
+      text: 'There is nothing more to do here. If more help becomes necessary, you can apply again at any time.',
     },
     refused: {
       title: 'No care level this time',
@@ -166,18 +175,30 @@ export const application: typeof de = {
     },
   },
   overdue: 'The fund is late',
-  arrivalCheck: 'The objection must arrive by {{date}}. Have its receipt confirmed.',
+  stepNotes: {
+    arrivalCheck: 'The objection must arrive by {{objectionDate}}. Ask the fund to confirm that it has.',
+    pending: 'The notice takes effect on {{startDate}}.',
+    canSuspend: 'An objection puts the downgrade on hold. {{previousLevel}} stays until the fund answers.',
+    suspended:
+      '{{previousLevel}} stays until the fund answers. Ask whether it would reclaim money if it refuses.',
+    notSuspended: 'A court action does not put the downgrade on hold.',
+  },
+  receiptQuestion: {
+    title: 'When did the fund receive the application?',
+    text: 'How much it pays depends on that. Until you know, we cautiously assume {{date}}.',
+    action: 'Enter the date',
+  },
   missedOptions: {
     review: {
       title: 'Ask for a review',
-      text: 'If the notice was wrong, the fund pays back up to {{yearCount}} years. Ask it in writing for a review under § 44 SGB X.',
+      text: 'If the notice was wrong, the fund pays arrears for up to {{yearCount}} years. Ask it in writing for a review under § 44 SGB X.',
     },
     reinstatement: {
       title: 'Missed through no fault of yours?',
       text: 'Object within {{monthCount}} month of being able to again. Give the reason and ask for reinstatement (Wiedereinsetzung).',
     },
     notice: {
-      title: 'Did the letter come late, or lack the instruction?',
+      title: 'Did the letter come late, or not explain how to object?',
       text: 'Then the period is longer. Add this to the notice above.',
     },
     application: {
@@ -211,6 +232,10 @@ export const application: typeof de = {
     recordNotice: {
       label: 'Record the notice',
       hint: 'Once the fund’s letter has arrived',
+    },
+    extendLevel: {
+      label: 'It was extended',
+      hint: 'Enter the new date',
     },
     remindFund: {
       label: 'Chase the fund',
@@ -273,7 +298,7 @@ export const application: typeof de = {
     confirm: 'Yes, update it',
     mismatch: 'The profile still shows a different care level from this notice.',
     mismatchAction: 'Update the profile',
-    cancel: 'Leave the profile',
+    cancel: 'Don’t change it',
   },
   deadlines,
   errors,

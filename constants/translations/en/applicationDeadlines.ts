@@ -6,6 +6,8 @@ export const deadlines: typeof de = {
   suspended: 'No fixed deadline at present',
   workingDays:
     'We count Monday to Friday without nationwide holidays, from the day after receipt. This is the earliest date: the post, your state’s holidays or missing documents can move it.',
+  assumedReceipt:
+    'You have not entered the day of receipt. To allow for the post, we cautiously assume {{date}}.',
   benefitStart: {
     title: 'Start of benefits',
     date: 'Probably from {{date}}',
@@ -14,10 +16,10 @@ export const deadlines: typeof de = {
     need_in_same_month:
       'Help was not needed before the month of the application. So the fund pays from the application, but never before the need began (§ 33 SGB XI).',
     need_unknown:
-      'The fund pays from the application. If help was already needed in an earlier month, it pays from the first of the month of the application (§ 33 SGB XI). Add to the application since when help has been needed.',
+      'The fund pays from the application. If help was already needed in an earlier month, it pays from the first of the month of the application (§ 33 SGB XI). Add the date since when help has been needed to the application above.',
     upgrade:
       'A higher level should apply from the day on which more help became necessary (§ 48 SGB X). How far back funds go is not settled, so we show the day of the application.',
-    receipt: 'What counts is receipt by the fund, not the sending. The date in the notice is binding.',
+    receipt: 'The date in the notice is binding.',
   },
   assessment: {
     title: 'Fast assessment',
@@ -75,7 +77,7 @@ export const deadlines: typeof de = {
   inactivityAction: {
     title: 'If no answer comes',
     date: 'Court action possible after {{date}}',
-    why: 'If the fund has not decided {{length}} months after {{date}}, you can bring an action for inactivity at the social court. The count starts on receipt. Ask the fund first.',
+    why: 'If the fund has not decided {{length}} months after receipt (around {{date}}), you can bring an action for inactivity at the social court. Ask the fund first.',
   },
   levelEnd: {
     title: 'End of the care level',
@@ -86,7 +88,7 @@ export const deadlines: typeof de = {
   },
   adviceVisit: {
     title: 'Advice visit',
-    date: 'By {{date}}, with care allowance',
+    date: 'By {{date}}, if you get the care allowance',
     optional: 'Optional for you',
     why: 'Anyone who gets the care allowance (Pflegegeld) must have an advice visit once every half-year. The next open half-year ends on {{date}}. Otherwise the fund can cut the allowance.',
     how: 'The visit is free. Arrange it with a care service or a recognised advice centre. With the combination benefit, ask the fund whether it is compulsory.',

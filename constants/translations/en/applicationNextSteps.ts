@@ -13,7 +13,7 @@ export const nextSteps: typeof de = {
       action: 'Start the estimate',
     },
     finishEstimate: {
-      title: 'Your estimate is not finished yet',
+      title: 'Carry on with your estimate',
       action: 'Continue',
     },
     writeApplication: {
@@ -45,7 +45,7 @@ export const nextSteps: typeof de = {
       action: 'Write the letter',
     },
     levelEnded: {
-      title: 'The care level was limited until {{date}}. Does it still apply?',
+      title: 'The care level expired on {{date}}. Is help still needed?',
       action: 'See what you can do',
     },
     recordApplication: {
@@ -89,11 +89,15 @@ export const nextSteps: typeof de = {
       action: 'See the options',
     },
     giveReasons: {
-      title: 'The objection is on its way. Now it needs its reasons.',
+      title: 'The objection is on its way. Now give your reasons.',
       action: 'Give your reasons',
     },
     awaitAnswer: {
       title: 'You have given your reasons. It is the fund’s turn now.',
+      action: 'Open the timeline',
+    },
+    objectionUpheld: {
+      title: 'Your objection succeeded. Are you happy with the new level?',
       action: 'Open the timeline',
     },
     courtAction: {

@@ -12,7 +12,7 @@ export const letters: typeof de = {
     work: 'Care and work',
     authority: 'Letting others act',
   },
-  status: { draft: 'Draft', ready: 'Still to send', sent: 'Sent on {{date}}' },
+  status: { draft: 'Draft', ready: 'Still to send', outdated: 'Needs updating', sent: 'Sent on {{date}}' },
   noLegalAdvice: 'Nahbei gives general information and fills in templates. This is not legal advice.',
   notApplicable: 'This letter does not apply here',
   checkProfile:
@@ -40,6 +40,12 @@ export const letters: typeof de = {
     text: 'Your answers for this letter will be lost.',
   },
   ready: 'Your letter is ready',
+  outdated: {
+    title: 'The letter is out of date',
+    text: 'You have changed or deleted an expense that it lists.',
+    action: 'Update the letter',
+  },
+  printedAsTyped: 'Your text is printed as typed and not translated, so write in German if you can.',
   signature: 'Signature: {{signer}}',
   readAll: 'Read the whole letter',
   answers: { title: 'What would you like to change?', empty: 'Not given' },
@@ -49,7 +55,7 @@ export const letters: typeof de = {
     late: 'The letter should have arrived by {{date}}. Send it today all the same, and ask a care adviser what is still possible.',
     enclosures: 'Put in the envelope too',
   },
-  followUps: 'Goes with it',
+  followUps: 'Send this too',
   sharePdf: 'Print or share the PDF',
   markSent: 'I have sent it',
   sending: {
@@ -73,7 +79,8 @@ export const letters: typeof de = {
     choice_required: 'Please choose an answer.',
     invalid_whole_number: 'Please enter a whole number, such as 5.',
     invalid_decimal: 'Please enter a number, such as 6 or 6.5.',
-    unprintable_character: 'One character cannot be printed. Please remove emoji, and write in Latin script.',
+    unprintable_character:
+      'The character “{{character}}” cannot be printed. Please delete it, or write the word in Latin letters.',
     date_before_birthDate: 'This date is before the date of birth.',
     date_before_startDate: 'The last day is before the first.',
     date_before_noticeOn: 'This date is before the notice.',

@@ -5,9 +5,10 @@ from datetime import date
 from nahbei.applications import deadlines
 from nahbei.applications.deadline_schemas import (
     ApplicationDeadlines,
+    AssumedReceipt,
     BenefitStart,
     Deadline,
-    DecisionDeadline,
+    LatePayment,
     RemedyDeadline,
 )
 from nahbei.applications.models import ApplicationKind, CareApplication, ShortLimitReason
@@ -24,26 +25,25 @@ SHORT_LIMIT_CODES = {
 def calculate_application_deadlines(
     parameters: LegalParameters, *, application: CareApplication, profile: CareProfile, today: date
 ) -> ApplicationDeadlines:
+    """Count the fund's limits from the earliest possible receipt, and money from the latest."""
     result = ApplicationDeadlines()
-    if applied_on := application.applied_on:
+    earliest_on, latest_on = application.applied_on, get_latest_receipt(parameters, application)
+    if earliest_on and latest_on:
+        result = calculate_fund_limits(parameters, application, received_on=earliest_on)
         level = application.final_care_level
         if level is None or level > application.previous_care_level:
-            result.benefit_start = get_benefit_start(application, applied_on=applied_on)
-        result.decision = deadlines.calculate_decision_deadline(
-            parameters, received_on=applied_on, is_urgent=application.is_urgent
-        )
-        result.assessor_list = deadlines.calculate_working_day_deadline(
-            parameters, code="assessor_list_working_days", starts_on=applied_on
-        )
-        if code := SHORT_LIMIT_CODES.get(application.short_limit_reason):
-            result.assessment = deadlines.calculate_working_day_deadline(
-                parameters, code=code, starts_on=applied_on
+            result.benefit_start = get_benefit_start(application, received_on=latest_on)
+        # The earlier receipt can give the lower payment too, if it falls into the suspension.
+        payments = [
+            get_late_payment(parameters, application, profile=profile, received_on=day, today=today)
+            for day in (latest_on, earliest_on)
+        ]
+        result.late_payment = min(payments, key=lambda row: row.amount_cents if row else 0)
+        if application.received_on is None:
+            is_month_open = earliest_on.month != latest_on.month and not application.level_starts_on
+            result.assumed_receipt = AssumedReceipt(
+                received_on=latest_on, is_decisive=is_month_open or any(payments)
             )
-        if not is_excluded_from_late_payment(
-            parameters, application, profile=profile, on=applied_on
-        ):
-            delays = list_delays(application, result.decision, result.assessment, today=today)
-            result.late_payment = deadlines.calculate_late_payment(parameters, delays=delays)
     # A private insurer issues no administrative notice, so the remedies of the SGG do not apply.
     if profile.insurance_type != InsuranceType.PRIVATE:
         result.objection = get_objection_deadline(parameters, application)
@@ -55,33 +55,65 @@ def calculate_application_deadlines(
     return result
 
 
-def get_benefit_start(application: CareApplication, *, applied_on: date) -> BenefitStart:
+def get_latest_receipt(parameters: LegalParameters, application: CareApplication) -> date | None:
+    """Return the confirmed receipt, or else the day by which the post has arrived."""
+    if application.received_on or application.sent_on is None:
+        return application.received_on
+    arrives_on = deadlines.calculate_postal_arrival(parameters, sent_on=application.sent_on)
+    return min(arrives_on, application.visit_on or date.max, application.notice_on or date.max)
+
+
+def calculate_fund_limits(
+    parameters: LegalParameters, application: CareApplication, *, received_on: date
+) -> ApplicationDeadlines:
+    limits = ApplicationDeadlines(
+        decision=deadlines.calculate_decision_deadline(
+            parameters, received_on=received_on, is_urgent=application.is_urgent
+        ),
+        assessor_list=deadlines.calculate_working_day_deadline(
+            parameters, code="assessor_list_working_days", starts_on=received_on
+        ),
+    )
+    if code := SHORT_LIMIT_CODES.get(application.short_limit_reason):
+        limits.assessment = deadlines.calculate_working_day_deadline(
+            parameters, code=code, starts_on=received_on
+        )
+    return limits
+
+
+def get_benefit_start(application: CareApplication, *, received_on: date) -> BenefitStart:
     if application.kind == ApplicationKind.UPGRADE:
         # § 48(1) SGB X allows an earlier start, but how far back funds go is not settled.
-        return BenefitStart(starts_on=applied_on, reason="upgrade")
+        return BenefitStart(starts_on=received_on, reason="upgrade")
     return deadlines.calculate_benefit_start(
-        received_on=applied_on, need_started_on=application.need_started_on
+        received_on=received_on, need_started_on=application.need_started_on
     )
 
 
-def is_excluded_from_late_payment(
-    parameters: LegalParameters, application: CareApplication, *, profile: CareProfile, on: date
-) -> bool:
-    min_level = parameters.get_value("late_decision_excluded_resident_level", on=on)
+def get_late_payment(
+    parameters: LegalParameters,
+    application: CareApplication,
+    *,
+    profile: CareProfile,
+    received_on: date,
+    today: date,
+) -> LatePayment | None:
+    min_level = parameters.get_value("late_decision_excluded_resident_level", on=received_on)
     is_in_facility = profile.living_situation == LivingSituation.FACILITY
-    return is_in_facility and application.previous_care_level >= min_level
+    if is_in_facility and application.previous_care_level >= min_level:
+        return None
+    limits = calculate_fund_limits(parameters, application, received_on=received_on)
+    delays = list_delays(application, limits, today=today)
+    return deadlines.calculate_late_payment(parameters, delays=delays)
 
 
 def list_delays(
-    application: CareApplication,
-    decision: DecisionDeadline,
-    assessment: Deadline | None,
-    *,
-    today: date,
+    application: CareApplication, limits: ApplicationDeadlines, *, today: date
 ) -> list[tuple[date, date]]:
     """Pair each running limit with the day on which the fund met it, or with `today`."""
+    decision, assessment = limits.decision, limits.assessment
     delays = []
-    if decision.due_on:
+    if decision and decision.due_on:
         decided_on = application.notice_received_on or application.notice_on or today
         delays.append((decision.due_on, decided_on))
     # A notice without a recorded visit leaves the day of the assessment unknown.
@@ -108,11 +140,15 @@ def get_inactivity_deadline(
     parameters: LegalParameters, application: CareApplication
 ) -> Deadline | None:
     if application.objection_sent_on and not application.answer_on:
-        return deadlines.calculate_month_deadline(
-            parameters, code="objection_inactivity_months", starts_on=application.objection_sent_on
+        arrives_on = deadlines.calculate_postal_arrival(
+            parameters, sent_on=application.objection_sent_on
         )
-    if application.applied_on and not application.notice_on:
         return deadlines.calculate_month_deadline(
-            parameters, code="application_inactivity_months", starts_on=application.applied_on
+            parameters, code="objection_inactivity_months", starts_on=arrives_on
+        )
+    received_on = get_latest_receipt(parameters, application)
+    if received_on and not application.notice_on:
+        return deadlines.calculate_month_deadline(
+            parameters, code="application_inactivity_months", starts_on=received_on
         )
     return None

@@ -52,7 +52,16 @@ class LatePayment(ApiModel):
     reviewed_on: date
 
 
+class AssumedReceipt(ApiModel):
+    """Stands in for an unconfirmed receipt wherever an earlier day would promise too much."""
+
+    received_on: date
+    is_decisive: bool
+    """The true day can change the first month of benefits or the late payment."""
+
+
 class ApplicationDeadlines(ApiModel):
+    assumed_receipt: AssumedReceipt | None = None
     benefit_start: BenefitStart | None = None
     assessment: Deadline | None = None
     """The shortened limit for the assessment."""
@@ -63,3 +72,5 @@ class ApplicationDeadlines(ApiModel):
     inactivity_action: Deadline | None = None
     """The end of the wait for a notice or an answer, after which a court action is admissible."""
     court_action: RemedyDeadline | None = None
+    level_end: date | None = None
+    """The last day of a time-limited level, unless a newer notice has lifted the limit."""

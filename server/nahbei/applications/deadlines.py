@@ -50,6 +50,12 @@ def calculate_month_deadline(
     return create_deadline(parameter, starts_on=starts_on, due_on=due_on)
 
 
+def calculate_postal_arrival(parameters: LegalParameters, *, sent_on: date) -> date:
+    """Return the working day by which post has arrived, allowing as long as for a notice."""
+    day_count = parameters.get_value("notice_delivery_days", on=sent_on)
+    return roll_to_working_day(sent_on + timedelta(days=day_count))
+
+
 def calculate_benefit_start(*, received_on: date, need_started_on: date | None) -> BenefitStart:
     """Apply § 33(1) SGB XI to a first application."""
     month_starts_on = received_on.replace(day=1)

@@ -12,6 +12,8 @@ from nahbei.core.tables import TableModel, create_foreign_key_field, create_id_f
 class ApplicationKind(StrEnum):
     INITIAL = "initial"
     UPGRADE = "upgrade"
+    # A repeat assessment that the fund began. It has a notice and no application date.
+    REASSESSMENT = "reassessment"
 
 
 class ShortLimitReason(StrEnum):
@@ -46,6 +48,9 @@ class CareApplication(TableModel, table=True):
     decided_points: float | None = Field(default=None, sa_type=Double)
     level_starts_on: date | None = None
     level_ends_on: date | None = None
+    # Each is set until the profile's level has changed on that date.
+    is_level_start_pending: bool = Field(default=False, index=True)
+    is_level_end_pending: bool = Field(default=False, index=True)
     objection_sent_on: date | None = None
     objection_reasons_sent_on: date | None = None
     answer_on: date | None = None
@@ -56,12 +61,18 @@ class CareApplication(TableModel, table=True):
 
     @property
     def applied_on(self) -> date | None:
-        """The legal application date. Sending stands in for an unconfirmed receipt."""
+        """The receipt by the fund, or its earliest possible day while it is unconfirmed."""
         return self.received_on or self.sent_on
 
     @property
     def final_care_level(self) -> int | None:
         return self.answered_care_level if self.answer_on else self.decided_care_level
+
+    @property
+    def is_downgrade(self) -> bool:
+        return (
+            self.final_care_level is not None and self.final_care_level < self.previous_care_level
+        )
 
 
 class AdviceVisitStatus(TableModel, table=True):

@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from nahbei.applications.deadline_schemas import ApplicationDeadlines, Deadline
+from nahbei.applications.decisions import LevelStatus
 from nahbei.applications.models import ApplicationKind, ShortLimitReason
 from nahbei.core.schemas import ApiModel
 
@@ -46,7 +47,11 @@ class CareApplicationPublic(CareApplicationFields):
     id: UUID
     kind: ApplicationKind
     applied_on: date | None = Field(description="Selects the assessment rule set.")
+    previous_care_level: int
     final_care_level: int | None
+    level_status: LevelStatus | None = Field(
+        description="Why the final level does not apply today."
+    )
     deadlines: ApplicationDeadlines
 
 

@@ -5,8 +5,16 @@ from uuid import uuid4
 
 from sqlmodel import Session
 
+from nahbei.applications.decisions import get_decision
 from nahbei.applications.models import ApplicationKind, CareApplication, ShortLimitReason
-from nahbei.applications.service import add_application, list_applications, mark_profile_applied
+from nahbei.applications.service import (
+    add_application,
+    follow_changed_decision,
+    list_applications,
+    mark_profile_applied,
+)
+from nahbei.core.clock import get_berlin_date
+from nahbei.legal_parameters.service import get_legal_parameters
 from nahbei.letters.events import LetterSentEvent
 from nahbei.letters.values import parse_optional_date
 from nahbei.profiles.changes import publish_profile_change
@@ -24,6 +32,8 @@ def advance_timeline(session: Session, event: LetterSentEvent) -> None:
         record_application(session, event, kind=kind)
     elif event.letter_type in ("objection", "objection_reasons"):
         record_objection(session, event)
+    elif event.letter_type == "overdue_decision_reminder":
+        record_receipt(session, event)
     else:
         return
     publish_profile_change(session, profile_id=event.profile.id)
@@ -60,6 +70,14 @@ def record_application(session: Session, event: LetterSentEvent, *, kind: Applic
     mark_profile_applied(event.profile, application=application)
 
 
+def record_receipt(session: Session, event: LetterSentEvent) -> None:
+    """Give the undecided application the receipt date that the letter names, if it has none."""
+    latest = next(iter(list_applications(session, profile_id=event.profile.id)), None)
+    received_on = get_date_value(event, "receivedOn")
+    if latest and latest.sent_on and latest.notice_on is None and received_on:
+        latest.received_on = latest.received_on or max(received_on, latest.sent_on)
+
+
 def record_objection(session: Session, event: LetterSentEvent) -> None:
     """Record the objection or its reasons, and the notice too if the timeline lacks it."""
     notice_on = get_date_value(event, "noticeOn")
@@ -70,6 +88,7 @@ def record_objection(session: Session, event: LetterSentEvent) -> None:
     if application is None:
         application = add_letter_application(session, event, kind=ApplicationKind.INITIAL)
         application.sent_on = get_date_value(event, "appliedOn")
+    old_decision = get_decision(get_legal_parameters(session), application, profile=event.profile)
     application.notice_on = application.notice_on or notice_on
     application.is_accepted = False
     application.objection_sent_on = (
@@ -77,6 +96,13 @@ def record_objection(session: Session, event: LetterSentEvent) -> None:
     )
     if event.letter_type == "objection_reasons":
         application.objection_reasons_sent_on = event.sent_on
+    follow_changed_decision(
+        session,
+        profile=event.profile,
+        application=application,
+        old_decision=old_decision,
+        today=get_berlin_date(event.now),
+    )
 
 
 def find_contested_application(

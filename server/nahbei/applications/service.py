@@ -6,8 +6,14 @@ from sqlmodel import Session, select
 from nahbei.applications.advice_visits import build_advice_visit
 from nahbei.applications.application_deadlines import calculate_application_deadlines
 from nahbei.applications.deadlines import calculate_apply_by_date
-from nahbei.applications.level_history import (
+from nahbei.applications.decisions import (
+    Decision,
+    find_limited_application,
     get_decision,
+    get_level_status,
+)
+from nahbei.applications.level_history import (
+    end_expired_level,
     move_recorded_start,
     record_earlier_answer,
     record_latest_decision,
@@ -43,17 +49,23 @@ def list_applications(session: Session, *, profile_id: UUID) -> list[CareApplica
 def build_timeline(session: Session, *, access: ProfileAccess, today: date) -> CareTimeline:
     profile = access.profile
     parameters = get_legal_parameters(session)
+    rows = list_applications(session, profile_id=profile.id)
     applications = [
         CareApplicationPublic(
             **application.model_dump(),
             applied_on=application.applied_on,
             final_care_level=application.final_care_level,
+            level_status=get_level_status(
+                application, get_decision(parameters, application, profile=profile), today=today
+            ),
             deadlines=calculate_application_deadlines(
                 parameters, application=application, profile=profile, today=today
             ),
         )
-        for application in list_applications(session, profile_id=profile.id)
+        for application in rows
     ]
+    if limited := find_limited_application(rows):
+        applications[rows.index(limited)].deadlines.level_end = limited.level_ends_on
     # The reason is a health detail, such as palliative care. Members get only its deadline.
     if access.role != CircleRole.OWNER:
         for public_application in applications:
@@ -83,23 +95,22 @@ def save_application(
         )
     elif application.profile_id != profile.id:
         raise NotFoundError("care application", application_id)
-    old_decision = get_decision(application)
+    parameters, today = get_legal_parameters(session), get_berlin_date(now)
+    old_decision = get_decision(parameters, application, profile=profile)
     values = changes.model_dump(by_alias=False, exclude_unset=True, exclude={"updates_profile"})
     if values.get("kind", application.kind) != application.kind:
         application.previous_care_level = get_previous_level(profile, kind=changes.kind)
+    if values.get("level_ends_on", application.level_ends_on) != application.level_ends_on:
+        application.is_level_end_pending = changes.level_ends_on is not None
     application.sqlmodel_update(values)
-    validate_application(
-        application,
-        changed_fields=values,
-        parameters=get_legal_parameters(session),
-        today=get_berlin_date(now),
+    validate_application(application, changed_fields=values, parameters=parameters, today=today)
+    follow_changed_decision(
+        session, profile=profile, application=application, old_decision=old_decision, today=today
     )
-    if old_decision and (decision := get_decision(application)):
-        move_recorded_start(
-            session, profile=profile, decision=old_decision, start_date=decision.start_date
-        )
     if changes.updates_profile:
-        record_decided_level(session, profile=profile, application=application)
+        record_decided_level(session, profile=profile, application=application, today=today)
+    applications = list_applications(session, profile_id=profile.id)
+    end_expired_level(session, profile=profile, applications=applications, today=today)
     mark_profile_applied(profile, application=application)
     publish_profile_change(session, profile_id=profile.id)
 
@@ -127,17 +138,48 @@ def add_application(
 
 
 def get_previous_level(profile: CareProfile, *, kind: ApplicationKind) -> int:
-    return profile.care_level.number if kind == ApplicationKind.UPGRADE else 0
+    return 0 if kind == ApplicationKind.INITIAL else profile.care_level.number
+
+
+def follow_changed_decision(
+    session: Session,
+    *,
+    profile: CareProfile,
+    application: CareApplication,
+    old_decision: Decision | None,
+    today: date,
+) -> None:
+    """Apply what needs no confirmation: a corrected start, and an objection's suspensive effect."""
+    decision = get_decision(get_legal_parameters(session), application, profile=profile)
+    if old_decision is None or decision is None:
+        application.is_level_start_pending = False
+        return
+    if decision.start_date <= today:
+        move_recorded_start(
+            session, profile=profile, decision=old_decision, start_date=decision.start_date
+        )
+    if decision.is_suspended != old_decision.is_suspended and application.answer_on is None:
+        if profile.care_level == old_decision.care_level:
+            record_decided_level(session, profile=profile, application=application, today=today)
+    elif decision != old_decision:
+        application.is_level_start_pending = False
 
 
 def record_decided_level(
-    session: Session, *, profile: CareProfile, application: CareApplication
+    session: Session, *, profile: CareProfile, application: CareApplication, today: date
 ) -> None:
+    application.is_level_start_pending = False
+    application.is_level_end_pending = application.level_ends_on is not None
+    decision = get_decision(get_legal_parameters(session), application, profile=profile)
+    if decision is None:
+        return
     decided = [row for row in list_applications(session, profile_id=profile.id) if row.notice_on]
     if decided and decided[0].id == application.id:
-        record_latest_decision(session, profile=profile, application=application)
+        record_latest_decision(
+            session, profile=profile, application=application, decision=decision, today=today
+        )
     else:
-        record_earlier_answer(session, profile=profile, application=application)
+        record_earlier_answer(session, profile=profile, application=application, decision=decision)
 
 
 def mark_profile_applied(profile: CareProfile, *, application: CareApplication) -> None:

@@ -12,8 +12,8 @@ from nahbei.legal_parameters.service import LegalParameters
 
 FieldError = tuple[str, str]
 
-# A later visit is a mistyped year.
-MAX_VISIT_LEAD_TIME = relativedelta(years=1)
+# A later visit or level start is a mistyped year.
+MAX_LEAD_TIME = relativedelta(years=1)
 
 # The name by which an error code refers to each date, as in `date_before_notice`.
 EVENT_NAMES = {
@@ -28,7 +28,8 @@ EVENT_NAMES = {
     "objection_reasons_sent_on": "objection_reasons",
     "answer_on": "answer",
 }
-PAST_DATE_FIELDS = {*EVENT_NAMES, "need_started_on"} - {"visit_on", "level_ends_on"}
+UPCOMING_DATE_FIELDS = ("visit_on", "level_starts_on")
+PAST_DATE_FIELDS = {*EVENT_NAMES, "need_started_on"} - {*UPCOMING_DATE_FIELDS, "level_ends_on"}
 
 # A notice may precede the visit, as a provisional one after a hospital stay does.
 DATE_ORDER = (
@@ -81,8 +82,9 @@ def find_range_errors(
         value = getattr(application, field)
         if value and parameters.find_row("objection_months", on=value) is None:
             yield field, "date_before_deadline_rules"
-    if application.visit_on and application.visit_on > today + MAX_VISIT_LEAD_TIME:
-        yield "visit_on", "date_too_far_ahead"
+    for field in UPCOMING_DATE_FIELDS:
+        if (value := getattr(application, field)) and value > today + MAX_LEAD_TIME:
+            yield field, "date_too_far_ahead"
     max_duration = relativedelta(years=parameters.get_value("max_level_limit_years", on=today))
     if application.level_ends_on and application.level_ends_on > today + max_duration:
         yield "level_ends_on", "date_too_far_ahead"

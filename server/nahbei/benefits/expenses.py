@@ -9,6 +9,7 @@ from nahbei.benefits.schemas import ExpensePage, ExpenseValue
 from nahbei.core.clock import get_berlin_date
 from nahbei.core.errors import ConflictError, InvalidInputError, NotFoundError
 from nahbei.core.pagination import split_page
+from nahbei.letters.expense_references import mark_letters_outdated
 from nahbei.profiles.changes import lock_profile
 
 PAGE_SIZE = 100
@@ -59,6 +60,8 @@ def save_expense(
         expense = Expense(id=expense_id, profile_id=profile_id, created_at=now, **fields)
         session.add(expense)
     elif expense.profile_id == profile_id:
+        if any(getattr(expense, name) != fields[name] for name in fields.keys() - {"is_claimed"}):
+            mark_letters_outdated(session, profile_id=profile_id, expense_id=expense_id)
         expense.sqlmodel_update(fields)
     else:
         raise NotFoundError("expense", expense_id)
@@ -66,6 +69,8 @@ def save_expense(
 
 
 def delete_expense(session: Session, *, profile_id: UUID, expense_id: UUID) -> None:
+    lock_profile(session, profile_id=profile_id)
+    mark_letters_outdated(session, profile_id=profile_id, expense_id=expense_id)
     session.exec(
         delete(Expense).where(col(Expense.id) == expense_id, col(Expense.profile_id) == profile_id)
     )

@@ -15,7 +15,13 @@ from nahbei.letters.context import Situation
 from nahbei.letters.definition import CalculationName
 from nahbei.letters.values import LetterValues, get_items, parse_optional_date
 
-VARIABLE_NAMES = {"latePaymentCents", "lateWeekCount", "exceededLimitOn", "isAssessorListDue"}
+VARIABLE_NAMES = {
+    "latePaymentCents",
+    "lateWeekCount",
+    "exceededLimitOn",
+    "isAssessorListDue",
+    "levelBeforeDowngrade",
+}
 
 
 @dataclass(frozen=True)
@@ -64,14 +70,18 @@ def calculate_objection_deadline(inputs: CalculationInput) -> CalculationResult:
         _get_covered_date(inputs, "appliedOn", code="decision_working_days")
     if inputs.values.get("objectionSentOn"):
         return CalculationResult()
-    lacks_instruction = any(
-        application.notice_on == notice_on and not application.has_remedy_instruction
-        for application in inputs.situation.applications
+    contested = next(
+        (row for row in inputs.situation.applications if row.notice_on == notice_on), None
     )
     deadline = deadlines.calculate_objection_deadline(
-        inputs.parameters, notice_on=notice_on, has_remedy_instruction=not lacks_instruction
+        inputs.parameters,
+        notice_on=notice_on,
+        has_remedy_instruction=contested is None or contested.has_remedy_instruction,
     )
-    return CalculationResult(arrive_by=deadline.due_on)
+    variables: LetterValues = {}
+    if contested and contested.is_downgrade:
+        variables["levelBeforeDowngrade"] = contested.previous_care_level
+    return CalculationResult(arrive_by=deadline.due_on, variables=variables)
 
 
 def calculate_decision_delay(inputs: CalculationInput) -> CalculationResult:

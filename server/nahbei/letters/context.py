@@ -4,11 +4,12 @@ from dataclasses import dataclass
 from datetime import date
 
 from dateutil.relativedelta import relativedelta
-from sqlmodel import Session
+from sqlmodel import Session, col, select
 
 from nahbei.applications.models import CareApplication
 from nahbei.applications.service import list_applications
 from nahbei.benefits.expenses import list_claimable_letter_types
+from nahbei.benefits.models import Benefit
 from nahbei.letters.definition import LetterTypeDefinition
 from nahbei.letters.details import get_profile_values, get_remembered_values
 from nahbei.letters.letter_types import list_definitions
@@ -27,6 +28,8 @@ class Situation:
     applications: list[CareApplication]
     """Newest first."""
     claimable_letter_types: set[str]
+    age_limits: dict[str, int]
+    """The birthday on which the benefit that a letter type claims ends, by type code."""
 
     @property
     def application(self) -> CareApplication | None:
@@ -53,17 +56,28 @@ class Situation:
         return "objected" if application.objection_sent_on else "decided"
 
 
-def get_situation(session: Session, *, profile: CareProfile) -> Situation:
+def get_situation(session: Session, *, profile: CareProfile, today: date) -> Situation:
     return Situation(
         profile,
         get_care_level_history(session, profile_id=profile.id),
         list_applications(session, profile_id=profile.id),
         list_claimable_letter_types(session, profile_id=profile.id),
+        _get_age_limits(session, today=today),
     )
 
 
+def _get_age_limits(session: Session, *, today: date) -> dict[str, int]:
+    rows = session.exec(
+        select(col(Benefit.letter_type), col(Benefit.age_limit)).where(
+            Benefit.valid_from <= today,
+            col(Benefit.valid_to).is_(None) | (col(Benefit.valid_to) > today),
+        )
+    )
+    return {letter_type: limit for letter_type, limit in rows if letter_type and limit}
+
+
 def build_letter_context(session: Session, *, profile: CareProfile, today: date) -> LetterContext:
-    situation = get_situation(session, profile=profile)
+    situation = get_situation(session, profile=profile, today=today)
     offered = [
         definition
         for definition in list_definitions(session)
@@ -92,10 +106,10 @@ def is_applicable(
     values = {**get_profile_values(situation.profile), **situation.facts, **answers}
     if is_contradicted(definition.requires, values):
         return False
-    if definition.age_below is not None:
+    if age_limit := situation.age_limits.get(definition.code):
         if birth_date := values.get("birthDate"):
             age = relativedelta(today, date.fromisoformat(str(birth_date))).years
-            return age < definition.age_below
+            return age < age_limit
         return situation.profile.relation is Relation.CHILD
     if definition.care_level_one_held_on and situation.profile.care_level is CareLevel.LEVEL_1:
         return any(
@@ -123,7 +137,7 @@ def _get_known_values(session: Session, situation: Situation) -> LetterValues:
 def _get_application_values(application: CareApplication | None) -> LetterValues:
     if application is None:
         return {}
-    values = _format_dates(receivedOn=application.applied_on, visitOn=application.visit_on)
+    values = _format_dates(receivedOn=application.received_on, visitOn=application.visit_on)
     # The urgency of a decided application says nothing about the next one.
     if application.notice_on is None:
         values["isUrgent"] = application.is_urgent

@@ -53,6 +53,8 @@ class LetterTypePublic(ApiModel):
     icon: LetterIcon
     title: LocalizedText
     summary: LocalizedText
+    english_summary: str | None = None
+    """What the German letter declares, for a user who signs it without reading German."""
     legal_basis: str
     reviewed_on: date
     requires: Condition = Field(default_factory=dict)
@@ -91,7 +93,6 @@ class RepeatedBlocks(ApiModel):
 
 
 class LetterTypeDefinition(LetterTypePublic):
-    age_below: int | None = None
     care_level_one_held_on: date | None = None
     """With care level 1, the type applies only if the profile had that level on this day."""
     suggested_when: Condition | None = None

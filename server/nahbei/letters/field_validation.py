@@ -11,8 +11,11 @@ from stdnum import iban
 
 from nahbei.letters.fields import LetterFieldKind, LetterItemField
 from nahbei.letters.values import LetterScalar, LetterValue
-from nahbei.pdf.fonts import is_printable
+from nahbei.pdf.fonts import find_unprintable_character
 from nahbei.profiles.service import EARLIEST_DATE
+
+# The bullets of pasted lists, which the font lacks, and the invisible variation selectors.
+CHARACTER_SUBSTITUTES = str.maketrans("●▪◦\uf0b7", "••••", "\ufe0e\ufe0f")
 
 
 class FieldError(Exception):
@@ -79,10 +82,11 @@ def _validate_date(
 def _validate_text(field: LetterItemField, value: str) -> str:
     # Pasted text carries invisible formatting characters, such as soft hyphens and direction marks.
     visible_text = "".join(char for char in value if unicodedata.category(char) != "Cf")
-    lines = unicodedata.normalize("NFC", visible_text).splitlines()
+    lines = unicodedata.normalize("NFC", visible_text.translate(CHARACTER_SUBSTITUTES)).splitlines()
     separator = "\n" if field.kind is LetterFieldKind.LONG_TEXT else " "
     text = separator.join(" ".join(line.split()) for line in lines).strip()
-    _require(is_printable(text), "unprintable_character")
+    if character := find_unprintable_character(text):
+        raise FieldError(f"unprintable_character:{ord(character):X}")
     _require(bool(text) or field.is_optional, "required")
     return text
 

@@ -90,8 +90,9 @@ class LetterStep(ApiModel):
     id: str
     title: LocalizedText
     self_title: LocalizedText | None = None
-    """Replaces `title` when the profile is the user's own."""
     help: LocalizedText | None = None
+    self_help: LocalizedText | None = None
+    """`self_title` and `self_help` replace the others when the profile is the user's own."""
     glossary_code: str | None = None
     """A term of the glossary that the step offers to explain."""
     when: Condition = Field(default_factory=dict)

@@ -43,6 +43,8 @@ class Letter(TableModel, table=True):
     # profile alters what the user has printed.
     document: dict[str, Any] = Field(sa_type=EncryptedJson)
     has_health_details: bool
+    # An expense that the unsent letter lists has changed since the letter was rendered.
+    is_outdated: bool = False
     arrive_by: date | None
     sent_on: date | None = None
     created_at: datetime = Field(sa_type=Timestamp)

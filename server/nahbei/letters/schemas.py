@@ -32,6 +32,7 @@ class LetterSummary(ApiModel):
     id: UUID
     letter_type: str
     arrive_by: date | None = Field(description="The last day on which the letter should arrive.")
+    is_outdated: bool = Field(description="A listed expense has changed since the last save.")
     sent_on: date | None
     created_at: datetime
     updated_at: datetime

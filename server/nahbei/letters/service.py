@@ -18,18 +18,17 @@ from nahbei.letters.errors import (
     LetterTypeNotApplicableError,
 )
 from nahbei.letters.events import LetterSentEvent
+from nahbei.letters.expense_references import list_expense_ids
 from nahbei.letters.letter_types import get_definition
 from nahbei.letters.listeners import LETTER_SENT_LISTENERS
 from nahbei.letters.models import Letter
 from nahbei.letters.rendering import render_document
 from nahbei.letters.schemas import LetterSave, LetterSummary
 from nahbei.letters.validation import has_health_details, validate_answers
-from nahbei.letters.values import get_items
 from nahbei.profiles.changes import lock_profile
 from nahbei.profiles.models import CareProfile
 
 MAX_LETTERS_PER_PROFILE = 200
-EXPENSE_ID_FIELD_NAME = "expenseId"
 
 
 def list_letters(
@@ -85,7 +84,7 @@ def save_letter(
     _check_can_save(session, profile=profile, stored_letter=stored_letter)
 
     definition = get_definition(session, code=request.letter_type)
-    situation = get_situation(session, profile=profile)
+    situation = get_situation(session, profile=profile, today=today)
     values = validate_answers(definition, request.values, facts=situation.facts, today=today)
     if not is_applicable(definition, situation, answers=values, today=today):
         raise LetterTypeNotApplicableError(definition.code)
@@ -126,6 +125,7 @@ def mark_letter_sent(
     if sent_on < get_berlin_date(letter.created_at):
         raise InvalidInputError({"sentOn": "date_before_letter"})
     letter.sent_on = sent_on
+    letter.is_outdated = False
     letter.updated_at = now
     event = LetterSentEvent(
         profile=profile,
@@ -134,7 +134,7 @@ def mark_letter_sent(
         sent_on=sent_on,
         now=now,
         values=letter.values,
-        expense_ids=_list_expense_ids(letter),
+        expense_ids=list_expense_ids(letter),
     )
     for listener in LETTER_SENT_LISTENERS:
         listener(session, event)
@@ -160,12 +160,3 @@ def _check_can_save(
         raise ConflictError(f"The letter id {stored_letter.id} is in use")
     elif stored_letter.sent_on is not None:
         raise LetterAlreadySentError(stored_letter.id)
-
-
-def _list_expense_ids(letter: Letter) -> list[UUID]:
-    return [
-        UUID(str(item[EXPENSE_ID_FIELD_NAME]))
-        for value in letter.values.values()
-        for item in get_items(value)
-        if item.get(EXPENSE_ID_FIELD_NAME)
-    ]

@@ -14,9 +14,9 @@ pdfmetrics.registerFont(_regular_font)
 pdfmetrics.registerFont(TTFont(BOLD_FONT, font_files[BOLD_FONT]))
 
 
-def is_printable(text: str) -> bool:
-    """Return whether the font has a glyph for every visible character of `text`."""
-    return all(
-        character.isspace() or ord(character) in _regular_font.face.charToGlyph
-        for character in unicodedata.normalize("NFC", text)
-    )
+def find_unprintable_character(text: str) -> str | None:
+    """Return the first visible character of `text` for which the font has no glyph."""
+    for character in unicodedata.normalize("NFC", text):
+        if not character.isspace() and ord(character) not in _regular_font.face.charToGlyph:
+            return character
+    return None

@@ -18,3 +18,14 @@ def save_application(owner_client, profile):
 @pytest.fixture
 def list_applications(owner_client, profile):
     return lambda: owner_client.get(f"/profiles/{profile.id}/care-timeline").json()["applications"]
+
+
+@pytest.fixture
+def get_history(owner_client):
+    def get(profile):
+        [row] = [
+            row for row in owner_client.get("/profiles").json() if row["id"] == str(profile.id)
+        ]
+        return [(period["careLevel"], period["startDate"]) for period in row["careLevelHistory"]]
+
+    return get

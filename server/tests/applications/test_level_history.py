@@ -4,19 +4,18 @@ from uuid import uuid4
 
 import pytest
 
-NOTICE = {"sentOn": "2026-11-16", "noticeOn": "2026-12-21", "decidedCareLevel": 2}
-OBJECTED = {"sentOn": "2026-08-03", "noticeOn": "2026-09-01", "objectionSentOn": "2026-09-10"}
-
-
-@pytest.fixture
-def get_history(owner_client):
-    def get(profile):
-        [row] = [
-            row for row in owner_client.get("/profiles").json() if row["id"] == str(profile.id)
-        ]
-        return [(period["careLevel"], period["startDate"]) for period in row["careLevelHistory"]]
-
-    return get
+NOTICE = {
+    "sentOn": "2026-11-16",
+    "receivedOn": "2026-11-16",
+    "noticeOn": "2026-12-21",
+    "decidedCareLevel": 2,
+}
+OBJECTED = {
+    "sentOn": "2026-08-03",
+    "receivedOn": "2026-08-03",
+    "noticeOn": "2026-09-01",
+    "objectionSentOn": "2026-09-10",
+}
 
 
 @pytest.mark.parametrize(

@@ -5,7 +5,12 @@ from sqlmodel import text
 
 from nahbei.applications import service
 
-NOTICE = {"sentOn": "2026-11-16", "noticeOn": "2026-12-21", "decidedCareLevel": 2}
+NOTICE = {
+    "sentOn": "2026-11-16",
+    "receivedOn": "2026-11-16",
+    "noticeOn": "2026-12-21",
+    "decidedCareLevel": 2,
+}
 
 
 def get_deadlines(response):
@@ -14,11 +19,6 @@ def get_deadlines(response):
 
 def get_profile(client, profile):
     return next(row for row in client.get("/profiles").json() if row["id"] == str(profile.id))
-
-
-def get_history(client, profile):
-    periods = get_profile(client, profile)["careLevelHistory"]
-    return [(period["careLevel"], period["startDate"]) for period in periods]
 
 
 def test_joining_with_a_notice_gives_the_objection_deadline(save_application):
@@ -58,7 +58,8 @@ def test_confirmed_receipt_replaces_the_sending_date(save_application):
     ("changes", "expected"),
     [
         ({"noticeOn": "2026-11-15"}, {"noticeOn": "date_before_application"}),
-        ({"sentOn": "2026-12-22"}, {"sentOn": "date_after_notice"}),
+        ({"levelStartsOn": "2028-02-01"}, {"levelStartsOn": "date_too_far_ahead"}),
+        ({"sentOn": "2026-12-22", "receivedOn": None}, {"sentOn": "date_after_notice"}),
         ({"noticeOn": "2027-01-11"}, {"noticeOn": "date_in_future"}),
         ({"sentOn": "2062-11-16"}, {"sentOn": "date_in_future"}),
         ({"sentOn": "0026-11-16"}, {"sentOn": "date_before_deadline_rules"}),
@@ -101,7 +102,7 @@ def test_refused_application_is_not_stored(save_application, list_applications):
     ],
 )
 def test_late_payment_is_shown_only_where_owed(save_application, fields, expected_cents):
-    payment = get_deadlines(save_application(**fields))["latePayment"]
+    payment = get_deadlines(save_application(**fields, receivedOn=fields["sentOn"]))["latePayment"]
 
     assert (payment and payment["amountCents"]) == expected_cents
 
@@ -130,10 +131,10 @@ def test_private_insurance_has_no_objection_deadline(save_application, create_pr
     assert get_deadlines(response)["objection"] is None
 
 
-def test_unanswered_objection_allows_an_action_after_three_months(save_application):
+def test_unanswered_objection_allows_an_action_three_months_after_its_arrival(save_application):
     response = save_application(**NOTICE, objectionSentOn="2027-01-08")
 
-    assert get_deadlines(response)["inactivityAction"]["dueOn"] == "2027-04-08"
+    assert get_deadlines(response)["inactivityAction"]["dueOn"] == "2027-04-12"
 
 
 def test_answer_starts_the_period_for_a_court_action(save_application):
@@ -155,40 +156,40 @@ def test_decision_without_confirmation_keeps_the_level(save_application, owner_c
 
 
 def test_confirmed_decision_starts_the_level_with_the_benefits(
-    save_application, owner_client, profile
+    save_application, get_history, profile
 ):
     save_application(**NOTICE, needStartedOn="2026-10-01", updatesProfile=True)
 
-    assert get_history(owner_client, profile) == [("2", "2026-11-01")]
+    assert get_history(profile) == [("2", "2026-11-01")]
 
 
-def test_corrected_start_moves_the_history_entry(save_application, owner_client, profile):
+def test_corrected_start_moves_the_history_entry(save_application, get_history, profile):
     save_application(**NOTICE, updatesProfile=True)
 
     save_application(levelStartsOn="2026-12-01", updatesProfile=True)
 
-    assert get_history(owner_client, profile) == [("2", "2026-12-01")]
+    assert get_history(profile) == [("2", "2026-12-01")]
 
 
 @pytest.mark.parametrize(
     ("entered_start", "expected_start"), [(None, "2026-11-16"), ("2026-11-01", "2026-11-01")]
 )
 def test_notice_dates_a_known_level_only_if_its_start_is_unknown(
-    save_application, create_profile, owner_client, entered_start, expected_start
+    save_application, create_profile, get_history, entered_start, expected_start
 ):
     profile = create_profile(care_level="2", care_level_start_date=entered_start)
 
     save_application(profile=profile, updatesProfile=True, **NOTICE)
 
-    assert get_history(owner_client, profile) == [("2", expected_start)]
+    assert get_history(profile) == [("2", expected_start)]
 
 
-def test_successful_objection_replaces_the_level(save_application, owner_client, profile):
+def test_successful_objection_replaces_the_level(save_application, get_history, profile):
     save_application(**NOTICE, objectionSentOn="2026-12-28", updatesProfile=True)
 
     save_application(answerOn="2027-01-08", answeredCareLevel=3, updatesProfile=True)
 
-    assert get_history(owner_client, profile) == [("3", "2026-11-16")]
+    assert get_history(profile) == [("3", "2026-11-16")]
 
 
 @pytest.mark.parametrize(
@@ -196,14 +197,14 @@ def test_successful_objection_replaces_the_level(save_application, owner_client,
     [(2, [("2", "2025-03-01")]), (3, [("2", "2025-03-01"), ("3", "2026-11-01")])],
 )
 def test_upgrade_keeps_the_earlier_history(
-    save_application, create_profile, owner_client, decided_level, expected
+    save_application, create_profile, get_history, decided_level, expected
 ):
     profile = create_profile(care_level="2", care_level_start_date="2025-03-01")
     notice = {**NOTICE, "decidedCareLevel": decided_level, "levelStartsOn": "2026-11-01"}
 
     save_application(profile=profile, kind="upgrade", updatesProfile=True, **notice)
 
-    assert get_history(owner_client, profile) == expected
+    assert get_history(profile) == expected
 
 
 def test_deleting_the_open_application_resets_the_profile(save_application, owner_client, profile):

@@ -4,6 +4,9 @@ from datetime import date
 from uuid import uuid4
 
 import pytest
+from sqlmodel import update
+
+from nahbei.benefits.models import Benefit
 
 
 @pytest.mark.parametrize(
@@ -116,5 +119,22 @@ def test_pending_upgrade_leaves_the_dates_of_the_notice(owner_client, get_contex
     for fields in ({"sentOn": "2026-11-16", **notice}, {"kind": "upgrade", "sentOn": "2027-01-04"}):
         owner_client.patch(f"/profiles/{profile.id}/care-applications/{uuid4()}", json=fields)
 
-    expected = {**notice, "appliedOn": "2026-11-16", "receivedOn": "2027-01-04"}
+    expected = {**notice, "appliedOn": "2026-11-16"}
     assert get_context(profile)["knownValues"].items() >= expected.items()
+
+
+def test_sending_date_is_no_default_for_the_receipt(owner_client, get_context, profile):
+    owner_client.patch(
+        f"/profiles/{profile.id}/care-applications/{uuid4()}", json={"sentOn": "2027-01-04"}
+    )
+
+    assert "receivedOn" not in get_context(profile)["knownValues"]
+
+
+def test_age_limit_follows_the_benefit(create_profile, get_context, session):
+    session.exec(update(Benefit).where(Benefit.age_limit == 25).values(age_limit=27))
+    session.commit()
+
+    context = get_context(create_profile(care_level="2", birth_date="2001-01-10"))
+
+    assert "consumable_aids_application" in context["offeredTypes"]

@@ -62,7 +62,17 @@ def test_longest_address_still_fits_the_window(save_letter, read_pages):
 
 
 @pytest.mark.parametrize(
-    "text", ["Ayşe Yılmaz", "Łukasz Nguyễn", "Олена Коваль", '<img src="x">', "a <b>b &amp; c"]
+    "text",
+    [
+        "Ayşe Yılmaz",
+        "Łukasz Nguyễn",
+        "Ștefan Țăranu",
+        "Ελένη Παπαδοπούλου",
+        "Олена Коваль",
+        "„Oma“ O’Neill – Straße",
+        '<img src="x">',
+        "a <b>b &amp; c",
+    ],
 )
 def test_text_is_printed_as_typed(text, save_letter, read_pages):
     pages = read_pages(save_letter("objection", insuredName=text))
@@ -70,10 +80,18 @@ def test_text_is_printed_as_typed(text, save_letter, read_pages):
     assert f"im Namen von {text} Widerspruch" in extract_text(pages)
 
 
-def test_decomposed_letters_are_composed(save_letter, read_pages):
-    pages = read_pages(save_letter("objection", insuredName="Mu\u0308ller"))
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Mu\u0308ller", "Müller"),
+        ("Erika\u00a0von\u202fMus\u00adter", "Erika von Muster"),
+        ("\uf0b7 Erika ● Muster", "• Erika • Muster"),
+    ],
+)
+def test_pasted_text_is_normalized(text, expected, save_letter, read_pages):
+    pages = read_pages(save_letter("objection", insuredName=text))
 
-    assert "Müller" in extract_text(pages)
+    assert expected in extract_text(pages)
 
 
 @pytest.mark.parametrize(

@@ -151,6 +151,12 @@ def test_reasons_without_an_earlier_objection_lodge_it(save_letter):
     assert response.json()["arriveBy"] == "2027-01-25"
 
 
+def test_own_letter_names_the_hospital_stay_in_the_first_person(save_letter):
+    response = save_letter("initial_application", signer="insured", shortLimitReason="hospital")
+
+    assert "Ich befinde mich im Krankenhaus" in get_text(response)
+
+
 def test_template_syntax_in_an_answer_stays_text(save_letter):
     response = save_letter("initial_application", doctor="{{ 7 * 7 }} {% raw %}")
 

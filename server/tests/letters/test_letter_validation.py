@@ -10,7 +10,8 @@ PERIOD = ANSWERS["substitute_care_claim"]["periods"][0]
     [
         ({"insuredName": "  "}, "required"),
         ({"insuredName": "x" * 101}, "too_long"),
-        ({"insuredName": "Erika 🌷"}, "unprintable_character"),
+        ({"insuredName": "Erika 🌷"}, "unprintable_character:1F337"),
+        ({"insuredName": "Erika 李"}, "unprintable_character:674E"),
         ({"insuredName": ["Erika"]}, "invalid"),
         ({"birthDate": "2027-01-11"}, "date_in_future"),
         ({"birthDate": "1941-02-31"}, "invalid_date"),

@@ -93,7 +93,7 @@
       help: { de: Steht auf dem Versicherungsschein, en: On the insurance policy }
     - name: hasBeihilfe
       kind: yes_no
-      label: { de: Besteht Anspruch auf Beihilfe?, en: Is there a right to Beihilfe? }
+      label: { de: Besteht Anspruch auf Beihilfe?, en: Does Beihilfe apply? }
       help:
         de: Das betrifft vor allem Beamtinnen und Beamte, auch im Ruhestand, und ihre Familien.
         en: This state aid is mainly for civil servants, also in retirement, and their families.
@@ -103,8 +103,11 @@
   skipWhenKnown: true
   title: { de: An welche Pflegekasse geht der Brief?, en: Which care fund is the letter for? }
   help:
-    de: Die Pflegekasse gehört zur Krankenkasse der Person, die Pflege braucht. Die Anschrift steht auf jedem Brief der Krankenkasse.
-    en: The care fund (Pflegekasse) belongs to the health insurer of the person who needs care. Its address is on every letter from that insurer.
+    de: Die Pflegekasse gehört zu der Krankenkasse, bei der {name} versichert ist. Die Anschrift steht auf jedem Brief der Krankenkasse.
+    en: The care fund (Pflegekasse) is part of {name}’s health insurer. Its address is on every letter from that insurer.
+  selfHelp:
+    de: Die Pflegekasse gehört zu Ihrer Krankenkasse. Die Anschrift steht auf jedem Brief der Krankenkasse.
+    en: The care fund (Pflegekasse) is part of your health insurer. Its address is on every letter from that insurer.
   fields:
     - name: fundName
       kind: text
@@ -126,7 +129,7 @@
 
 - id: caregiver
   skipWhenKnown: true
-  title: { de: Wie sind Sie selbst zu erreichen?, en: How can you be reached yourself? }
+  title: { de: Wie sind Sie selbst zu erreichen?, en: What are your own contact details? }
   selfTitle: { de: Wer soll Sie vertreten?, en: Who should represent you? }
   fields:
     - name: caregiverName

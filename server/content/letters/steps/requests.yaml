@@ -4,8 +4,9 @@
   skipWhenKnown: true
   title: { de: Auf welches Konto soll das Geld?, en: Which account should the money go to? }
   help:
-    de: Das Geld steht der versicherten Person zu. Sie können das Konto auch später nennen.
-    en: The money belongs to the insured person. You can also name the account later.
+    de: Das Geld steht {name} zu. Sie können das Konto auch später nennen.
+    en: The money belongs to {name}. You can also name the account later.
+  selfHelp: { de: Sie können das Konto auch später nennen., en: You can also name the account later. }
   fields:
     - name: iban
       kind: iban
@@ -18,8 +19,8 @@
       isOptional: true
       label: { de: Wem gehört das Konto?, en: Whose account is it? }
       help:
-        de: Nur ausfüllen, wenn es nicht der versicherten Person gehört
-        en: Fill this in only if it is not the insured person's
+        de: Nur ausfüllen, wenn dort ein anderer Name steht als auf der Gesundheitskarte
+        en: Only if the name differs from the one on the health insurance card
 
 - id: notice
   glossaryCode: decision_notice

@@ -37,6 +37,7 @@ steps:
 
 advice: [sign, mail]
 
+englishSummary: You ask for the assessor’s full report, with the rating of every criterion.
 subject: Bitte um Übersendung des Gutachtens
 body:
   - >-

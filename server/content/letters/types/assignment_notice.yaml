@@ -45,6 +45,7 @@ steps:
 
 advice: [sign, mail]
 
+englishSummary: You tell the fund that this claim has been assigned to the provider, and ask to be told of each payment.
 subject: Anzeige einer Abtretung nach § 35b SGB XI
 body:
   - >-

@@ -38,6 +38,7 @@ steps:
 
 advice: [sign, mail]
 
+englishSummary: You ask for a statement of the benefits used so far and of the amounts that are left.
 subject: Bitte um eine Übersicht über die in Anspruch genommenen Leistungen
 body:
   - >-

@@ -77,6 +77,7 @@ steps:
 
 advice: [sign, mail]
 
+englishSummary: You apply to switch to the type of benefit that you chose, and ask for written confirmation.
 subject: Umstellung auf {{ labels.newBenefitType }} ab {{ startDate | date }}
 body:
   - >-

@@ -47,6 +47,7 @@ steps:
 
 advice: [sign, registeredMail]
 
+englishSummary: You declare that an acute care situation keeps you from work, and apply for replacement pay for those days.
 subject: Antrag auf Pflegeunterstützungsgeld
 body:
   - >-

@@ -8,15 +8,14 @@ reviewedOn: 2027-01-10
 title: { de: Verbrauchsmittel, en: Consumable aids }
 summary: { de: "Handschuhe, Desinfektion, Bettschutz", en: "Gloves, disinfectant, bed pads" }
 requires: { careLevel: ["1", "2", "3", "4", "5"], livingSituation: [home] }
-ageBelow: 25
 notApplicable:
-  de: Seit 2027 zahlt die Pflegekasse Verbrauchsmittel nur noch bis zum 25. Geburtstag und nur bei Pflege zu Hause.
-  en: Since 2027 the care fund pays for consumables only until the 25th birthday, and only for care at home.
+  de: Seit 2027 zahlt die Pflegekasse Verbrauchsmittel nur noch für Kinder und junge Erwachsene und nur bei Pflege zu Hause.
+  en: Since 2027 the care fund pays for consumables only for children and young adults, and only for care at home.
 
 traps:
   - text:
-      de: Seit 2027 zahlt die Pflegekasse Verbrauchsmittel nur bis zum 25. Geburtstag. Beenden Sie ein Abo rechtzeitig vorher.
-      en: Since 2027 the care fund pays for consumables only until the 25th birthday. End any subscription in time.
+      de: Seit 2027 gilt eine Altersgrenze. Sie steht unter „Leistungen“. Beenden Sie ein Abo rechtzeitig vorher.
+      en: Since 2027 there is an age limit, shown under “Benefits”. End any subscription before it is reached.
   - text:
       de: Für Windeln und andere Inkontinenzhilfen fragen Sie die Krankenkasse.
       en: For nappies and other incontinence products, ask the health insurer.
@@ -65,6 +64,7 @@ steps:
 
 advice: [sign, registeredMail]
 
+englishSummary: You apply for a regular supply of the products that you chose, for care at home.
 subject: Antrag auf zum Verbrauch bestimmte Pflegehilfsmittel
 body:
   - >-

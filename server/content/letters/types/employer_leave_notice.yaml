@@ -36,6 +36,7 @@ advice:
 followUps:
   - letterType: care_support_allowance_application
 
+englishSummary: You tell your employer that an acute care situation keeps you from work, and ask for a pay statement.
 subject: Kurzzeitige Arbeitsverhinderung nach § 2 Pflegezeitgesetz
 body:
   - >-

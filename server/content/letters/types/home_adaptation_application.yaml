@@ -75,6 +75,7 @@ enclosures:
 
 advice: [sign, registeredMail, keepCopies]
 
+englishSummary: You apply for a grant for the work that you described, and ask for a decision within the legal time limit.
 subject: Antrag auf einen Zuschuss zur Verbesserung des Wohnumfelds
 body:
   - >-

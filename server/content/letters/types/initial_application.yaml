@@ -107,6 +107,7 @@ steps:
 
 advice: [sign, registeredMail]
 
+englishSummary: You apply for care benefits and an assessment, and ask for confirmation of receipt and a copy of the report.
 subject: Antrag auf Leistungen der Pflegeversicherung
 body:
   - >-

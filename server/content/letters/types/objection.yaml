@@ -35,8 +35,10 @@ advice: [signObjection, registeredMail]
 followUps:
   - letterType: objection_reasons
 
+englishSummary: You object to the notice, say that your reasons will follow, and ask for the full report and confirmation of receipt.
 subject: Widerspruch gegen Ihren Bescheid vom {{ noticeOn | date }}
 body:
   - >-
     gegen diesen Bescheid lege ich{% include "onBehalf" %} Widerspruch ein. Die Begründung reiche ich nach.
     Bitte senden Sie mir das vollständige Gutachten und bestätigen Sie den Eingang dieses Schreibens.
+  - '{% include "suspensiveEffect" %}'

@@ -107,6 +107,7 @@ steps:
 
 advice: [signObjection, registeredMail, keepCopies]
 
+englishSummary: You list where the report is wrong and ask for the care level that you chose, or else for a new assessment.
 subject: >-
   {% if objectionSentOn %}Begründung des Widerspruchs{% else %}Widerspruch{% endif %} gegen Ihren Bescheid vom
   {{ noticeOn | date }}
@@ -130,4 +131,5 @@ body:
     {% if assessorPoints is number %}statt {{ assessorPoints | decimal }} {% endif %}Gesamtpunkte.{% endif %}
     Ich beantrage, den Bescheid zu ändern und Pflegegrad {{ soughtCareLevel }} ab dem frühestmöglichen Zeitpunkt festzustellen
     (§§ 14, 15 SGB XI).
+  - '{% include "suspensiveEffect" %}'
   - Falls Sie Zweifel haben, bitte ich um eine erneute persönliche Begutachtung und um das neue Gutachten.

@@ -55,6 +55,7 @@ steps:
 
 advice: [sign, registeredMail]
 
+englishSummary: You ask how far the application has got. If the letter names an amount, you also claim that payment for the delay.
 subject: >-
   Antrag vom {{ receivedOn | date }}: {% if latePaymentCents %}Fristüberschreitung{% else %}Bitte um Auskunft zum Stand{% endif %}
 body:

@@ -47,6 +47,7 @@ advice:
     title: { de: Das Original an die Kasse senden, en: Send the original to the fund }
     text: { de: Behalten Sie Kopien für spätere Briefe., en: Keep copies for later letters. }
 
+englishSummary: The insured person lets the named person act for them towards the fund in the listed matters, until they revoke it.
 subject: Vollmacht in Angelegenheiten der Pflegeversicherung
 body:
   - >-

@@ -66,6 +66,7 @@ enclosures:
 
 advice: [sign, mail, keepCopies]
 
+englishSummary: You ask the fund to refund the listed invoices from the relief amount, and to tell you how much is left.
 subject: Erstattung aus dem Entlastungsbetrag, {{ receipts | map(attribute="serviceDate") | sort | map("quarter") | unique | join(", ") }}
 body:
   - >-

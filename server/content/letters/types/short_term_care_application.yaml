@@ -56,6 +56,7 @@ steps:
 
 advice: [sign, mail]
 
+englishSummary: You apply for short-term care on these dates, and ask the fund to confirm the costs and the remaining budget.
 subject: Antrag auf Kurzzeitpflege vom {{ startDate | date }} bis {{ endDate | date }}
 body:
   - >-

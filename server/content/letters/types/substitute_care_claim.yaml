@@ -92,6 +92,7 @@ enclosures:
 
 advice: [sign, mail, keepCopies]
 
+englishSummary: You declare who stood in for the caregiver and when, and ask for a refund and the remaining budget.
 subject: Antrag auf Erstattung der Kosten einer Verhinderungspflege
 body:
   - >-

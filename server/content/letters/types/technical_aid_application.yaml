@@ -69,6 +69,7 @@ steps:
 
 advice: [sign, registeredMail]
 
+englishSummary: You apply for the aid, give your reason, and ask for a decision within the legal time limit.
 subject: "Antrag auf ein Pflegehilfsmittel: {{ aidName or labels.aidKind }}"
 body:
   - >-
@@ -76,7 +77,7 @@ body:
     {{ aidName or labels.aidKind }}.
   - "Zur Begründung: {{ aidReason }}"
   - >-
-    {% if hoursAlonePerDay %}Die versicherte Person ist täglich etwa
+    {% if hoursAlonePerDay %}{{ "Ich bin" if signer == "insured" else insuredName ~ " ist" }} täglich etwa
     {{ hoursAlonePerDay | count("Stunde", "Stunden") }} allein.{% endif %}
     {% if supplierName %}Gewünschter Anbieter: {{ supplierName }}.
     {% else %}Bitte nennen Sie mir einen Ihrer Vertragspartner.{% endif %}

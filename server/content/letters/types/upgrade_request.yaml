@@ -56,6 +56,7 @@ steps:
 
 advice: [sign, registeredMail]
 
+englishSummary: You apply for a higher care level from the day more help became necessary, and ask for a new assessment and its report.
 subject: Antrag auf einen höheren Pflegegrad
 body:
   - >-
