@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/types';
 import { MailCodeField } from '@/components/account/MailCodeField';
+import { VerificationNotice } from '@/components/account/VerificationNotice';
 import { PasswordField } from '@/components/sheets/PasswordField';
 import { TextField } from '@/components/sheets/TextField';
 import { Button } from '@/components/ui/Button';
@@ -9,16 +10,45 @@ import { Heading } from '@/components/ui/Heading';
 import { Note } from '@/components/ui/Note';
 import { StepScreen } from '@/components/ui/StepScreen';
 import { useNewPasswordForm, useRequestResetCode, useResetRequestForm } from '@/hooks/account/useAuthForms';
+import { useMe } from '@/hooks/account/useMe';
 import { usePendingReset } from '@/hooks/account/usePendingReset';
+import { useToast } from '@/hooks/useToast';
 import { MIN_PASSWORD_LENGTH } from '@/lib/input/schemas';
 
-export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
+export function ResetPasswordScreen({ navigation, route }: ScreenProps<'ResetPassword'>) {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const accountEmail = useMe().data?.email;
   const { pendingEmail, savePendingEmail, clearPendingEmail } = usePendingReset();
-  if (pendingEmail) return <NewPasswordStep email={pendingEmail} onBack={clearPendingEmail} />;
-  return <EmailStep initialEmail={route.params?.email ?? ''} onSent={savePendingEmail} />;
+
+  // For a guest, signing in replaces all screens and erases the drafts.
+  async function finishReset() {
+    if (!accountEmail) return;
+    showToast(t('privacy.password.changed'));
+    navigation.goBack();
+    await clearPendingEmail();
+  }
+
+  if (pendingEmail)
+    return <NewPasswordStep email={pendingEmail} onBack={clearPendingEmail} onSaved={finishReset} />;
+  return (
+    <EmailStep
+      key={accountEmail}
+      initialEmail={accountEmail ?? route.params?.email ?? ''}
+      isEditable={!accountEmail}
+      onSent={savePendingEmail}
+    />
+  );
 }
 
-function EmailStep({ initialEmail, onSent }: { initialEmail: string; onSent: (email: string) => unknown }) {
+interface EmailStepProps {
+  initialEmail: string;
+  /** False for a signed-in user, who can reset only their own password. */
+  isEditable: boolean;
+  onSent: (email: string) => unknown;
+}
+
+function EmailStep({ initialEmail, isEditable, onSent }: EmailStepProps) {
   const { t } = useTranslation();
   const form = useResetRequestForm(initialEmail, onSent);
   return (
@@ -30,23 +60,40 @@ function EmailStep({ initialEmail, onSent }: { initialEmail: string; onSent: (em
         <Button label={t('account.reset.sendCode')} isLoading={form.isSubmitting} onPress={form.submit} />
       }
     >
-      <Heading title={t('account.reset.heading')} description={t('account.reset.description')} />
-      <TextField
-        control={form.control}
-        name="email"
-        kind="email"
-        label={t('account.fields.email')}
-        returnKeyType="send"
-        onSubmitEditing={form.submit}
+      <Heading
+        title={t('account.reset.heading')}
+        description={t(isEditable ? 'account.reset.description' : 'account.reset.signedInDescription', {
+          email: initialEmail,
+        })}
       />
-      <Note text={t('account.reset.unverifiedNote')} />
+      {isEditable ? (
+        <>
+          <TextField
+            control={form.control}
+            name="email"
+            kind="email"
+            label={t('account.fields.email')}
+            returnKeyType="send"
+            onSubmitEditing={form.submit}
+          />
+          <Note text={t('account.reset.unverifiedNote')} />
+        </>
+      ) : (
+        <VerificationNotice />
+      )}
     </StepScreen>
   );
 }
 
-function NewPasswordStep({ email, onBack }: { email: string; onBack: () => void }) {
+interface NewPasswordStepProps {
+  email: string;
+  onBack: () => void;
+  onSaved: () => unknown;
+}
+
+function NewPasswordStep({ email, onBack, onSaved }: NewPasswordStepProps) {
   const { t } = useTranslation();
-  const form = useNewPasswordForm(email);
+  const form = useNewPasswordForm(email, onSaved);
   const requestResetCode = useRequestResetCode();
   return (
     <StepScreen

@@ -1,17 +1,17 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { ScreenProps } from '@/app/navigation/types';
-import { PasswordField } from '@/components/sheets/PasswordField';
+import { CurrentPasswordField } from '@/components/account/CurrentPasswordField';
 import { TextField } from '@/components/sheets/TextField';
 import { Button } from '@/components/ui/Button';
 import { Heading } from '@/components/ui/Heading';
-import { LinkButton } from '@/components/ui/LinkButton';
 import { Screen } from '@/components/ui/Screen';
 import { useSignInForm } from '@/hooks/account/useAuthForms';
 
-export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+export function SignInScreen() {
   const { t } = useTranslation();
   const form = useSignInForm();
+  const email = useWatch({ control: form.control, name: 'email' });
 
   return (
     <Screen
@@ -29,18 +29,13 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <PasswordField
+      <CurrentPasswordField
         control={form.control}
         name="password"
-        kind="currentPassword"
+        email={email}
         label={t('account.fields.password')}
         returnKeyType="go"
         onSubmitEditing={form.submit}
-      />
-      <LinkButton
-        icon="key-outline"
-        label={t('account.signIn.forgotPassword')}
-        onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
       />
     </Screen>
   );

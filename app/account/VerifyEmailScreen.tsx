@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/types';
-import { EmailCorrectionSheet } from '@/components/account/EmailCorrectionSheet';
+import { EmailChangeSheet } from '@/components/account/EmailChangeSheet';
 import { MailCodeField } from '@/components/account/MailCodeField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -51,7 +51,7 @@ export function VerifyEmailScreen({ navigation }: ScreenProps<'VerifyEmail'>) {
         />
       </Card>
       <MailCodeField control={form.control} name="code" onResend={resendCode} />
-      {isCorrecting && <EmailCorrectionSheet email={email} onClose={() => setIsCorrecting(false)} />}
+      {isCorrecting && <EmailChangeSheet onClose={() => setIsCorrecting(false)} />}
     </Screen>
   );
 }

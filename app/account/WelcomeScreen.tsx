@@ -14,6 +14,7 @@ import { contentColumn } from '@/components/ui/ScreenBody';
 import { Row, Stack } from '@/components/ui/Stack';
 import { spacing } from '@/constants/theme';
 import { useIsAccountDeleted, useIsSessionExpired } from '@/hooks/account/useAuthState';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 export function WelcomeScreen() {
@@ -23,6 +24,7 @@ export function WelcomeScreen() {
   const navigation = useNavigation();
   const isSessionExpired = useIsSessionExpired();
   const isAccountDeleted = useIsAccountDeleted();
+  const isLargeText = useIsLargeText();
   const openSignIn = () => navigation.navigate('SignIn');
 
   return (
@@ -39,7 +41,7 @@ export function WelcomeScreen() {
         {isAccountDeleted && (
           <Notice icon="check-circle-outline" tint="primary" text={t('privacy.deletion.done')} />
         )}
-        <WelcomeIllustration />
+        {!isLargeText && <WelcomeIllustration />}
         <Stack style={styles.introduction}>
           <Heading title={t('account.welcome.title')} description={t('account.welcome.text')} />
           <Row isWrapping>

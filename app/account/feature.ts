@@ -24,7 +24,7 @@ export const accountFeature: AppFeature<keyof AccountParamList> = {
   routes: {
     SignUp: { component: SignUpScreen, access: 'signedOut' },
     SignIn: { component: SignInScreen, access: 'signedOut' },
-    ResetPassword: { component: ResetPasswordScreen, access: 'signedOut' },
+    ResetPassword: { component: ResetPasswordScreen, access: 'public' },
     VerifyEmail: { component: VerifyEmailScreen },
   },
   Background: AccountBackground,

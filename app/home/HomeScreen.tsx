@@ -7,14 +7,14 @@ import { PendingBookingsSection } from '@/components/bookings/PendingBookingsSec
 import { RecommendedArticleSection } from '@/components/guidance/RecommendedArticleSection';
 import { HomeHero } from '@/components/home/HomeHero';
 import { HomeTiles } from '@/components/home/HomeTiles';
+import { SettingsButton } from '@/components/home/SettingsButton';
 import { LogbookSections } from '@/components/logbook/LogbookSections';
-import { Avatar } from '@/components/ui/Avatar';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { TabScreen } from '@/components/ui/TabScreen';
-import { Touchable } from '@/components/ui/Touchable';
-import { size } from '@/constants/theme';
 import { useMe } from '@/hooks/account/useMe';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useToday } from '@/hooks/useToday';
 
 export function HomeScreen({ profile }: TabProps) {
@@ -23,17 +23,15 @@ export function HomeScreen({ profile }: TabProps) {
   const navigation = useNavigation();
   const today = useToday();
   const userName = useMe().data?.displayName ?? '';
+  const isNarrow = useIsNarrow();
+  const isCompact = useIsLargeText() || isNarrow;
 
   return (
     <TabScreen
-      title={t('home.greeting', { name: userName })}
+      title={isCompact ? t('home.shortGreeting') : t('home.greeting', { name: userName })}
       titleVariant="section"
-      subtitle={formatDate(today, 'weekdayDayMonth')}
-      leading={
-        <Touchable aria-label={t('settings.title')} onPress={() => navigation.navigate('Settings')}>
-          <Avatar name={userName} size={size.touchTarget} />
-        </Touchable>
-      }
+      subtitle={formatDate(today, isCompact ? 'dayMonth' : 'weekdayDayMonth')}
+      leading={<SettingsButton userName={userName} />}
       actions={
         <>
           <RoundButton

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/types';
+import { LegalSection } from '@/components/legal/LegalSection';
 import { OperatorDetails } from '@/components/legal/OperatorDetails';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Screen } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 
@@ -24,10 +24,8 @@ export function LegalScreen({ route }: ScreenProps<'Legal'>) {
         </Stack>
       </HeroCard>
       {page === 'imprint' && <OperatorDetails page={page} />}
-      {Object.values(sections).map(({ title, text }) => (
-        <Section key={title} title={title}>
-          <Text variant="reading">{text}</Text>
-        </Section>
+      {Object.entries(sections).map(([name, section]) => (
+        <LegalSection key={name} name={name} {...section} />
       ))}
       {page !== 'imprint' && <OperatorDetails page={page} />}
     </Screen>

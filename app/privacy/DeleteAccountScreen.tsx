@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/types';
-import { PasswordField } from '@/components/sheets/PasswordField';
+import { CurrentPasswordField } from '@/components/account/CurrentPasswordField';
 import { Button } from '@/components/ui/Button';
 import { Heading } from '@/components/ui/Heading';
 import type { IconName } from '@/components/ui/Icon';
@@ -65,10 +65,9 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         text={t('privacy.deletion.exportFirst')}
         action={{ label: t('privacy.export.title'), onPress: () => navigation.navigate('DataExport') }}
       />
-      <PasswordField
+      <CurrentPasswordField
         control={form.control}
         name="password"
-        kind="currentPassword"
         label={t('privacy.deletion.passwordLabel')}
         returnKeyType="done"
         onSubmitEditing={form.submit}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
@@ -8,13 +8,11 @@ import { Columns } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { radius, spacing, type TintName } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useOpenTarget } from '@/hooks/useOpenTarget';
 import { BENEFITS_TARGET } from '@/lib/application/targets';
 import type { NavigationTarget } from '@/lib/navigation/target';
 import { getCapabilities, type Profile } from '@/lib/profiles/profile';
-
-// Below this window width, the longest label needs the tile's padding to stay on one line.
-const NARROW_WIDTH = 360;
 
 interface Tile {
   name: 'estimate' | 'letter' | 'providers' | 'logbook' | 'benefits';
@@ -72,7 +70,7 @@ export function HomeTiles({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
   const openTarget = useOpenTarget();
   const isLargeText = useIsLargeText();
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const isNarrow = useIsNarrow();
   const tiles = getCapabilities(profile).canManage ? listOwnerTiles(profile) : MEMBER_TILES;
   return (
     <Columns>
@@ -80,7 +78,7 @@ export function HomeTiles({ profile }: { profile: Profile }) {
         <Card
           key={name}
           onPress={() => openTarget(target)}
-          style={[styles.tile, isNarrow && styles.narrowTile, isLargeText && styles.wideTile]}
+          style={[styles.tile, isNarrow && !isLargeText && styles.narrowTile, isLargeText && styles.wideTile]}
         >
           <IconBadge icon={icon} tint={tint} />
           <Text variant="secondaryStrong" style={styles.label}>
@@ -100,6 +98,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     borderRadius: radius.answer,
   },
+  // The longest label needs the padding to stay on one line.
   narrowTile: { paddingLeft: spacing.sm, paddingRight: 0 },
   wideTile: { flexDirection: 'row', alignItems: 'center' },
   label: { flexShrink: 1 },

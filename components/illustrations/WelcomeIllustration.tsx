@@ -1,14 +1,18 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Ellipse, Path, Rect } from 'react-native-svg';
 
 import { radius } from '@/constants/theme';
 
 import { palette } from './palette';
 
+// Keeps the first button in view on a short phone.
+const HEIGHT_FRACTION = 0.3;
+
 export function WelcomeIllustration() {
+  const height = useWindowDimensions().height * HEIGHT_FRACTION;
   return (
-    <View aria-hidden style={styles.frame}>
-      <Svg viewBox="0 0 350 250" width="100%" height="100%">
+    <View aria-hidden style={[styles.frame, { height }]}>
+      <Svg viewBox="0 0 350 250" width="100%" height="100%" preserveAspectRatio="xMidYMid slice">
         <Rect width={350} height={250} fill={palette.sky} />
         <Circle cx={286} cy={58} r={28} fill={palette.sun} />
         <Circle cx={286} cy={58} r={44} fill={palette.sun} opacity={0.15} />
@@ -46,5 +50,5 @@ export function WelcomeIllustration() {
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', aspectRatio: 350 / 250, borderRadius: radius.card, overflow: 'hidden' },
+  frame: { width: '100%', borderRadius: radius.card, overflow: 'hidden' },
 });

@@ -1,22 +1,29 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
+import { useFooterBottomPadding } from '@/components/ui/Footer';
 import { Icon } from '@/components/ui/Icon';
+import { KeyboardAvoidingFrame } from '@/components/ui/KeyboardAvoidingFrame';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { contentColumn } from '@/components/ui/ScreenBody';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, size, spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { type Toast, ToastContext } from '@/hooks/useToast';
+import { SetToastInsetsContext, type ToastInsets } from '@/hooks/useToastInset';
 
 const SUCCESS_DURATION_MS = 4_000;
 const ERROR_DURATION_MS = 12_000;
 
+/** Shows a toast above the keyboard, and above the footer or tab bar that calls `useToastInset`. */
 export function ToastProvider({ children }: { children: ReactNode }) {
+  const styles = useStyles();
   const [toast, setToast] = useState<Toast | null>(null);
+  const [insets, setInsets] = useState<ToastInsets>({});
+  const bottomInset = Math.max(useFooterBottomPadding(), ...Object.values(insets));
 
   useEffect(() => {
     if (!toast) return;
@@ -28,17 +35,29 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   return (
     <ToastContext value={setToast}>
-      {children}
-      {toast && <ToastView toast={toast} onClose={() => setToast(null)} />}
+      <SetToastInsetsContext value={setInsets}>{children}</SetToastInsetsContext>
+      {/* Always mounted, because it does not notice a keyboard that is already open. */}
+      <KeyboardAvoidingFrame hasFooter style={styles.overlay}>
+        {toast && (
+          <View style={[contentColumn, styles.position]}>
+            <ToastView bottomInset={bottomInset} toast={toast} onClose={() => setToast(null)} />
+          </View>
+        )}
+      </KeyboardAvoidingFrame>
     </ToastContext>
   );
 }
 
-/** Sits under the header, where neither the keyboard nor a footer covers it, and it covers no button. */
-function ToastView({ toast: { text, isError, action }, onClose }: { toast: Toast; onClose: () => void }) {
+interface ToastViewProps {
+  toast: Toast;
+  bottomInset: number;
+  onClose: () => void;
+}
+
+function ToastView({ toast: { text, isError, action }, bottomInset, onClose }: ToastViewProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const top = useSafeAreaInsets().top + size.touchTarget + spacing.gutter;
+  const isLargeText = useIsLargeText();
 
   function runAction() {
     onClose();
@@ -46,35 +65,39 @@ function ToastView({ toast: { text, isError, action }, onClose }: { toast: Toast
   }
 
   return (
-    <View style={[contentColumn, styles.position, { top }]}>
-      <View role={isError ? 'alert' : 'status'} style={styles.toast}>
+    <View
+      role={isError ? 'alert' : 'status'}
+      style={[styles.toast, { marginBottom: bottomInset + spacing.sm }]}
+    >
+      {!isLargeText && (
         <View style={styles.icon}>
           <Icon name={isError ? 'alert-circle-outline' : 'check-circle'} color="inversePrimary" />
         </View>
-        <View style={styles.texts}>
-          <Text color="inverseOnSurface">{text}</Text>
-          {action && (
-            <Touchable onPress={runAction} style={styles.action}>
-              <Text variant="button" color="inversePrimary">
-                {action.label}
-              </Text>
-            </Touchable>
-          )}
-        </View>
-        <RoundButton
-          icon="close"
-          label={t('common.dismiss')}
-          color="inverseOnSurface"
-          isPlain
-          onPress={onClose}
-        />
+      )}
+      <View style={styles.texts}>
+        <Text color="inverseOnSurface">{text}</Text>
+        {action && (
+          <Touchable onPress={runAction} style={styles.action}>
+            <Text variant="button" color="inversePrimary">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
       </View>
+      <RoundButton
+        icon="close"
+        label={t('common.dismiss')}
+        color="inverseOnSurface"
+        isPlain
+        onPress={onClose}
+      />
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  position: { position: 'absolute', pointerEvents: 'box-none' },
+  overlay: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  position: { pointerEvents: 'box-none' },
   toast: {
     flexDirection: 'row',
     gap: spacing.sm,

@@ -19,7 +19,7 @@ interface Props {
   /** What the user was asked to agree to. */
   wording: string;
   explanation: string;
-  children?: ReactNode;
+  children: ReactNode;
 }
 
 export function ConsentCard({ kind, records, wording, explanation, children }: Props) {

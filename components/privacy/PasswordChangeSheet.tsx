@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { CurrentPasswordField } from '@/components/account/CurrentPasswordField';
 import { FormSheet } from '@/components/sheets/FormSheet';
 import { PasswordField } from '@/components/sheets/PasswordField';
 import { Note } from '@/components/ui/Note';
@@ -17,10 +18,9 @@ export function PasswordChangeSheet({ onClose }: { onClose: () => void }) {
 
   return (
     <FormSheet title={t('privacy.password.title')} form={form} onClose={onClose}>
-      <PasswordField
+      <CurrentPasswordField
         control={form.control}
         name="password"
-        kind="currentPassword"
         label={t('privacy.password.current')}
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('newPassword')}

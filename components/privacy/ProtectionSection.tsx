@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EmailChangeSheet } from '@/components/account/EmailChangeSheet';
 import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -10,7 +11,6 @@ import { useMe } from '@/hooks/account/useMe';
 import { usePrivacySettings, useSetAppLock, useSetCrashReporting } from '@/hooks/privacy/usePrivacySettings';
 import { useAdapters } from '@/hooks/useAdapters';
 
-import { EmailChangeSheet } from './EmailChangeSheet';
 import { PasswordChangeSheet } from './PasswordChangeSheet';
 
 export function ProtectionSection() {
@@ -20,7 +20,7 @@ export function ProtectionSection() {
   const { isAppLockEnabled, isCrashReportingEnabled } = usePrivacySettings();
   const setAppLock = useSetAppLock();
   const setCrashReporting = useSetCrashReporting();
-  const email = useMe().data?.email;
+  const user = useMe().data;
   const [openSheet, setOpenSheet] = useState<'password' | 'email' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
@@ -52,8 +52,8 @@ export function ProtectionSection() {
           icon="email-outline"
           tint="visit"
           title={t('privacy.email.title')}
-          subtitle={email}
-          onPress={() => setOpenSheet('email')}
+          subtitle={user?.email}
+          onPress={() => (user?.emailVerifiedAt ? setOpenSheet('email') : navigation.navigate('VerifyEmail'))}
         />
         {crashReporter.isAvailable && (
           <SwitchRow

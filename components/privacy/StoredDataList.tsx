@@ -6,6 +6,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { CategoryCount, DataCategory } from '@/services/api/generated/types.gen';
 
 type Retention = 'untilDeleted' | 'withProfile' | 'withAccount' | 'twelveMonths' | 'untilIdle';
@@ -27,6 +28,7 @@ const CATEGORIES: Record<DataCategory, Badge & { retention: Retention }> = {
 export function StoredDataList({ categories }: { categories: CategoryCount[] }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
+  const isLargeText = useIsLargeText();
   const renderRetention = (retention: Retention) => (
     <Pill icon="timer-sand" tint="neutral" label={t(`privacy.stored.retention.${retention}`)} />
   );
@@ -42,16 +44,19 @@ export function StoredDataList({ categories }: { categories: CategoryCount[] }) 
       </ListRow>
       {categories.map(({ category, count }) => {
         const { retention, ...badge } = CATEGORIES[category];
+        const title = t(`privacy.stored.categories.${category}.title`);
         return (
           <ListRow
             key={category}
             {...badge}
-            title={t(`privacy.stored.categories.${category}.title`)}
+            title={isLargeText ? `${title}: ${formatNumber(count)}` : title}
             subtitle={t(`privacy.stored.categories.${category}.purpose`)}
             value={
-              <Text variant="section" color={count > 0 ? 'primary' : 'onSurfaceVariant'}>
-                {formatNumber(count)}
-              </Text>
+              !isLargeText && (
+                <Text variant="section" color={count > 0 ? 'primary' : 'onSurfaceVariant'}>
+                  {formatNumber(count)}
+                </Text>
+              )
             }
           >
             {renderRetention(retention)}

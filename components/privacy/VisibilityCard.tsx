@@ -23,7 +23,7 @@ export function VisibilityCard({ viewer }: { viewer: keyof typeof ITEMS }) {
     const isVisible = group === 'visible';
     return (
       <Stack gap="sm">
-        <Text role="heading" variant="bodyStrong">
+        <Text role="heading" aria-level={3} variant="bodyStrong">
           {t(`privacy.sharing.${group}`)}
         </Text>
         {ITEMS[viewer][group].map((item) => (

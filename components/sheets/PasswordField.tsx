@@ -18,7 +18,7 @@ export function PasswordField<Values extends FieldValues, Output>(
       trailing={
         <RoundButton
           icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
-          label={t(isVisible ? 'common.hideInput' : 'common.showInput')}
+          label={t(isVisible ? 'common.hidePassword' : 'common.showPassword')}
           color="onSurfaceVariant"
           isPlain
           onPress={() => setIsVisible(!isVisible)}

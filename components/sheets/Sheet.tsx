@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useLayoutEffect } from 'react';
+import { type ReactNode, useEffect, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Animated, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,6 +15,7 @@ import { Text } from '@/components/ui/Text';
 import { radius, size, spacing } from '@/constants/theme';
 import { useAnimatedTarget } from '@/hooks/useAnimatedTarget';
 import { useBackHandler } from '@/hooks/useBackHandler';
+import { useDragToClose } from '@/hooks/useDragToClose';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 const SLIDE_DISTANCE = 120;
@@ -49,8 +50,12 @@ function SheetPanel({ title, onClose, footer, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const isCovered = useIsSheetCovered();
   const openFraction = useAnimatedTarget(1, { durationMs: 220, useNativeDriver: true });
-  const translateY = openFraction.interpolate({ inputRange: [0, 1], outputRange: [SLIDE_DISTANCE, 0] });
+  const slideOffset = openFraction.interpolate({ inputRange: [0, 1], outputRange: [SLIDE_DISTANCE, 0] });
+  const { dragOffset, handleProps } = useDragToClose(onClose);
+  const transform = [{ translateY: slideOffset }, { translateY: dragOffset }];
   useBackHandler(onClose);
+  // The sheet is no native modal, so no screen reader announces it.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   return (
     <KeyboardAvoidingFrame
@@ -65,15 +70,17 @@ function SheetPanel({ title, onClose, footer, children }: SheetProps) {
         aria-modal
         aria-label={title}
         onAccessibilityEscape={onClose}
-        style={[styles.panel, { marginTop: insets.top + spacing.xl, transform: [{ translateY }] }]}
+        style={[styles.panel, { marginTop: insets.top + spacing.xl, transform }]}
       >
-        <View style={styles.handle} />
-        <Row gap="md" style={styles.header}>
-          <Text role="heading" variant="headline" style={styles.title}>
-            {title}
-          </Text>
-          <RoundButton icon="close" label={t('common.close')} onPress={onClose} />
-        </Row>
+        <View {...handleProps}>
+          <View style={styles.handle} />
+          <Row gap="md" style={styles.header}>
+            <Text role="heading" variant="headline" style={styles.title}>
+              {title}
+            </Text>
+            <RoundButton icon="close" label={t('common.close')} onPress={onClose} />
+          </Row>
+        </View>
         <FieldScrollView
           contentContainerStyle={[
             styles.content,

@@ -1,22 +1,28 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/theme';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { createThemedStyles } from '@/hooks/useTheme';
+import { useToastInset } from '@/hooks/useToastInset';
 
 import { contentColumn } from './ScreenBody';
 
 export function useFooterBottomPadding(): number {
-  return Math.max(useSafeAreaInsets().bottom, spacing.lg);
+  return useBottomInset(spacing.lg);
 }
 
 /** The sticky bar that holds the main action of a screen or sheet. */
 export function Footer({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const paddingBottom = useFooterBottomPadding();
+  const [height, setHeight] = useState(0);
+  useToastInset(height);
   return (
-    <View style={[styles.footer, { paddingBottom }]}>
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={[styles.footer, { paddingBottom }]}
+    >
       <View style={[contentColumn, styles.actions]}>{children}</View>
     </View>
   );

@@ -1,5 +1,6 @@
 import type { ComponentProps } from 'react';
 import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/hooks/useTheme';
 
@@ -9,8 +10,12 @@ import { contentColumn } from './ScreenBody';
 /** An `EmptyState` that replaces the whole app, and so needs no navigator. */
 export function FullScreenState(props: ComponentProps<typeof EmptyState>) {
   const styles = useStyles();
+  const { top: paddingTop, bottom: paddingBottom } = useSafeAreaInsets();
   return (
-    <ScrollView style={styles.screen} contentContainerStyle={[contentColumn, styles.content]}>
+    <ScrollView
+      style={styles.screen}
+      contentContainerStyle={[contentColumn, styles.content, { paddingTop, paddingBottom }]}
+    >
       <EmptyState {...props} />
     </ScrollView>
   );

@@ -14,7 +14,7 @@ export interface ListRowProps {
   subtitle?: string;
   icon?: IconName;
   tint?: TintName;
-  /** Replaces the icon badge, for instance with an avatar. */
+  /** Replaces the icon badge, for instance with an avatar. Large text leaves out both. */
   leading?: ReactNode;
   /** A value at the right, in place of the chevron. It moves under the title when the text is large. */
   value?: ReactNode;
@@ -39,7 +39,7 @@ export function ListRow({
   const isLargeText = useIsLargeText();
   const content = (
     <>
-      {leading ?? (icon && !isLargeText && <IconBadge icon={icon} tint={tint} />)}
+      {!isLargeText && (leading ?? (icon && <IconBadge icon={icon} tint={tint} />))}
       <View style={styles.texts}>
         <Text variant="row">{title}</Text>
         {subtitle ? (

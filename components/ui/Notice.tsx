@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: size.touchTarget,
+    paddingVertical: spacing.sm,
     marginBottom: -spacing.md,
   },
   actionLabel: { flexShrink: 1 },

@@ -67,7 +67,13 @@ export function Screen({
             />
           )}
           <View style={styles.titles}>
-            <Text role="heading" variant="row" maxFontSizeMultiplier={1.4} style={styles.title}>
+            <Text
+              role="heading"
+              aria-level={1}
+              variant="row"
+              maxFontSizeMultiplier={1.4}
+              style={styles.title}
+            >
               {title}
             </Text>
             {stepLabel ? (

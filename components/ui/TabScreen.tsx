@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, spacing, type TextVariant } from '@/constants/theme';
 import { useTabBarInset } from '@/hooks/useTabBarInset';
 import { createThemedStyles } from '@/hooks/useTheme';
+import { useToastInset } from '@/hooks/useToastInset';
 
 import { Button, type ButtonProps } from './Button';
 import { KeyboardAvoidingFrame } from './KeyboardAvoidingFrame';
@@ -38,7 +39,8 @@ export function TabScreen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const tabBarInset = useTabBarInset();
-  const bottomPadding = tabBarInset + spacing.md + (floatingAction ? size.button : 0);
+  const controlsHeight = tabBarInset + (floatingAction ? size.button : 0);
+  useToastInset(controlsHeight);
 
   return (
     <KeyboardAvoidingFrame style={styles.screen}>
@@ -46,7 +48,7 @@ export function TabScreen({
         <Row gap="md">
           {leading}
           <View style={styles.titles}>
-            <Text role="heading" variant={titleVariant} maxFontSizeMultiplier={1.2}>
+            <Text role="heading" aria-level={1} variant={titleVariant} maxFontSizeMultiplier={1.2}>
               {title}
             </Text>
             {subtitle ? (
@@ -59,7 +61,7 @@ export function TabScreen({
         </Row>
         <OfflineBanner />
       </Stack>
-      <ScreenBody bottomPadding={bottomPadding} isRefreshable={isRefreshable} {...bodyProps} />
+      <ScreenBody bottomPadding={controlsHeight + spacing.md} isRefreshable={isRefreshable} {...bodyProps} />
       {floatingAction && (
         <Button {...floatingAction} style={[styles.floatingAction, { bottom: tabBarInset }]} />
       )}

@@ -13,12 +13,14 @@ export interface TextProps extends NativeTextProps {
   isCentered?: boolean;
 }
 
-// Large headings grow less than body text, as the system's own do, so that long German words still fit.
+// Headings grow less than body text, as the system's own do, and stay larger than a row's title.
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.2,
-  title: 1.3,
-  headline: 1.5,
-  section: 1.6,
+  title: 1.4,
+  headline: 1.65,
+  section: 1.8,
+  // Two buttons in a footer must leave room for the content on a small phone.
+  button: 1.6,
   tab: 1.1,
 };
 
@@ -53,6 +55,7 @@ export function Text({
   return (
     <NativeText
       aria-label={spokenText}
+      aria-level={props.role === 'heading' ? 2 : undefined}
       android_hyphenationFrequency="normal"
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { useDraftForm } from '@/hooks/forms/useDraftForm';
-import { displayNameSchema, emailSchema, mailCodeSchema } from '@/lib/input/schemas';
+import { displayNameSchema, mailCodeSchema } from '@/lib/input/schemas';
 import * as api from '@/services/api/generated/sdk.gen';
 
 import { useStoreMe, useUpdateMe } from './useMe';
@@ -22,19 +22,6 @@ export function useVerificationForm(onVerified: () => void) {
 
 export function useResendVerificationCode(): () => Promise<unknown> {
   return () => api.resendVerificationCode();
-}
-
-export function useEmailCorrectionForm(email: string, onCorrected: () => void) {
-  const storeMe = useStoreMe();
-  return useDraftForm({
-    draftKey: 'account/emailCorrection',
-    schema: z.object({ email: emailSchema }),
-    defaultValues: { email },
-    async onSubmit(body) {
-      storeMe(await api.correctEmail({ body }));
-      onCorrected();
-    },
-  });
 }
 
 export function useDisplayNameForm(displayName: string, onSaved: () => void) {

@@ -72,7 +72,7 @@ export function useResetRequestForm(initialEmail: string, onSent: (email: string
   });
 }
 
-export function useNewPasswordForm(email: string) {
+export function useNewPasswordForm(email: string, onSaved: () => unknown) {
   const { accountManager } = useAccount();
   return useDraftForm({
     draftKey: `${AUTH_DRAFT_PREFIX}newPassword`,
@@ -82,6 +82,7 @@ export function useNewPasswordForm(email: string) {
     async onSubmit(values) {
       const body = { ...values, email, ...accountManager.getDevice() };
       await accountManager.signIn((await api.confirmPasswordReset({ body })).data);
+      await onSaved();
     },
   });
 }

@@ -2,11 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useAccount } from '@/hooks/account/useAccount';
-import { useStoreMe } from '@/hooks/account/useMe';
-import { useDraft } from '@/hooks/forms/useDraft';
 import { useDraftForm } from '@/hooks/forms/useDraftForm';
 import { useConfirm } from '@/hooks/useConfirm';
-import { currentPasswordSchema, emailSchema, mailCodeSchema, newPasswordSchema } from '@/lib/input/schemas';
+import { currentPasswordSchema, newPasswordSchema } from '@/lib/input/schemas';
 import * as api from '@/services/api/generated/sdk.gen';
 
 export function usePasswordChangeForm(onChanged: () => void) {
@@ -18,41 +16,6 @@ export function usePasswordChangeForm(onChanged: () => void) {
     async onSubmit(body) {
       await api.changePassword({ body });
       onChanged();
-    },
-  });
-}
-
-/** The address that awaits its code. It is stored because the user leaves the app to read the mail. */
-export function usePendingEmail() {
-  return useDraft<string>('account/pendingEmail');
-}
-
-export function useEmailChangeForm() {
-  const { saveDraft: savePendingEmail } = usePendingEmail();
-  return useDraftForm({
-    draftKey: 'account/emailChange',
-    schema: z.object({ email: emailSchema, password: currentPasswordSchema }),
-    defaultValues: { email: '', password: '' },
-    secretFields: ['password'],
-    async onSubmit(body) {
-      await api.requestEmailChange({ body });
-      await savePendingEmail(body.email);
-    },
-  });
-}
-
-export function useEmailConfirmationForm(email: string, onChanged: () => void) {
-  const storeMe = useStoreMe();
-  const { clearDraft: clearPendingEmail } = usePendingEmail();
-  return useDraftForm({
-    draftKey: 'account/emailConfirmation',
-    schema: z.object({ code: mailCodeSchema }),
-    defaultValues: { code: '' },
-    secretFields: ['code'],
-    async onSubmit({ code }) {
-      storeMe(await api.confirmEmailChange({ body: { email, code } }));
-      onChanged();
-      await clearPendingEmail();
     },
   });
 }

@@ -2,7 +2,7 @@
 export const COMPOUND_PARTS = `
   ablauf ableitung abrechnung absturz adresse altersgrenze anbieter änderung anpassung anspruch anteil
   antrag anwendung anzieher arbeit artikel arzt auffällig aufgabe ausfall ausgabe auskünfte ausweis
-  automatik bedarf bedingt bedürftig beeinträchtigt beginn begleit behelf behörde beitrag beiträge belege
+  automatik beauftragt bedarf bedingt bedürftig beeinträchtigt beginn begleit behelf behörde beitrag beiträge belege
   belehrung berat bereich bericht bescheid bescheinigung bestätigung besuch betrag beträge betreuung betrieb
   bildschirm blendet brief brille bringen bruch brück budget code daten determin dienst druck einander
   einkommen einlagen einricht einsetzung eltern entwurf entzündung erhöhung erkennen erklärung erkrankung

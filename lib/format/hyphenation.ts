@@ -1,6 +1,8 @@
 import { COMPOUND_PARTS } from './compoundParts';
 
 const SOFT_HYPHEN = '\u00AD';
+const ZERO_WIDTH_SPACE = '\u200B';
+const ADDRESS = /@|:\/\/|www\./;
 const MIN_FRAGMENT_LENGTH = 4;
 const WORD = /[a-zäöüß]{9,}/gi;
 const COMPOUND_PART = new RegExp(
@@ -37,13 +39,13 @@ function hyphenateWord(word: string, maxLength: number): string {
 
 /**
  * Inserts soft hyphens into each word of more than `maxLength` letters: between the parts of a compound, and
- * before the suffixes of a part that is still too long.
+ * before the suffixes of a part that is still too long. An e-mail or web address may break at its punctuation instead,
+ * because a hyphen would read as part of it.
  */
 export function hyphenateText(text: string, maxLength: number): string {
-  // A hyphen inside an e-mail or web address would read as part of it.
-  return text.replace(/\S+/g, (token) =>
-    token.length <= maxLength || /@|:\/\/|www\./.test(token)
-      ? token
-      : token.replace(WORD, (word) => (word.length > maxLength ? hyphenateWord(word, maxLength) : word)),
-  );
+  return text.replace(/\S+/g, (token) => {
+    if (token.length <= maxLength) return token;
+    if (ADDRESS.test(token)) return token.replace(/\b(?=[@./]\w)/g, ZERO_WIDTH_SPACE);
+    return token.replace(WORD, (word) => (word.length > maxLength ? hyphenateWord(word, maxLength) : word));
+  });
 }

@@ -142,3 +142,13 @@ describe('signing out', () => {
     expect(listUserKeys()).toEqual([]);
   });
 });
+
+test('a new sign-in of the current user keeps the scope and uses the new tokens', async () => {
+  const manager = await launchSignedIn();
+  const scope = manager.getScope();
+
+  await manager.signIn({ ...createSignInResult(), ...NEW_TOKENS.body });
+
+  expect(manager.getScope()).toBe(scope);
+  expect((await launchApp()).getAccessToken()).toBe('access-2');
+});

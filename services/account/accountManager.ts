@@ -90,6 +90,11 @@ export function createAccountManager({ adapters, apiUrl }: { adapters: DeviceAda
   }
 
   async function signIn({ user, ...tokens }: SignInResult): Promise<void> {
+    // A password reset replaces the sign-in of the current user, whose screens stay open.
+    if (credentials && scope?.userId === user.id) {
+      scope.queryClient.setQueryData(getMeQueryKey(), user);
+      return credentials.saveTokens(tokens);
+    }
     const session = { userId: user.id, ...tokens };
     await storeSession(session);
     await moveGuestData(user.id);

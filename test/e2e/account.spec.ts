@@ -1,10 +1,20 @@
 import { expect, test } from './support/fixtures';
 import { goOffline } from './support/network';
+import { openPrivacy } from './support/privacy';
 import { signIn } from './support/signIn';
 import { completeOnboarding, signUp } from './support/signUp';
+import { createEmailAddress } from './support/testApi';
 
 const getButton = (page, name) => page.getByRole('button', { name }).last();
 const getSwitcher = (page, name) => getButton(page, `Profil wechseln, gewählt ist ${name}`);
+const matchOtherCode = (code) => new RegExp(`\\b(?!${code})\\d{8}\\b`);
+const NEW_PASSWORD = 'Ein ganz neuer Satz';
+
+async function resetPassword(page, code) {
+  await page.getByLabel('Code aus der E-Mail').fill(code);
+  await page.getByLabel('Neues Passwort').fill(NEW_PASSWORD);
+  await getButton(page, 'Passwort speichern').click();
+}
 
 test('a newcomer signs up, sets up a profile and confirms the address', async ({ page, mailbox }) => {
   await page.goto('/');
@@ -16,7 +26,7 @@ test('a newcomer signs up, sets up a profile and confirms the address', async ({
   await page.getByRole('button', { name: 'Bestätigen', exact: true }).click();
 
   await expect(getSwitcher(page, 'Oma')).toBeVisible();
-  await expect(page.getByText('Bitte bestätigen Sie Ihre Adresse')).toBeHidden();
+  await expect(page.getByText('Bitte bestätigen Sie Ihre E-Mail-Adresse')).toBeHidden();
 });
 
 test('onboarding resumes after a restart and needs only the name', async ({ page, api }) => {
@@ -55,15 +65,36 @@ test('a reset code sets a new password and signs in', async ({ page, api, mailbo
   await getButton(page, 'Passwort vergessen?').click();
   await getButton(page, 'Code senden').click();
 
-  const resetCode = await mailbox.waitForMatch(
-    account.email,
-    new RegExp(`\\b(?!${verificationCode})\\d{8}\\b`),
-  );
-  await page.getByLabel('Code aus der E-Mail').fill(resetCode);
-  await page.getByLabel('Neues Passwort').fill('Ein ganz neuer Satz');
-  await getButton(page, 'Passwort speichern').click();
+  await resetPassword(page, await mailbox.waitForMatch(account.email, matchOtherCode(verificationCode)));
 
   await expect(getSwitcher(page, 'Oma')).toBeVisible();
+});
+
+test('a signed-in user corrects a mistyped address and resets a forgotten password', async ({
+  page,
+  api,
+  mailbox,
+}) => {
+  const account = await api.createAccount({ isEmailVerified: false });
+  await api.createProfile(account);
+  const email = createEmailAddress();
+  await openPrivacy(page, account);
+  await getButton(page, /^Konto löschen/).click();
+  await getButton(page, 'Passwort vergessen?').click();
+  await getButton(page, 'Bestätigen oder korrigieren').click();
+  await getButton(page, 'Adresse korrigieren').click();
+  await page.getByRole('dialog').getByRole('textbox').fill(email);
+  await getButton(page, 'Code senden').click();
+  const verificationCode = await mailbox.waitForCode(email);
+  await getButton(page, 'Zurück').click();
+
+  await getButton(page, 'Code senden').click();
+  await resetPassword(page, await mailbox.waitForMatch(email, matchOtherCode(verificationCode)));
+  await page.getByLabel('Ihr Passwort zur Bestätigung').fill(NEW_PASSWORD);
+  await getButton(page, /^Konto löschen$/).click();
+  await getButton(page, 'Endgültig löschen').click();
+
+  await expect(page.getByText(/Ihr Konto ist gesperrt/)).toBeVisible();
 });
 
 test('a start without a connection shows Home from the cache', async ({ page, api }) => {

@@ -58,12 +58,17 @@ test('sign-up and onboarding', async ({ page }) => {
   await page.getByRole('radio', { name: /Zu Hause/ }).click();
   await captureScreen(page, '13-living-situation');
   await pressButton(page, 'Profil anlegen');
-  await page.getByText('Bitte bestätigen Sie Ihre Adresse').waitFor();
+  await page.getByText('Bitte bestätigen Sie Ihre E-Mail-Adresse').waitFor();
   await captureScreen(page, '14-home-new-account');
   await pressButton(page, 'Bestätigen oder korrigieren');
   await captureScreen(page, '15-verify-email');
   await pressButton(page, /Adresse korrigieren/);
   await captureScreen(page, '16-correct-email');
+  await pressButton(page, 'Schließen');
+  await pressButton(page, 'Zurück');
+  await pressButton(page, 'Einstellungen');
+  await pressButton(page, 'Abmelden');
+  await captureScreen(page, '16-sign-out-unverified');
 });
 
 test('home, settings and profiles', async ({ page, api }) => {

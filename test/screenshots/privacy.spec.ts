@@ -25,7 +25,7 @@ test('the owner of the demo family', async ({ page, api }) => {
     await captureScreen(page, name);
     await pressButton(page, exit);
   }
-  await page.getByRole('switch', { name: /Gesundheits/ }).click();
+  await page.getByRole('switch', { name: /Gesundheitsdaten/ }).click();
   await captureScreen(page, '12-withdrawal');
 });
 
@@ -33,6 +33,26 @@ test('a member of the demo family', async ({ page, api }) => {
   await openPrivacy(page, await api.getDemoAccount('member'));
   await page.getByText('Pflegekreis verlassen').waitFor();
   await captureScreen(page, '13-member-overview');
+});
+
+test('a forgotten password and the deletion', async ({ page, api }) => {
+  const account = await api.createAccount({ healthConsent: false });
+  await api.createProfile(account);
+  await openPrivacy(page, account);
+  await pressButton(page, /Einwilligungen/);
+  await page.getByText('Abgelehnt').waitFor();
+  await captureScreen(page, '19-consent-declined');
+  await pressButton(page, 'Zurück');
+  await pressButton(page, /Konto löschen/);
+  await pressButton(page, 'Passwort vergessen?');
+  await captureScreen(page, '20-reset-signed-in');
+  await pressButton(page, 'Zurück');
+  await page.getByLabel('Ihr Passwort zur Bestätigung').fill(account.password);
+  await pressButton(page, /^Konto löschen$/);
+  await captureScreen(page, '21-delete-confirmation');
+  await pressButton(page, 'Endgültig löschen');
+  await page.getByText(/Ihr Konto ist gesperrt/).waitFor();
+  await captureScreen(page, '22-deleted');
 });
 
 test('a new account', async ({ page, api }) => {

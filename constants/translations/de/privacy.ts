@@ -40,7 +40,7 @@ export const privacy = {
   protection: 'Schutz für Ihr Konto',
   information: 'Zum Nachlesen',
   health: {
-    title: 'Gesundheits\u00addaten',
+    title: 'Gesundheitsdaten',
     granted: 'Eingewilligt {{day}}',
     notGranted: 'Nicht eingewilligt',
     withdrawTitle: 'Einwilligung widerrufen?',
@@ -124,6 +124,8 @@ export const privacy = {
     row: 'Wortlaut und Verlauf',
     kinds: { privacy: 'Datenschutzhinweise', health: 'Gesundheitsdaten' },
     privacyText: 'Nötig für das Konto. Sie beenden das, indem Sie Ihr Konto löschen.',
+    grant: 'Jetzt einwilligen',
+    withdraw: 'Einwilligung widerrufen',
     active: 'Gilt',
     inactive: 'Gilt nicht',
     granted: 'Zugestimmt',
@@ -180,7 +182,7 @@ export const privacy = {
     lockedText: 'Entsperren Sie die App so, wie Sie Ihr Handy entsperren.',
     unlock: 'Entsperren',
   },
-  crashReports: { title: 'Absturzberichte senden', row: 'An Sentry, ohne Ihre Texte und Namen' },
+  crashReports: { title: 'Absturzberichte senden', row: 'An den Dienst Sentry, ohne Ihre Texte und Namen' },
   crash: {
     title: 'Da ist etwas schiefgegangen',
     text: 'Das liegt nicht an Ihnen. Was Sie gespeichert haben, ist noch da.',

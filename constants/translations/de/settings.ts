@@ -4,7 +4,7 @@ export const settings = {
   notificationsDescription: 'Erinnerungen an Fristen und Termine',
   app: 'Konto und App',
   privacy: 'Ihre Daten',
-  privacyDescription: 'Einwilligungen, Export, Konto löschen',
+  privacyDescription: 'Passwort, App-Sperre, Export, Konto löschen',
   language: 'Sprache',
   languageNote: 'Briefe an die Pflegekasse sind immer auf Deutsch.',
   about: 'Hilfe und Rechtliches',
@@ -14,5 +14,7 @@ export const settings = {
     'Ihre Daten werden von diesem Handy gelöscht, und es erinnert Sie nicht mehr an Fristen. In Ihrem Konto bleibt alles erhalten.',
   signOutUnsentText:
     'Auf diesem Handy liegen Entwürfe oder Einträge, die noch nicht gesendet sind. Sie gehen beim Abmelden verloren.',
-  signOutUnsentConfirm: 'Trotzdem abmelden',
+  signOutUnverifiedText:
+    'Ihre E-Mail-Adresse {{email}} ist noch nicht bestätigt. Ist sie vertippt, kommen Sie mit einem vergessenen Passwort nicht mehr in Ihr Konto.',
+  signOutAnyway: 'Trotzdem abmelden',
 };

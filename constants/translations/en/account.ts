@@ -2,12 +2,12 @@ import type { account as de } from '../de/account';
 
 export const account: typeof de = {
   welcome: {
-    title: 'You give care. We help with the paperwork.',
+    title: 'You do the caring. We help with the paperwork.',
     text: 'Care level, applications and the right help nearby, step by step.',
     nonProfit: 'Non-profit',
     free: 'Free',
     noAds: 'No ads',
-    estimate: 'Estimate the level without an account',
+    estimate: 'Estimate care level without an account',
     sessionExpired: 'Please sign in again. Your drafts are still here.',
   },
   fields: {
@@ -23,8 +23,8 @@ export const account: typeof de = {
     title: 'Create account',
     heading: 'Good to have you here',
     description: 'With an account, your applications and deadlines are stored safely.',
-    consentHeading: 'You decide about your data',
-    consentDescription: 'We show no ads and sell nothing on.',
+    consentHeading: 'You are in control of your data',
+    consentDescription: 'We show no ads and never sell your data.',
     privacyConsent: 'I accept the privacy terms',
     privacyConsentText: 'Needed for the account.',
     readPrivacyNotice: 'Read the privacy terms',
@@ -32,7 +32,7 @@ export const account: typeof de = {
   },
   healthConsent: {
     label: 'Nahbei may store health data',
-    text: 'Voluntary, and you can withdraw it at any time. It lets us store estimates, letters with health details, and measurements in the logbook.',
+    text: 'Optional, and you can withdraw it at any time. It lets us store estimates, letters with health details, and measurements in the logbook.',
     title: 'May we store health data?',
     confirm: 'Yes, I consent',
     decline: 'Not now',
@@ -52,31 +52,32 @@ export const account: typeof de = {
     codeDescription:
       'If there is an account for {{email}}, the code is on its way. It is valid for 15 minutes.',
     unverifiedNote:
-      'If you never confirmed your address, this works only on a phone where you have signed in before.',
+      'If you never confirmed your e-mail address, this works only on a phone where you have signed in before.',
+    signedInDescription: 'It goes to {{email}}. With it you can set a new password straight away.',
     savePassword: 'Save password',
   },
   verification: {
     title: 'Confirm e-mail',
-    prompt: 'Please confirm your address',
+    prompt: 'Please confirm your e-mail address',
     promptText: 'We have sent a code to {{email}}.',
     enterCode: 'Confirm or correct',
-    heading: 'Is this your address?',
+    heading: 'Is this your e-mail address?',
     description:
       'We have sent a code to it. With a confirmed address you can always get back into your account.',
     confirm: 'Confirm',
     resend: 'Send the code again',
     codeSent: 'A new code is on its way.',
     correctAddress: 'Correct the address',
-    verified: 'Thank you, your address is confirmed.',
+    verified: 'Thank you, your e-mail address is confirmed.',
   },
   errors: {
-    privacy_consent_required: 'We cannot create an account without the privacy terms.',
+    privacy_consent_required: 'We cannot create an account unless you accept the privacy terms.',
     password_too_short: 'The password needs at least 10 characters.',
     password_too_long: 'The password can have at most 128 characters.',
     incomplete_code: 'The code has eight digits.',
     invalid_code: 'This code is wrong or has expired. You can ask for a new one.',
     email_taken: 'There is already an account for this address.',
     invalid_credentials: 'The e-mail address or the password is wrong.',
-    email_already_verified: 'Your address is already confirmed.',
+    email_already_verified: 'Your e-mail address is already confirmed.',
   },
 };

@@ -2,13 +2,14 @@ import type { home as de } from '../de/home';
 
 export const home: typeof de = {
   greeting: 'Hello, {{name}}',
+  shortGreeting: 'Hello',
   nextStep: 'Your next step',
   memberNextStep: 'Coming up',
   tiles: {
-    estimate: 'Estimate\ncare level',
-    letter: 'Write an\napplication',
-    logbook: 'Read the\nlogbook',
-    benefits: 'See the\nbenefits',
-    providers: 'Find\nhelp',
+    estimate: 'Estimate care level',
+    letter: 'Write an application',
+    logbook: 'Read the logbook',
+    benefits: 'See the benefits',
+    providers: 'Find help nearby',
   },
 };

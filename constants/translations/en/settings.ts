@@ -6,7 +6,7 @@ export const settings: typeof de = {
   notificationsDescription: 'Reminders of deadlines and appointments',
   app: 'Account and app',
   privacy: 'Your data',
-  privacyDescription: 'Consents, export, delete account',
+  privacyDescription: 'Password, app lock, export, delete account',
   language: 'Language',
   languageNote: 'Letters to the care fund are always in German.',
   about: 'Help and legal',
@@ -16,5 +16,7 @@ export const settings: typeof de = {
     'Your data will be erased from this phone, and it will no longer remind you of deadlines. Everything stays in your account.',
   signOutUnsentText:
     'This phone holds drafts or entries that have not been sent. They will be lost when you sign out.',
-  signOutUnsentConfirm: 'Sign out anyway',
+  signOutUnverifiedText:
+    'Your e-mail address {{email}} is not confirmed yet. If it has a typo and you forget your password, you cannot get back into your account.',
+  signOutAnyway: 'Sign out anyway',
 };

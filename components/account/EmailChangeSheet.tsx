@@ -1,35 +1,45 @@
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet } from '@/components/sheets/FormSheet';
-import { PasswordField } from '@/components/sheets/PasswordField';
 import { TextField } from '@/components/sheets/TextField';
 import { LinkButton } from '@/components/ui/LinkButton';
-import { Note } from '@/components/ui/Note';
 import { Text } from '@/components/ui/Text';
 import {
   useEmailChangeForm,
   useEmailConfirmationForm,
   usePendingEmail,
-} from '@/hooks/privacy/useSecurityForms';
+} from '@/hooks/account/useEmailChange';
+import { useMe } from '@/hooks/account/useMe';
 import { useToast } from '@/hooks/useToast';
+import type { UserPublic } from '@/services/api/generated/types.gen';
+
+import { CurrentPasswordField } from './CurrentPasswordField';
 
 interface Props {
   onClose: () => void;
 }
 
-/** Asks for the new address and the password, then for the code that went to that address. */
+/** Asks for the new address and, if the old one is verified, for the password and then a code. */
 export function EmailChangeSheet({ onClose }: Props) {
+  const user = useMe().data;
   const { draft: pendingEmail, clearDraft } = usePendingEmail();
-  if (!pendingEmail) return <AddressStep onClose={onClose} />;
-  return <CodeStep email={pendingEmail} onRestart={clearDraft} onClose={onClose} />;
+  if (user?.emailVerifiedAt && pendingEmail)
+    return <CodeStep email={pendingEmail} onRestart={clearDraft} onClose={onClose} />;
+  return user && <AddressStep user={user} onClose={onClose} />;
 }
 
-function AddressStep({ onClose }: Props) {
+function AddressStep({ user, onClose }: Props & { user: UserPublic }) {
   const { t } = useTranslation();
-  const form = useEmailChangeForm();
+  const { showToast } = useToast();
+  const isVerified = Boolean(user.emailVerifiedAt);
+  const form = useEmailChangeForm(user, () => {
+    showToast(t('account.verification.codeSent'));
+    onClose();
+  });
+
   return (
     <FormSheet
-      title={t('privacy.email.title')}
+      title={t(isVerified ? 'privacy.email.title' : 'account.verification.correctAddress')}
       submitLabel={t('account.reset.sendCode')}
       form={form}
       onClose={onClose}
@@ -38,19 +48,20 @@ function AddressStep({ onClose }: Props) {
         control={form.control}
         name="email"
         kind="email"
-        label={t('privacy.email.label')}
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('password')}
+        label={t(isVerified ? 'privacy.email.label' : 'account.fields.email')}
+        hint={isVerified ? t('privacy.email.note') : undefined}
+        returnKeyType={isVerified ? 'next' : 'send'}
+        onSubmitEditing={isVerified ? () => form.setFocus('password') : form.submit}
       />
-      <PasswordField
-        control={form.control}
-        name="password"
-        kind="currentPassword"
-        label={t('privacy.deletion.passwordLabel')}
-        returnKeyType="send"
-        onSubmitEditing={form.submit}
-      />
-      <Note text={t('privacy.email.note')} />
+      {isVerified && (
+        <CurrentPasswordField
+          control={form.control}
+          name="password"
+          label={t('privacy.deletion.passwordLabel')}
+          returnKeyType="send"
+          onSubmitEditing={form.submit}
+        />
+      )}
     </FormSheet>
   );
 }
