@@ -1,12 +1,27 @@
 import { type ReactNode, type Ref, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { TextInput, type TextInputProps, type TextStyle, useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { radius, size, spacing, typography } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 
 import { InputFocusContext } from './FieldContainer';
+
+const MAX_FONT_SCALE = 2;
+// Figtree's own line height, which an input uses.
+const LINE_HEIGHT = typography.reading.fontSize * 1.2;
+
+/** A longer text scrolls inside the input, so that the caret stays visible above the keyboard. */
+function getMultilineStyle(fontScale: number): TextStyle {
+  const lineHeight = LINE_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE);
+  const fitLines = (height: number) => Math.round(height / lineHeight) * lineHeight + 2 * spacing.md;
+  return {
+    minHeight: fitLines(size.button * 2),
+    maxHeight: fitLines(size.button * 3),
+    textAlignVertical: 'top',
+  };
+}
 
 export interface InputBoxProps extends TextInputProps {
   /** Names the input for screen readers. */
@@ -23,6 +38,7 @@ export function InputBox({ label, icon, trailing, hasError, onFocus, onBlur, ...
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   const reportFocus = use(InputFocusContext);
   const hasNextKey = inputProps.returnKeyType === 'next';
@@ -37,7 +53,7 @@ export function InputBox({ label, icon, trailing, hasError, onFocus, onBlur, ...
       {icon && <Icon name={icon} color="onSurfaceVariant" />}
       <TextInput
         aria-label={label}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.onSurfaceVariant}
         cursorColor={colors.primary}
         // The number pads of iOS have no return key. This adds a button above them.
@@ -52,7 +68,7 @@ export function InputBox({ label, icon, trailing, hasError, onFocus, onBlur, ...
           updateFocus(false);
           onBlur?.(event);
         }}
-        style={[styles.input, inputProps.multiline && styles.multiline]}
+        style={[styles.input, inputProps.multiline && getMultilineStyle(fontScale)]}
         {...inputProps}
       />
       {trailing}
@@ -85,11 +101,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     color: colors.onSurface,
     outlineWidth: 0,
     outlineStyle: 'solid',
-  },
-  // A longer text scrolls inside the input, so that the caret stays visible above the keyboard.
-  multiline: {
-    minHeight: size.button * 2 + spacing.lg,
-    maxHeight: size.button * 3 + spacing.lg,
-    textAlignVertical: 'top',
   },
 }));

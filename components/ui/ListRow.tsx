@@ -18,6 +18,8 @@ export interface ListRowProps {
   leading?: ReactNode;
   /** A value at the right, in place of the chevron. It moves under the title when the text is large. */
   value?: ReactNode;
+  /** Replaces the chevron, as for a link that leaves the app. */
+  trailingIcon?: IconName;
   /** A control of its own at the right, outside the pressable area. */
   action?: ReactNode;
   /** Further content under the subtitle, such as pills. */
@@ -32,6 +34,7 @@ export function ListRow({
   tint,
   leading,
   value,
+  trailingIcon = 'chevron-right',
   action,
   children,
   onPress,
@@ -51,7 +54,7 @@ export function ListRow({
         {isLargeText && value}
       </View>
       {!isLargeText && value}
-      {onPress && !value && !action && <Icon name="chevron-right" color="outline" />}
+      {onPress && !value && !action && <Icon name={trailingIcon} color="outline" />}
     </>
   );
 
