@@ -1,7 +1,7 @@
 from dataclasses import replace
 from datetime import timedelta
 
-from nahbei.core.database import create_database_engine
+from nahbei.core.engine import create_database_engine
 from nahbei.core.jobs import enqueue_job
 
 
