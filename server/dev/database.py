@@ -11,7 +11,8 @@ from sqlmodel import SQLModel
 
 from dev.settings import DevDatabaseSettings
 from nahbei.core.commands import load_settings, verify_connection
-from nahbei.core.database import create_database_engine, create_session
+from nahbei.core.database import create_session
+from nahbei.core.engine import create_database_engine
 from nahbei.core.migrations import apply_migrations
 from nahbei.features import load_all_content
 

@@ -12,7 +12,7 @@ from dev.demo.seed import seed_demo_data
 from dev.router import create_dev_router
 from dev.stand_ins import StandIns
 from nahbei.core.adapters import AppContext
-from nahbei.core.database import enable_encryption
+from nahbei.core.engine import enable_encryption
 from nahbei.core.settings import Settings
 from nahbei.main import create_app
 

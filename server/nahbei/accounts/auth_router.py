@@ -24,10 +24,11 @@ from nahbei.accounts.sign_in import authenticate_password
 from nahbei.core.adapters import AppContext
 from nahbei.core.dependencies import ClientIp, Context, DatabaseSession, Now
 from nahbei.core.errors import UnauthorizedError
+from nahbei.core.routing import TransactionRoute
 
 RESET_REQUEST_LIMIT = "5 per hour"
 
-router = APIRouter(prefix="/auth", tags=["auth"])
+router = APIRouter(prefix="/auth", tags=["auth"], route_class=TransactionRoute)
 
 
 def enforce_ip_rate_limit(client_ip: ClientIp, context: Context) -> None:

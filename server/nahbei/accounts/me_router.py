@@ -18,10 +18,11 @@ from nahbei.accounts.schemas import (
     UserUpdate,
 )
 from nahbei.core.dependencies import Context, DatabaseSession, Now
+from nahbei.core.routing import TransactionRoute
 
 VERIFICATION_MAIL_LIMIT = "5 per hour"
 
-router = APIRouter(prefix="/me", tags=["account"])
+router = APIRouter(prefix="/me", tags=["account"], route_class=TransactionRoute)
 
 
 def enforce_verification_mail_limit(user: CurrentUser, context: Context) -> None:

@@ -19,8 +19,9 @@ from nahbei.accounts.schemas import (
 )
 from nahbei.accounts.service import send_notice
 from nahbei.core.dependencies import Context, DatabaseSession, Now
+from nahbei.core.routing import TransactionRoute
 
-router = APIRouter(prefix="/me", tags=["account"])
+router = APIRouter(prefix="/me", tags=["account"], route_class=TransactionRoute)
 
 
 @router.get("/devices")

@@ -7,9 +7,12 @@ from fastapi import APIRouter
 from nahbei.applications import advice_visits, service
 from nahbei.applications.schemas import AdviceVisitChanges, CareApplicationChanges, CareTimeline
 from nahbei.core.dependencies import DatabaseSession, Now, Today
+from nahbei.core.routing import TransactionRoute
 from nahbei.profiles.dependencies import MemberAccess, OwnerAccess
 
-router = APIRouter(prefix="/profiles/{profile_id}", tags=["applications"])
+router = APIRouter(
+    prefix="/profiles/{profile_id}", tags=["applications"], route_class=TransactionRoute
+)
 
 
 @router.get("/care-timeline")

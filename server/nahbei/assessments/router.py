@@ -15,10 +15,11 @@ from nahbei.assessments.schemas import (
     ReportPublic,
 )
 from nahbei.core.dependencies import DatabaseSession, Now, Today
+from nahbei.core.routing import TransactionRoute
 from nahbei.pdf.response import PDF_RESPONSES, PdfResponse
 from nahbei.profiles.dependencies import ConsentedProfile, OwnedProfile
 
-router = APIRouter(tags=["assessments"])
+router = APIRouter(tags=["assessments"], route_class=TransactionRoute)
 
 ESTIMATE_PATH = "/profiles/{profile_id}/estimates/{estimate_id}"
 

@@ -16,11 +16,12 @@ from nahbei.benefits.schemas import (
     ExpenseValue,
 )
 from nahbei.core.dependencies import DatabaseSession, Now
+from nahbei.core.routing import TransactionRoute
 from nahbei.profiles.dependencies import EditorAccess, MemberAccess, OwnedProfile
 
 logger = logging.getLogger(__name__)
 
-router = APIRouter(tags=["benefits"])
+router = APIRouter(tags=["benefits"], route_class=TransactionRoute)
 
 
 @router.get("/benefits")

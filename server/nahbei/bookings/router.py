@@ -21,9 +21,10 @@ from nahbei.bookings.schemas import (
     PaymentRequest,
 )
 from nahbei.core.database import commit_session
-from nahbei.core.dependencies import Context, DatabaseSession, Now, Today, commit_in_handler_thread
+from nahbei.core.dependencies import Context, DatabaseSession, Now, Today
 from nahbei.core.errors import NotFoundError
 from nahbei.core.payment_gateway import PaymentGatewayError
+from nahbei.core.routing import TransactionRoute
 from nahbei.profiles.changes import lock_profile
 
 logger = logging.getLogger(__name__)
@@ -32,7 +33,7 @@ logger = logging.getLogger(__name__)
 BOOKING_LIMIT = "30 per hour"
 PAYMENT_LIMIT = "20 per hour"
 
-router = APIRouter(tags=["bookings"])
+router = APIRouter(tags=["bookings"], route_class=TransactionRoute)
 
 
 def lock_own_booking(booking_id: UUID, user: CurrentUser, session: DatabaseSession) -> Booking:
@@ -43,7 +44,6 @@ OwnBooking = Annotated[Booking, Depends(lock_own_booking)]
 
 
 @router.get("/bookings")
-@commit_in_handler_thread
 def list_bookings(
     query: Annotated[BookingQuery, Query()], user: CurrentUser, session: DatabaseSession
 ) -> BookingPage:

@@ -16,6 +16,7 @@ from nahbei.circle.invite_schemas import (
     InviteTokenRequest,
 )
 from nahbei.core.dependencies import Context, DatabaseSession, Now
+from nahbei.core.routing import TransactionRoute
 from nahbei.profiles.access import get_profile_access
 from nahbei.profiles.dependencies import OwnedProfile
 from nahbei.profiles.schemas import ProfilePublic
@@ -23,7 +24,7 @@ from nahbei.profiles.service import build_public_profiles
 
 INVITE_LIMIT = "30 per hour"
 
-router = APIRouter(tags=["circle"])
+router = APIRouter(tags=["circle"], route_class=TransactionRoute)
 
 
 def enforce_invite_rate_limit(user: CurrentUser, context: Context) -> None:

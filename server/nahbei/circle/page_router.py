@@ -9,9 +9,10 @@ from nahbei.circle.acceptance import build_invite_preview
 from nahbei.circle.errors import InvalidInviteError
 from nahbei.circle.tokens import format_invite_token
 from nahbei.core.dependencies import DatabaseSession, Now
+from nahbei.core.routing import TransactionRoute
 from nahbei.pages.rendering import create_page_templates, get_browser_language
 
-router = APIRouter(include_in_schema=False)
+router = APIRouter(include_in_schema=False, route_class=TransactionRoute)
 
 _templates = create_page_templates(Path(__file__).parent)
 

@@ -6,9 +6,10 @@ from fastapi import APIRouter
 from nahbei.circle import members
 from nahbei.circle.schemas import MemberPublic, MemberUpdate
 from nahbei.core.dependencies import DatabaseSession, Now
+from nahbei.core.routing import TransactionRoute
 from nahbei.profiles.dependencies import MemberAccess, OwnerAccess
 
-router = APIRouter(tags=["circle"])
+router = APIRouter(tags=["circle"], route_class=TransactionRoute)
 
 
 @router.get("/profiles/{profile_id}/members")

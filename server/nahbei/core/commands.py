@@ -11,7 +11,8 @@ from sqlalchemy import Engine
 from sqlalchemy.exc import OperationalError
 from sqlmodel import Session
 
-from nahbei.core.database import create_database_engine, create_session
+from nahbei.core.database import create_session
+from nahbei.core.engine import create_database_engine
 from nahbei.core.settings import DatabaseSettings
 
 SettingsType = TypeVar("SettingsType", bound=DatabaseSettings)

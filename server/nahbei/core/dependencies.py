@@ -3,10 +3,9 @@
 Those without I/O are coroutines, because each plain function costs a switch to a worker thread.
 """
 
-from collections.abc import AsyncIterator, Awaitable, Callable
+from collections.abc import AsyncIterator
 from datetime import date, datetime
-from functools import wraps
-from typing import Annotated, Any, TypeVar
+from typing import Annotated
 
 from anyio import CancelScope
 from fastapi import Depends
@@ -16,15 +15,8 @@ from sqlmodel import Session
 
 from nahbei.core.adapters import AppContext
 from nahbei.core.clock import get_berlin_date
-from nahbei.core.database import (
-    MAX_CONCURRENT_REQUEST_SESSIONS,
-    commit_and_close,
-    commit_session,
-    create_session,
-    has_pending_work,
-)
-
-Result = TypeVar("Result")
+from nahbei.core.database import commit_session, create_session, has_pending_work
+from nahbei.core.session_slots import hold_session_slot
 
 
 async def get_context(connection: HTTPConnection) -> AppContext:
@@ -47,33 +39,16 @@ async def get_client_ip(connection: HTTPConnection) -> str:
 
 async def provide_session(connection: HTTPConnection) -> AsyncIterator[Session]:
     context = await get_context(connection)
-    session = create_session(context.adapters.engine)
-    try:
-        yield session
-    except BaseException:
-        with CancelScope(shield=True):
-            await run_in_threadpool(session.close)
-        raise
-    if has_pending_work(session):
-        await run_in_threadpool(commit_session, session, context.adapters)
-
-
-def commit_in_handler_thread(handler: Callable[..., Result]) -> Callable[..., Awaitable[Result]]:
-    """Save a busy route two of its four thread switches: response validation and commit.
-
-    `handler` takes the parameter `session` and returns a response or an instance of its schema.
-    """
-
-    def handle_and_commit(arguments: dict[str, Any]) -> Result:
-        result = handler(**arguments)
-        commit_and_close(arguments["session"])
-        return result
-
-    @wraps(handler)
-    async def handle(**arguments: Any) -> Result:
-        return await run_in_threadpool(handle_and_commit, arguments)
-
-    return handle
+    async with hold_session_slot():
+        session = create_session(context.adapters.engine)
+        try:
+            yield session
+        except BaseException:
+            with CancelScope(shield=True):
+                await run_in_threadpool(session.close)
+            raise
+        if has_pending_work(session):
+            await run_in_threadpool(commit_session, session, context.adapters)
 
 
 Context = Annotated[AppContext, Depends(get_context)]
@@ -82,7 +57,4 @@ Today = Annotated[date, Depends(get_today)]
 ClientIp = Annotated[str, Depends(get_client_ip)]
 
 # The scope "function" commits before the response is sent, so a failed commit is an error.
-DatabaseSession = Annotated[
-    Session,
-    Depends(provide_session, scope="function", max_concurrency=MAX_CONCURRENT_REQUEST_SESSIONS),
-]
+DatabaseSession = Annotated[Session, Depends(provide_session, scope="function")]

@@ -64,3 +64,8 @@ class RateLimitedError(AppError):
     def __init__(self, retry_after_seconds: int) -> None:
         super().__init__(f"Rate limit exceeded; retry after {retry_after_seconds} seconds")
         self.headers["Retry-After"] = str(retry_after_seconds)
+
+
+class OverloadedError(AppError):
+    status_code = 503
+    code = "overloaded"

@@ -5,6 +5,7 @@ from fastapi import APIRouter
 
 from nahbei.accounts.dependencies import CurrentUser
 from nahbei.core.dependencies import DatabaseSession, Now
+from nahbei.core.routing import TransactionRoute
 from nahbei.guidance import progress, service
 from nahbei.guidance.schemas import (
     ArticleProgressPublic,
@@ -16,7 +17,7 @@ from nahbei.guidance.schemas import (
     StepUpdate,
 )
 
-router = APIRouter(tags=["guidance"])
+router = APIRouter(tags=["guidance"], route_class=TransactionRoute)
 
 
 @router.get("/articles")

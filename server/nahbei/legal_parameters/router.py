@@ -1,10 +1,11 @@
 from fastapi import APIRouter
 
 from nahbei.core.dependencies import DatabaseSession
+from nahbei.core.routing import TransactionRoute
 from nahbei.legal_parameters import service
 from nahbei.legal_parameters.schemas import LegalParameterPublic
 
-router = APIRouter(tags=["legal parameters"])
+router = APIRouter(tags=["legal parameters"], route_class=TransactionRoute)
 
 
 @router.get("/legal-parameters")

@@ -5,7 +5,8 @@ from uuid import UUID
 from fastapi import APIRouter, Depends
 
 from nahbei.accounts.dependencies import CurrentUser
-from nahbei.core.dependencies import DatabaseSession, Now, Today, commit_in_handler_thread
+from nahbei.core.dependencies import DatabaseSession, Now, Today
+from nahbei.core.routing import TransactionRoute
 from nahbei.letters import service
 from nahbei.letters.context import build_letter_context
 from nahbei.letters.definition import LetterTypePublic
@@ -22,7 +23,7 @@ from nahbei.letters.schemas import (
 from nahbei.pdf.response import PDF_RESPONSES, PdfResponse
 from nahbei.profiles.dependencies import OwnedProfile
 
-router = APIRouter(tags=["letters"])
+router = APIRouter(tags=["letters"], route_class=TransactionRoute)
 
 LETTER_PATH = "/profiles/{profile_id}/letters/{letter_id}"
 
@@ -87,7 +88,6 @@ def save_letter(
 
 
 @router.get(f"{LETTER_PATH}/pdf", response_class=PdfResponse, responses=PDF_RESPONSES)
-@commit_in_handler_thread
 def get_letter_pdf(
     profile_id: UUID, letter_id: UUID, user: CurrentUser, session: DatabaseSession
 ) -> PdfResponse:

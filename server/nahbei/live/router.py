@@ -15,8 +15,9 @@ from pydantic import ValidationError
 
 from nahbei.accounts.access_tokens import authenticate_access_token
 from nahbei.core.adapters import AppContext
-from nahbei.core.database import BACKGROUND_CONNECTION_COUNT, create_session
+from nahbei.core.database import create_session
 from nahbei.core.dependencies import Context
+from nahbei.core.engine import BACKGROUND_CONNECTION_COUNT
 from nahbei.core.errors import UnauthorizedError
 from nahbei.core.event_bus import LiveEvent
 from nahbei.core.schemas import ApiModel

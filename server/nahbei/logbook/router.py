@@ -4,13 +4,14 @@ from fastapi import APIRouter, Query
 
 from nahbei.accounts.dependencies import CurrentUser
 from nahbei.core.dependencies import DatabaseSession
+from nahbei.core.routing import TransactionRoute
 from nahbei.logbook.diary import render_diary
 from nahbei.logbook.pull import read_page
 from nahbei.logbook.schemas import DiaryRequest, LogbookCursor, LogbookPage
 from nahbei.pdf.response import PDF_RESPONSES, PdfResponse
 from nahbei.profiles.dependencies import MemberAccess
 
-router = APIRouter(prefix="/profiles/{profile_id}", tags=["logbook"])
+router = APIRouter(prefix="/profiles/{profile_id}", tags=["logbook"], route_class=TransactionRoute)
 
 
 @router.get("/log-entries")

@@ -7,10 +7,11 @@ from sqlmodel import Session, col, func, or_, select
 
 from nahbei.core.dependencies import Context, DatabaseSession, Now
 from nahbei.core.jobs import Job
+from nahbei.core.routing import TransactionRoute
 from nahbei.core.schemas import ApiModel
 from nahbei.core.settings import Operator
 
-router = APIRouter(tags=["operations"])
+router = APIRouter(tags=["operations"], route_class=TransactionRoute)
 
 
 class JobBacklog(ApiModel):

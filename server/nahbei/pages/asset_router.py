@@ -7,10 +7,12 @@ from fastapi import APIRouter
 from fastapi.responses import FileResponse
 from font_roboto import font_files
 
+from nahbei.core.routing import TransactionRoute
+
 STATIC_DIRECTORY = Path(__file__).parent / "static"
 CACHE_HEADERS = {"Cache-Control": "max-age=86400"}
 
-router = APIRouter(prefix="/static", include_in_schema=False)
+router = APIRouter(prefix="/static", include_in_schema=False, route_class=TransactionRoute)
 
 
 @router.get("/{file_name}")

@@ -12,10 +12,11 @@ from nahbei.accounts.models import User
 from nahbei.accounts.service import lock_user
 from nahbei.core.dependencies import Context, DatabaseSession, Now
 from nahbei.core.errors import AppError, RateLimitedError
+from nahbei.core.routing import TransactionRoute
 from nahbei.pages.rendering import create_page_templates, get_browser_language
 from nahbei.privacy.export import create_export_response, find_link_user
 
-router = APIRouter(prefix="/export", include_in_schema=False)
+router = APIRouter(prefix="/export", include_in_schema=False, route_class=TransactionRoute)
 
 _templates = create_page_templates(Path(__file__).parent)
 

@@ -8,8 +8,8 @@ from sqlmodel import SQLModel
 
 from nahbei.core.columns import EncryptedColumn
 from nahbei.core.commands import connect_database, load_settings
-from nahbei.core.database import enable_encryption
 from nahbei.core.encryption import get_key_id, get_keyring
+from nahbei.core.engine import enable_encryption
 from nahbei.core.settings import Settings
 
 BATCH_SIZE = 500

@@ -10,6 +10,7 @@ from nahbei.accounts.dependencies import CurrentUser, LockedUser
 from nahbei.accounts.schemas import PasswordConfirmation
 from nahbei.core.dependencies import Context, DatabaseSession, Now
 from nahbei.core.pagination import split_page
+from nahbei.core.routing import TransactionRoute
 from nahbei.privacy import deletion, export, health_data, history, sharing
 from nahbei.privacy.models import AccessEvent, AccessKind
 from nahbei.privacy.schemas import (
@@ -25,7 +26,7 @@ from nahbei.profiles.models import CircleRole
 HISTORY_PAGE_SIZE = 50
 EXPORT_MAIL_LIMIT = "5 per hour"
 
-router = APIRouter(tags=["privacy"])
+router = APIRouter(tags=["privacy"], route_class=TransactionRoute)
 
 
 @router.get("/profiles/{profile_id}/sharing")

@@ -7,7 +7,7 @@ from redis import Redis
 
 from nahbei.core.adapters import Adapters
 from nahbei.core.clock import SystemClock
-from nahbei.core.database import create_database_engine, enable_encryption
+from nahbei.core.engine import create_database_engine, enable_encryption
 from nahbei.core.rate_limits import RateLimiter
 from nahbei.production.job_queue import ArqJobQueue
 from nahbei.production.redis_events import RedisEventBus
@@ -33,8 +33,11 @@ def create_production_adapters(settings: ProductionSettings) -> Adapters:
         key_prefix=f"{settings.redis_key_prefix}:limits",
         wrap_exceptions=True,
     )
+    engine = create_database_engine(
+        settings.database_url, timeout_seconds=settings.database_timeout_seconds
+    )
     return Adapters(
-        engine=enable_encryption(create_database_engine(settings.database_url), settings),
+        engine=enable_encryption(engine, settings),
         clock=SystemClock(),
         mail_sender=SmtpMailSender(settings.smtp),
         job_notifier=ArqJobQueue(settings),

@@ -3,6 +3,7 @@ from urllib.parse import urlsplit
 
 from pydantic import BaseModel, EmailStr, Field, SecretStr, field_validator
 
+from nahbei.core.engine import DEFAULT_TIMEOUT_SECONDS
 from nahbei.core.settings import Operator, Settings
 
 LOOPBACK_HOSTS = {"localhost", "127.0.0.1", "::1"}
@@ -22,6 +23,7 @@ class SmtpSettings(BaseModel):
 
 
 class ProductionSettings(Settings):
+    database_timeout_seconds: int = Field(default=DEFAULT_TIMEOUT_SECONDS, ge=1)
     redis_url: str = Field(pattern=r"^rediss?://", repr=False)
     # Separates installations that share one Redis.
     redis_key_prefix: str = "nahbei"

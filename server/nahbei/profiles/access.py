@@ -2,8 +2,10 @@
 
 from dataclasses import dataclass
 from datetime import datetime
+from typing import cast
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import Session, col, select
 from sqlmodel.sql.expression import Select
 
@@ -39,16 +41,22 @@ def select_readable_profiles(user_id: UUID) -> Select[CareProfile, CircleRole, d
     )
 
 
+# Built once, because one of them runs in most requests.
+_SELECT_ACCESSES = select_readable_profiles(cast("UUID", bindparam("user_id"))).order_by(
+    col(CareProfile.created_at), col(CareProfile.id)
+)
+_SELECT_ACCESS = _SELECT_ACCESSES.where(col(CareProfile.id) == bindparam("profile_id"))
+
+
 def list_profile_accesses(session: Session, *, user_id: UUID) -> list[ProfileAccess]:
-    order = (col(CareProfile.created_at), col(CareProfile.id))
-    rows = session.exec(select_readable_profiles(user_id).order_by(*order))
+    rows = session.exec(_SELECT_ACCESSES, params={"user_id": user_id})
     return [_create_access(*row) for row in rows]
 
 
 def get_profile_access(session: Session, *, user_id: UUID, profile_id: UUID) -> ProfileAccess:
     """Return the access of `user_id`, or raise NotFoundError if they are no active member."""
-    statement = select_readable_profiles(user_id).where(CareProfile.id == profile_id)
-    row = session.exec(statement).first()
+    parameters = {"user_id": user_id, "profile_id": profile_id}
+    row = session.exec(_SELECT_ACCESS, params=parameters).first()
     if row is None:
         raise NotFoundError("profile", profile_id)
     return _create_access(*row)

@@ -5,6 +5,7 @@ from fastapi import APIRouter
 from nahbei.accounts.dependencies import CurrentUser
 from nahbei.accounts.service import lock_user
 from nahbei.core.dependencies import DatabaseSession, Now, Today
+from nahbei.core.routing import TransactionRoute
 from nahbei.privacy.history import record_profile_visits
 from nahbei.profiles import service
 from nahbei.profiles.access import ProfileAccess, list_profile_accesses
@@ -12,7 +13,7 @@ from nahbei.profiles.dependencies import OwnerAccess
 from nahbei.profiles.models import CircleRole
 from nahbei.profiles.schemas import ProfileCreate, ProfilePublic, ProfileUpdate
 
-router = APIRouter(prefix="/profiles", tags=["profiles"])
+router = APIRouter(prefix="/profiles", tags=["profiles"], route_class=TransactionRoute)
 
 
 @router.get("")

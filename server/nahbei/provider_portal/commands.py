@@ -7,7 +7,8 @@ from nahbei.accounts.errors import EmailTakenError
 from nahbei.accounts.schemas import normalize_email
 from nahbei.core.clock import SystemClock
 from nahbei.core.commands import connect_database, load_settings, open_content_transaction
-from nahbei.core.database import create_session, enable_encryption
+from nahbei.core.database import create_session
+from nahbei.core.engine import enable_encryption
 from nahbei.core.settings import Settings
 from nahbei.provider_portal import accounts
 from nahbei.providers.models import Provider

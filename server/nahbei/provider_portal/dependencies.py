@@ -10,6 +10,7 @@ from fastapi.exceptions import RequestValidationError
 
 from nahbei.core.dependencies import DatabaseSession, Now
 from nahbei.core.errors import AppError, ForbiddenError, UnauthorizedError
+from nahbei.core.routing import TransactionRoute
 from nahbei.provider_portal import pages
 from nahbei.provider_portal.accounts import find_signed_in_provider
 from nahbei.providers.models import Provider
@@ -46,6 +47,7 @@ def create_page_router() -> APIRouter:
     return APIRouter(
         prefix=pages.BASE_PATH,
         include_in_schema=False,
+        route_class=TransactionRoute,
         dependencies=[Depends(convert_errors, scope="function")],
     )
 

@@ -4,15 +4,15 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from nahbei.accounts.dependencies import CurrentUser
-from nahbei.core.dependencies import DatabaseSession, Today, commit_in_handler_thread
+from nahbei.core.dependencies import DatabaseSession, Today
+from nahbei.core.routing import TransactionRoute
 from nahbei.providers import search, service
 from nahbei.providers.schemas import OfferPublic, ProviderPage, ProviderPublic, ProviderSearch
 
-router = APIRouter(prefix="/providers", tags=["providers"])
+router = APIRouter(prefix="/providers", tags=["providers"], route_class=TransactionRoute)
 
 
 @router.get("")
-@commit_in_handler_thread
 def search_providers(
     query: Annotated[ProviderSearch, Query()],
     user: CurrentUser,

@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from nahbei.core.dependencies import DatabaseSession, Now, Today
+from nahbei.core.routing import TransactionRoute
 from nahbei.profiles.dependencies import OwnedProfile
 from nahbei.providers import shortlist
 from nahbei.providers.checklist_schemas import (
@@ -16,7 +17,7 @@ from nahbei.providers.models import ProviderCategory
 from nahbei.providers.schemas import ProviderPublic
 from nahbei.providers.service import list_public_providers
 
-router = APIRouter(tags=["providers"])
+router = APIRouter(tags=["providers"], route_class=TransactionRoute)
 
 
 @router.get("/checklist-templates")

@@ -1,15 +1,15 @@
 from fastapi import APIRouter
 
 from nahbei.accounts.dependencies import CurrentUser
-from nahbei.core.dependencies import DatabaseSession, Now, commit_in_handler_thread
+from nahbei.core.dependencies import DatabaseSession, Now
+from nahbei.core.routing import TransactionRoute
 from nahbei.sync import service
 from nahbei.sync.schemas import SyncRequest, SyncResponse
 
-router = APIRouter(tags=["sync"])
+router = APIRouter(tags=["sync"], route_class=TransactionRoute)
 
 
 @router.post("/sync")
-@commit_in_handler_thread
 def synchronize(
     body: SyncRequest, user: CurrentUser, session: DatabaseSession, now: Now
 ) -> SyncResponse:

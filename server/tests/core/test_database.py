@@ -8,9 +8,11 @@ from fastapi.testclient import TestClient
 from sqlalchemy import event
 from sqlmodel import SQLModel, select
 
+from benchmarks.scenarios.client import ROUTES
 from dev import factories
 from nahbei.accounts.models import User
 from nahbei.core.clock import get_berlin_date
+from nahbei.core.routing import TransactionRoute
 
 
 def raise_connection_error(*arguments):
@@ -72,3 +74,7 @@ def test_every_table_states_its_character_set():
 
 def test_today_is_the_date_in_berlin():
     assert str(get_berlin_date(datetime(2027, 12, 31, 23, 30, tzinfo=UTC))) == "2028-01-01"
+
+
+def test_every_route_commits_in_its_handler_thread():
+    assert [name for name, route in ROUTES.items() if not isinstance(route, TransactionRoute)] == []
