@@ -6,11 +6,14 @@ import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
-import { isInSameYear } from '@/lib/dates/berlin';
+import { countDaysBetween, isInSameYear } from '@/lib/dates/berlin';
 import { isSatisfied } from '@/lib/letters/values';
 import type { LetterPublic, LetterTypePublic } from '@/services/api/generated/types.gen';
 
 import { LETTER_ICONS } from './letterIcons';
+
+// Four days of post and a weekend.
+const POSTAL_DAY_COUNT = 6;
 
 export function SendingAdvice({
   letterType,
@@ -25,10 +28,13 @@ export function SendingAdvice({
   const { arriveBy, document } = letter;
   const date = arriveBy && formatDate(arriveBy, isInSameYear(arriveBy, today) ? 'dayMonth' : 'long');
   const isLate = arriveBy !== null && arriveBy < today;
+  const isTooLateForPost =
+    arriveBy !== null && !isLate && countDaysBetween(today, arriveBy) < POSTAL_DAY_COUNT;
 
   return (
     <Section title={t('letters.advice.title')}>
       {isLate && <Notice icon="clock-alert-outline" text={t('letters.advice.late', { date })} />}
+      {isTooLateForPost && <Notice icon="clock-alert-outline" text={t('letters.advice.tooLateForPost')} />}
       <List>
         {letterType.advice
           .filter(({ when }) => isSatisfied(when, letter.values))

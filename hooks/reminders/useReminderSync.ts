@@ -5,7 +5,7 @@ import { useActivateProfile } from '@/hooks/profiles/useProfiles';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useOpenTarget } from '@/hooks/useOpenTarget';
 import { useToday } from '@/hooks/useToday';
-import { getLinkPath, planNotifications } from '@/lib/reminders/planNotifications';
+import { getLinkPath, type PlannedNotification, planNotifications } from '@/lib/reminders/planNotifications';
 import type { Reminder } from '@/lib/reminders/types';
 
 import { useNotificationPermission } from './useNotificationPermission';
@@ -19,12 +19,23 @@ export function useReminderScheduling(reminders: readonly Reminder[]): void {
   const { status } = useNotificationPermission();
   const today = useToday();
 
+  function getTexts(wording: PlannedNotification['wording'], count: number): { title: string; body: string } {
+    if (wording === 'fundLimit')
+      return {
+        title: t('application.reminders.fundLimit.title'),
+        body: t('application.reminders.fundLimit.body'),
+      };
+    return {
+      title: t(`application.reminders.kinds.${wording}.notification`),
+      body: t(`application.reminders.kinds.${wording}.${count === 0 ? 'today' : 'ahead'}`, { count }),
+    };
+  }
+
   const scheduleNotifications = useEffectEvent(() => {
     const planned = planNotifications(reminders, { now: new Date(), disabledKinds });
-    const scheduled = planned.map(({ kind, leadDayCount: count, ...notification }) => ({
+    const scheduled = planned.map(({ wording, leadDayCount: count, ...notification }) => ({
       ...notification,
-      title: t(`application.reminders.kinds.${kind}.notification`),
-      body: t(`application.reminders.kinds.${kind}.${count === 0 ? 'today' : 'ahead'}`, { count }),
+      ...getTexts(wording, count),
     }));
     notifications.replaceReminders(scheduled).catch(crashReporter.reportError);
   });

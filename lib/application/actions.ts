@@ -4,6 +4,7 @@ import {
   getLateArrivalDueOn,
   getStage,
   hasLevelEnded,
+  isAssessmentOverdue,
   isDecisionOverdue,
   isLevelRaisedByAnswer,
 } from './stage';
@@ -43,7 +44,7 @@ export function getStageActions(application: CareApplication, today: string): St
   if (hasLevelEnded(application, today)) return { main: ['reapply', 'extendLevel'], further: ['findAdvice'] };
   switch (getStage(application, today)) {
     case 'sent':
-      return isDecisionOverdue(application, today)
+      return isDecisionOverdue(application, today) || isAssessmentOverdue(application, today)
         ? { main: ['remindFund', 'recordVisit'], further: ['recordNotice', 'prepareVisit'] }
         : { main: ['recordVisit', 'prepareVisit'], further: ['recordNotice', 'remindFund'] };
     case 'visitScheduled':

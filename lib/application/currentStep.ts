@@ -3,6 +3,7 @@ import {
   getLateArrivalDueOn,
   getStage,
   hasLevelEnded,
+  isAssessmentOverdue,
   isDecisionOverdue,
   isDowngrade,
   isLevelRaisedByAnswer,
@@ -13,7 +14,15 @@ import {
 export interface CurrentStep {
   /** Selects the title and text. */
   variant:
-    Stage | 'overdue' | 'lateArrival' | 'lateObjection' | 'reasonsSent' | 'upheld' | 'refused' | 'levelEnded';
+    | Stage
+    | 'overdue'
+    | 'overdueAssessment'
+    | 'lateArrival'
+    | 'lateObjection'
+    | 'reasonsSent'
+    | 'upheld'
+    | 'refused'
+    | 'levelEnded';
   date?: string | null;
   /** The deadline that `date` comes from. */
   deadlineKind?: 'decision' | 'objection' | 'courtAction';
@@ -30,6 +39,7 @@ export function getCurrentStep(application: CareApplication, today: string): Cur
   if (stage === 'visitScheduled') return { variant: stage, date: application.visitOn };
   if (isDecisionOverdue(application, today))
     return { variant: 'overdue', date: application.deadlines.decision?.dueOn, deadlineKind: 'decision' };
+  if (isAssessmentOverdue(application, today)) return { variant: 'overdueAssessment' };
   if (stage === 'objectionMissed' && lateArrivalDueOn)
     return { ...objection, variant: 'lateArrival', date: lateArrivalDueOn };
   if (stage === 'decided' || stage === 'objectionMissed') return { ...objection, variant: stage };

@@ -106,3 +106,11 @@ test('a newer application keeps the reminder of a notice that arrived late', () 
 
   expect(listDueDates(createTimeline(createApplication({ id: 'newer' }), earlier))).toEqual(['2027-01-18']);
 });
+
+test('a limit of the fund is not worded as the family’s deadline', () => {
+  const timeline = createTimeline(
+    createApplication({ deadlines: { decision: createDeadline('2027-02-15') } }),
+  );
+
+  expect(listReminders(timeline)).toMatchObject([{ isFundLimit: true, leadDays: [0] }]);
+});

@@ -7,14 +7,15 @@ import { getLateArrivalDueOn, getSuspensionEnd } from './stage';
 import { getApplicationTarget, TIMELINE_TARGET } from './targets';
 
 // The family can do nothing ahead of the fund's own limits, so those notify on the day only.
-const LEAD_DAYS: Partial<Record<DeadlineKind, readonly number[]>> = {
-  objection: DEADLINE_LEAD_DAYS,
-  courtAction: DEADLINE_LEAD_DAYS,
-  levelEnd: DEADLINE_LEAD_DAYS,
-  assessment: [0],
-  assessorList: [0],
-  decision: [0],
-  inactivityAction: [0],
+const FUND_LIMIT: Partial<Reminder> = { leadDays: [0], isFundLimit: true };
+const FIELDS_BY_KIND: Partial<Record<DeadlineKind, Partial<Reminder>>> = {
+  objection: {},
+  courtAction: {},
+  levelEnd: { target: TIMELINE_TARGET },
+  assessment: FUND_LIMIT,
+  assessorList: FUND_LIMIT,
+  decision: FUND_LIMIT,
+  inactivityAction: FUND_LIMIT,
 };
 
 interface Options {
@@ -36,23 +37,19 @@ export function listTimelineReminders(
   }
 
   for (const { kind, dueOn, application } of listTimelineEntries(timeline, today)) {
-    const leadDays = LEAD_DAYS[kind];
-    if (!leadDays) continue;
+    const fields = FIELDS_BY_KIND[kind];
+    if (!fields) continue;
     const isMissedObjection = kind === 'objection' && dueOn !== null && dueOn < today;
     addReminder(
       `${application.id}:${kind}`,
       isMissedObjection ? getLateArrivalDueOn(application, today) : dueOn,
-      {
-        leadDays,
-        target:
-          kind === 'levelEnd' ? TIMELINE_TARGET : getApplicationTarget(application, { profileId, timeline }),
-      },
+      { target: getApplicationTarget(application, { profileId, timeline }), ...fields },
     );
   }
   const [latest] = timeline.applications;
   if (hasUnsentApplication && (!latest || latest.noticeOn))
     addReminder('applyBy', getApplyByDate(timeline, today));
-  addReminder('suspensionEnd', latest && getSuspensionEnd(latest), { leadDays: [0] });
+  addReminder('suspensionEnd', latest && getSuspensionEnd(latest), FUND_LIMIT);
   addReminder('visit', latest?.visitOn, { kind: 'appointment' });
   addReminder('adviceVisit', timeline.adviceVisit?.deadline?.dueOn);
   return reminders;

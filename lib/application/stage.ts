@@ -46,6 +46,11 @@ export function isDecisionOverdue({ noticeOn, deadlines }: CareApplication, toda
   return !noticeOn && !!dueOn && dueOn < today;
 }
 
+export function isAssessmentOverdue(application: CareApplication, today: string): boolean {
+  const { assessment, assessorList } = application.deadlines;
+  return getStage(application, today) === 'sent' && ((assessment ?? assessorList)?.dueOn ?? today) < today;
+}
+
 /** The last day of the suspension that the pending decision falls under. */
 export function getSuspensionEnd({ noticeOn, deadlines: { decision } }: CareApplication): string | null {
   return !noticeOn && decision?.isSuspended ? decision.suspensionEndsOn : null;

@@ -78,6 +78,15 @@ test.each([
       timeline: createTimeline(createApplication({ deadlines: { decision: { dueOn: '2026-12-21' } } })),
     },
   ],
+  [
+    'overdueAssessment',
+    {
+      ...APPLIED,
+      timeline: createTimeline(
+        createApplication({ deadlines: { assessment: createDeadline('2027-01-08') } }),
+      ),
+    },
+  ],
   ['recordNotice', { timeline: createTimeline(createApplication()) }],
   ['askAfterSuspension', { ...APPLIED, timeline: createTimeline(SUSPENDED), today: '2027-05-01' }],
   ['awaitVisit', { ...APPLIED, timeline: createTimeline(SUSPENDED), today: '2027-04-30' }],

@@ -10,6 +10,7 @@ import {
   getLateArrivalDueOn,
   getStage,
   getSuspensionEnd,
+  isAssessmentOverdue,
   isDecisionOverdue,
   isLevelRaisedByAnswer,
 } from '@/lib/application/stage';
@@ -117,6 +118,8 @@ function findApplicationStep(facts: CareStepFacts, application: CareApplication)
       target: facts.getUnsentLetter('overdue_decision_reminder').target,
     });
   }
+  if (isAssessmentOverdue(application, today))
+    return createStep(facts, 'overdueAssessment', { priority: 'upcoming', target: TIMELINE_TARGET });
   if (stage === 'sent')
     return createStep(facts, 'awaitVisit', { priority: 'upcoming', target: TIMELINE_TARGET });
   if (stage === 'visitDone')

@@ -6,7 +6,7 @@ const DEFAULT_TIME = '09:00';
 
 export interface PlannedNotification {
   id: string;
-  kind: ReminderKind;
+  wording: ReminderKind | 'fundLimit';
   triggerAt: Date;
   leadDayCount: number;
   linkPath: string;
@@ -27,7 +27,7 @@ export function planNotifications(
     .flatMap((reminder) =>
       reminder.leadDays.map((leadDayCount) => ({
         id: `${reminder.id}:${leadDayCount}`,
-        kind: reminder.kind,
+        wording: reminder.isFundLimit ? ('fundLimit' as const) : reminder.kind,
         triggerAt: createBerlinInstant(
           addCalendarDays(reminder.dueOn, -leadDayCount),
           reminder.time ?? DEFAULT_TIME,

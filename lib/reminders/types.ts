@@ -9,7 +9,7 @@ export const DEADLINE_LEAD_DAYS = [14, 7, 2, 0] as const;
 
 /**
  * A date to notify the user of. It has no text field, so that no name or health detail can reach
- * the lock screen: the notification's wording depends only on `kind` and the remaining days.
+ * the lock screen: the notification's wording depends only on `kind`, `isFundLimit` and the remaining days.
  */
 export interface Reminder {
   /** Stable and unique among all sources. */
@@ -20,6 +20,8 @@ export interface Reminder {
   /** Time of the notifications in Europe/Berlin, `HH:mm`. Defaults to the morning. */
   time?: string;
   leadDays: readonly number[];
+  /** The deadline binds the fund, so the notification must not tell the user that their time is up. */
+  isFundLimit?: boolean;
   /** Becomes the active profile before `target` opens. */
   profileId?: string;
   target: NavigationTarget;

@@ -113,6 +113,10 @@ export const application = {
       title: 'Warten auf den Termin',
       text: 'Die Gutachterin oder der Gutachter meldet sich bei Ihnen. Notieren Sie bis dahin, wobei im Alltag Hilfe nötig ist.',
     },
+    overdueAssessment: {
+      title: 'Noch kein Termin?',
+      text: 'Nach unserer Rechnung hätte die Begutachtung schon stattfinden sollen. Fragen Sie schriftlich nach.',
+    },
     visitScheduled: {
       title: 'Die Begutachtung steht an',
       text: 'Der Besuch ist am <b>{{date}}</b>. Wer pflegt, sollte dabei sein.',

@@ -54,6 +54,10 @@ export const nextSteps = {
       title: 'Der Antrag läuft. Als Nächstes kommt die Begutachtung.',
       action: 'Zum Verlauf',
     },
+    overdueAssessment: {
+      title: 'Noch kein Termin zur Begutachtung? Haken Sie nach.',
+      action: 'Zum Verlauf',
+    },
     prepareVisit: {
       title: 'Am {{date}} ist die Begutachtung',
       action: 'Besuch vorbereiten',

@@ -49,6 +49,10 @@ export const reminders = {
       ahead_other: 'Sie ist in {{count}} Tagen fällig.',
     },
   },
+  fundLimit: {
+    title: 'Schon etwas gehört?',
+    body: 'Wenn nicht, können Sie ab morgen nachhaken. Tippen Sie hier, um mehr zu sehen.',
+  },
   push: {
     section: 'Neuigkeiten',
     title: 'Push-Mitteilungen',

@@ -56,6 +56,8 @@ export const letters = {
     title: 'So kommt er sicher an',
     arriveBy: 'Eingang spätestens am {{date}}',
     late: 'Der Brief sollte bis zum {{date}} ankommen. Senden Sie ihn trotzdem noch heute, und fragen Sie eine Pflegeberatung, was jetzt möglich ist.',
+    tooLateForPost:
+      'Mit der Post kann es knapp werden. Faxen Sie den Brief, oder geben Sie ihn bei der Kasse ab.',
     enclosures: 'Mit in den Umschlag',
   },
   followUps: 'Dazu gehört',

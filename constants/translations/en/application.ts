@@ -113,6 +113,10 @@ export const application: typeof de = {
       title: 'Waiting for the appointment',
       text: 'The assessor will contact you. Until then, note down where help is needed in everyday life.',
     },
+    overdueAssessment: {
+      title: 'Still no appointment?',
+      text: 'By our count, the assessment should have taken place by now. Ask the fund in writing.',
+    },
     visitScheduled: {
       title: 'The assessment visit is coming up',
       text: 'The visit is on <b>{{date}}</b>. The caregiver should be there.',

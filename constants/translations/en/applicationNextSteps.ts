@@ -56,6 +56,10 @@ export const nextSteps: typeof de = {
       title: 'The application is under way. The assessment comes next.',
       action: 'Open the timeline',
     },
+    overdueAssessment: {
+      title: 'Still no date for the assessment? Follow it up.',
+      action: 'Open the timeline',
+    },
     prepareVisit: {
       title: 'The assessment visit is on {{date}}',
       action: 'Prepare for the visit',

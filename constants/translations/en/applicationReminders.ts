@@ -51,6 +51,7 @@ export const reminders: typeof de = {
       ahead_other: 'It is due in {{count}} days.',
     },
   },
+  fundLimit: { title: 'Any news yet?', body: 'If not, you can follow up from tomorrow. Tap to see more.' },
   push: {
     section: 'Updates',
     title: 'Push notifications',

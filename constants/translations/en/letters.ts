@@ -53,6 +53,7 @@ export const letters: typeof de = {
     title: 'How to send it safely',
     arriveBy: 'Must arrive by {{date}}',
     late: 'The letter should have arrived by {{date}}. Send it today all the same, and ask a care adviser what is still possible.',
+    tooLateForPost: 'The post may be too slow now. Fax the letter, or hand it in at the fund’s office.',
     enclosures: 'Put in the envelope too',
   },
   followUps: 'Send this too',
