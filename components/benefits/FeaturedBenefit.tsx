@@ -45,7 +45,7 @@ export function FeaturedBenefit({ benefit, amountCents, balance, status, onOpen 
           <HeroAmount
             label={label}
             amount={getAmountText(benefit, amountCents)}
-            caption={getPeriodText(benefit)}
+            caption={`${getPeriodText(benefit)} · ${localize(benefit.summary)}`}
           />
         )}
       </Touchable>

@@ -118,6 +118,14 @@ describe('a close relative as substitute at level 3', () => {
     expect(settlements[0]).toMatchObject({ coveredCents: 165000, ownShareCents: 35000 });
   });
 
+  test('has no cap of its own once less is left for everybody', () => {
+    const expenses = [{ ...expense, substituteKind: 'professional' }];
+
+    expect(
+      settleBudgets(createFacts(3), expenses).getBalance('substitute_care').relativeRemainingCents,
+    ).toBeNull();
+  });
+
   test('leaves the rest of the cap to others', () => {
     const balance = settleBudgets(createFacts(3), [expense]).getBalance('substitute_care');
 

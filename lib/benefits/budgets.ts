@@ -27,7 +27,7 @@ export type Balance = {
   usedCents: number;
   /** At most what is left of the shared budget. */
   remainingCents: number;
-  /** What is left for a close relative as substitute, or null if the benefit has no such cap. */
+  /** What is left for a close relative as substitute, or null if that is no less than `remainingCents`. */
   relativeRemainingCents: number | null;
   periodEnd: string;
 };
@@ -203,12 +203,14 @@ export function listBalances(
     const ownLimit = getOwnLimit(rules, facts, benefit, date);
     const limits = listLimits(rules, facts, benefit, date);
     const relativeLimit = findRelativeLimit(rules, facts, benefit, date);
+    const remainingCents = getRemainingCents(usedCents, limits);
+    const relativeCents = relativeLimit ? getRemainingCents(usedCents, [relativeLimit]) : Infinity;
     return {
       benefit,
       limitCents: ownLimit.limitCents,
       usedCents: usedCents.get(ownLimit.key) ?? 0,
-      remainingCents: getRemainingCents(usedCents, limits),
-      relativeRemainingCents: relativeLimit ? getRemainingCents(usedCents, [...limits, relativeLimit]) : null,
+      remainingCents,
+      relativeRemainingCents: relativeCents < remainingCents ? relativeCents : null,
       periodEnd,
     };
   });

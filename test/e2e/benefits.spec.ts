@@ -138,7 +138,7 @@ test('level 1 is asked since when it holds, and then gets the relief amount', as
   await expect(page.getByText('393 € übrig')).toBeVisible();
 });
 
-test('the calculator shows the allowance beside a care service', async ({ page, api }) => {
+test('the calculator takes the cost of a care service typed or from the slider', async ({ page, api }) => {
   await signIn(page, await api.getDemoAccount());
   await openBenefits(page);
   await pressButton(page, 'Kombinieren');
@@ -146,6 +146,10 @@ test('the calculator shows the allowance beside a care service', async ({ page, 
   await fillFields(page, { 'Pflegedienst im Monat': '320' });
 
   await expect(page.getByText('207,51 €').first()).toBeVisible();
+
+  await page.getByRole('slider', { name: /^Pflegedienst/ }).click({ position: { x: 260, y: 24 } });
+
+  await expect(page.getByRole('textbox', { name: 'Pflegedienst im Monat' })).toHaveValue(/^[56]\d\d$/);
 });
 
 test('a member sees the amounts and no expenses', async ({ page, api }) => {
@@ -154,16 +158,6 @@ test('a member sees the amounts and no expenses', async ({ page, api }) => {
 
   await expect(getRow(page, /^Entlastungsbetrag/)).toContainText('bis 393 €');
   await expect(getRow(page, /Ausgabe/)).toHaveCount(0);
-});
-
-test('the slider sets the cost of the care service', async ({ page, api }) => {
-  await signIn(page, await api.getDemoAccount());
-  await openBenefits(page);
-  await pressButton(page, 'Kombinieren');
-
-  await page.getByRole('slider', { name: /^Pflegedienst/ }).click();
-
-  await expect(page.getByRole('textbox', { name: 'Pflegedienst im Monat' })).toHaveValue(/^(39|40)\d$/);
 });
 
 test('money that is about to lapse is the next step on Home', async ({ page, api, clock }) => {

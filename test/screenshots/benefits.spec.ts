@@ -31,6 +31,13 @@ test('the benefits of the demo family', async ({ page, api }) => {
 test('budgets and expenses', async ({ page, api }) => {
   await openNewProfileBenefits(page, api, { careLevel: '3' }, [
     { amountCents: 9600, isClaimed: true },
+    {
+      benefitCode: 'substitute_care',
+      providerName: 'Frau Berg',
+      substituteKind: 'other_private',
+      serviceDate: '2025-08-04',
+      amountCents: 24000,
+    },
     { benefitCode: 'day_night_care', providerName: 'Tagespflege am Auwald', amountCents: 62400 },
     {
       benefitCode: 'substitute_care',
@@ -88,4 +95,24 @@ test('a guest, and benefits that fail to load', async ({ page }) => {
   await page.getByRole('button', { name: 'Erneut versuchen' }).first().click();
   await page.getByText('Beträge nach Pflegegrad').waitFor();
   await captureScreen(page, '20-guest');
+});
+
+test('a part month and a care service lower the allowance', async ({ page, api }) => {
+  await openNewProfileBenefits(page, api, { careLevel: '2', careLevelStartDate: '2026-12-21' }, [
+    { benefitCode: 'home_care_in_kind', providerName: 'Pflegedienst Lindenau', amountCents: 32000 },
+  ]);
+  await captureSubscreen(page, /^Pflegegeld Diesen Monat/, '21-reduced-allowance');
+  await captureSubscreen(page, /^Tagespflege/, '22-unused-day-care');
+});
+
+test('level 1 granted in 2027', async ({ page, api }) => {
+  await openNewProfileBenefits(page, api, { careLevel: '1', careLevelStartDate: '2027-01-04' });
+  await captureScreen(page, '23-no-relief-amount');
+  await captureSubscreen(page, /^Handschuhe/, '24-birth-date-missing');
+});
+
+test('expenses that are still loading', async ({ page, api }) => {
+  await page.route('**/expenses*', () => {});
+  await openNewProfileBenefits(page, api, { careLevel: '2' });
+  await captureSubscreen(page, /^Budgets und Ausgaben/, '25-budgets-loading');
 });
