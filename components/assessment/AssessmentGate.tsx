@@ -5,6 +5,7 @@ import { ProfileBoundary } from '@/components/profiles/ProfileBoundary';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useInstrument } from '@/hooks/assessment/useInstrument';
+import { useBenefitRules } from '@/hooks/benefits/useBenefitRules';
 import type { Instrument } from '@/lib/assessment/types';
 import { getCapabilities, type Profile } from '@/lib/profiles/profile';
 
@@ -21,6 +22,8 @@ interface Props {
 export function AssessmentGate({ title, profileId, children }: Props) {
   const { t } = useTranslation();
   const instrument = useInstrument();
+  // The hints and the result show legal figures, which must be cached before a guest goes offline.
+  useBenefitRules();
 
   function renderContent(profile?: Profile): ReactNode {
     if (profile && !getCapabilities(profile).canManage) {

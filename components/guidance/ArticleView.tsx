@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { Heading } from '@/components/ui/Heading';
-import { usePlaceholderFiller } from '@/hooks/benefits/usePlaceholderFiller';
+import { useFigureFiller } from '@/hooks/guidance/useFigureFiller';
 import { useOpenArticle } from '@/hooks/guidance/useOpenArticle';
 import { useExternalLinks } from '@/hooks/useExternalLinks';
 import { useFormat } from '@/hooks/useFormat';
@@ -19,11 +19,11 @@ import { StepList } from './StepList';
 
 export function ArticleView({ article }: { article: Article }) {
   const { localize } = useFormat();
-  const fillPlaceholders = usePlaceholderFiller();
+  const fillFigures = useFigureFiller();
   const openArticle = useOpenArticle();
   const { openUrl, callPhoneNumber } = useExternalLinks();
   const [glossaryCode, setGlossaryCode] = useState<string | null>(null);
-  const { introduction, details } = splitBody(fillPlaceholders(localize(article.bodyMarkdown)));
+  const { introduction, details } = splitBody(fillFigures(localize(article.bodyMarkdown)));
 
   function openLink(link: ArticleLink): void {
     if (link.kind === 'article') openArticle(link.slug);

@@ -7,8 +7,8 @@ import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { usePlaceholderFiller } from '@/hooks/benefits/usePlaceholderFiller';
 import { useArticleProgress } from '@/hooks/guidance/useArticleProgress';
+import { useFigureFiller } from '@/hooks/guidance/useFigureFiller';
 import { useFormat } from '@/hooks/useFormat';
 import { countDoneSteps, findArticleToContinue, isStepDone } from '@/lib/guidance/progress';
 import type { Article } from '@/lib/guidance/types';
@@ -17,7 +17,7 @@ export function ContinueCard({ articles }: { articles: readonly Article[] }) {
   const { t } = useTranslation();
   const { localize } = useFormat();
   const navigation = useNavigation();
-  const fillPlaceholders = usePlaceholderFiller();
+  const fillFigures = useFigureFiller();
   const progress = useArticleProgress();
   const article = findArticleToContinue(articles, progress);
   const nextStep = article?.steps.find((step) => !isStepDone(article, step.n, progress));
@@ -34,7 +34,7 @@ export function ContinueCard({ articles }: { articles: readonly Article[] }) {
           </Text>
           <Text variant="row">{localize(article.title)}</Text>
           <Text variant="secondary" color="onSurfaceVariant">
-            {t('guidance.continue.nextStep', { step: fillPlaceholders(localize(nextStep.text)) })}
+            {t('guidance.continue.nextStep', { step: fillFigures(localize(nextStep.text)) })}
           </Text>
         </Stack>
         <Icon name="chevron-right" color="outline" />

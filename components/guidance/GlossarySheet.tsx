@@ -7,7 +7,7 @@ import { Sheet } from '@/components/sheets/Sheet';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Note } from '@/components/ui/Note';
 import { Text } from '@/components/ui/Text';
-import { usePlaceholderFiller } from '@/hooks/benefits/usePlaceholderFiller';
+import { useFigureFiller } from '@/hooks/guidance/useFigureFiller';
 import { useArticles, useGlossaryTerm } from '@/hooks/guidance/useLibrary';
 import { useOpenArticle } from '@/hooks/guidance/useOpenArticle';
 import { useFormat } from '@/hooks/useFormat';
@@ -25,7 +25,7 @@ export function GlossarySheet({ code, onClose, currentSlug, hasGlossaryLink = tr
   const { formatDate, localize } = useFormat();
   const navigation = useNavigation();
   const openArticle = useOpenArticle();
-  const fillPlaceholders = usePlaceholderFiller();
+  const fillFigures = useFigureFiller();
   const term = useGlossaryTerm(code);
   const article = useArticles().data?.find(({ slug }) => slug === term?.articleSlug && slug !== currentSlug);
   // Inside another sheet there is no route, and a new screen would open behind that sheet.
@@ -35,7 +35,7 @@ export function GlossarySheet({ code, onClose, currentSlug, hasGlossaryLink = tr
   const reviewedOn = t('common.reviewedOn', { date: formatDate(term.reviewedOn) });
   return (
     <Sheet title={localize(term.term)} onClose={onClose}>
-      <Text variant="reading">{fillPlaceholders(localize(term.definition))}</Text>
+      <Text variant="reading">{fillFigures(localize(term.definition))}</Text>
       <Note icon="scale-balance" text={term.legalBasis ? `${term.legalBasis} · ${reviewedOn}` : reviewedOn} />
       <View>
         {canNavigate && article && (

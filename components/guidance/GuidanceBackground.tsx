@@ -1,5 +1,5 @@
-import { usePlaceholderFiller } from '@/hooks/benefits/usePlaceholderFiller';
 import { useArticleProgress } from '@/hooks/guidance/useArticleProgress';
+import { useFigureFiller } from '@/hooks/guidance/useFigureFiller';
 import { useArticles, useGlossaryTerms, useHelpLines } from '@/hooks/guidance/useLibrary';
 
 /** Fetches the whole library and its amounts at launch, so that all of it can be read offline. */
@@ -8,6 +8,6 @@ export function GuidanceBackground() {
   useGlossaryTerms();
   useHelpLines();
   useArticleProgress();
-  usePlaceholderFiller();
+  useFigureFiller();
   return null;
 }

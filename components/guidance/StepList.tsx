@@ -11,8 +11,8 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { size, spacing } from '@/constants/theme';
 import { useIsSignedIn } from '@/hooks/account/useAuthState';
-import { usePlaceholderFiller } from '@/hooks/benefits/usePlaceholderFiller';
 import { useArticleProgress, useProgressActions } from '@/hooks/guidance/useArticleProgress';
+import { useFigureFiller } from '@/hooks/guidance/useFigureFiller';
 import { useFormat } from '@/hooks/useFormat';
 import { countDoneSteps, isFinished, isStepDone } from '@/lib/guidance/progress';
 import type { Article } from '@/lib/guidance/types';
@@ -21,7 +21,7 @@ import type { Article } from '@/lib/guidance/types';
 export function StepList({ article }: { article: Article }) {
   const { t } = useTranslation();
   const { localize } = useFormat();
-  const fillPlaceholders = usePlaceholderFiller();
+  const fillFigures = useFigureFiller();
   const isSignedIn = useIsSignedIn();
   const progress = useArticleProgress();
   const { setStepDone } = useProgressActions();
@@ -47,7 +47,7 @@ export function StepList({ article }: { article: Article }) {
           <StepRow
             key={step.n}
             number={index + 1}
-            text={fillPlaceholders(localize(step.text))}
+            text={fillFigures(localize(step.text))}
             isDone={isStepDone(article, step.n, progress)}
             onChange={isSignedIn ? (isDone) => setStepDone(article.id, step.n, isDone) : undefined}
           />

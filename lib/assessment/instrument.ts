@@ -2,12 +2,15 @@ import { addCalendarDays } from '@/lib/dates/berlin';
 
 import type { AssessmentModule, Condition, ConditionCode, Criterion, RuleSet } from './types';
 
+export function findValidRuleSet(ruleSets: RuleSet[], date: string): RuleSet | undefined {
+  return ruleSets.find(
+    ({ validFrom, validTo }) => (!validFrom || validFrom <= date) && (!validTo || date < validTo),
+  );
+}
+
 /** § 142b(1) SGB XI: the date of the application selects the rule set. Dates are `YYYY-MM-DD`. */
 export function getRuleSet(ruleSets: RuleSet[], applicationDate: string): RuleSet {
-  const ruleSet = ruleSets.find(
-    ({ validFrom, validTo }) =>
-      (!validFrom || validFrom <= applicationDate) && (!validTo || applicationDate < validTo),
-  );
+  const ruleSet = findValidRuleSet(ruleSets, applicationDate);
   if (!ruleSet) throw new Error(`No rule set is valid on applicationDate=${applicationDate}.`);
   return ruleSet;
 }

@@ -5,6 +5,7 @@ import { Heading } from '@/components/ui/Heading';
 import { Note } from '@/components/ui/Note';
 import { Section } from '@/components/ui/Section';
 import { useAssessmentTexts } from '@/hooks/assessment/useAssessmentTexts';
+import { usePlaceholderFiller } from '@/hooks/benefits/usePlaceholderFiller';
 import { useFormat } from '@/hooks/useFormat';
 import { isHelpNeeded, setAnswer } from '@/lib/assessment/answers';
 import { findCondition } from '@/lib/assessment/instrument';
@@ -23,8 +24,9 @@ export function CriterionQuestion({ module, criterion, ...questionProps }: Props
   const { person, answers, onChange } = questionProps;
   const { t } = useTranslation();
   const { localize } = useFormat();
+  const fillPlaceholders = usePlaceholderFiller();
   const question = useAssessmentTexts().formatQuestion(criterion, person);
-  const hint = localize(criterion.hint);
+  const hint = fillPlaceholders(localize(criterion.hint));
   const answer = answers.criteria[criterion.number];
 
   if (criterion.kind === 'frequency') {

@@ -5,6 +5,7 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, spacing } from '@/constants/theme';
+import { usePlaceholderFiller } from '@/hooks/benefits/usePlaceholderFiller';
 import { useFormat } from '@/hooks/useFormat';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { AssessmentModule } from '@/lib/assessment/types';
@@ -13,6 +14,7 @@ import type { AssessmentModule } from '@/lib/assessment/types';
 export function NoHelpShortcut({ module, onPress }: { module: AssessmentModule; onPress: () => void }) {
   const { t } = useTranslation();
   const { localize } = useFormat();
+  const fillPlaceholders = usePlaceholderFiller();
   const styles = useStyles();
   return (
     <Touchable onPress={() => onPress()} style={styles.shortcut}>
@@ -21,7 +23,7 @@ export function NoHelpShortcut({ module, onPress }: { module: AssessmentModule; 
           {t('assessment.question.noHelpNeeded')}
         </Text>
         <Text variant="secondary" color="onSurfaceVariant">
-          {localize(module.hint)}
+          {fillPlaceholders(localize(module.hint))}
         </Text>
       </Stack>
       <Icon name="chevron-double-right" color="primary" />

@@ -10,6 +10,8 @@ export const guidance = {
   },
   articleCount_one: '{{count}} Artikel',
   articleCount_other: '{{count}} Artikel',
+  months_one: 'einen Monat',
+  months_other: '{{count}} Monate',
   readingTime: '{{count}} Min. Lesezeit',
   stepsDone: '{{done}} von {{total}} erledigt',
   finished: 'Erledigt',

@@ -12,6 +12,8 @@ export const guidance: typeof de = {
   },
   articleCount_one: '{{count}} article',
   articleCount_other: '{{count}} articles',
+  months_one: 'one month',
+  months_other: '{{count}} months',
   readingTime: '{{count}} min read',
   stepsDone: '{{done}} of {{total}} done',
   finished: 'Done',

@@ -20,7 +20,7 @@ bodyMarkdown:
 
     ## Wann sich der Antrag lohnt
 
-    Es kommt darauf an, ob jemand aus gesundheitlichen Gründen die Hilfe anderer braucht, voraussichtlich für mindestens {{number:care_need_min_months}} Monate. Dazu zählt auch Erinnern und Anleiten, etwa bei Demenz. Hilfe nur im Haushalt bringt keine Punkte. Außerdem muss die Person in den letzten zehn Jahren zwei Jahre versichert gewesen sein.
+    Es kommt darauf an, ob jemand aus gesundheitlichen Gründen die Hilfe anderer braucht, voraussichtlich für mindestens {{number:care_need_min_months}} Monate. Dazu zählt auch Erinnern und Anleiten, etwa bei Demenz. Hilfe nur im Haushalt bringt keine Punkte. Außerdem muss man in den letzten {{number:prior_insurance_window_years}} Jahren {{number:prior_insurance_min_years}} Jahre versichert gewesen sein.
 
     ## Der Eingangstag zählt
 
@@ -34,7 +34,7 @@ bodyMarkdown:
 
     ## Was danach passiert
 
-    Die Kasse muss Ihnen eine kostenlose Beratung innerhalb von {{number:care_counselling_offer_weeks}} Wochen anbieten und beauftragt die [Begutachtung](article:assessment-visit). Normalerweise muss sie binnen {{number:decision_working_days}} Arbeitstagen entscheiden. **Vom 1. Januar bis 30. April 2027 ist diese Frist ausgesetzt,** außer in besonders dringenden Fällen. Schreiben Sie deshalb in den Antrag, warum es eilt. Kürzere Fristen für die Begutachtung gelten unter anderem im Krankenhaus, bei Palliativversorgung und bei angekündigter Pflegezeit.
+    Die Kasse muss Ihnen eine kostenlose Beratung innerhalb von {{number:care_counselling_offer_weeks}} Wochen anbieten und beauftragt die [Begutachtung](article:assessment-visit). Normalerweise muss sie binnen {{number:decision_working_days}} Arbeitstagen entscheiden. **Bis zum {{until:decision_suspension}} ist diese Frist ausgesetzt,** außer in besonders dringenden Fällen. Schreiben Sie deshalb in den Antrag, warum es eilt. Kürzere Fristen für die Begutachtung gelten unter anderem im Krankenhaus, bei Palliativversorgung und bei angekündigter Pflegezeit.
 
     > **Gut zu wissen:** Seit 2027 kann man Ihnen vor der Begutachtung anbieten, den Antrag zurückzunehmen. Das müssen Sie nicht. Mit einer Rücknahme geben Sie in der Regel auch den Antragstag auf.
   en: |
@@ -42,7 +42,7 @@ bodyMarkdown:
 
     ## When it is worth applying
 
-    What counts is whether someone needs other people's help for health reasons, probably for at least {{number:care_need_min_months}} months. That includes reminding and guiding, as with dementia. Help with housework alone earns no points. The person must also have been insured for two of the last ten years.
+    What counts is whether someone needs other people's help for health reasons, probably for at least {{number:care_need_min_months}} months. That includes reminding and guiding, as with dementia. Help with housework alone earns no points. The person must also have been insured for {{number:prior_insurance_min_years}} of the last {{number:prior_insurance_window_years}} years.
 
     ## The day of receipt counts
 
@@ -56,7 +56,7 @@ bodyMarkdown:
 
     ## What happens next
 
-    The fund must offer free counselling within {{number:care_counselling_offer_weeks}} weeks, and it orders the [assessment](article:assessment-visit). Normally it has to decide within {{number:decision_working_days}} working days. **From 1 January to 30 April 2027 this limit is suspended,** except in particularly urgent cases. So say in the application why it is urgent. Shorter limits for the assessment apply in hospital, in palliative care and when care leave has been announced, among other cases.
+    The fund must offer free counselling within {{number:care_counselling_offer_weeks}} weeks, and it orders the [assessment](article:assessment-visit). Normally it has to decide within {{number:decision_working_days}} working days. **Until {{until:decision_suspension}} this limit is suspended,** except in particularly urgent cases. So say in the application why it is urgent. Shorter limits for the assessment apply in hospital, in palliative care and when care leave has been announced, among other cases.
 
     > **Good to know:** Since 2027 you may be offered the chance to withdraw the application before the assessment. You do not have to. Withdrawing normally gives up your application date too.
 steps:

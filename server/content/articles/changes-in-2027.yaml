@@ -20,11 +20,11 @@ bodyMarkdown:
 
     ## Neue Anträge werden strenger bewertet
 
-    Die Pflegegrade 1, 2 und 3 beginnen jetzt bei 15, 30 und 50 Punkten. Auch die Umrechnung in drei Bereichen ist strenger. Wer bis Ende 2026 beantragt hat, wird noch nach den alten Regeln begutachtet. Bis zum 30. April 2027 ist außerdem die Entscheidungsfrist der Kassen ausgesetzt, außer in dringenden Fällen.
+    Die Pflegegrade 1, 2 und 3 beginnen jetzt bei {{points:1:rules_2027}}, {{points:2:rules_2027}} und {{points:3:rules_2027}} Punkten. Auch die Umrechnung in drei Bereichen ist strenger. Wer bis Ende 2026 beantragt hat, wird noch nach den alten Regeln begutachtet. Bis zum {{until:decision_suspension}} ist außerdem die Entscheidungsfrist der Kassen ausgesetzt, außer in dringenden Fällen.
 
     ## Entlastungsbetrag je Quartal
 
-    Der [Entlastungsbetrag](glossary:relief_amount) liegt bei {{benefit:relief_amount}} im Kalenderquartal und gilt ab Pflegegrad 2. Wer am 31. Dezember 2026 Pflegegrad 1 hatte, behält ihn bis zum 30. Juni 2028. Das Ansparen steht nicht mehr im Gesetz. Gehen Sie davon aus, dass ein Rest am Quartalsende verfällt. Ob Guthaben aus 2026 noch nutzbar ist, ist offen. Fragen Sie die Kasse schriftlich, bevor Sie es verplanen.
+    Der [Entlastungsbetrag](glossary:relief_amount) liegt bei {{benefit:relief_amount}} im Kalenderquartal und gilt ab Pflegegrad 2. Wer am 31. Dezember 2026 Pflegegrad 1 hatte, behält ihn bis zum {{until:relief_amount_transitional}}. Das Ansparen steht nicht mehr im Gesetz. Gehen Sie davon aus, dass ein Rest am Quartalsende verfällt. Ob Guthaben aus 2026 noch nutzbar ist, ist offen. Fragen Sie die Kasse schriftlich, bevor Sie es verplanen.
 
     ## Vertretung hat eine eigene Grenze
 
@@ -32,7 +32,7 @@ bodyMarkdown:
 
     ## Was wegfällt
 
-    Die Pauschale für Handschuhe, Desinfektionsmittel und Bettschutz gibt es nur noch bis zum 25. Geburtstag. Das trifft auch alle, die sie bisher bekamen. Der Heimzuschuss bei Pflegegrad 1 bleibt nur für Bewohner, die ihn 2026 schon bezogen. Für Pflegende mit Altersrente enden die Rentenbeiträge mit der Regelaltersgrenze.
+    Die Pauschale für Handschuhe, Desinfektionsmittel und Bettschutz gibt es nur noch bis zum {{age:consumable_aids}}. Geburtstag. Das trifft auch alle, die sie bisher bekamen. Der Heimzuschuss bei Pflegegrad 1 bleibt nur für Bewohner, die ihn 2026 schon bezogen. Für Pflegende mit Altersrente enden die Rentenbeiträge mit der Regelaltersgrenze.
 
     ## Wenn Anbieter direkt abrechnen
 
@@ -44,11 +44,11 @@ bodyMarkdown:
 
     ## New applications are rated more strictly
 
-    Care levels 1, 2 and 3 now begin at 15, 30 and 50 points. The conversion in three areas is stricter as well. Anyone who applied by the end of 2026 is still assessed under the old rules. Until 30 April 2027 the funds' time limit for deciding is also suspended, except in urgent cases.
+    Care levels 1, 2 and 3 now begin at {{points:1:rules_2027}}, {{points:2:rules_2027}} and {{points:3:rules_2027}} points. The conversion in three areas is stricter as well. Anyone who applied by the end of 2026 is still assessed under the old rules. Until {{until:decision_suspension}} the funds' time limit for deciding is also suspended, except in urgent cases.
 
     ## A quarterly relief amount
 
-    The [relief amount](glossary:relief_amount) is {{benefit:relief_amount}} a calendar quarter and applies from care level 2. Anyone who held level 1 on 31 December 2026 keeps it until 30 June 2028. The law no longer provides for saving it up. Assume that any rest lapses when the quarter ends. Whether a balance from 2026 can still be used is open. Ask the fund in writing before you count on it.
+    The [relief amount](glossary:relief_amount) is {{benefit:relief_amount}} a calendar quarter and applies from care level 2. Anyone who held level 1 on 31 December 2026 keeps it until {{until:relief_amount_transitional}}. The law no longer provides for saving it up. Assume that any rest lapses when the quarter ends. Whether a balance from 2026 can still be used is open. Ask the fund in writing before you count on it.
 
     ## Substitute care has its own cap
 
@@ -56,7 +56,7 @@ bodyMarkdown:
 
     ## What has gone
 
-    The allowance for gloves, disinfectant and bed pads is now paid only until the 25th birthday. This also affects everyone who received it before. The care home grant at level 1 remains only for residents who drew it in 2026. For caregivers on an old-age pension, pension contributions end at the standard retirement age.
+    The allowance for gloves, disinfectant and bed pads is now paid only to people under {{age:consumable_aids}}. This also affects everyone who received it before. The care home grant at level 1 remains only for residents who drew it in 2026. For caregivers on an old-age pension, pension contributions end at the standard retirement age.
 
     ## When providers bill directly
 

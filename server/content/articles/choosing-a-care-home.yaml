@@ -32,7 +32,7 @@ bodyMarkdown:
 
     ## Der Vertrag
 
-    Das Heim muss Sie vorab informieren und den Vertrag schriftlich schließen. In den ersten zwei Wochen können Sie fristlos kündigen, später bis zum dritten Werktag eines Monats zu dessen Ende. Kündigen Sie schriftlich, und zählen Sie den Samstag zur Sicherheit mit. Das Heim selbst braucht einen wichtigen Grund. Preiserhöhungen muss es begründen und vier Wochen vorher ankündigen. Zahlt die Pflegekasse für die vollstationäre Pflege, darf es keine Kaution verlangen.
+    Das Heim muss Sie vorab informieren und den Vertrag schriftlich schließen. In den ersten {{number:care_home_free_termination_weeks}} Wochen können Sie fristlos kündigen, später bis zum {{number:care_home_notice_working_day}}. Werktag eines Monats zu dessen Ende. Kündigen Sie schriftlich, und zählen Sie den Samstag zur Sicherheit mit. Das Heim selbst braucht einen wichtigen Grund. Preiserhöhungen muss es begründen und {{number:care_home_price_notice_weeks}} Wochen vorher ankündigen. Zahlt die Pflegekasse für die vollstationäre Pflege, darf es keine Kaution verlangen.
 
     > **Gut zu wissen:** Geben Sie dem Team zum Einzug eine Seite über Gewohnheiten, Vorlieben und Ängste mit. Der eigene Sessel und vertraute Bilder sollten schon im Zimmer sein.
   en: |
@@ -52,7 +52,7 @@ bodyMarkdown:
 
     ## The contract
 
-    The home must inform you in advance and make the contract in writing. In the first two weeks you can leave without notice; later you give notice by the third working day of a month for the end of that month. Give notice in writing, and count Saturday as a working day to be safe. The home itself needs good cause. It must give reasons and four weeks' notice for price rises. If the fund pays for full residential care, it may not ask for a deposit.
+    The home must inform you in advance and make the contract in writing. In the first {{number:care_home_free_termination_weeks}} weeks you can leave without notice; later you give notice within the first {{number:care_home_notice_working_day}} working days of a month for the end of that month. Give notice in writing, and count Saturday as a working day to be safe. The home itself needs good cause. It must give reasons and {{number:care_home_price_notice_weeks}} weeks' notice for price rises. If the fund pays for full residential care, it may not ask for a deposit.
 
     > **Good to know:** On moving day, give the team one page on habits, likes and fears. Their own armchair and familiar pictures should already be in the room.
 steps:

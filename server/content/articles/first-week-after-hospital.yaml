@@ -26,7 +26,7 @@ bodyMarkdown:
 
     ## Wenn es zu Hause noch nicht geht
 
-    Ab Pflegegrad 2 kann eine [Kurzzeitpflege](glossary:short_term_care) die Zeit überbrücken. Ohne Pflegegrad 2 kann bei schwerer Krankheit die Krankenkasse einspringen, mit Kurzzeitpflege oder bis zu vier Wochen Haushaltshilfe. Wenn Sie angestellt sind, dürfen Sie in einer akuten Lage [bis zu {{number:care_support_allowance_days}} Arbeitstage fehlen](article:leave-from-work).
+    Ab Pflegegrad 2 kann eine [Kurzzeitpflege](glossary:short_term_care) die Zeit überbrücken. Ohne Pflegegrad 2 kann bei schwerer Krankheit die Krankenkasse einspringen, mit Kurzzeitpflege oder bis zu {{number:household_help_max_weeks}} Wochen Haushaltshilfe. Wenn Sie angestellt sind, dürfen Sie in einer akuten Lage [bis zu {{number:care_support_allowance_days}} Arbeitstage fehlen](article:leave-from-work).
 
     ## Der erste Tag
 
@@ -48,7 +48,7 @@ bodyMarkdown:
 
     ## If home is not possible yet
 
-    From care level 2, [short-term care](glossary:short_term_care) can bridge the gap. Without level 2, the health insurer may step in during a serious illness, with short-term care or up to four weeks of household help. If you are employed, you may [stay off work for up to {{number:care_support_allowance_days}} working days](article:leave-from-work) in an acute situation.
+    From care level 2, [short-term care](glossary:short_term_care) can bridge the gap. Without level 2, the health insurer may step in during a serious illness, with short-term care or up to {{number:household_help_max_weeks}} weeks of household help. If you are employed, you may [stay off work for up to {{number:care_support_allowance_days}} working days](article:leave-from-work) in an acute situation.
 
     ## The first day
 

@@ -30,7 +30,7 @@ bodyMarkdown:
 
     ## Wer zahlt
 
-    Für Einlagen ist in der Regel die Krankenkasse zuständig. Fragen Sie dort nach Rezept und Lieferant. Die Pauschale der Pflegekasse für Handschuhe und Einmal-Bettschutz gibt es seit 2027 nur noch bis zum 25. Geburtstag. Prüfen Sie deshalb ein laufendes Abo für eine „Pflegebox“.
+    Für Einlagen ist in der Regel die Krankenkasse zuständig. Fragen Sie dort nach Rezept und Lieferant. Die Pauschale der Pflegekasse für Handschuhe und Einmal-Bettschutz gibt es seit 2027 nur noch bis zum {{age:consumable_aids}}. Geburtstag. Prüfen Sie deshalb ein laufendes Abo für eine „Pflegebox“.
 
     > **Wann Sie Hilfe rufen:** Bei Fieber, Brennen, Blut im Urin oder plötzlich neuer Inkontinenz rufen Sie heute die Praxis an, abends die [116 117](tel:116117). Kommt trotz schmerzhaft voller Blase kein Urin, oder werden zugleich die Beine taub oder schwach, wählen Sie [112](tel:112).
   en: |
@@ -48,7 +48,7 @@ bodyMarkdown:
 
     ## Who pays
 
-    Pads are usually a matter for the health insurer. Ask there about a prescription and a supplier. Since 2027, the care fund's allowance for gloves and disposable bed pads is paid only until the 25th birthday. So check any running subscription for a “Pflegebox”.
+    Pads are usually a matter for the health insurer. Ask there about a prescription and a supplier. Since 2027, the care fund's allowance for gloves and disposable bed pads is paid only to people under {{age:consumable_aids}}. So check any running subscription for a “Pflegebox”.
 
     > **When to call for help:** For fever, burning, blood in the urine or sudden new incontinence, call the practice today, or [116 117](tel:116117) in the evening. If no urine comes despite a painfully full bladder, or the legs go numb or weak at the same time, dial [112](tel:112).
 steps:

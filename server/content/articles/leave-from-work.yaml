@@ -9,8 +9,8 @@ title:
   de: Für die Pflege von der Arbeit freinehmen
   en: Taking leave from work to give care
 summary:
-  de: 'Zehn Tage sofort, sechs Monate Pflegezeit oder zwei Jahre Teilzeit: was wann geht.'
-  en: 'Ten days at once, six months of care leave or two years part-time: what applies when.'
+  de: 'Ein paar Tage sofort, einige Monate Pflegezeit oder länger Teilzeit: was wann geht.'
+  en: 'A few days at once, some months of care leave or part-time for longer: what applies when.'
 keywords:
   de: Arbeitgeber, Chef, Job, Beruf, Freistellung, Sonderurlaub, Pflegezeit, Familienpflegezeit, Pflegeunterstützungsgeld, Teilzeit, arbeiten, berufstätig, Lohn, Gehalt, Kündigung, Stunden reduzieren, Rente für Pflegende, Rentenpunkte, unbezahlt
   en: employer, boss, job, time off, care leave, part-time, lost pay, working, salary, dismissal, reduce hours, pension credits
@@ -26,7 +26,7 @@ bodyMarkdown:
 
     ## Bis zu {{number:care_leave_max_months}} Monate: Pflegezeit
 
-    In Betrieben mit mehr als {{number:care_leave_employee_threshold}} Beschäftigten können Sie ganz oder teilweise aussetzen. Kündigen Sie das {{number:care_leave_notice_working_days}} Arbeitstage vorher in Textform an. Für die Begleitung am Lebensende sind bis zu drei Monate möglich. Wenn Sie ganz aussetzen, klären Sie vorher Ihre Krankenversicherung. Ist keine kostenlose Familienversicherung möglich, gibt die Pflegekasse auf Antrag einen Zuschuss.
+    In Betrieben mit mehr als {{number:care_leave_employee_threshold}} Beschäftigten können Sie ganz oder teilweise aussetzen. Kündigen Sie das {{number:care_leave_notice_working_days}} Arbeitstage vorher in Textform an. Für die Begleitung am Lebensende sind bis zu {{number:end_of_life_leave_max_months}} Monate möglich. Wenn Sie ganz aussetzen, klären Sie vorher Ihre Krankenversicherung. Ist keine kostenlose Familienversicherung möglich, gibt die Pflegekasse auf Antrag einen Zuschuss.
 
     ## Bis zu {{number:family_care_leave_max_months}} Monate: Familienpflegezeit
 
@@ -34,7 +34,7 @@ bodyMarkdown:
 
     ## Das Gespräch im Betrieb
 
-    Kommen Sie mit einem Vorschlag: welche Tage, wie lange, wer was übernimmt. Oft helfen schon feste freie Nachmittage. Ab der Ankündigung, frühestens zwölf Wochen vor Beginn, bis zum Ende der Auszeit haben Sie Kündigungsschutz.
+    Kommen Sie mit einem Vorschlag: welche Tage, wie lange, wer was übernimmt. Oft helfen schon feste freie Nachmittage. Ab der Ankündigung, frühestens {{number:dismissal_protection_lead_weeks}} Wochen vor Beginn, bis zum Ende der Auszeit haben Sie Kündigungsschutz.
 
     > **Gut zu wissen:** Ab Pflegegrad 2 kann die Pflegekasse Rentenbeiträge für Sie zahlen. Dafür pflegen Sie mindestens {{number:caregiver_min_weekly_hours}} Stunden an mindestens {{number:caregiver_min_weekly_days}} Tagen in der Woche und arbeiten höchstens {{number:caregiver_max_weekly_work_hours}} Stunden.
   en: |
@@ -48,7 +48,7 @@ bodyMarkdown:
 
     ## Up to {{number:care_leave_max_months}} months: Pflegezeit
 
-    With an employer of more than {{number:care_leave_employee_threshold}} people you can take full or partial leave. Give notice in text form {{number:care_leave_notice_working_days}} working days ahead. Up to three months are possible to be with someone at the end of life. If you stop work entirely, sort out your health insurance first. Where free family cover is impossible, the care fund pays a subsidy on application.
+    With an employer of more than {{number:care_leave_employee_threshold}} people you can take full or partial leave. Give notice in text form {{number:care_leave_notice_working_days}} working days ahead. Up to {{number:end_of_life_leave_max_months}} months are possible to be with someone at the end of life. If you stop work entirely, sort out your health insurance first. Where free family cover is impossible, the care fund pays a subsidy on application.
 
     ## Up to {{number:family_care_leave_max_months}} months: Familienpflegezeit
 
@@ -56,7 +56,7 @@ bodyMarkdown:
 
     ## Talking to your employer
 
-    Bring a proposal: which days, for how long, who covers what. Fixed free afternoons are often enough. You are protected from dismissal from your notice, at most twelve weeks before the start, until the leave ends.
+    Bring a proposal: which days, for how long, who covers what. Fixed free afternoons are often enough. You are protected from dismissal from your notice, at most {{number:dismissal_protection_lead_weeks}} weeks before the start, until the leave ends.
 
     > **Good to know:** From care level 2 the fund can pay pension contributions for you. You must give care for at least {{number:caregiver_min_weekly_hours}} hours on at least {{number:caregiver_min_weekly_days}} days a week and work no more than {{number:caregiver_max_weekly_work_hours}} hours.
 steps:

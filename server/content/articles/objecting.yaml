@@ -9,8 +9,8 @@ title:
   de: Widerspruch einlegen
   en: Objecting to the decision
 summary:
-  de: Ein Monat, eine Unterschrift, keine E-Mail. Die Begründung darf später folgen.
-  en: One month, a signature, no e-mail. The reasons can follow later.
+  de: Eine kurze Frist, eine Unterschrift, keine E-Mail. Die Begründung darf später folgen.
+  en: A short deadline, a signature, no e-mail. The reasons can follow later.
 keywords:
   de: Einspruch, abgelehnt, Pflegegrad zu niedrig, Frist, zurückgestuft, Klage, Sozialgericht, zu wenig Punkte, widersprechen, Beschwerde, nicht einverstanden, falsch eingestuft, herabgestuft, Anwalt, ungerecht, nur Pflegegrad 1
   en: objection, appeal, rejected, refused, level too low, deadline, downgraded, too few points, disagree, complaint, lawyer, unfair, only level 1
@@ -20,7 +20,7 @@ bodyMarkdown:
 
     ## Die Frist
 
-    Der Widerspruch muss innerhalb **eines Monats** bei der Pflegekasse **ankommen.** Der Poststempel reicht nicht. Ein Brief der Kasse gilt am vierten Tag nach dem Absenden als bekannt gegeben. Wurde er am 11. Januar abgeschickt, ist das der 15. Januar, und die Frist endet am 15. Februar. Fällt das Ende auf ein Wochenende oder einen Feiertag, gilt der nächste Werktag.
+    Sie haben **{{months:objection_months}}** Zeit. Bis dahin muss der Widerspruch bei der Pflegekasse **ankommen.** Der Poststempel reicht nicht. Ein Brief der Kasse gilt {{number:notice_delivery_days}} Tage nach dem Absenden als bekannt gegeben, und dann beginnt die Frist. Fällt ihr Ende auf ein Wochenende oder einen Feiertag, gilt der nächste Werktag. Tragen Sie den Bescheid unter „Ansprüche“ ein, dann rechnet die App den letzten Tag aus.
 
     ## Die Form
 
@@ -34,15 +34,15 @@ bodyMarkdown:
 
     ## Wie es weitergeht
 
-    Richtet sich der Widerspruch gegen eine Herabstufung, schiebt er sie auf. Entscheidet die Kasse {{number:objection_inactivity_months}} Monate lang nicht, ist eine Untätigkeitsklage möglich. Lehnt sie ab, können Sie binnen eines Monats beim Sozialgericht klagen, ohne Gerichtsgebühren. Bei privater Pflegeversicherung läuft das Verfahren anders; fragen Sie dort gleich nach der Frist.
+    Richtet sich der Widerspruch gegen eine Herabstufung, schiebt er sie auf. Entscheidet die Kasse {{number:objection_inactivity_months}} Monate lang nicht, ist eine Untätigkeitsklage möglich. Lehnt sie ab, haben Sie {{months:court_action_months}} Zeit für eine Klage beim Sozialgericht, ohne Gerichtsgebühren. Bei privater Pflegeversicherung läuft das Verfahren anders; fragen Sie dort gleich nach der Frist.
 
-    > **Frist verpasst?** Waren Sie ohne Verschulden verhindert, können Sie binnen eines Monats nach Wegfall des Hindernisses Wiedereinsetzung beantragen. Sonst bleibt ein Überprüfungsantrag. Lassen Sie sich dazu beraten.
+    > **Frist verpasst?** Waren Sie ohne Verschulden verhindert, haben Sie nach Wegfall des Hindernisses {{months:reinstatement_months}} Zeit, um Wiedereinsetzung zu beantragen. Sonst bleibt ein Überprüfungsantrag. Lassen Sie sich dazu beraten.
   en: |
     If the care level was refused or is too low, you do not have to prove anything today. You only have to meet the deadline. The notice's date and reference and two sentences are enough: “I object. My reasons will follow.”
 
     ## The deadline
 
-    The objection must **arrive** at the care fund within **one month.** The postmark is not enough. A letter from the fund counts as notified on the fourth day after posting. If it was posted on 11 January, that is 15 January, and the period ends on 15 February. If the end falls on a weekend or public holiday, the next working day applies.
+    The objection must **arrive** at the care fund within **{{months:objection_months}}.** The postmark is not enough. A letter from the fund counts as notified {{number:notice_delivery_days}} days after posting, and the period starts then. If its end falls on a weekend or public holiday, the next working day applies. Enter the notice under “Entitlements”, and the app works out the last day.
 
     ## The form
 
@@ -56,9 +56,9 @@ bodyMarkdown:
 
     ## What happens next
 
-    An objection against a downgrade suspends it. If the fund does not decide for {{number:objection_inactivity_months}} months, you can bring an action for inactivity. If it rejects the objection, you can go to the social court within one month, free of court fees. Private care insurance follows a different procedure; ask the insurer at once about its time limit.
+    An objection against a downgrade suspends it. If the fund does not decide for {{number:objection_inactivity_months}} months, you can bring an action for inactivity. If it rejects the objection, you can go to the social court within {{months:court_action_months}}, free of court fees. Private care insurance follows a different procedure; ask the insurer at once about its time limit.
 
-    > **Missed the deadline?** If you were prevented through no fault of your own, you can ask for reinstatement within one month after the obstacle ends. Otherwise a review request remains. Get advice on this.
+    > **Missed the deadline?** If you were prevented through no fault of your own, you can ask for reinstatement within {{months:reinstatement_months}} after the obstacle ends. Otherwise a review request remains. Get advice on this.
 steps:
   - n: 1
     text:

@@ -20,7 +20,7 @@ bodyMarkdown:
 
     ## 1. Das Datum
 
-    Für einen [Widerspruch](article:objecting) haben Sie einen Monat. Ein Brief gilt am vierten Tag nach dem Absenden als bekannt gegeben. Rechnen Sie zur Sicherheit vom Datum auf dem Bescheid aus. Am Ende sollte eine [Rechtsbehelfsbelehrung](glossary:remedy_instruction) stehen. Fehlt sie oder ist sie falsch, beträgt die Frist ein Jahr.
+    Für einen [Widerspruch](article:objecting) haben Sie {{months:objection_months}} Zeit. Ein Brief gilt {{number:notice_delivery_days}} Tage nach dem Absenden als bekannt gegeben. Rechnen Sie zur Sicherheit vom Datum auf dem Bescheid aus. Am Ende sollte eine [Rechtsbehelfsbelehrung](glossary:remedy_instruction) stehen. Fehlt sie oder ist sie falsch, beträgt die Frist {{months:uninstructed_objection_months}}.
 
     ## 2. Pflegegrad und Beginn
 
@@ -34,15 +34,15 @@ bodyMarkdown:
 
     Welche Schwellen gelten, hängt vom Tag des Antrags ab. Für Anträge bis Ende 2026 bleibt es bei den alten, **auch wenn der Besuch erst 2027 war.**
 
-    - Pflegegrad 1: ab 15 Punkten (bis 2026: 12,5)
-    - Pflegegrad 2: ab 30 Punkten (bis 2026: 27)
-    - Pflegegrad 3: ab 50 Punkten (bis 2026: 47,5)
-    - Pflegegrad 4: ab 70 Punkten
-    - Pflegegrad 5: ab 90 Punkten
+    - Pflegegrad 1: ab {{points:1}} Punkten (bis 2026: {{points:1:rules_2026}})
+    - Pflegegrad 2: ab {{points:2}} Punkten (bis 2026: {{points:2:rules_2026}})
+    - Pflegegrad 3: ab {{points:3}} Punkten (bis 2026: {{points:3:rules_2026}})
+    - Pflegegrad 4: ab {{points:4}} Punkten
+    - Pflegegrad 5: ab {{points:5}} Punkten
 
     ## 5. Die einzelnen Kreuze
 
-    Gehen Sie das Gutachten mit einem Stift durch. Markieren Sie jedes „selbständig“, bei dem Sie in Wahrheit helfen. Nicht jede Korrektur ändert das Ergebnis: Die Einzelpunkte werden je [Modul](glossary:module) in Stufen umgerechnet, und von den Modulen 2 und 3 zählt nur das höhere. Manchmal genügt aber ein einziger Punkt für die nächste Stufe. Die App rechnet das beim Vergleich mit Ihrer Einschätzung aus.
+    Gehen Sie das Gutachten mit einem Stift durch. Markieren Sie jedes „selbständig“, bei dem in Wahrheit Hilfe nötig ist. Nicht jede Korrektur ändert das Ergebnis: Die Einzelpunkte werden je [Modul](glossary:module) in Stufen umgerechnet, und von den Modulen 2 und 3 zählt nur das höhere. Manchmal genügt aber ein einziger Punkt für die nächste Stufe. Die App rechnet das beim Vergleich mit Ihrer Einschätzung aus.
 
     Lesen Sie zuletzt die Empfehlungen am Ende des Gutachtens. Dort stehen oft Hilfsmittel, die den Alltag erleichtern würden.
 
@@ -52,7 +52,7 @@ bodyMarkdown:
 
     ## 1. The date
 
-    You have one month for an [objection](article:objecting). A letter counts as notified on the fourth day after posting. To be safe, count from the date printed on the notice. At the end there should be an [instruction on remedies](glossary:remedy_instruction). If it is missing or wrong, the period is one year.
+    You have {{months:objection_months}} for an [objection](article:objecting). A letter counts as notified {{number:notice_delivery_days}} days after posting. To be safe, count from the date printed on the notice. At the end there should be an [instruction on remedies](glossary:remedy_instruction). If it is missing or wrong, the period is {{months:uninstructed_objection_months}}.
 
     ## 2. Care level and start
 
@@ -66,15 +66,15 @@ bodyMarkdown:
 
     The thresholds depend on the day of the application. Applications up to the end of 2026 keep the old ones, **even if the visit took place in 2027.**
 
-    - Level 1: from 15 points (until 2026: 12.5)
-    - Level 2: from 30 points (until 2026: 27)
-    - Level 3: from 50 points (until 2026: 47.5)
-    - Level 4: from 70 points
-    - Level 5: from 90 points
+    - Level 1: from {{points:1}} points (until 2026: {{points:1:rules_2026}})
+    - Level 2: from {{points:2}} points (until 2026: {{points:2:rules_2026}})
+    - Level 3: from {{points:3}} points (until 2026: {{points:3:rules_2026}})
+    - Level 4: from {{points:4}} points
+    - Level 5: from {{points:5}} points
 
     ## 5. The individual ratings
 
-    Go through the report with a pen. Mark every “selbständig” (independent) where in truth you help. Not every correction changes the result: in each [module](glossary:module) the points are converted into bands, and only the higher of modules 2 and 3 counts. Sometimes, though, a single point reaches the next band. The app works this out when it compares the report with your estimate.
+    Go through the report with a pen. Mark every “selbständig” (independent) where help is in fact needed. Not every correction changes the result: in each [module](glossary:module) the points are converted into bands, and only the higher of modules 2 and 3 counts. Sometimes, though, a single point reaches the next band. The app works this out when it compares the report with your estimate.
 
     Finally, read the recommendations at the end of the report. They often name aids that would make daily life easier.
 

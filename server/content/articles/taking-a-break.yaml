@@ -33,7 +33,7 @@ bodyMarkdown:
 
     Für eine Reise passt oft die [Kurzzeitpflege](glossary:short_term_care). Fragen Sie Monate vorher nach einem Platz und stellen Sie den Antrag vor dem Aufenthalt. Die Kasse zahlt nur die Pflegekosten. Unterkunft, Essen und Investitionskosten bleiben bei Ihnen.
 
-    Beide Leistungen kommen aus demselben [Überbrückungsbetrag](glossary:bridging_amount) von {{benefit:bridging_amount}} im Jahr. Ein Rest verfällt am Jahresende. Teilen Sie Ihr übriges Budget durch den täglichen Pflegesatz des Hauses, dann wissen Sie, für wie viele Tage es reicht. Oft sind es deutlich weniger als {{number:short_term_care_max_weeks}} Wochen. Das Pflegegeld läuft in dieser Zeit zur Hälfte weiter.
+    Beide Leistungen kommen aus demselben [Überbrückungsbetrag](glossary:bridging_amount) von {{benefit:bridging_amount}} im Jahr. Ein Rest verfällt am Jahresende. Teilen Sie Ihr übriges Budget durch den täglichen Pflegesatz des Hauses, dann wissen Sie, für wie viele Tage es reicht. Oft sind es deutlich weniger als {{number:short_term_care_max_weeks}} Wochen. Das Pflegegeld läuft in dieser Zeit zu {{number:care_allowance_continuation_percent}} Prozent weiter.
 
     ## Die Übergabe
 
@@ -58,7 +58,7 @@ bodyMarkdown:
 
     For a trip, [short-term care](glossary:short_term_care) often fits. Ask about a place months ahead and apply before the stay. The fund pays only the care costs. Lodging, meals and investment costs remain with you.
 
-    Both benefits come from the same [bridging amount](glossary:bridging_amount) of {{benefit:bridging_amount}} a year. Any rest lapses at the end of the year. Divide your remaining budget by the facility's daily care rate to see how many days it covers. It is often well under {{number:short_term_care_max_weeks}} weeks. Half of the care allowance continues during this time.
+    Both benefits come from the same [bridging amount](glossary:bridging_amount) of {{benefit:bridging_amount}} a year. Any rest lapses at the end of the year. Divide your remaining budget by the facility's daily care rate to see how many days it covers. It is often well under {{number:short_term_care_max_weeks}} weeks. During this time {{number:care_allowance_continuation_percent}} percent of the care allowance continues.
 
     ## The handover
 

@@ -1,7 +1,7 @@
 - code: rules_2026
   validFrom: null
   validTo: '2027-01-01'
-  source: §§ 14, 15, 142b, Anlagen 1 und 2 SGB XI, Fassung bis 31.12.2026
+  source: §§ 14, 15, 142b, Anlagen 1 und 2 SGB XI a. F.
   reviewedOn: '2027-01-10'
   minimumAge: 11
   careLevelThresholds: [12.5, 27, 47.5, 70, 90]

@@ -3,8 +3,8 @@
     de: Pflegegrad
     en: Care level (Pflegegrad)
   definition:
-    de: Eine von fünf Stufen. Sie sagt, wie sehr ein Mensch im Alltag auf Hilfe angewiesen ist, und bestimmt, was die Pflegekasse zahlt.
-    en: One of five levels. It says how much a person depends on help in daily life, and determines what the care fund pays.
+    de: Eine von fünf Stufen dafür, wie viel Hilfe ein Mensch im Alltag braucht. Davon hängt ab, was die Pflegekasse zahlt.
+    en: One of five levels of how much help a person needs in daily life. It determines what the care fund pays.
   legalBasis: § 15 SGB XI
   articleSlug: applying-for-a-care-level
   reviewedOn: 2027-01-10
@@ -14,8 +14,8 @@
     de: Pflegekasse
     en: Care fund (Pflegekasse)
   definition:
-    de: Sie entscheidet über den Pflegegrad und zahlt die Leistungen. Sie sitzt bei der Krankenkasse der gepflegten Person. Anträge gehen immer an sie, nicht an den Medizinischen Dienst.
-    en: It decides on the care level and pays the benefits. It is attached to the health insurer of the person in care. Applications always go to the fund, not to the Medical Service.
+    de: Die Stelle, die über den Pflegegrad entscheidet und die Leistungen zahlt. Sie gehört zur Krankenkasse der versicherten Person. Anträge gehen immer an sie, nicht an den Medizinischen Dienst.
+    en: The body that decides on the care level and pays the benefits. It is attached to the insured person's health insurer. Applications always go to the fund, not to the Medical Service.
   legalBasis: § 33 SGB XI
   articleSlug: applying-for-a-care-level
   reviewedOn: 2027-01-10
@@ -91,8 +91,8 @@
     de: Rechtsbehelfsbelehrung
     en: Instruction on remedies (Rechtsbehelfsbelehrung)
   definition:
-    de: Der Absatz am Ende eines Bescheids, der erklärt, wo und bis wann Sie widersprechen können. Fehlt er oder ist er falsch, haben Sie ein Jahr Zeit.
-    en: The paragraph at the end of a notice that explains where and by when you can object. If it is missing or wrong, you have one year.
+    de: Der Absatz am Ende eines Bescheids, der erklärt, wo und bis wann Sie widersprechen können. Fehlt er oder ist er falsch, haben Sie {{months:uninstructed_objection_months}} Zeit.
+    en: The paragraph at the end of a notice that explains where and by when you can object. If it is missing or wrong, you have {{months:uninstructed_objection_months}}.
   legalBasis: § 66 SGG
   articleSlug: objecting
   reviewedOn: 2027-01-10
@@ -102,8 +102,8 @@
     de: Widerspruch
     en: Objection (Widerspruch)
   definition:
-    de: Damit verlangen Sie, dass die Kasse ihren Bescheid noch einmal prüft. Er muss binnen eines Monats unterschrieben ankommen. Eine gewöhnliche E-Mail genügt nicht. Die Begründung darf folgen.
-    en: This asks the fund to review its notice. It must arrive, signed, within one month. An ordinary e-mail is not enough. The reasons may follow.
+    de: Damit verlangen Sie, dass die Kasse ihren Bescheid noch einmal prüft. Sie haben {{months:objection_months}} Zeit, bis er unterschrieben ankommen muss. Eine gewöhnliche E-Mail genügt nicht. Die Begründung darf folgen.
+    en: This asks the fund to review its notice. It must arrive, signed, within {{months:objection_months}}. An ordinary e-mail is not enough. The reasons may follow.
   legalBasis: § 84 SGG
   articleSlug: objecting
   reviewedOn: 2027-01-10
@@ -135,8 +135,8 @@
     de: Pflegeperson
     en: Caregiver (Pflegeperson)
   definition:
-    de: 'Wer einen Menschen zu Hause pflegt, ohne dass es der Beruf ist, also vermutlich Sie. Nennen Sie sich der Kasse: Ab Pflegegrad 2 können Rentenbeiträge und Unfallschutz daran hängen.'
-    en: 'Someone who cares for a person at home without it being their job, so probably you. Give the fund your name: from care level 2, pension contributions and accident cover can depend on it.'
+    de: 'Wer einen Menschen zu Hause pflegt, ohne dass es der Beruf ist. Die Kasse sollte den Namen kennen: Ab Pflegegrad 2 können Rentenbeiträge und Unfallschutz daran hängen.'
+    en: 'Someone who cares for a person at home without it being their job. The fund should know their name: from care level 2, pension contributions and accident cover can depend on it.'
   legalBasis: §§ 19, 44 SGB XI
   articleSlug: leave-from-work
   reviewedOn: 2027-01-10
@@ -156,8 +156,8 @@
     de: Beihilfe
     en: Civil service aid (Beihilfe)
   definition:
-    de: Der Zuschuss des Dienstherrn für Beamte. Wer darauf Anspruch hat und in einer Pflegekasse ist, bekommt von ihr die Hälfte jeder Leistung. Stellen Sie den Antrag auch bei der Beihilfestelle.
-    en: The employer's contribution for civil servants. A fund member who is entitled to it gets half of each benefit from the fund. Apply to the Beihilfe office as well.
+    de: Der Zuschuss des Dienstherrn für Beamte. Wer darauf Anspruch hat und in einer Pflegekasse ist, bekommt von ihr {{number:beihilfe_fund_percent}} Prozent jeder Leistung. Stellen Sie den Antrag auch bei der Beihilfestelle.
+    en: The employer's contribution for civil servants. A fund member who is entitled to it gets {{number:beihilfe_fund_percent}} percent of each benefit from the fund. Apply to the Beihilfe office as well.
   legalBasis: § 28 SGB XI, § 46 BBhV
   reviewedOn: 2027-01-10
 
@@ -166,8 +166,8 @@
     de: Pflegegeld
     en: Care allowance (Pflegegeld)
   definition:
-    de: 'Geld für die gepflegte Person, wenn Angehörige oder Freunde zu Hause pflegen: ab Pflegegrad 2 je nach Grad {{benefit:care_allowance}} im Monat. Dazu gehört ein Beratungsbesuch in jedem Halbjahr.'
-    en: 'Money for the person in care when relatives or friends give care at home: from level 2, {{benefit:care_allowance}} a month depending on the level. It comes with an advice visit every half-year.'
+    de: 'Geld für die gepflegte Person, wenn Angehörige oder Freunde zu Hause pflegen: ab Pflegegrad 2 je nach Grad {{benefit:care_allowance}} im Monat. Dazu gehört ein Beratungsbesuch alle {{number:advice_visit_interval_months}} Monate.'
+    en: 'Money for the person in care when relatives or friends give care at home: from level 2, {{benefit:care_allowance}} a month depending on the level. It comes with an advice visit every {{number:advice_visit_interval_months}} months.'
   legalBasis: § 37 SGB XI
   reviewedOn: 2027-01-10
 
@@ -241,8 +241,8 @@
     de: Verhinderungspflege
     en: Substitute care (Verhinderungspflege)
   definition:
-    de: Die Kasse zahlt eine Vertretung, wenn Sie als Pflegeperson ausfallen, etwa durch Urlaub oder Krankheit. Das gilt ab Pflegegrad 2, mit einer Obergrenze je Grad, und geht vom Überbrückungsbetrag ab.
-    en: The fund pays for a stand-in when you as the caregiver are away, for example on holiday or ill. It applies from care level 2, has a cap for each level and comes out of the bridging amount.
+    de: Die Kasse zahlt eine Vertretung, wenn die Pflegeperson ausfällt, etwa durch Urlaub oder Krankheit. Das gilt ab Pflegegrad 2, mit einer Obergrenze je Grad, und geht vom Überbrückungsbetrag ab.
+    en: The fund pays for a stand-in when the caregiver is away, for example on holiday or ill. It applies from care level 2, has a cap for each level and comes out of the bridging amount.
   legalBasis: § 39b SGB XI
   articleSlug: taking-a-break
   reviewedOn: 2027-01-10
@@ -328,8 +328,8 @@
     de: Pflegehilfsmittel
     en: Care aids (Pflegehilfsmittel)
   definition:
-    de: Geräte, die die Pflege erleichtern oder selbstständiger machen, etwa ein Pflegebett. Es gibt sie ab Pflegegrad 1, meist leihweise. Verbrauchsartikel zahlt die Pflegekasse nur noch bis zum 25. Geburtstag.
-    en: Equipment that eases care or increases independence, such as a care bed. It is available from care level 1, mostly on loan. The care fund now pays for consumables only until the 25th birthday.
+    de: Geräte, die die Pflege erleichtern oder selbstständiger machen, etwa ein Pflegebett. Es gibt sie ab Pflegegrad 1, meist leihweise. Verbrauchsartikel zahlt die Pflegekasse nur noch bis zum {{age:consumable_aids}}. Geburtstag.
+    en: Equipment that eases care or increases independence, such as a care bed. It is available from care level 1, mostly on loan. The care fund now pays for consumables only for people under {{age:consumable_aids}}.
   legalBasis: § 40 SGB XI
   articleSlug: protecting-your-back
   reviewedOn: 2027-01-10
@@ -371,8 +371,8 @@
     de: Beratungsbesuch
     en: Advice visit (Beratungsbesuch)
   definition:
-    de: Ein kostenloser Besuch, etwa durch einen Pflegedienst. Wer Pflegegeld bekommt, muss ihn einmal im Halbjahr abrufen. Sonst wird das Pflegegeld gekürzt.
-    en: A free visit, for example by a care service. Anyone who receives care allowance must arrange one every half-year. Otherwise the allowance is cut.
+    de: Ein kostenloser Besuch, etwa durch einen Pflegedienst. Wer Pflegegeld bekommt, muss ihn alle {{number:advice_visit_interval_months}} Monate abrufen. Sonst wird das Pflegegeld gekürzt.
+    en: A free visit, for example by a care service. Anyone who receives care allowance must arrange one every {{number:advice_visit_interval_months}} months. Otherwise the allowance is cut.
   legalBasis: § 37 SGB XI
   reviewedOn: 2027-01-10
 
@@ -402,8 +402,8 @@
     de: Pflegeunterstützungsgeld
     en: Care support allowance (Pflegeunterstützungsgeld)
   definition:
-    de: Ersatz für den Lohn, wenn Sie in einer akuten Pflegesituation kurz der Arbeit fernbleiben. Beantragen Sie es unverzüglich bei der Pflegekasse der gepflegten Person.
-    en: Replacement for your pay when you briefly stay off work in an acute care situation. Apply without delay to the care fund of the person in care.
+    de: Ersatz für den Lohn, wenn Angehörige in einer akuten Pflegesituation kurz der Arbeit fernbleiben. Der Antrag gehört unverzüglich zur Pflegekasse der gepflegten Person.
+    en: Replacement pay for relatives who briefly stay off work in an acute care situation. They apply without delay to the care fund of the person in care.
   legalBasis: § 44a SGB XI
   articleSlug: leave-from-work
   reviewedOn: 2027-01-10

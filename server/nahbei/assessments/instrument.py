@@ -14,6 +14,7 @@ from nahbei.assessments.instrument_schemas import (
     RuleSetPublic,
 )
 from nahbei.assessments.models import AssessmentCriterion, AssessmentModule, AssessmentRuleSet
+from nahbei.benefits.placeholders import list_known_placeholders, list_text_problems
 from nahbei.core.content import CONTENT_DIRECTORY, read_content_file, store_content_rows
 
 INSTRUMENT_DIRECTORY = CONTENT_DIRECTORY / "assessment"
@@ -69,6 +70,17 @@ def get_instrument(session: Session) -> AssessmentInstrument:
     return AssessmentInstrument.model_validate({"rule_sets": list(rule_sets), "modules": modules})
 
 
+def _list_hint_problems(session: Session, instrument: AssessmentInstrument) -> list[str]:
+    hints = [module.hint for module in instrument.modules] + [
+        criterion.hint for module in instrument.modules for criterion in module.criteria
+    ]
+    problems = list_text_problems(
+        (text for hint in hints for text in (hint.de, hint.en)),
+        known_placeholders=list_known_placeholders(session),
+    )
+    return [f"assessment hints: {problem}" for problem in problems]
+
+
 def check_instrument(session: Session, today: date) -> list[str]:
     try:
         instrument = get_instrument(session)
@@ -93,4 +105,4 @@ def check_instrument(session: Session, today: date) -> list[str]:
     for rule_set in rule_sets:
         for group in sorted(groups - {scale.code for scale in rule_set.frequency_scales}):
             problems.append(f"assessment_rule_set '{rule_set.code}': no frequency scale '{group}'")
-    return problems
+    return problems + _list_hint_problems(session, instrument)

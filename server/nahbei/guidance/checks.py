@@ -16,6 +16,7 @@ from nahbei.benefits.placeholders import (
 )
 from nahbei.core.schemas import ApiModel, Language
 from nahbei.guidance import service
+from nahbei.guidance.figures import list_known_figures
 from nahbei.guidance.models import Article, GlossaryTerm, HelpLine
 from nahbei.guidance.schemas import (
     ArticleActionKind,
@@ -33,6 +34,7 @@ EMERGENCY_LINK = "tel:112"
 
 LINK_TARGET_PATTERN = re.compile(r"\]\(([^)]*)\)")
 UNSUPPORTED_MARKUP_PATTERN = re.compile(r"</?[a-zA-Z!]|!\[|^\||^```", re.MULTILINE)
+LITERAL_POINTS_PATTERN = re.compile(r"\d\s(?:Punkt|points)")
 WORD_PATTERN = re.compile(r"\S*\w\S*")
 
 
@@ -48,7 +50,7 @@ def read_known_references(session: Session) -> KnownReferences:
     slugs = session.exec(select(Article.slug).where(col(Article.published_at).is_not(None)))
     phone_numbers = (line.phone_number for line in service.list_help_lines(session))
     return KnownReferences(
-        placeholders=list_known_placeholders(session),
+        placeholders=list_known_placeholders(session) | list_known_figures(session),
         link_targets={
             EMERGENCY_LINK,
             *(f"article:{slug}" for slug in slugs),
@@ -70,6 +72,8 @@ def find_body_problems(body: str, known: KnownReferences) -> Iterator[str]:
         yield f"has {word_count} words, expected {MIN_WORD_COUNT} to {MAX_WORD_COUNT}"
     if UNSUPPORTED_MARKUP_PATTERN.search(body):
         yield "contains HTML, an image, a table or code, which the app does not show"
+    if LITERAL_POINTS_PATTERN.search(body):
+        yield "contains a number of points; use a placeholder"
     for target in LINK_TARGET_PATTERN.findall(body):
         if target not in known.link_targets and not target.startswith("https://"):
             yield f"links to the unknown target '{target}'"

@@ -70,3 +70,14 @@ def test_check_reports_a_malformed_criterion(session, clock):
     [problem] = check_instrument(session, clock.get_today())
 
     assert "options" in problem
+
+
+def test_check_reports_an_unknown_placeholder_in_a_hint(session, clock):
+    criterion = session.get_one(AssessmentCriterion, "4.4")
+    hint = {"de": "{{number:missing}}", "en": "x"}
+    criterion.definition = {**criterion.definition, "hint": hint}
+    session.flush()
+
+    [problem] = check_instrument(session, clock.get_today())
+
+    assert "unknown placeholder {{number:missing}}" in problem

@@ -318,7 +318,7 @@ criteria:
     title: {de: Sonde oder Infusion, en: Tube or intravenous feeding}
     question: {de: 'Wird {name} über eine Sonde oder Infusion ernährt?', en: 'Is {name} fed through a tube or a drip?'}
     selfQuestion: {de: 'Werden Sie über eine Sonde oder Infusion ernährt?', en: 'Are you fed through a tube or a drip?'}
-    hint: {de: 'Es zählt nur, was täglich und mindestens sechs Monate nötig ist.', en: It only counts if needed daily for at least six months.}
+    hint: {de: 'Es zählt nur, was täglich und mindestens {{number:care_need_min_months}} Monate nötig ist.', en: 'It only counts if needed daily for at least {{number:care_need_min_months}} months.'}
     options:
       - points: 0
         officialLabel: entfällt

@@ -2,7 +2,7 @@ number: 5
 position: 2
 officialLabel: Bewältigung von und selbständiger Umgang mit krankheits- oder therapiebedingten Anforderungen und Belastungen
 title: {de: Umgang mit Krankheit, en: Managing illness}
-hint: {de: 'Wählen Sie, was ärztlich angeordnet ist, mindestens sechs Monate dauert und nicht allein geht.', en: 'Choose what a doctor has ordered, lasts at least six months and needs someone''s help.'}
+hint: {de: 'Wählen Sie, was ärztlich angeordnet ist, mindestens {{number:care_need_min_months}} Monate dauert und nicht allein geht.', en: 'Choose what a doctor has ordered, lasts at least {{number:care_need_min_months}} months and needs someone''s help.'}
 checklist:
   question: {de: 'Wobei braucht {name} Hilfe?', en: 'What does {name} need help with?'}
   selfQuestion: {de: 'Wobei brauchen Sie Hilfe?', en: 'What do you need help with?'}
