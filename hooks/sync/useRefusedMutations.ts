@@ -2,12 +2,14 @@ import { use, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useHealthConsent } from '@/hooks/account/useHealthConsent';
-import { useAction } from '@/hooks/useAction';
+import { useProfiles } from '@/hooks/profiles/useProfiles';
+import { type Action, useAction } from '@/hooks/useAction';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useOpenTarget } from '@/hooks/useOpenTarget';
 import { ToastContext } from '@/hooks/useToast';
 import type { QueuedMutation } from '@/lib/sync/mutations';
+import { canResend, renewMutations } from '@/lib/sync/resending';
 import { useAppDispatch, useAppSelector } from '@/redux/hooks';
 import { deleteMutations, enqueueMutation } from '@/redux/mutationQueueSlice';
 import { selectRefusedMutations } from '@/redux/selectors';
@@ -40,21 +42,33 @@ export function useRefusalToast(): void {
   }, [refusedCount]);
 }
 
-export function useRefusedMutationActions({ mutationId, updatedAt, change, errorCode }: QueuedMutation) {
-  const { t } = useTranslation();
+/** Queues every refused mutation that can succeed now, in the original order. Undefined if there is none. */
+export function useResendMutations(): Action<[]> | undefined {
   const adapters = useAdapters();
-  const confirm = useConfirm();
   const dispatch = useAppDispatch();
   const { requestHealthConsent } = useHealthConsent();
+  const profiles = useProfiles().data ?? [];
+  const candidates = useRefusedMutations().filter((mutation) => canResend(mutation, profiles));
 
   const resending = useAction(async () => {
-    if (errorCode === 'health_consent_required' && !(await requestHealthConsent())) return;
-    // The server would answer the old id with the old result.
-    await dispatch(enqueueMutation({ mutationId: adapters.createUuid(), updatedAt, change }));
-    await dispatch(deleteMutations([mutationId]));
+    const withoutConsentNeed = candidates.filter(({ errorCode }) => errorCode !== 'health_consent_required');
+    const canSendAll = withoutConsentNeed.length === candidates.length || (await requestHealthConsent());
+    const mutations = canSendAll ? candidates : withoutConsentNeed;
+    for (const mutation of renewMutations(mutations, adapters.createUuid)) {
+      await dispatch(enqueueMutation(mutation));
+    }
+    await dispatch(deleteMutations(mutations.map(({ mutationId }) => mutationId)));
   });
 
-  const discarding = useAction(async () => {
+  return candidates.length > 0 ? resending : undefined;
+}
+
+export function useDiscardMutation(mutationId: string): Action<[]> {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const dispatch = useAppDispatch();
+
+  return useAction(async () => {
     const isConfirmed = await confirm({
       title: t('logbook.unsent.discardTitle'),
       text: t('logbook.unsent.discardText'),
@@ -63,6 +77,4 @@ export function useRefusedMutationActions({ mutationId, updatedAt, change, error
     });
     if (isConfirmed) await dispatch(deleteMutations([mutationId]));
   });
-
-  return { resending, discarding, sharing: useAction((text: string) => adapters.shareText(text)) };
 }

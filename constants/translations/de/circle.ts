@@ -45,7 +45,7 @@ export const circle = {
     leaveText:
       'Sie sehen dann nichts mehr von {{name}}. Ihre geteilten Einträge bleiben im Tagebuch. Zurück geht es nur mit einer neuen Einladung von {{ownerName}}.',
     leaveConfirm: 'Verlassen',
-    leftToast: 'Sie haben den Pflegekreis verlassen.',
+    endedToast: 'Sie gehören nicht mehr zum Pflegekreis von {{name}}.',
   },
   visibility: {
     title: 'Wer sieht was?',

@@ -8,8 +8,9 @@ export const logbook = {
   previousWeek: 'Woche davor',
   nextWeek: 'Woche danach',
   showMore: 'Mehr anzeigen',
-  readOnly: 'Sie lesen mit. Einträge schreiben die anderen im Pflegekreis.',
+  readOnly: 'Sie lesen mit. Die anderen tragen ein.',
   healthHidden: 'Ohne Ihre Einwilligung zu Gesundheitsdaten bleiben Messwerte verborgen.',
+  showHealth: 'Messwerte anzeigen',
   unavailable: 'Das Tagebuch ist noch nicht auf diesem Handy. Es lädt, sobald die Verbindung steht.',
   moodTitle: 'Stimmung: {{mood}}',
   visitTitle: 'Besuch von {{visitor}}',
@@ -61,7 +62,7 @@ export const logbook = {
   empty: {
     title: 'Schreiben Sie Ihren ersten Eintrag',
     shortText: 'Besuche, Aufgaben, Stimmung und Gesundheit',
-    text: 'Ein Satz genügt. Was Sie hier festhalten, hilft der Familie und bei der Begutachtung.',
+    text: 'Ein Satz genügt. Was Sie hier festhalten, hilft im Alltag und bei der Begutachtung.',
     viewerTitle: 'Noch keine Einträge',
     viewerText: 'Sobald jemand etwas teilt, sehen Sie es hier.',
     filteredTitle: 'Dazu gibt es keine Einträge',
@@ -131,6 +132,7 @@ export const logbook = {
     assignee: 'Wer übernimmt das?',
     nobody: 'Noch offen',
     myself: 'Ich',
+    resumed: 'Diesen Eintrag haben Sie schon begonnen: {{time}}',
     discard: 'Entwurf verwerfen',
     discardTitle: 'Entwurf verwerfen?',
     discardText: 'Was Sie noch nicht gespeichert haben, geht verloren.',
@@ -146,6 +148,8 @@ export const logbook = {
   details: {
     due: 'Fällig: {{time}}',
     assignee: 'Zuständig: {{name}}',
+    author: 'Eingetragen von {{name}}',
+    ownEntry: 'Von Ihnen eingetragen',
     shared: 'Sichtbar für alle im Pflegekreis',
     sharedHealth: 'Sichtbar für alle im Pflegekreis, die Gesundheitsdaten zugestimmt haben',
     conflict:
@@ -209,7 +213,6 @@ export const logbook = {
     open: 'Ansehen',
     text: 'Das hier liegt nur auf diesem Handy. Niemand sonst sieht es.',
     kinds: {
-      save_entry: 'Eintrag',
       delete_entry: 'Löschen eines Eintrags',
       set_task_done: 'Haken an einer Aufgabe',
       save_benefit_tracking: 'Stand einer Leistung',
@@ -218,9 +221,10 @@ export const logbook = {
     },
     reasons: {
       role_required: 'Sie dürfen in diesem Pflegekreis nur noch lesen.',
+      accessRestored: 'Sie dürfen inzwischen wieder schreiben.',
       not_found: 'Sie haben darauf keinen Zugriff mehr, oder es wurde gelöscht.',
     },
-    share: 'Text teilen oder kopieren',
+    share: 'Text teilen',
     resend: 'Erneut senden',
     discard: 'Verwerfen',
     discardTitle: 'Änderung verwerfen?',

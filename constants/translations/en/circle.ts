@@ -6,12 +6,12 @@ export const circle: typeof de = {
   full: 'With {{limit}} people and invites, the circle is full. Remove someone or withdraw an invite.',
   archived: '{{ownerName}} has archived this profile. It is paused until it is restored.',
   allArchived: 'Only the person who manages a profile can restore it. You can also create your own.',
-  historyNote: '{{ownerName}} sees on which days you open the profile.',
+  historyNote: '{{ownerName}} can see on which days you open the profile.',
   hero: {
     title: 'Together for {{name}}',
     title_self: 'Together for you',
     text: '{{memberCount}} people stay up to date.',
-    aloneTitle: 'It is easier together',
+    aloneTitle: 'It’s easier together',
     aloneText: 'Invite relatives or a professional caregiver. You then share the logbook and tasks.',
   },
   roles: {
@@ -20,13 +20,13 @@ export const circle: typeof de = {
     viewer: 'Reads the logbook',
   },
   roleChoices: {
-    label: 'What may this person do?',
+    label: 'What can this person do?',
     viewer: 'Read only',
-    viewerDescription: 'Stays up to date and changes nothing',
+    viewerDescription: 'Stays up to date but cannot change anything',
     editor: 'Read and write',
     editorDescription: 'Writes their own entries and takes on tasks',
   },
-  members: { title: 'Who is in', ownName: '{{name}} (you)', new: 'Just joined' },
+  members: { title: 'Members', ownName: '{{name}} (you)', new: 'Just joined' },
   member: {
     since: 'Joined on {{date}}',
     viewerToast: '{{name}} can now only read.',
@@ -40,20 +40,20 @@ export const circle: typeof de = {
   },
   membership: {
     title: 'Your role',
-    viewer: 'You can read. If you would like to write too, ask {{ownerName}}.',
+    viewer: 'You have read-only access. To add entries, ask {{ownerName}}.',
     editor: 'You can read, write your own entries and take on tasks.',
     leave: 'Leave the care circle',
     leaveTitle: 'Leave the care circle?',
     leaveText:
       'You will no longer see anything about {{name}}. Your shared entries stay in the logbook. To return, you need a new invite from {{ownerName}}.',
     leaveConfirm: 'Leave',
-    leftToast: 'You have left the care circle.',
+    endedToast: 'You are no longer in the care circle for {{name}}.',
   },
   visibility: {
     title: 'Who sees what?',
     shared: 'Everyone in the circle',
     sharedText:
-      'Profile, entitlements, the status of the application, and the logbook with its health values',
+      'Profile, entitlements, the status of the application, and the logbook including health measurements',
     owner: 'Only {{name}}',
     you: 'you',
     ownerText: 'Estimates, letters, insurance number, expenses and bookings',
@@ -69,7 +69,7 @@ export const circle: typeof de = {
   link: {
     title: 'Invite link',
     create: 'Invite with a link',
-    text: 'Send the link in a message, or read this code out on the phone.',
+    text: 'Send the link in a message, or read this code out over the phone.',
     note: 'Whoever accepts the link first can read the logbook, so send it to one person only. We tell you who joins.',
     share: 'Share link',
     message: 'Here is my invite to our care circle in the Nahbei app: {{url}}',
@@ -107,7 +107,7 @@ export const circle: typeof de = {
     signIn: 'I already have an account',
     verify: 'Enter the code',
     dismiss: 'Got it',
-    acceptedToast: 'Welcome to the care circle of {{name}}.',
+    acceptedToast: 'Welcome to the care circle for {{name}}.',
   },
   refusals: {
     invite_expired: {
@@ -132,7 +132,7 @@ export const circle: typeof de = {
     },
     invite_email_unverified: {
       title: 'Please confirm your address first',
-      text: 'That keeps the health data from strangers. We have sent the code to {{email}}.',
+      text: 'This keeps health data safe from strangers. We have sent the code to {{email}}.',
     },
     already_member: {
       title: 'Already in this circle',
