@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useHealthConsent } from '@/hooks/account/useHealthConsent';
+import { useDraftActions } from '@/hooks/forms/useDraft';
 import { type DraftForm, useDraftForm } from '@/hooks/forms/useDraftForm';
 import { useEnqueueChange } from '@/hooks/sync/useMutationQueue';
 import { useAdapters } from '@/hooks/useAdapters';
@@ -30,12 +32,19 @@ export interface EntryFormOptions {
   onClose: () => void;
 }
 
+interface DraftControls {
+  hasDraft: boolean;
+  /** Set if the form opened with the typed draft of a new entry. */
+  draftStartedAt?: string;
+  confirmDiscard: () => Promise<void>;
+}
+
 export function useEntryForm({
   profile,
   entry,
   preset,
   onClose,
-}: EntryFormOptions): EntryForm & { hasDraft: boolean; confirmDiscard: () => Promise<void> } {
+}: EntryFormOptions): EntryForm & DraftControls {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   const { showToast } = useToast();
@@ -43,8 +52,13 @@ export function useEntryForm({
   const confirm = useConfirm();
   const adapters = useAdapters();
   const enqueueChange = useEnqueueChange();
-  const [initialContent] = useState(() => entry ?? { ...createEmptyContent(new Date()), ...preset });
-  const draftKey = `entry/${profile.id}/${entry?.id ?? initialContent.type}`;
+  const draftKey = `entry/${profile.id}/${entry?.id ?? preset?.type ?? 'note'}`;
+  const { getDraft } = useDraftActions<Partial<EntryFormValues>>(draftKey);
+  const [draftStartedAt] = useState(() => getDraft()?.startedAt ?? undefined);
+  const [initialContent] = useState(() => {
+    const content = entry ?? { ...createEmptyContent(new Date()), ...preset };
+    return { ...content, occurredAt: draftStartedAt ?? content.occurredAt };
+  });
   const hasDraft = useAppSelector((state) => draftKey in state.drafts);
 
   async function checkHealthConsents(): Promise<void> {
@@ -73,7 +87,12 @@ export function useEntryForm({
     },
   });
 
-  const { getValues, setValue } = form;
+  const { control, getValues, setValue } = form;
+  const hasTypedText = useWatch({
+    control,
+    compute: ({ text, visitor, healthValue }) => text + visitor + healthValue !== '',
+  });
+  const startedAt = !entry && hasTypedText ? initialContent.occurredAt : null;
   const version = entry?.version;
   const presetMood = preset?.mood;
 
@@ -82,9 +101,14 @@ export function useEntryForm({
     if (hasDraft && version && !getValues('baseVersion')) setValue('baseVersion', version);
   }, [hasDraft, version, getValues, setValue]);
 
-  // The mood that was just tapped beats the one in an older draft.
+  // An entry that is finished days later keeps the time at which it was begun.
+  useEffect(() => setValue('startedAt', startedAt), [startedAt, setValue]);
+
+  // The mood that was just tapped replaces the type and mood of an older draft.
   useEffect(() => {
-    if (presetMood) setValue('mood', presetMood);
+    if (!presetMood) return;
+    setValue('type', 'mood');
+    setValue('mood', presetMood);
   }, [presetMood, setValue]);
 
   async function confirmDiscard(): Promise<void> {
@@ -99,5 +123,5 @@ export function useEntryForm({
     onClose();
   }
 
-  return { ...form, hasDraft, confirmDiscard };
+  return { ...form, hasDraft, draftStartedAt, confirmDiscard };
 }

@@ -33,6 +33,8 @@ export interface EntryFormValues {
   visibility: EntryVisibility;
   /** The version on screen at the first change. In a restored draft it may be older than the entry. */
   baseVersion: string | null;
+  /** The instant that a new entry had when its first text was typed. A restored draft keeps it. */
+  startedAt: string | null;
 }
 
 const EMPTY_VALUES = {
@@ -75,6 +77,7 @@ export function createFormValues(
     criterionNumber,
     visibility,
     baseVersion: null,
+    startedAt: null,
   };
 }
 

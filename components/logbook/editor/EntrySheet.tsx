@@ -8,8 +8,10 @@ import { FormSheet } from '@/components/sheets/FormSheet';
 import { TextField } from '@/components/sheets/TextField';
 import { TimeField } from '@/components/sheets/TimeField';
 import { LinkButton } from '@/components/ui/LinkButton';
+import { Notice } from '@/components/ui/Notice';
 import { useSignedInUserId } from '@/hooks/account/useAuthState';
 import { type EntryForm, type EntryFormOptions, useEntryForm } from '@/hooks/logbook/useEntryForm';
+import { useEntryTimes } from '@/hooks/logbook/useEntryTexts';
 import { useMemberNames } from '@/hooks/logbook/useMemberNames';
 import { ENTRY_TYPES } from '@/lib/logbook/timeline';
 import { getPersonOptions, type Profile } from '@/lib/profiles/profile';
@@ -65,6 +67,7 @@ export function EntrySheet(options: EntryFormOptions) {
   const { profile, entry, onClose } = options;
   const { t } = useTranslation();
   const userId = useSignedInUserId();
+  const { formatInstant } = useEntryTimes();
   const form = useEntryForm(options);
   const { control } = form;
   const type = useWatch({ control, name: 'type' });
@@ -81,10 +84,16 @@ export function EntrySheet(options: EntryFormOptions) {
       form={form}
       onClose={onClose}
     >
+      {form.draftStartedAt && (
+        <Notice
+          icon="pencil-outline"
+          text={t('logbook.editor.resumed', { time: formatInstant(form.draftStartedAt) })}
+          action={{ label: t('logbook.editor.discard'), onPress: form.confirmDiscard }}
+        />
+      )}
       {!entry && (
         <TileChoices
           label={t('logbook.editor.type')}
-
           choices={typeChoices}
           value={type}
           onChange={(value) => {
@@ -114,7 +123,7 @@ export function EntrySheet(options: EntryFormOptions) {
         </DateTimeColumns>
       )}
       <CriterionField control={control} />
-      {form.hasDraft && (
+      {form.hasDraft && !form.draftStartedAt && (
         <LinkButton icon="eraser" label={t('logbook.editor.discard')} onPress={form.confirmDiscard} />
       )}
     </FormSheet>
