@@ -1,4 +1,5 @@
 import type { AppFeature } from '@/app/navigation/types';
+import { CircleBackground } from '@/components/circle/CircleBackground';
 
 import { AcceptInviteScreen } from './AcceptInviteScreen';
 import { CircleScreen } from './CircleScreen';
@@ -13,4 +14,5 @@ export const circleFeature: AppFeature<keyof CircleParamList> = {
     Circle: { component: CircleScreen },
     AcceptInvite: { component: AcceptInviteScreen, access: 'public', path: 'invite/:token' },
   },
+  Background: CircleBackground,
 };

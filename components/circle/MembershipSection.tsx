@@ -8,7 +8,6 @@ import { useMemberActions } from '@/hooks/circle/useMemberActions';
 import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useOpenTarget } from '@/hooks/useOpenTarget';
-import { useToast } from '@/hooks/useToast';
 import { getAssignableRole } from '@/lib/circle/circle';
 import type { Profile } from '@/lib/profiles/profile';
 
@@ -17,7 +16,6 @@ export function MembershipSection({ profile, ownerName }: { profile: Profile; ow
   const { t } = useTranslation();
   const confirm = useConfirm();
   const openTarget = useOpenTarget();
-  const { showToast } = useToast();
   const { removeMember } = useMemberActions(profile.id);
   const ownUserId = useMe().data?.id;
   const role = getAssignableRole(profile);
@@ -32,11 +30,11 @@ export function MembershipSection({ profile, ownerName }: { profile: Profile; ow
     if (!isConfirmed) return;
     await removeMember(userId);
     openTarget({ screen: 'Main' });
-    showToast(t('circle.membership.leftToast'));
   });
 
   return (
     <Section title={t('circle.membership.title')} description={t(`circle.membership.${role}`, { ownerName })}>
+      <Note icon="history" text={t('circle.historyNote', { ownerName })} />
       {ownUserId && (
         <ListRow
           icon="logout"
@@ -45,7 +43,6 @@ export function MembershipSection({ profile, ownerName }: { profile: Profile; ow
           onPress={() => leave.run(ownUserId)}
         />
       )}
-      <Note icon="history" text={t('circle.historyNote', { ownerName })} />
     </Section>
   );
 }

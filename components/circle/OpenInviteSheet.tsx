@@ -59,7 +59,7 @@ export function OpenInviteSheet({ profileId, invite, onLinkCreated, onClose }: P
         <>
           <Button label={t(`circle.invites.${kind}Renew`)} isLoading={renew.isPending} onPress={renew.run} />
           <Button
-            variant="text"
+            variant="dangerText"
             label={t(invite.isExpired ? 'common.delete' : 'circle.invites.revoke')}
             onPress={revoke.run}
           />
