@@ -33,7 +33,9 @@ function EntryDetails({ profile, entry, onEdit, onClose }: DetailsProps) {
   const { formatTitle } = useEntryTexts();
   const { formatInstant, formatDue } = useEntryTimes();
   const { getName } = useMemberNames(profile.id);
-  const { canEdit, canTick } = getEntryPermissions(entry, profile, useSignedInUserId());
+  const userId = useSignedInUserId();
+  const authorName = getName(entry.authorId);
+  const { canEdit, canTick } = getEntryPermissions(entry, profile, userId);
   const deletion = useDeleteEntry(profile.id);
   const setTaskDone = useSetTaskDone(profile.id);
 
@@ -81,10 +83,17 @@ function EntryDetails({ profile, entry, onEdit, onClose }: DetailsProps) {
             text={t('logbook.details.assignee', { name: getName(entry.assigneeId) })}
           />
         )}
-        <Note
-          icon="pencil-outline"
-          text={[formatInstant(entry.occurredAt), getName(entry.authorId)].filter(Boolean).join(' · ')}
-        />
+        {entry.type !== 'task' && <Note icon="clock-outline" text={formatInstant(entry.occurredAt)} />}
+        {authorName !== '' && (
+          <Note
+            icon="pencil-outline"
+            text={
+              entry.authorId === userId
+                ? t('logbook.details.ownEntry')
+                : t('logbook.details.author', { name: authorName })
+            }
+          />
+        )}
         {entry.visibility === 'circle' && (
           <Note
             icon="account-group-outline"

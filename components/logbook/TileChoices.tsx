@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ChoiceGroup, type ChoiceGroupProps } from '@/components/ui/ChoiceGroup';
 import { Icon } from '@/components/ui/Icon';
@@ -9,22 +9,25 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 
 const ICON_SIZE = 30;
+// Below this window width the five German entry types do not fit into one line.
+const MIN_SINGLE_LINE_WIDTH = 375;
 
 interface Props<Value> extends Omit<ChoiceGroupProps<Value>, 'layout'> {
-  /** Otherwise each tile is as wide as its label needs. */
+  /** For a scale, which stays in one line. Other tiles are as wide as their labels need. */
   hasEqualWidths?: boolean;
 }
 
-/** A few choices in one line, each an icon above a word. With large text they are chips. */
+/** A few choices, each an icon above a word. With large text they are chips. */
 export function TileChoices<Value extends string | number>({ hasEqualWidths, ...groupProps }: Props<Value>) {
   const { label, choices, value, onChange } = groupProps;
   const { tints } = useTheme();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const isWrapping = useWindowDimensions().width < MIN_SINGLE_LINE_WIDTH && !hasEqualWidths;
 
   if (isLargeText) return <ChoiceGroup {...groupProps} layout="chips" />;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.tiles}>
+    <View role="radiogroup" aria-label={label} style={[styles.tiles, isWrapping && styles.wrappingTiles]}>
       {choices.map(({ icon, tint = 'primary', ...choice }) => {
         const isSelected = choice.value === value;
         const selectedColors = {
@@ -37,7 +40,12 @@ export function TileChoices<Value extends string | number>({ hasEqualWidths, ...
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(choice.value)}
-            style={[styles.tile, hasEqualWidths && styles.equalTile, isSelected && selectedColors]}
+            style={[
+              styles.tile,
+              hasEqualWidths && styles.equalTile,
+              isWrapping && styles.wrappingTile,
+              isSelected && selectedColors,
+            ]}
           >
             {icon && <Icon name={icon} size={ICON_SIZE} tint={tint} />}
             <Text variant="tab" isCentered>
@@ -51,8 +59,8 @@ export function TileChoices<Value extends string | number>({ hasEqualWidths, ...
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  // On the narrowest phones long labels reach a few points into both gutters.
-  tiles: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xs },
+  tiles: { flexDirection: 'row', gap: spacing.xs },
+  wrappingTiles: { flexWrap: 'wrap' },
   tile: {
     flexGrow: 1,
     alignItems: 'center',
@@ -65,4 +73,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   equalTile: { flexBasis: 0 },
+  wrappingTile: { flexBasis: '30%', paddingVertical: spacing.xs },
 }));

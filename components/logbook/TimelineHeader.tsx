@@ -11,7 +11,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Note } from '@/components/ui/Note';
 import { Stack } from '@/components/ui/Stack';
 import { spacing } from '@/constants/theme';
-import { useHealthConsent } from '@/hooks/account/useHealthConsent';
 import { useLogbook } from '@/hooks/logbook/useLogbook';
 import { useToday } from '@/hooks/useToday';
 import { listOpenTasks } from '@/lib/logbook/tasks';
@@ -20,6 +19,7 @@ import type { EntryType } from '@/lib/logbook/types';
 import { getCapabilities, type Profile } from '@/lib/profiles/profile';
 
 import { DiarySheet } from './DiarySheet';
+import { HiddenHealthNotice } from './HiddenHealthNotice';
 import { WeekStrip } from './WeekStrip';
 
 export interface TimelineSelection {
@@ -56,9 +56,7 @@ function OpenTasksLink({ profileId }: { profileId: string }) {
 export function TimelineHeader({ profile, selection, onChange }: Props) {
   const { t } = useTranslation();
   const today = useToday();
-  const { hasHealthConsent } = useHealthConsent();
   const [isDiaryOpen, setIsDiaryOpen] = useState(false);
-  const hidesHealthEntries = !hasHealthConsent || !profile.ownerHasHealthConsent;
 
   return (
     <Stack style={styles.header}>
@@ -87,12 +85,7 @@ export function TimelineHeader({ profile, selection, onChange }: Props) {
         ))}
       </ChipScroller>
       {selection.type === 'task' && <OpenTasksLink profileId={profile.id} />}
-      {selection.type === 'health' && hidesHealthEntries && (
-        <Note
-          icon="eye-off-outline"
-          text={t(hasHealthConsent ? 'common.errors.owner_health_consent_required' : 'logbook.healthHidden')}
-        />
-      )}
+      {selection.type === 'health' && <HiddenHealthNotice profile={profile} />}
       {!getCapabilities(profile).canWriteEntries && <Note icon="eye-outline" text={t('logbook.readOnly')} />}
       {isDiaryOpen && <DiarySheet profileId={profile.id} onClose={() => setIsDiaryOpen(false)} />}
     </Stack>

@@ -6,7 +6,6 @@ import { getCriterionBadge, getModuleBadge } from '@/components/assessment/icons
 import { Sheet } from '@/components/sheets/Sheet';
 import { Card } from '@/components/ui/Card';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
-import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { RoundButton } from '@/components/ui/RoundButton';
@@ -41,17 +40,11 @@ function CriterionSheet({ value, onSelect, onClose }: SheetProps) {
         <ListRow
           {...getModuleBadge(number)}
           title={localize(title)}
-          value={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color="outline" />}
+          trailingIcon={isOpen ? 'chevron-up' : 'chevron-down'}
           onPress={() => setOpenModuleNumber(isOpen ? null : number)}
         />
         {isOpen && (
-          <ChoiceGroup
-            label={localize(title)}
-
-            choices={choices}
-            value={value}
-            onChange={onSelect}
-          />
+          <ChoiceGroup label={localize(title)} choices={choices} value={value} onChange={onSelect} />
         )}
       </Stack>
     );

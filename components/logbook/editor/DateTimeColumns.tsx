@@ -11,13 +11,15 @@ export function DateTimeColumns({ children }: { children: [ReactElement, ReactEl
   if (isLargeText) return <Stack gap="lg">{children}</Stack>;
   return (
     <View style={styles.columns}>
-      <View style={styles.column}>{children[0]}</View>
-      <View style={styles.column}>{children[1]}</View>
+      <View style={styles.firstColumn}>{children[0]}</View>
+      <View style={styles.secondColumn}>{children[1]}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.lg },
-  column: { flexGrow: 1, flexBasis: 168 },
+  // The first is wider, for the placeholder of an empty date.
+  firstColumn: { flexGrow: 1, flexBasis: 180 },
+  secondColumn: { flexGrow: 1, flexBasis: 160 },
 });
