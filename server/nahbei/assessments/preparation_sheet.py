@@ -1,4 +1,4 @@
-"""The family's answers and examples in the assessor's order. It is German, for the assessor."""
+"""The user's answers and examples in the assessor's order. It is German, for the assessor."""
 
 from datetime import date
 
@@ -15,12 +15,13 @@ from nahbei.core.formatting import format_date
 from nahbei.pdf.blocks import CAPTION, create_heading, create_paragraph, create_table
 from nahbei.pdf.report import render_report
 
+# Worded without "wir" or "ich", because a family or the person in care hands the sheet over.
 INTRODUCTION = (
-    "So erleben wir einen gewöhnlichen Tag. Die Angaben folgen der Reihenfolge des Gutachtens. "
-    "Sie sind unsere eigene Einschätzung und ersetzen die Begutachtung nicht."
+    "So sieht ein gewöhnlicher Tag aus. Die Angaben folgen der Reihenfolge des Gutachtens. "
+    "Sie sind eine eigene Einschätzung und ersetzen die Begutachtung nicht."
 )
 NO_NEED = "Kein Hilfebedarf"
-TABLE_HEADER = ("Nr.", "Kriterium", "Unsere Einschätzung", "Beispiel aus dem Alltag")
+TABLE_HEADER = ("Nr.", "Kriterium", "Eigene Einschätzung", "Beispiel aus dem Alltag")
 COLUMN_WIDTHS = (1, 5.2, 4.2, 5)
 
 
@@ -87,7 +88,7 @@ def render_preparation_sheet(
         block for module in instrument.modules for block in _create_module_blocks(module, estimate)
     ]
     return render_report(
-        title="Unsere Angaben zur Begutachtung",
+        title="Angaben zur Begutachtung",
         subtitle=f"{name} · Stand {format_date(today)}",
         flowables=[create_paragraph(INTRODUCTION), *module_blocks],
     )

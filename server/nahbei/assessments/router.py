@@ -16,6 +16,7 @@ from nahbei.assessments.schemas import (
 )
 from nahbei.core.dependencies import DatabaseSession, Now, Today
 from nahbei.core.routing import TransactionRoute
+from nahbei.letters.details import get_remembered_values
 from nahbei.pdf.response import PDF_RESPONSES, PdfResponse
 from nahbei.profiles.dependencies import ConsentedProfile, OwnedProfile
 
@@ -62,10 +63,11 @@ def download_preparation_sheet(
     estimate_id: UUID, profile: ConsentedProfile, session: DatabaseSession, today: Today
 ) -> PdfResponse:
     row = service.get_estimate(session, profile_id=profile.id, estimate_id=estimate_id)
+    full_name = get_remembered_values(session, profile=profile).get("insuredName")
     pdf = render_preparation_sheet(
         get_instrument(session),
         service.build_public_estimate(row),
-        name=profile.display_name,
+        name=str(full_name or profile.display_name),
         today=today,
     )
     return PdfResponse(pdf)

@@ -7,6 +7,7 @@ from sqlalchemy import text
 
 from nahbei.applications.models import CareApplication
 from nahbei.assessments import service
+from nahbei.letters.models import LetterDetails
 
 ANSWERS = {
     "criteria": {"4.4": 2, "4.11": 3, "5.1": {"perDay": 2}, "1.5": "unknown"},
@@ -200,3 +201,13 @@ def test_preparation_sheet_prints_an_example_as_typed(owner_client, estimate_pat
     owner_client.put(estimate_path, json=create_body(notes={"4.4": example}))
 
     assert example in read_sheet_text(owner_client, estimate_path)
+
+
+def test_preparation_sheet_uses_the_full_name_from_the_letters(
+    session, owner_client, profile, estimate_path
+):
+    session.add(LetterDetails(profile_id=profile.id, values={"insuredName": "Erika Muster"}))
+    session.commit()
+    owner_client.put(estimate_path, json=create_body())
+
+    assert "Erika Muster" in read_sheet_text(owner_client, estimate_path)
