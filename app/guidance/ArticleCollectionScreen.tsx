@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Screen } from '@/components/ui/Screen';
 import { useArticleProgress } from '@/hooks/guidance/useArticleProgress';
+import { useCollectionTitle } from '@/hooks/guidance/useCollectionTitle';
 import { useArticles } from '@/hooks/guidance/useLibrary';
 import { useActiveProfile } from '@/hooks/profiles/useProfiles';
 import { filterByCollection } from '@/lib/guidance/collections';
@@ -17,6 +18,7 @@ export function ArticleCollectionScreen({ navigation, route }: ScreenProps<'Arti
   const { collection } = route.params;
   const { t } = useTranslation();
   const articlesQuery = useArticles();
+  const getCollectionTitle = useCollectionTitle();
   const progress = useArticleProgress();
   const profile = useActiveProfile();
   const isBookmarks = collection === 'bookmarks';
@@ -45,7 +47,7 @@ export function ArticleCollectionScreen({ navigation, route }: ScreenProps<'Arti
   }
 
   return (
-    <Screen title={t(`guidance.collections.${collection}`)} isRefreshable>
+    <Screen title={getCollectionTitle(collection)} isRefreshable>
       <QueryBoundary query={articlesQuery}>{renderArticles}</QueryBoundary>
     </Screen>
   );

@@ -9,18 +9,20 @@ import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useIsSignedIn } from '@/hooks/account/useAuthState';
 import { useArticleProgress } from '@/hooks/guidance/useArticleProgress';
+import { useCollectionTitle } from '@/hooks/guidance/useCollectionTitle';
 import { useArticles } from '@/hooks/guidance/useLibrary';
 
 export function ArticleScreen({ navigation, route }: ScreenProps<'Article'>) {
   const { t } = useTranslation();
   const isSignedIn = useIsSignedIn();
   const articlesQuery = useArticles();
+  const getCollectionTitle = useCollectionTitle();
   const progress = useArticleProgress();
   const article = articlesQuery.data?.find(({ slug }) => slug === route.params.slug);
 
   return (
     <Screen
-      title={article ? t(`guidance.collections.${article.category}`) : t('guidance.article.title')}
+      title={article ? getCollectionTitle(article.category) : t('guidance.article.title')}
       actions={
         article &&
         isSignedIn && (

@@ -12,7 +12,8 @@ export type GuidanceParamList = {
   Article: { slug: string };
   ArticleCollection: { collection: ArticleCollection };
   Glossary: { code?: string } | undefined;
-  Help: undefined;
+  /** With `group` it lists only the advice lines. */
+  Help: { group?: 'advice' } | undefined;
 };
 
 export const guidanceFeature: AppFeature<keyof GuidanceParamList> = {

@@ -1,10 +1,15 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Card } from '@/components/ui/Card';
 import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { useFigureFiller } from '@/hooks/guidance/useFigureFiller';
 import { useSearchResults } from '@/hooks/guidance/useSearchResults';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { getFirstSentence, groupByInitial } from '@/lib/guidance/glossary';
 import type { GlossaryTerm } from '@/lib/guidance/types';
 
 import { NoMatchState } from './NoMatchState';
@@ -17,26 +22,47 @@ interface Props {
 
 export function GlossaryList({ terms, query, onSelect }: Props) {
   const { t } = useTranslation();
-  const { language } = useFormat();
-  const sortedEntries = useMemo(
-    () =>
-      terms
-        .map(({ code, term, definition }) => ({ code, title: term, summary: definition }))
-        .sort((first, second) => first.title[language].localeCompare(second.title[language], language)),
-    [terms, language],
+  const { language, localize } = useFormat();
+  const fillFigures = useFigureFiller();
+  const isLargeText = useIsLargeText();
+  const searchableTerms = useMemo(
+    () => terms.map((term) => ({ ...term, title: term.term, summary: term.definition })),
+    [terms],
   );
-  const entries = useSearchResults(sortedEntries, query) ?? sortedEntries;
+  const results = useSearchResults(searchableTerms, query);
 
-  if (entries.length === 0) {
+  function renderCard(cardTerms: readonly GlossaryTerm[]) {
+    // At a large text size, the sentences would leave one term to a screen.
+    const hasSentences = results !== null || !isLargeText;
     return (
-      <NoMatchState title={t('guidance.glossary.noMatchTitle')} text={t('guidance.glossary.noMatchText')} />
+      <Card isCompact>
+        <List>
+          {cardTerms.map(({ code, term, definition }) => (
+            <ListRow
+              key={code}
+              title={localize(term)}
+              subtitle={hasSentences ? fillFigures(getFirstSentence(localize(definition))) : undefined}
+              onPress={() => onSelect(code)}
+            />
+          ))}
+        </List>
+      </Card>
     );
   }
-  return (
-    <List>
-      {entries.map(({ code, title }) => (
-        <ListRow key={code} title={title[language]} onPress={() => onSelect(code)} />
-      ))}
-    </List>
-  );
+
+  if (results?.length === 0) {
+    return (
+      <NoMatchState
+        title={t('guidance.glossary.noMatchTitle')}
+        text={t('guidance.glossary.noMatchText')}
+        group="advice"
+      />
+    );
+  }
+  if (results) return renderCard(results);
+  return groupByInitial(terms, language).map(([initial, groupTerms]) => (
+    <Section key={initial} title={initial} gap="sm">
+      {renderCard(groupTerms)}
+    </Section>
+  ));
 }

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useHelpLines } from '@/hooks/guidance/useLibrary';
 import { useExternalLinks } from '@/hooks/useExternalLinks';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { HelpLineGroup } from '@/services/api/generated/types.gen';
 
 /** The lines of one group. A tap on a row calls its number. */
@@ -14,6 +15,7 @@ export function HelpLines({ group }: { group: HelpLineGroup }) {
   const { t } = useTranslation();
   const { localize } = useFormat();
   const { callPhoneNumber } = useExternalLinks();
+  const isLargeText = useIsLargeText();
   const lines = useHelpLines().data?.filter((line) => line.group === group) ?? [];
 
   return (
@@ -23,7 +25,11 @@ export function HelpLines({ group }: { group: HelpLineGroup }) {
           key={line.code}
           title={localize(line.name)}
           subtitle={localize(line.description)}
-          value={<IconBadge icon="phone" tint={group === 'emergency' ? 'error' : 'primary'} isRound />}
+          value={
+            !isLargeText && (
+              <IconBadge icon="phone" tint={group === 'emergency' ? 'error' : 'primary'} isRound />
+            )
+          }
           onPress={() => callPhoneNumber(line.phoneNumber)}
         >
           {line.hours && (

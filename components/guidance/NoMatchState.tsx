@@ -3,8 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 
+interface Props {
+  title: string;
+  text: string;
+  group?: 'advice';
+}
+
 /** A search without a result leads to the help lines. */
-export function NoMatchState({ title, text }: { title: string; text: string }) {
+export function NoMatchState({ title, text, group }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -13,10 +19,10 @@ export function NoMatchState({ title, text }: { title: string; text: string }) {
       title={title}
       text={text}
       action={{
-        label: t('guidance.help.title'),
+        label: t(group ? 'guidance.help.adviceTitle' : 'guidance.help.title'),
         icon: 'phone-outline',
         variant: 'tonal',
-        onPress: () => navigation.navigate('Help'),
+        onPress: () => navigation.navigate('Help', { group }),
       }}
     />
   );

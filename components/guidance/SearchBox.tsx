@@ -8,11 +8,12 @@ import { MAX_QUERY_LENGTH } from '@/lib/guidance/search';
 interface Props {
   label: string;
   placeholder?: string;
+  autoFocus?: boolean;
   query: string;
   onChange: (query: string) => void;
 }
 
-export function SearchBox({ label, placeholder = label, query, onChange }: Props) {
+export function SearchBox({ label, placeholder = label, autoFocus, query, onChange }: Props) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   return (
@@ -21,6 +22,7 @@ export function SearchBox({ label, placeholder = label, query, onChange }: Props
       icon="magnify"
       label={label}
       placeholder={isLargeText ? t('guidance.search.shortPlaceholder') : placeholder}
+      autoFocus={autoFocus}
       value={query}
       onChangeText={onChange}
       maxLength={MAX_QUERY_LENGTH}

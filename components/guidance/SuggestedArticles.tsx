@@ -16,7 +16,7 @@ const INITIAL_ARTICLE_COUNT = 5;
 /** All articles in the profile's order. Its owner sets the topics here with one tap. */
 export function SuggestedArticles({ articles, profile }: { articles: readonly Article[]; profile: Profile }) {
   const { t } = useTranslation();
-  const choices = useProfileChoices();
+  const { topics: topicChoices } = useProfileChoices(profile);
   const { topics, toggleTopic } = useTopicToggle(profile);
   const { canManage } = getCapabilities(profile);
 
@@ -28,7 +28,7 @@ export function SuggestedArticles({ articles, profile }: { articles: readonly Ar
     >
       {canManage && (
         <Row isWrapping>
-          {choices.topics.map(({ value, label }) => (
+          {topicChoices.map(({ value, label }) => (
             <Chip
               key={value}
               label={label}
@@ -40,7 +40,7 @@ export function SuggestedArticles({ articles, profile }: { articles: readonly Ar
         </Row>
       )}
       <ArticleList
-        articles={sortByRelevance(articles, { careLevel: profile.careLevel, topics })}
+        articles={sortByRelevance(articles, { ...profile, topics })}
         initialCount={INITIAL_ARTICLE_COUNT}
       />
     </Section>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Choice } from '@/components/ui/ChoiceGroup';
-import { getCareLevelNumber } from '@/lib/profiles/profile';
+import { getCareLevelNumber, isOwnProfile, type Profile } from '@/lib/profiles/profile';
 import type {
   CareLevel,
   InsuranceType,
@@ -43,9 +43,12 @@ export function useCareLevelLabel(): (careLevel: CareLevel) => string {
   };
 }
 
-export function useProfileChoices(): ProfileChoices {
+/** On the user's own `profile`, the caregivers' topic is offered only for deselecting it. */
+export function useProfileChoices(profile?: Profile): ProfileChoices {
   const { t } = useTranslation();
   const getCareLevelLabel = useCareLevelLabel();
+  const hasCaregiverTopic =
+    !profile || !isOwnProfile(profile) || profile.topics.includes('working_caregiver');
   return {
     relations: RELATIONS.map((choice) => ({ ...choice, label: t(`profiles.relations.${choice.value}`) })),
     careLevels: CARE_LEVELS.map((value) => ({ value, label: getCareLevelLabel(value) })),
@@ -58,6 +61,8 @@ export function useProfileChoices(): ProfileChoices {
       value,
       label: t(`profiles.insuranceTypes.${value}`),
     })),
-    topics: zTopic.options.map((value) => ({ value, label: t(`profiles.topics.${value}`) })),
+    topics: zTopic.options
+      .filter((topic) => topic !== 'working_caregiver' || hasCaregiverTopic)
+      .map((value) => ({ value, label: t(`profiles.topics.${value}`) })),
   };
 }

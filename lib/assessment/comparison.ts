@@ -187,7 +187,13 @@ export type Comparison = {
   otherDifferences: Difference[];
   /** The family states the special need constellation, and the report's points stay below its level. */
   isSpecialNeedDisputed: boolean;
+  /** The first module whose entered criteria do not add up to its sum, so that differences may be missing. */
+  inconsistentModule: AssessmentModule | undefined;
 };
+
+export function hasObjectionGrounds({ decisiveOutcome, isSpecialNeedDisputed }: Comparison): boolean {
+  return decisiveOutcome !== null || isSpecialNeedDisputed;
+}
 
 export function compareWithReport(rules: Rules, ownAnswers: Answers, report: Report): Comparison {
   const differences = listDifferences(rules, ownAnswers, report);
@@ -206,5 +212,9 @@ export function compareWithReport(rules: Rules, ownAnswers: Answers, report: Rep
     otherDifferences: differences.filter((difference) => !decisiveOutcome?.differences.includes(difference)),
     isSpecialNeedDisputed:
       hasSpecialNeed(rules.modules, ownAnswers) === true && reportResult.careLevel < ownScore.careLevel.min,
+    inconsistentModule: listDifferingModules(rules, ownAnswers, report.moduleSums).find(
+      (module) =>
+        getModuleSum(rules.ruleSet, module, report.answers).min !== report.moduleSums[module.number - 1],
+    ),
   };
 }

@@ -52,3 +52,9 @@ test('the care level outranks a topic', () => {
 
   expect(sortedArticles).toEqual([forLevelOne, forLevelFive]);
 });
+
+test.each(['overload', 'leave-from-work'])("%s is never recommended on the user's own profile", (slug) => {
+  const situation = { careLevel: '2', topics: [], relation: 'self', role: 'owner' };
+
+  expect(recommendArticle([readArticle(slug)], situation, {})).toBeUndefined();
+});

@@ -1,11 +1,11 @@
-import { getCareLevelNumber, type Profile } from '@/lib/profiles/profile';
+import { getCareLevelNumber, isOwnProfile, type Profile } from '@/lib/profiles/profile';
 import type { Topic } from '@/services/api/generated/types.gen';
 
 import { isActionOutdated } from './actions';
 import { isFinished } from './progress';
 import type { Article, ProgressByArticle } from './types';
 
-type Situation = Pick<Profile, 'careLevel' | 'topics'>;
+type Situation = Pick<Profile, 'careLevel' | 'topics' | 'relation' | 'role'>;
 
 export interface Recommendation {
   article: Article;
@@ -17,7 +17,17 @@ function findMatchingTopic(article: Article, { topics }: Situation): Topic | und
   return article.tags.find((tag) => topics.includes(tag));
 }
 
-function fitsCareLevel(article: Article, situation: Situation): boolean {
+function isAboutCaregivers({ category, tags }: Article): boolean {
+  return category === 'self_care' || tags[0] === 'working_caregiver';
+}
+
+/** Articles on paperwork fit any reader. The others tell a caregiver what to do. */
+export function isAddressedToCaregivers(article: Article): boolean {
+  return article.category !== 'paperwork' || isAboutCaregivers(article);
+}
+
+function fitsSituation(article: Article, situation: Situation): boolean {
+  if (isOwnProfile(situation) && isAboutCaregivers(article)) return false;
   const isListed = article.careLevels.includes(getCareLevelNumber(situation.careLevel) ?? 0);
   // Level 0 covers both "none" and "applied", and an applicant needs no advice on applying.
   const isAboutApplying =
@@ -29,7 +39,7 @@ function fitsCareLevel(article: Article, situation: Situation): boolean {
 function getRelevance(article: Article, situation: Situation): number {
   const topic = findMatchingTopic(article, situation);
   const topicRelevance = topic === undefined ? 0 : topic === article.tags[0] ? 2 : 1;
-  return (fitsCareLevel(article, situation) ? 3 : 0) + topicRelevance;
+  return (fitsSituation(article, situation) ? 3 : 0) + topicRelevance;
 }
 
 export function sortByRelevance(articles: readonly Article[], situation: Situation): Article[] {
@@ -46,7 +56,7 @@ export function recommendArticle(
   progress: ProgressByArticle,
 ): Recommendation | undefined {
   const article = sortByRelevance(articles, situation).find(
-    (candidate) => fitsCareLevel(candidate, situation) && !isFinished(candidate, progress),
+    (candidate) => fitsSituation(candidate, situation) && !isFinished(candidate, progress),
   );
   return article && { article, topic: findMatchingTopic(article, situation) };
 }

@@ -1,6 +1,7 @@
+import type { Language } from '@/lib/format/formatters';
 import type { LocalizedText } from '@/services/api/generated/types.gen';
 
-import { detectLanguage, getSpellingKey, type Language, removeStopWords, splitWords } from './searchWords';
+import { detectLanguage, getSpellingKey, removeStopWords, splitWords } from './searchWords';
 import { createVocabulary } from './vocabulary';
 
 export const MAX_QUERY_LENGTH = 100;

@@ -1,7 +1,5 @@
+import type { Language } from '@/lib/format/formatters';
 import { foldText } from '@/lib/input/foldText';
-import type { LocalizedText } from '@/services/api/generated/types.gen';
-
-export type Language = keyof LocalizedText;
 
 export function splitWords(text: string): string[] {
   return (

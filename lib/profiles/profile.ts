@@ -17,13 +17,17 @@ export function getCareLevelNumber(careLevel: CareLevel): number | null {
   return careLevel === 'none' || careLevel === 'applied' ? null : Number(careLevel);
 }
 
+/** True when the user is the person in care. */
+export function isOwnProfile({ relation, role }: Pick<Profile, 'relation' | 'role'>): boolean {
+  return relation === 'self' && role === 'owner';
+}
+
 /** Options for `t` that fill `{{name}}`, and select a key's `_self` variant on the user's own profile. */
 export function getPersonOptions(profile: Pick<Profile, 'displayName' | 'relation' | 'role'>): {
   name: string;
   context: 'self' | undefined;
 } {
-  const isSelf = profile.relation === 'self' && profile.role === 'owner';
-  return { name: profile.displayName, context: isSelf ? 'self' : undefined };
+  return { name: profile.displayName, context: isOwnProfile(profile) ? 'self' : undefined };
 }
 
 /** Returns the chosen profile, or the first unarchived one if that is gone or archived. */

@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EvidenceChoices } from '@/components/logbook/EvidenceChoices';
-import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { List } from '@/components/ui/List';
@@ -13,17 +11,25 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useAssessmentTexts } from '@/hooks/assessment/useAssessmentTexts';
+import type { ReportDraft } from '@/hooks/assessment/useAssessorReport';
 import { getExampleDraftKey } from '@/hooks/assessment/useEstimateDraft';
 import { useObjectionReasons } from '@/hooks/assessment/useObjectionReasons';
 import { useEvidenceSelection } from '@/hooks/logbook/useEvidence';
 import { useFormat } from '@/hooks/useFormat';
 import type { CareApplication } from '@/lib/application/stage';
-import { compareWithReport, type Difference, type Report } from '@/lib/assessment/comparison';
+import {
+  compareWithReport,
+  type Difference,
+  hasObjectionGrounds,
+  type Report,
+} from '@/lib/assessment/comparison';
 import type { Estimate } from '@/lib/assessment/estimate';
+import type { NoticeMismatch } from '@/lib/assessment/noticeMismatch';
 import type { Rules } from '@/lib/assessment/types';
 import type { Profile } from '@/lib/profiles/profile';
 
 import { ExampleNote } from '../ExampleNote';
+import { ComparisonActionButton } from './ComparisonActionButton';
 import { DifferenceRow } from './DifferenceRow';
 import { ResultCards } from './ResultCards';
 
@@ -33,9 +39,10 @@ interface Props {
   rules: Rules;
   estimate: Estimate;
   report: Report;
+  mismatch: NoticeMismatch | null;
   notices: ReactNode;
   onSaveNote: (criterionNumber: string, text: string | null) => Promise<void>;
-  onEdit: () => void;
+  onOpenStep: (step: ReportDraft['step']) => void;
 }
 
 export function ComparisonResult({
@@ -44,17 +51,18 @@ export function ComparisonResult({
   rules,
   estimate,
   report,
+  mismatch,
   notices,
   onSaveNote,
-  onEdit,
+  onOpenStep,
 }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { localize, formatNumber } = useFormat();
   const { formatRuleSet } = useAssessmentTexts();
   const [isExpanded, setIsExpanded] = useState(false);
   const comparison = compareWithReport(rules, estimate.answers, report);
-  const { decisiveOutcome, bestOutcome, otherDifferences, isSpecialNeedDisputed } = comparison;
+  const { decisiveOutcome, bestOutcome, otherDifferences, isSpecialNeedDisputed, inconsistentModule } =
+    comparison;
   const evidence = useEvidenceSelection(profile.id);
   const openObjectionReasons = useObjectionReasons({
     profileId: profile.id,
@@ -64,8 +72,6 @@ export function ComparisonResult({
     comparison,
     formatEvidence: evidence.formatSelected,
   });
-  const hasGrounds = decisiveOutcome !== null || isSpecialNeedDisputed;
-  const isPrivatelyInsured = profile.insuranceType === 'private';
 
   function describeFinding(): { title: string; description: string } {
     if (decisiveOutcome) {
@@ -77,6 +83,12 @@ export function ComparisonResult({
           level: careLevel,
           threshold: formatNumber(rules.ruleSet.careLevelThresholds[careLevel - 1] ?? 0),
         }),
+      };
+    }
+    if (inconsistentModule) {
+      return {
+        title: t('assessment.comparison.result.incomplete'),
+        description: t('assessment.comparison.result.incompleteText', { number: inconsistentModule.number }),
       };
     }
     const finding = otherDifferences.length > 0 ? 'noEffect' : 'noDifferences';
@@ -112,15 +124,14 @@ export function ComparisonResult({
     <Screen
       title={t('assessment.comparison.title')}
       footer={
-        hasGrounds && !isPrivatelyInsured ? (
-          <Button
-            label={t('assessment.comparison.result.writeReasons')}
-            trailingIcon="arrow-right"
-            onPress={openObjectionReasons}
-          />
-        ) : (
-          <Button label={t('common.done')} onPress={navigation.goBack} />
-        )
+        <ComparisonActionButton
+          profile={profile}
+          application={application}
+          comparison={comparison}
+          mismatch={mismatch}
+          onWriteReasons={openObjectionReasons}
+          onCheckModule={() => onOpenStep(inconsistentModule?.number ?? 'sums')}
+        />
       }
     >
       <ResultCards comparison={comparison} />
@@ -148,14 +159,18 @@ export function ComparisonResult({
       {decisiveOutcome && otherDifferences.some(({ scoreGain }) => scoreGain < 0) && (
         <Notice text={t('assessment.comparison.result.reportHigher')} />
       )}
-      {hasGrounds && isPrivatelyInsured && (
+      {hasObjectionGrounds(comparison) && profile.insuranceType === 'private' && (
         <Notice tint="visit" text={t('assessment.comparison.result.privateInsurance')} />
       )}
       <Note
         icon="scale-balance"
         text={`${formatRuleSet(rules.ruleSet)} ${t('assessment.result.fundDecides')}`}
       />
-      <LinkButton icon="pencil-outline" label={t('assessment.comparison.result.edit')} onPress={onEdit} />
+      <LinkButton
+        icon="pencil-outline"
+        label={t('assessment.comparison.result.edit')}
+        onPress={() => onOpenStep('sums')}
+      />
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { type CareApplication, getRuleSetDate } from '@/lib/application/stage';
 import { countUnanswered, EMPTY_ANSWERS } from '@/lib/assessment/answers';
 import { listDifferingModules, prefillReportAnswers, type Report } from '@/lib/assessment/comparison';
 import { getRuleSet } from '@/lib/assessment/instrument';
+import { findNoticeMismatch } from '@/lib/assessment/noticeMismatch';
 import type { AssessmentModule, Instrument } from '@/lib/assessment/types';
 import type { Profile } from '@/lib/profiles/profile';
 
@@ -81,13 +82,12 @@ export function ReportComparison({ instrument, profile, application }: Props) {
   }
 
   const openStep = (step: ReportDraft['step']) => void changeReport({ ...report, step });
-  const mismatchNotice = (
-    <SumsMismatchNotice
-      ruleSet={ruleSet}
-      moduleSums={report.moduleSums}
-      decision={application}
-      onEdit={() => openStep('sums')}
-    />
+  const mismatch = findNoticeMismatch(report.moduleSums, application, {
+    ruleSet,
+    ruleSets: instrument.ruleSets,
+  });
+  const mismatchNotice = mismatch && (
+    <SumsMismatchNotice mismatch={mismatch} onEdit={() => openStep('sums')} />
   );
   const differingModules = listDifferingModules(rules, ownAnswers, report.moduleSums);
   // A changed own answer can make a module differ whose criteria were never entered.
@@ -120,6 +120,7 @@ export function ReportComparison({ instrument, profile, application }: Props) {
       rules={rules}
       estimate={estimate}
       report={report}
+      mismatch={mismatch}
       notices={
         <>
           {mismatchNotice}
@@ -127,7 +128,7 @@ export function ReportComparison({ instrument, profile, application }: Props) {
         </>
       }
       onSaveNote={editor.saveNote}
-      onEdit={() => openStep('sums')}
+      onOpenStep={openStep}
     />
   );
 }

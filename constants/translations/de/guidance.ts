@@ -6,6 +6,7 @@ export const guidance = {
     activities: 'Beschäftigung',
     paperwork: 'Papierkram',
     self_care: 'Für Sie selbst',
+    self_care_self: 'Für Angehörige',
     bookmarks: 'Gemerkt',
   },
   articleCount_one: '{{count}} Artikel',
@@ -48,6 +49,7 @@ export const guidance = {
   backToGuidance: 'Zum Ratgeber',
   article: {
     title: 'Ratgeber',
+    forCaregivers: 'Dieser Text spricht die Menschen an, die Ihnen helfen.',
     steps: 'Das können Sie tun',
     step: 'Schritt {{number}}: {{text}}',
     allDone: 'Alles erledigt. Das war ein gutes Stück Arbeit.',
@@ -69,7 +71,8 @@ export const guidance = {
   },
   help: {
     title: 'Notruf und Hilfe',
-    description: 'Mit einem Tipp anrufen',
+    description: 'Wichtige Nummern, direkt anrufen',
+    adviceTitle: 'Beratung am Telefon',
     emergencyTitle: 'Ist jemand in Gefahr?',
     emergencyText: 'Bei Atemnot, Brustschmerz, Lähmung, Bewusstlosigkeit oder nach einem schweren Sturz.',
     callEmergency: 'Notruf {{phoneNumber}} anrufen',

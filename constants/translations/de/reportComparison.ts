@@ -13,11 +13,13 @@ export const reportComparison = {
   },
   mismatch: {
     title: 'Die Summen passen nicht zum Bescheid',
-    level: 'Sie ergeben {{points}} Punkte: {{reportLevel}}. Im Bescheid steht: {{noticeLevel}}.',
-    points: 'Sie ergeben {{points}} Punkte, im Bescheid stehen {{noticePoints}}.',
-    advice: 'Bitte prüfen Sie die Zahlen. Stimmen sie, fragen Sie die Pflegekasse, wie sie gerechnet hat.',
-    objectionAdvice:
-      'Bitte prüfen Sie die Zahlen. Stimmen sie, ist der Bescheid wohl zu niedrig: Wenden Sie sich innerhalb der Frist schriftlich an die Pflegekasse.',
+    level: 'Die Summen ergeben: {{reportLevel}}, mit {{points}} Punkten. Im Bescheid steht: {{noticeLevel}}.',
+    points: 'Die Summen ergeben {{points}} Punkte, im Bescheid stehen {{noticePoints}}.',
+    otherRuleSet:
+      'Das passt zur Punktetabelle eines anderen Jahres. Ist das Datum des Antrags richtig eingetragen?',
+    advice: 'Stimmen Ihre Eingaben, fragen Sie die Pflegekasse, wie sie gerechnet hat.',
+    tooLow:
+      'Stimmen Ihre Eingaben, ist der Bescheid wohl zu niedrig. Schreiben Sie der Pflegekasse innerhalb der Frist.',
     action: 'Summen prüfen',
   },
   module: {
@@ -39,10 +41,13 @@ export const reportComparison = {
       'Gilt hier Ihre Sicht, sind es {{points}} Punkte. Für Pflegegrad {{level}} genügen {{threshold}}.',
     noEffect: 'Die Unterschiede ändern den Pflegegrad nicht',
     noEffectText:
-      'Selbst wenn überall Ihre höhere Bewertung gilt, sind es {{points}} Punkte. Das reicht für keinen höheren Pflegegrad.',
+      'Selbst wenn überall Ihre höhere Bewertung gilt, sind es {{points}} Punkte. Das reicht für keinen höheren Pflegegrad als im Gutachten.',
     noDifferences: 'Wir finden keine Unterschiede',
     noDifferencesText:
       'Nach Ihren Eingaben bewertet das Gutachten die Fragen wie Sie. Wird später mehr Hilfe nötig, können Sie eine Höherstufung beantragen.',
+    incomplete: 'Der Vergleich ist noch nicht vollständig',
+    incompleteText:
+      'In Modul {{number}} ergeben Ihre Eingaben nicht die Summe aus dem Gutachten. Dort kann ein entscheidender Unterschied fehlen.',
     specialNeedTitle: 'Besondere Bedarfskonstellation',
     specialNeedText:
       'Nach Ihren Angaben sind beide Arme und beide Beine nicht zu gebrauchen. Dann ist Pflegegrad 5 auch mit weniger Punkten möglich.',
@@ -54,6 +59,12 @@ export const reportComparison = {
     privateInsurance:
       'Bei einer privaten Versicherung gibt es in der Regel keinen förmlichen Widerspruch. Bitten Sie schriftlich um eine neue Prüfung, und nennen Sie diese Fragen.',
     edit: 'Eingaben ändern',
+  },
+  actions: {
     writeReasons: 'Begründung schreiben',
+    writeObjection: 'Widerspruch schreiben',
+    checkModule: 'Modul {{number}} prüfen',
+    findAdvice: 'Beraten lassen',
+    finish: 'Fertig',
   },
 };

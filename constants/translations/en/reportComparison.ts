@@ -7,18 +7,20 @@ export const reportComparison: typeof de = {
   missingApplication: 'No notice is recorded for this application',
   sums: {
     title: 'Which sums does the report give?',
-    description: 'Under each module you find "Summe der Einzelpunkte". These are not the weighted points.',
+    description:
+      'Under each module you will find “Summe der Einzelpunkte”. Enter that, not the weighted points.',
     label: 'Module {{number}}: {{title}}',
     hint: '0 to {{max}}',
     noReport: 'No report received? Request it here',
   },
   mismatch: {
     title: 'The sums do not match the notice',
-    level: 'They give {{points}} points: {{reportLevel}}. The notice says: {{noticeLevel}}.',
-    points: 'They give {{points}} points, but the notice says {{noticePoints}}.',
-    advice: 'Please check the figures. If they are right, ask the care fund how it calculated.',
-    objectionAdvice:
-      'Please check the figures. If they are right, the notice is probably too low: write to the care fund before the deadline.',
+    level: 'The sums give: {{reportLevel}}, with {{points}} points. The notice says: {{noticeLevel}}.',
+    points: 'The sums give {{points}} points, but the notice says {{noticePoints}}.',
+    otherRuleSet: 'That fits the points table of another year. Is the application date entered correctly?',
+    advice: 'If your entries are right, ask the care fund how it reached its result.',
+    tooLow:
+      'If your entries are right, the notice is probably too low. Write to the care fund before the deadline.',
     action: 'Check the sums',
   },
   module: {
@@ -34,16 +36,19 @@ export const reportComparison: typeof de = {
   result: {
     report: 'In the report',
     own: 'Your estimate',
-    decisive_one: 'This question is what matters',
-    decisive_other: 'These {{count}} questions are what matters',
+    decisive_one: 'It comes down to this question',
+    decisive_other: 'It comes down to these {{count}} questions',
     decisiveText:
       'If your view applies here, that makes {{points}} points. Care level {{level}} needs {{threshold}}.',
     noEffect: 'The differences do not change the level',
     noEffectText:
-      'Even if your higher rating applies everywhere, that makes {{points}} points, which is not enough for a higher level.',
+      'Even if your higher rating applies everywhere, that makes {{points}} points, which is not enough for a higher level than in the report.',
     noDifferences: 'We found no differences',
     noDifferencesText:
-      'By your entries the report rates the questions as you do. If more help is needed later, you can request a higher level.',
+      'Going by your entries, the report rates the questions as you do. If more help is needed later, you can request a higher level.',
+    incomplete: 'The comparison is not complete yet',
+    incompleteText:
+      'In module {{number}} your entries do not add up to the sum in the report. A decisive difference may be missing there.',
     specialNeedTitle: 'Special need constellation',
     specialNeedText:
       'You said that neither arms nor legs can be used. Care level 5 is then possible with fewer points.',
@@ -55,6 +60,12 @@ export const reportComparison: typeof de = {
     privateInsurance:
       'Private insurance normally has no formal objection. Ask in writing for a review, and name these questions.',
     edit: 'Change your entries',
+  },
+  actions: {
     writeReasons: 'Write the reasons',
+    writeObjection: 'Write the objection',
+    checkModule: 'Check module {{number}}',
+    findAdvice: 'Get advice',
+    finish: 'Done',
   },
 };
