@@ -25,7 +25,8 @@ function SelectedResult({ instrument, profile, estimateId, onStart }: Props) {
   const current = useCurrentEstimate(instrument, profile);
   const savedEstimates = useSavedAssessments(profile).data?.estimates;
   const isCurrent = !estimateId || estimateId === current.data?.id;
-  const estimate = isCurrent ? current.data : savedEstimates?.find(({ id }) => id === estimateId);
+  const earlierEstimate = isCurrent ? undefined : savedEstimates?.find(({ id }) => id === estimateId);
+  const estimate = isCurrent ? current.data : earlierEstimate;
   const ruleSetCode = estimate?.ruleSetCode;
   const rules = useMemo(() => findRules(instrument, ruleSetCode), [instrument, ruleSetCode]);
 
@@ -49,6 +50,7 @@ function SelectedResult({ instrument, profile, estimateId, onStart }: Props) {
       rules={rules}
       estimate={estimate}
       editor={isCurrent ? current : undefined}
+      earlierCreatedAt={earlierEstimate?.createdAt}
     />
   );
 }

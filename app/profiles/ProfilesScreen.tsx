@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useCareLevelLabel } from '@/hooks/profiles/useProfileChoices';
 import { useProfiles } from '@/hooks/profiles/useProfiles';
-import { getCapabilities, type Profile } from '@/lib/profiles/profile';
+import { getCapabilities, getPersonOptions, type Profile } from '@/lib/profiles/profile';
 
 export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
         key={profile.id}
         leading={<Avatar name={profile.displayName} tint={profile.archived ? 'neutral' : 'primary'} />}
         title={profile.displayName}
-        subtitle={`${getCareLevelLabel(profile.careLevel)} · ${t(`profiles.roles.${profile.role}`)}`}
+        subtitle={`${getCareLevelLabel(profile.careLevel)} · ${t(`profiles.roles.${profile.role}`, getPersonOptions(profile))}`}
         onPress={() => navigation.navigate(screen, { profileId: profile.id })}
       />
     );

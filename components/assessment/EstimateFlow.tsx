@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useEstimateDraft } from '@/hooks/assessment/useEstimateDraft';
 import { useAdapters } from '@/hooks/useAdapters';
-import { countUnanswered, EMPTY_ANSWERS } from '@/lib/assessment/answers';
+import { EMPTY_ANSWERS } from '@/lib/assessment/answers';
 import { findRules, isSettled, type EstimateDraft } from '@/lib/assessment/estimate';
-import { listCriteria } from '@/lib/assessment/instrument';
 import { startQuestionnaire } from '@/lib/assessment/questionnaire';
 import { resolveStep } from '@/lib/assessment/stepAnswers';
 import type { Instrument, RuleSet } from '@/lib/assessment/types';
-import type { Profile } from '@/lib/profiles/profile';
+import { getPersonOptions, type Profile } from '@/lib/profiles/profile';
 
 import { Questionnaire } from './questions/Questionnaire';
 import { Introduction } from './start/Introduction';
@@ -80,15 +79,11 @@ export function EstimateFlow({ instrument, profile, returnsToCaller, onFinish }:
         />
       );
     }
-    const total = listCriteria(modules).length;
     const state = isSettled(rules, draft.answers) ? 'finished' : 'unfinished';
     return (
       <ResumePrompt
         title={t(`assessment.resume.${state}Title`)}
-        text={t(`assessment.resume.${state}Text`, {
-          answered: total - countUnanswered(modules, draft.answers),
-          total,
-        })}
+        text={t(`assessment.resume.${state}Text`)}
         action={{ label: t(`assessment.resume.${state}Action`), onPress: () => resumeEstimate(draft) }}
         onDiscard={clearDraft}
       />
@@ -100,7 +95,7 @@ export function EstimateFlow({ instrument, profile, returnsToCaller, onFinish }:
     return (
       <ResumePrompt
         title={t('assessment.resume.guestTitle')}
-        text={t('assessment.resume.guestText', { name: profile.displayName })}
+        text={t('assessment.resume.guestText', getPersonOptions(profile))}
         action={{ label: t('assessment.resume.guestAction'), onPress: () => adoptGuestDraft(guestDraft) }}
         onDiscard={guest.clearDraft}
       />

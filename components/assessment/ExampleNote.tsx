@@ -42,7 +42,7 @@ function ExampleSheet({ title, text = '', draftKey, onSave, onClose }: Props & {
         kind="multiline"
         autoFocus
         label={t('assessment.example.label')}
-        hint={t('assessment.example.hint', { max: MAX_EXAMPLE_LENGTH })}
+        hint={t('assessment.example.hint')}
       />
     </FormSheet>
   );

@@ -63,7 +63,7 @@ export function OnboardingFlow({ onCreated }: { onCreated?: () => void }) {
     >
       {isFirstScreen && <UnsentNotice />}
       {isFirstScreen && <InviteCodeButton />}
-      <Heading title={question} description={t(`profiles.onboarding.${step}Description`)} />
+      <Heading title={question} description={t(`profiles.onboarding.${step}Description`, person)} />
       {step === 'relation' && (
         <ChoiceGroup
           label={question}

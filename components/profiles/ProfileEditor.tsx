@@ -19,7 +19,7 @@ import { ProfileManagement } from './ProfileManagement';
 export function ProfileEditor({ profile, onDone }: { profile: Profile; onDone: () => void }) {
   const { t } = useTranslation();
   const { showToast } = useToast();
-  const choices = useProfileChoices();
+  const choices = useProfileChoices(profile);
   const form = useProfileForm(profile, () => {
     showToast(t('common.saved'));
     onDone();

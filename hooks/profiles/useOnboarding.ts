@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useMe } from '@/hooks/account/useMe';
+import { useEstimateDraft } from '@/hooks/assessment/useEstimateDraft';
 import { useDraft } from '@/hooks/forms/useDraft';
 import { useDraftForm } from '@/hooks/forms/useDraftForm';
 import { useAdapters } from '@/hooks/useAdapters';
@@ -30,8 +32,10 @@ interface Progress {
   profileId: string;
 }
 
-/** The form of a new profile, one field a step. */
+/** The form of a new profile, one field a step. Answers given as a guest are offered for it afterwards. */
 export function useOnboarding(onCreated?: () => void) {
+  const navigation = useNavigation();
+  const { draft: guestEstimate } = useEstimateDraft(undefined);
   const { createUuid } = useAdapters();
   const { createProfile } = useProfileActions();
   const userName = useMe().data?.displayName ?? '';
@@ -41,13 +45,15 @@ export function useOnboarding(onCreated?: () => void) {
   const step = ONBOARDING_STEPS[stepIndex] ?? 'relation';
   const isLastStep = stepIndex === ONBOARDING_STEPS.length - 1;
 
+  const defaultValues: OnboardingInput = { ...EMPTY_VALUES, relation: guestEstimate?.isSelf ? 'self' : null };
   const form = useDraftForm({
     draftKey: 'onboarding/values',
     schema: onboardingSchema,
-    defaultValues: EMPTY_VALUES,
+    defaultValues,
     async onSubmit(values) {
       await createProfile({ id: profileId, ...values });
       onCreated?.();
+      if (guestEstimate) navigation.navigate('Assessment', { profileId });
       await clearDraft();
     },
   });

@@ -163,3 +163,8 @@ export function scoreAnswers({ modules, ruleSet }: Rules, answers: Answers): Sco
     careLevel: { min: specialNeed === true ? highestLevel : score.careLevel.min, max: highestLevel },
   };
 }
+
+/** True when the special need constellation, and not the points, gives the level of `score`. */
+export function isLevelAbovePoints(ruleSet: RuleSet, score: Score): boolean {
+  return score.careLevel.min > getCareLevel(ruleSet, score.totalPoints.min);
+}

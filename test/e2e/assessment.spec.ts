@@ -51,7 +51,6 @@ test("a guest's estimate works offline, survives a restart and moves into a new 
   await pressButton(page, 'Zurück');
   const account = await signUp(page);
   await completeOnboarding(page);
-  await pressButton(page, 'Pflegegrad einschätzen');
   await pressButton(page, 'Antworten übernehmen');
 
   await expect(page.getByRole('button', { name: 'Antrag vorbereiten' })).toBeVisible();

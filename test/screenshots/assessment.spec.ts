@@ -133,7 +133,16 @@ test('entering a report', async ({ page, api }) => {
   await pressButton(page, /^1\.4 /);
   await enterReportAnswer(page, '1.4', 'überwiegend selbständig');
   await pressButton(page, 'Weiter');
-  await captureScreen(page, '22-comparison-no-effect');
+  await captureScreen(page, '22-notice-too-low');
+  await pressButton(page, 'Summen prüfen');
+  await enterModuleSums(page, [6, 6, 3, 17, 1, 1]);
+  await pressButton(page, 'Weiter');
+  await pressButton(page, 'Trotzdem weiter');
+  await pressButton(page, 'Weiter');
+  await captureScreen(page, '22-module-sum-refused');
+  await pressButton(page, 'Trotzdem weiter');
+  await page.getByText('Der Vergleich ist noch nicht vollständig').waitFor();
+  await captureScreen(page, '22-comparison-incomplete');
 });
 
 test('comparison of the demo family', async ({ page, api }) => {
@@ -143,6 +152,16 @@ test('comparison of the demo family', async ({ page, api }) => {
   await pressButton(page, 'Gutachten vergleichen');
   await page.getByText('Laut Gutachten', { exact: true }).waitFor();
   await captureScreen(page, '23-comparison');
+});
+
+test('comparison without an estimate', async ({ page, api }) => {
+  const { account, profile } = await createFamily(api, { careLevel: '2' });
+  await saveDecidedApplication(api, account, profile.id);
+  await signIn(page, account);
+  await openTimeline(page);
+  await pressButton(page, 'Gutachten vergleichen');
+  await page.getByText('Zuerst Ihre Sicht').waitFor();
+  await captureScreen(page, '25-comparison-missing-answers');
 });
 
 test('offline before the instrument is cached', async ({ page }) => {

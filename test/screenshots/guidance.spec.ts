@@ -30,11 +30,18 @@ test('article', async ({ page, api }) => {
 
   await page.getByRole('button', { name: 'Alle Begriffe' }).click();
   await captureScreen(page, '07-glossary');
+
+  await page.getByRole('searchbox', { name: 'Begriff suchen' }).fill('Xylophon');
+  await page.getByText('Diesen Begriff kennen wir nicht').waitFor();
+  await captureScreen(page, '07-glossary-no-match');
+
+  await page.getByRole('button', { name: 'Beratung am Telefon' }).click();
+  await captureScreen(page, '07-advice-lines');
 });
 
 test('help, empty and finished states', async ({ page, api }) => {
   const account = await api.createAccount();
-  await api.createProfile(account, { displayName: 'Oma' });
+  await api.createProfile(account, { displayName: 'Helga', relation: 'self' });
   await signIn(page, account);
   await searchGuidance(page, '');
   await page.getByRole('button', { name: /^Gemerkt/ }).click();

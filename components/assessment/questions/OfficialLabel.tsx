@@ -1,30 +1,35 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { IconName } from '@/components/ui/Icon';
-import { IconBadge } from '@/components/ui/IconBadge';
+import { type Badge, IconBadge } from '@/components/ui/IconBadge';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import type { TintName } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
-interface Props {
+interface Props extends Badge {
   label: string;
-  icon: IconName;
-  tint: TintName;
+  children: ReactNode;
 }
 
-/** Names a question as the assessor's report does. */
-export function OfficialLabel({ label, icon, tint }: Props) {
+/** Names a question as the assessor's report does: above `children`, or below them when the text is large. */
+export function OfficialLabel({ label, icon, tint, children }: Props) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-  return (
+  const row = (
     <Row gap="md">
       {!isLargeText && <IconBadge icon={icon} tint={tint} />}
       <Text variant="secondary" color="onSurfaceVariant" style={styles.label}>
         {t('assessment.question.officialLabel', { label })}
       </Text>
     </Row>
+  );
+  return (
+    <>
+      {!isLargeText && row}
+      {children}
+      {isLargeText && row}
+    </>
   );
 }
 

@@ -17,28 +17,25 @@ export function StepContent({ step, ...questionProps }: QuestionProps & { step: 
   if (step.kind === 'criterion') {
     const { number, officialLabel } = step.criterion;
     return (
-      <>
-        <OfficialLabel label={`${number} ${officialLabel}`} {...getCriterionBadge(number)} />
+      <OfficialLabel label={`${number} ${officialLabel}`} {...getCriterionBadge(number)}>
         <CriterionQuestion module={module} criterion={step.criterion} {...questionProps} />
-      </>
+      </OfficialLabel>
     );
   }
 
   const condition = step.kind === 'special_need' && findCondition(module, 'special_need');
   if (condition) {
     return (
-      <>
-        <OfficialLabel label={condition.officialLabel} {...getModuleBadge(module.number)} />
+      <OfficialLabel label={condition.officialLabel} {...getModuleBadge(module.number)}>
         <ConditionQuestion condition={condition} {...questionProps} />
-      </>
+      </OfficialLabel>
     );
   }
 
   const label = t('assessment.question.moduleLabel', { number: module.number, label: module.officialLabel });
   return (
-    <>
-      <OfficialLabel label={label} {...getModuleBadge(module.number)} />
+    <OfficialLabel label={label} {...getModuleBadge(module.number)}>
       <ChecklistQuestion module={module} {...questionProps} />
-    </>
+    </OfficialLabel>
   );
 }

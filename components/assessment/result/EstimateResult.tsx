@@ -17,7 +17,7 @@ import { useAction } from '@/hooks/useAction';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useFormat } from '@/hooks/useFormat';
 import type { Estimate } from '@/lib/assessment/estimate';
-import { scoreAnswers } from '@/lib/assessment/scoring';
+import { isLevelAbovePoints, scoreAnswers } from '@/lib/assessment/scoring';
 import type { Rules } from '@/lib/assessment/types';
 import { getCareLevelNumber, type Profile } from '@/lib/profiles/profile';
 
@@ -35,9 +35,10 @@ interface Props {
   estimate: Estimate;
   /** Undefined for an earlier estimate, which is read-only. */
   editor: CurrentEstimate | undefined;
+  earlierCreatedAt: string | undefined;
 }
 
-export function EstimateResult({ profile, rules, estimate, editor }: Props) {
+export function EstimateResult({ profile, rules, estimate, editor, earlierCreatedAt }: Props) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const monthCount = usePlaceholderFiller()('{{number:care_need_min_months}}');
@@ -70,7 +71,7 @@ export function EstimateResult({ profile, rules, estimate, editor }: Props) {
       }
       footer={editor && <ResultAction profile={profile} careLevel={score.careLevel} />}
     >
-      <ResultHero ruleSet={ruleSet} score={score} />
+      <ResultHero ruleSet={ruleSet} score={score} earlierCreatedAt={earlierCreatedAt} />
       <Note icon="scale-balance" text={rulesText} />
       {editor && <UploadNotice upload={editor.upload} />}
       {officialLevel !== null && (
@@ -84,7 +85,7 @@ export function EstimateResult({ profile, rules, estimate, editor }: Props) {
       {officialLevel === null && score.careLevel.max === 0 && (
         <Notice tint="visit" text={t('assessment.result.noLevelText')} />
       )}
-      <AreaBars rules={rules} score={score} />
+      {!isLevelAbovePoints(ruleSet, score) && <AreaBars rules={rules} score={score} />}
       <List>
         {score.careLevel.min > 0 && (
           <CareLevelBenefitsRow careLevel={score.careLevel.min} profileId={profile?.id} />

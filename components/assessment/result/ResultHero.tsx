@@ -5,18 +5,26 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useAssessmentTexts } from '@/hooks/assessment/useAssessmentTexts';
 import { useFormat } from '@/hooks/useFormat';
-import { getCareLevel, type Score } from '@/lib/assessment/scoring';
+import { isLevelAbovePoints, type Score } from '@/lib/assessment/scoring';
 import type { RuleSet } from '@/lib/assessment/types';
+import { getBerlinDate } from '@/lib/dates/berlin';
 
 import { LevelScale } from './LevelScale';
 
-export function ResultHero({ ruleSet, score }: { ruleSet: RuleSet; score: Score }) {
+interface Props {
+  ruleSet: RuleSet;
+  score: Score;
+  /** The creation time of an estimate that is no longer the current one. */
+  earlierCreatedAt: string | undefined;
+}
+
+export function ResultHero({ ruleSet, score, earlierCreatedAt }: Props) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormat();
+  const { formatNumber, formatDate } = useFormat();
   const { formatLevel, formatPoints } = useAssessmentTexts();
   const level = score.careLevel.min;
   const nextThreshold = ruleSet.careLevelThresholds[level];
-  const isSpecialNeed = level > getCareLevel(ruleSet, score.totalPoints.min);
+  const isSpecialNeed = isLevelAbovePoints(ruleSet, score);
   const nextLevelText =
     nextThreshold &&
     t('assessment.result.nextLevel', { threshold: formatNumber(nextThreshold), level: level + 1 });
@@ -25,7 +33,9 @@ export function ResultHero({ ruleSet, score }: { ruleSet: RuleSet; score: Score 
     <HeroCard>
       <Stack gap="xs">
         <Text variant="secondary" color="onHeroVariant">
-          {t('assessment.result.expected')}
+          {earlierCreatedAt
+            ? t('assessment.result.earlier', { date: formatDate(getBerlinDate(earlierCreatedAt)) })
+            : t('assessment.result.expected')}
         </Text>
         <Text role="heading" variant="display" color="onHero">
           {formatLevel(score.careLevel)}

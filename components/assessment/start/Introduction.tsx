@@ -40,7 +40,10 @@ export function Introduction({ profile, ruleSets, onStart }: Props) {
   const subject = knownSubject ?? chosenSubject;
 
   const subjectChoices: Choice<Subject>[] = [
-    { value: 'other', label: t('assessment.intro.subjectOther', { age }) },
+    {
+      value: 'other',
+      label: t(profile ? 'assessment.intro.subjectOlderChild' : 'assessment.intro.subjectOther', { age }),
+    },
     ...(profile ? [] : [{ value: 'self' as const, label: t('assessment.intro.subjectSelf') }]),
     { value: 'young_child', label: t('assessment.intro.subjectChild', { age }) },
   ];
@@ -50,7 +53,10 @@ export function Introduction({ profile, ruleSets, onStart }: Props) {
       title={t('assessment.title')}
       footer={
         subject === 'young_child' ? (
-          <Button label={t('assessment.intro.childAction')} onPress={() => navigation.navigate('Help')} />
+          <Button
+            label={t('assessment.intro.childAction')}
+            onPress={() => navigation.navigate('Help', { group: 'advice' })}
+          />
         ) : (
           <Button
             label={t('assessment.intro.start')}

@@ -11,7 +11,7 @@ export const assessment = {
   title: 'Pflegegrad einschätzen',
   unnamedPerson: 'die Person',
   noLevel: 'Kein Pflegegrad',
-  levelRange: 'Pflegegrad {{min}} bis {{max}}',
+  levelRange: 'Pflegegrad {{min}}\u00a0bis\u00a0{{max}}',
   levelUpTo: 'Höchstens Pflegegrad {{max}}',
   range: '{{min}} bis {{max}}',
   points: '{{points}} Punkte',
@@ -27,7 +27,8 @@ export const assessment = {
     guestPrivacy: 'Ohne Konto bleiben Ihre Antworten auf diesem Handy.',
     profilePrivacy: 'Nur Sie sehen die Antworten, nicht Ihr Pflegekreis.',
     subject: 'Für wen antworten Sie?',
-    subjectOther: 'Für jemanden ab {{age}}',
+    subjectOther: 'Für jemand anderen',
+    subjectOlderChild: 'Für jemanden ab {{age}} Jahren',
     subjectSelf: 'Für mich',
     subjectChild: 'Für ein Kind unter {{age}}',
     applicationDate: 'Wann wurde der Antrag gestellt?',
@@ -42,8 +43,7 @@ export const assessment = {
   },
   resume: {
     unfinishedTitle: 'Sie haben schon angefangen',
-    unfinishedText:
-      '{{answered}} von {{total}} Fragen sind beantwortet. Sie machen dort weiter, wo Sie aufgehört haben.',
+    unfinishedText: 'Ihre Antworten sind gespeichert. Sie machen dort weiter, wo Sie aufgehört haben.',
     unfinishedAction: 'Weitermachen',
     finishedTitle: 'Ihre Einschätzung ist fertig',
     finishedText: 'Sehen Sie sich das Ergebnis an, oder beginnen Sie neu, wenn sich etwas geändert hat.',
@@ -51,6 +51,8 @@ export const assessment = {
     guestTitle: 'Ihre Antworten sind noch da',
     guestText:
       'Sie haben vor der Anmeldung schon Fragen beantwortet. Gehören die Antworten zum Profil „{{name}}“?',
+    guestText_self:
+      'Sie haben vor der Anmeldung schon Fragen beantwortet. Gelten die Antworten für Sie selbst?',
     guestAction: 'Antworten übernehmen',
     restart: 'Neu beginnen',
     discardTitle: 'Bisherige Antworten verwerfen?',
@@ -86,14 +88,15 @@ export const assessment = {
     addShort: 'Beispiel ergänzen',
     edit: 'Beispiel ändern',
     label: 'Was passiert an einem normalen Tag?',
-    hint: 'Ihr Beispiel steht später auf dem Blatt für die Begutachtung. Höchstens {{max}} Zeichen.',
+    hint: 'Ihr Beispiel steht später auf dem Blatt für die Begutachtung.',
   },
   result: {
     title: 'Ihre Einschätzung',
     expected: 'Voraussichtlich',
-    nextLevel: 'Ab {{threshold}} gilt Pflegegrad {{level}}.',
+    earlier: 'Frühere Einschätzung vom {{date}}',
+    nextLevel: 'Ab {{threshold}} gilt Pflegegrad\u00a0{{level}}.',
     specialNeed:
-      'Ohne Gebrauch von Armen und Beinen kommt es auf die Punkte nicht an („besondere Bedarfskonstellation“).',
+      'Ohne Gebrauch von Armen und Beinen kommt es auf die Punkte nicht an. Die Kasse nennt das besondere Bedarfskonstellation.',
     rulesFrom: 'Nach den Regeln für Anträge ab {{date}}.',
     rulesUntil: 'Nach den Regeln für Anträge bis {{date}}.',
     fundDecides: 'Entscheiden wird die Pflegekasse.',
@@ -111,7 +114,7 @@ export const assessment = {
     remaining_one: 'Eine Frage ist noch offen',
     remaining_other: '{{count}} Fragen sind noch offen',
     remainingSettled:
-      'Sie ändern den Pflegegrad nicht mehr. Mit ihnen werden die Punkte genau, und Sie sind für die Begutachtung vorbereitet.',
+      'Am Pflegegrad ändert sich dadurch nichts mehr. Für die Begutachtung lohnt es sich aber, alle zu beantworten.',
     remainingUnsettled: 'Einige davon können den Pflegegrad noch ändern.',
     complete: 'Restliche Fragen beantworten',
     review: 'Noch einmal ansehen',

@@ -20,7 +20,12 @@ export const profiles = {
     after_hospital: 'Nach dem Krankenhaus',
     working_caregiver: 'Pflege und Beruf',
   },
-  roles: { owner: 'Sie verwalten es', editor: 'Sie lesen und schreiben mit', viewer: 'Sie lesen mit' },
+  roles: {
+    owner: 'Sie verwalten es',
+    owner_self: 'Ihr eigenes Profil',
+    editor: 'Sie lesen und schreiben mit',
+    viewer: 'Sie lesen mit',
+  },
   fields: {
     displayName: 'Name',
     relation: 'Wer wird gepflegt?',
@@ -43,6 +48,7 @@ export const profiles = {
     displayName: 'Wie nennen Sie die Person?',
     displayName_self: 'Wie soll Ihr Profil heißen?',
     displayNameDescription: 'Ein Rufname genügt, etwa „Mama“ oder „Karl“.',
+    displayNameDescription_self: 'Ihr Vorname genügt.',
     careLevel: 'Hat {{name}} schon einen Pflegegrad?',
     careLevel_self: 'Haben Sie schon einen Pflegegrad?',
     careLevelDescription: 'Falls nicht, helfen wir gleich beim Einschätzen und beim Antrag.',
@@ -60,7 +66,7 @@ export const profiles = {
   list: {
     title: 'Pflegeprofile',
     add: 'Person hinzufügen',
-    current: 'Um wen Sie sich kümmern',
+    current: 'Ihre Profile',
     currentDescription: 'Jede Person hat eigene Anträge, Fristen und Einträge.',
     empty: 'Gerade ist kein Profil aktiv',
     archived: 'Archiv',
@@ -78,7 +84,7 @@ export const profiles = {
     manage: 'Profil verwalten',
     archive: 'Archivieren',
     archiveDescription: 'Alles bleibt gespeichert, Erinnerungen ruhen',
-    archiveTitle: '{{name}} archivieren?',
+    archiveTitle: 'Profil „{{name}}“ archivieren?',
     archiveText:
       'Sie bekommen dann keine Erinnerungen mehr, auch nicht an Fristen. Sie können das Profil jederzeit zurückholen.',
     archivedToast: 'Das Profil liegt jetzt im Archiv.',
@@ -87,7 +93,7 @@ export const profiles = {
     restoredToast: 'Das Profil ist wieder da.',
     delete: 'Profil löschen',
     deleteDescription: 'Mit allen Briefen und Einträgen',
-    deleteTitle: '{{name}} endgültig löschen?',
+    deleteTitle: 'Profil „{{name}}“ endgültig löschen?',
     deleteText:
       'Einschätzungen, Briefe, Fristen und das Tagebuch werden gelöscht, auch für alle im Pflegekreis. Das lässt sich nicht rückgängig machen.',
     deleteConfirm: 'Endgültig löschen',

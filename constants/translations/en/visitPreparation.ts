@@ -10,7 +10,7 @@ export const visitPreparation: typeof de = {
     share: 'Print or share the sheet',
   },
   checklist: {
-    title: 'Lay out and arrange',
+    title: 'Have ready',
     progress: '{{done}} of {{total}} done',
     companion: 'Someone will be there',
     companionText: 'Ideally whoever helps day to day',
@@ -35,9 +35,9 @@ export const visitPreparation: typeof de = {
       'Everyday help counts, not the diagnosis. Include the nights, and neither play down nor exaggerate. Many people seem fitter during the visit than they are.',
     appointment: 'Do not refuse the appointment',
     appointmentText: 'That can cost the benefits. If it does not suit you, ask for another one.',
-    withdrawal: 'Do not withdraw in haste',
+    withdrawal: 'Do not rush to withdraw your application',
     withdrawalText:
-      'Since 2027 you may be offered this beforehand. You do not have to agree, and you would probably lose your application date.',
+      'Since 2027 you may be invited to withdraw before the visit. You do not have to agree, and you would probably lose your application date.',
   },
   source: 'Source: §§ 18, 18a, 142a SGB XI. As of 10 January 2027.',
 };
