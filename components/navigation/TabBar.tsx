@@ -7,6 +7,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, size, spacing } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useTabBarOffset } from '@/hooks/useTabBarInset';
 import { createThemedStyles } from '@/hooks/useTheme';
 
@@ -25,6 +26,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const bottomOffset = useTabBarOffset();
+  const isNarrow = useIsNarrow();
 
   return (
     <View style={[styles.position, { paddingBottom: bottomOffset }]}>
@@ -51,6 +53,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
               <Text
                 variant="tab"
                 color={isActive ? 'primary' : 'onSurfaceVariant'}
+                maxFontSizeMultiplier={isNarrow ? 1 : 1.1}
                 numberOfLines={1}
                 adjustsFontSizeToFit
               >

@@ -75,7 +75,9 @@ function ToastView({ toast: { text, isError, action }, bottomInset, onClose }: T
         </View>
       )}
       <View style={styles.texts}>
-        <Text color="inverseOnSurface">{text}</Text>
+        <Text color="inverseOnSurface" maxFontSizeMultiplier={1.6}>
+          {text}
+        </Text>
         {action && (
           <Touchable onPress={runAction} style={styles.action}>
             <Text variant="button" color="inversePrimary">

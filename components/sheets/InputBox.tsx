@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps, type TextStyle, useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { radius, size, spacing, typography } from '@/constants/theme';
+import { MAX_FONT_SCALE, radius, size, spacing, typography } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 
 import { InputFocusContext } from './FieldContainer';
 
-const MAX_FONT_SCALE = 2;
 // Figtree's own line height, which an input uses.
 const LINE_HEIGHT = typography.reading.fontSize * 1.2;
 

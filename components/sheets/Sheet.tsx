@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsSheetCovered } from '@/components/overlays/SheetHost';
 import { FieldScrollView } from '@/components/ui/FieldScrollView';
-import { Footer } from '@/components/ui/Footer';
+import { Footer, InlineFooter } from '@/components/ui/Footer';
 import { KeyboardAvoidingFrame } from '@/components/ui/KeyboardAvoidingFrame';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Row } from '@/components/ui/Stack';
@@ -16,6 +16,7 @@ import { radius, size, spacing } from '@/constants/theme';
 import { useAnimatedTarget } from '@/hooks/useAnimatedTarget';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useDragToClose } from '@/hooks/useDragToClose';
+import { useIsFooterSticky } from '@/hooks/useIsFooterSticky';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 const SLIDE_DISTANCE = 120;
@@ -49,6 +50,7 @@ function SheetPanel({ title, onClose, footer, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isCovered = useIsSheetCovered();
+  const hasStickyFooter = useIsFooterSticky() && Boolean(footer);
   const openFraction = useAnimatedTarget(1, { durationMs: 220, useNativeDriver: true });
   const slideOffset = openFraction.interpolate({ inputRange: [0, 1], outputRange: [SLIDE_DISTANCE, 0] });
   const { dragOffset, handleProps } = useDragToClose(onClose);
@@ -61,7 +63,7 @@ function SheetPanel({ title, onClose, footer, children }: SheetProps) {
     <KeyboardAvoidingFrame
       aria-hidden={isCovered}
       collapsable={false}
-      hasFooter={Boolean(footer)}
+      hasFooter={hasStickyFooter}
       style={styles.overlay}
     >
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
@@ -75,7 +77,7 @@ function SheetPanel({ title, onClose, footer, children }: SheetProps) {
         <View {...handleProps}>
           <View style={styles.handle} />
           <Row gap="md" style={styles.header}>
-            <Text role="heading" variant="headline" style={styles.title}>
+            <Text role="heading" variant="headline" maxFontSizeMultiplier={1.3} style={styles.title}>
               {title}
             </Text>
             <RoundButton icon="close" label={t('common.close')} onPress={onClose} />
@@ -84,12 +86,13 @@ function SheetPanel({ title, onClose, footer, children }: SheetProps) {
         <FieldScrollView
           contentContainerStyle={[
             styles.content,
-            { paddingBottom: spacing.xl + (footer ? 0 : insets.bottom) },
+            { paddingBottom: spacing.xl + (hasStickyFooter ? 0 : insets.bottom) },
           ]}
         >
           {children}
+          {footer && !hasStickyFooter && <InlineFooter>{footer}</InlineFooter>}
         </FieldScrollView>
-        {footer && <Footer>{footer}</Footer>}
+        {hasStickyFooter && <Footer>{footer}</Footer>}
       </Animated.View>
     </KeyboardAvoidingFrame>
   );

@@ -42,9 +42,11 @@ export function ChoiceCard({ label, description, icon, tint, role = 'radio', isS
       role={role}
       aria-checked={isSelected}
       onPress={handlePress}
-      style={[styles.card, isSelected && styles.selected]}
+      style={[styles.card, isLargeText && styles.tall, isSelected && styles.selected]}
     >
-      <Icon name={mark} size={26} color={isSelected ? 'primary' : 'outline'} />
+      <View style={isLargeText && styles.tallMark}>
+        <Icon name={mark} size={26} color={isSelected ? 'primary' : 'outline'} />
+      </View>
       <View style={styles.texts}>
         <Text variant="row">{label}</Text>
         {description ? (
@@ -71,6 +73,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.surface,
     backgroundColor: colors.surface,
   },
+  // The card can be taller than the screen, so the mark stays beside the first line.
+  tall: { alignItems: 'flex-start' },
+  tallMark: { marginTop: spacing.sm },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
   texts: { flex: 1, gap: 2 },
 }));

@@ -28,6 +28,12 @@ export function Footer({ children }: { children: ReactNode }) {
   );
 }
 
+/** The actions of `Footer` at the end of the scrolling content. */
+export function InlineFooter({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return <View style={[styles.actions, styles.inline]}>{children}</View>;
+}
+
 const useStyles = createThemedStyles(({ colors }) => ({
   footer: {
     paddingTop: spacing.md,
@@ -35,5 +41,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  inline: { marginTop: 'auto' },
   actions: { gap: spacing.sm },
 }));

@@ -20,11 +20,18 @@ export interface ListRowProps {
   value?: ReactNode;
   /** Replaces the chevron, as for a link that leaves the app. */
   trailingIcon?: IconName;
+  /** Set on a row that shows or hides the content under it. */
+  isExpanded?: boolean;
   /** A control of its own at the right, outside the pressable area. */
   action?: ReactNode;
   /** Further content under the subtitle, such as pills. */
   children?: ReactNode;
   onPress?: () => void;
+}
+
+function getChevron(isExpanded: boolean | undefined): IconName {
+  if (isExpanded === undefined) return 'chevron-right';
+  return isExpanded ? 'chevron-up' : 'chevron-down';
 }
 
 export function ListRow({
@@ -34,7 +41,8 @@ export function ListRow({
   tint,
   leading,
   value,
-  trailingIcon = 'chevron-right',
+  isExpanded,
+  trailingIcon = getChevron(isExpanded),
   action,
   children,
   onPress,
@@ -61,7 +69,7 @@ export function ListRow({
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable onPress={() => onPress()} style={styles.content}>
+        <Touchable aria-expanded={isExpanded} onPress={() => onPress()} style={styles.content}>
           {content}
         </Touchable>
       ) : (

@@ -6,10 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/theme';
 import { useChangeAnnouncement } from '@/hooks/useChangeAnnouncement';
+import { useIsFooterSticky } from '@/hooks/useIsFooterSticky';
 import { useStepBack } from '@/hooks/useStepBack';
 import { createThemedStyles } from '@/hooks/useTheme';
 
-import { Footer } from './Footer';
+import { Footer, InlineFooter } from './Footer';
 import { KeyboardAvoidingFrame } from './KeyboardAvoidingFrame';
 import { OfflineBanner } from './OfflineBanner';
 import { RoundButton } from './RoundButton';
@@ -44,6 +45,7 @@ export function Screen({
   progress,
   footer,
   contentKey,
+  children,
   ...bodyProps
 }: ScreenFrameProps) {
   const { t } = useTranslation();
@@ -51,12 +53,14 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const goBack = onBack ?? (() => navigation.goBack());
+  const isFooterSticky = useIsFooterSticky() || bodyProps.isScrollable === false;
+  const hasStickyFooter = Boolean(footer) && isFooterSticky;
   useStepBack(onBack);
   // The screen reader's focus stays on the footer's button while the content is replaced.
   useChangeAnnouncement(stepLabel, contentKey);
 
   return (
-    <KeyboardAvoidingFrame hasFooter={Boolean(footer)} style={styles.screen}>
+    <KeyboardAvoidingFrame hasFooter={hasStickyFooter} style={styles.screen}>
       <Stack style={[contentColumn, styles.header, { paddingTop: insets.top + spacing.md }]}>
         <Row gap="md">
           {backButton !== 'none' && (
@@ -87,8 +91,15 @@ export function Screen({
         {progress}
         <OfflineBanner />
       </Stack>
-      <ScreenBody key={contentKey} bottomPadding={spacing.xl + (footer ? 0 : insets.bottom)} {...bodyProps} />
-      {footer && <Footer>{footer}</Footer>}
+      <ScreenBody
+        key={contentKey}
+        bottomPadding={spacing.xl + (hasStickyFooter ? 0 : insets.bottom)}
+        {...bodyProps}
+      >
+        {children}
+        {footer && !isFooterSticky && <InlineFooter>{footer}</InlineFooter>}
+      </ScreenBody>
+      {hasStickyFooter && <Footer>{footer}</Footer>}
     </KeyboardAvoidingFrame>
   );
 }

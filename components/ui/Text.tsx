@@ -1,7 +1,13 @@
 import { Children, isValidElement } from 'react';
 import { type TextProps as NativeTextProps, Text as NativeText, useWindowDimensions } from 'react-native';
 
-import { type ColorName, type TextVariant, type TintName, typography } from '@/constants/theme';
+import {
+  type ColorName,
+  MAX_FONT_SCALE,
+  type TextVariant,
+  type TintName,
+  typography,
+} from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { hyphenateText } from '@/lib/format/hyphenation';
 
@@ -21,7 +27,6 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   section: 1.8,
   // Two buttons in a footer must leave room for the content on a small phone.
   button: 1.6,
-  tab: 1.1,
 };
 
 // The gutters, a card's padding and a control beside the text.
@@ -34,7 +39,7 @@ export function Text({
   color = 'onSurface',
   tint,
   isCentered,
-  maxFontSizeMultiplier = MAX_FONT_SCALES[variant] ?? 2,
+  maxFontSizeMultiplier = MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE,
   style,
   children,
   ...props

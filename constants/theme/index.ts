@@ -5,7 +5,7 @@ import { type Colors, darkColors, darkTints, lightColors, lightTints, type Tints
 import { fontFamily } from './metrics';
 
 export type { ColorName, TintName } from './colors';
-export { fontFamily, radius, size, spacing, type TextVariant, typography } from './metrics';
+export { fontFamily, MAX_FONT_SCALE, radius, size, spacing, type TextVariant, typography } from './metrics';
 
 // Importing MD3LightTheme would bundle all of Paper. PaperProvider adds the remaining defaults itself.
 export interface Theme extends Pick<MD3Theme, 'dark' | 'fonts'> {

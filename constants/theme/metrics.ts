@@ -19,6 +19,9 @@ export const fontFamily = {
   bold: 'Figtree_700Bold',
 };
 
+/** The limit for the phone's text size setting. */
+export const MAX_FONT_SCALE = 2;
+
 export const typography = {
   display: { fontFamily: fontFamily.bold, fontSize: 34, lineHeight: 40, letterSpacing: -0.4 },
   title: { fontFamily: fontFamily.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.4 },

@@ -1,12 +1,12 @@
 export const home = {
   greeting: 'Guten Tag, {{name}}',
-  shortGreeting: 'Guten Tag',
+  shortGreeting: 'Hallo',
   nextStep: 'Ihr nächster Schritt',
   memberNextStep: 'Das steht an',
   tiles: {
     estimate: 'Pflegegrad einschätzen',
     letter: 'Antrag schreiben',
-    logbook: 'Tagebuch mitlesen',
+    logbook: 'Tagebuch öffnen',
     benefits: 'Leistungen ansehen',
     providers: 'Hilfe vor Ort finden',
   },

@@ -4,7 +4,7 @@ export const settings = {
   notificationsDescription: 'Erinnerungen an Fristen und Termine',
   app: 'Konto und App',
   privacy: 'Ihre Daten',
-  privacyDescription: 'Passwort, App-Sperre, Export, Konto löschen',
+  privacyDescription: 'Zugriff, Passwort, Export, Löschen',
   language: 'Sprache',
   languageNote: 'Briefe an die Pflegekasse sind immer auf Deutsch.',
   about: 'Hilfe und Rechtliches',

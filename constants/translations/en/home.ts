@@ -8,8 +8,8 @@ export const home: typeof de = {
   tiles: {
     estimate: 'Estimate care level',
     letter: 'Write an application',
-    logbook: 'Read the logbook',
-    benefits: 'See the benefits',
+    logbook: 'Open the logbook',
+    benefits: 'See benefits',
     providers: 'Find help nearby',
   },
 };

@@ -6,7 +6,7 @@ export const settings: typeof de = {
   notificationsDescription: 'Reminders of deadlines and appointments',
   app: 'Account and app',
   privacy: 'Your data',
-  privacyDescription: 'Password, app lock, export, delete account',
+  privacyDescription: 'Access, password, export, deletion',
   language: 'Language',
   languageNote: 'Letters to the care fund are always in German.',
   about: 'Help and legal',
