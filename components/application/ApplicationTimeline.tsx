@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type Ref, useState } from 'react';
 import { View } from 'react-native';
 
 import { PermissionNotice } from '@/components/reminders/PermissionNotice';
@@ -41,13 +41,14 @@ const ACTION_ICONS: Partial<Record<ActionId, IconName>> = {
   reopen: 'undo',
 };
 
-export function ApplicationTimeline({
-  profile,
-  application,
-}: {
+interface Props {
   profile: Profile;
   application: CareApplication;
-}) {
+  /** The steps, without the sections under them. */
+  ref?: Ref<View>;
+}
+
+export function ApplicationTimeline({ profile, application, ref }: Props) {
   const { t, formatNearDate } = useWording();
   const today = useToday();
   const [openStep, setOpenStep] = useState<Step | null>(null);
@@ -60,7 +61,7 @@ export function ApplicationTimeline({
 
   return (
     <>
-      <View>
+      <View ref={ref}>
         <RecordedSteps application={application} onEdit={canManage ? setOpenStep : undefined} />
         <TimelineItem
           {...(stage === 'closed'
@@ -68,7 +69,11 @@ export function ApplicationTimeline({
             : { icon: 'clock-outline', status: 'current' })}
           isLast={!followingStep}
         >
-          <CurrentStepCard application={application} actions={canManage ? actions : undefined} />
+          <CurrentStepCard
+            profileId={profile.id}
+            application={application}
+            actions={canManage ? actions : undefined}
+          />
         </TimelineItem>
         {followingStep && (
           <TimelineItem icon="email-outline" isLast>

@@ -33,6 +33,7 @@ import { DeadlineSection } from './DeadlineSection';
 import { JoinSection } from './JoinSection';
 import { ImmediateHelpSection, NotAssessedState } from './NotAssessedState';
 import { StatusHero } from './StatusHero';
+import { useScrollOnChange } from './useScrollOnChange';
 
 export function CareLevelSegment({ profile }: { profile: Profile }) {
   return (
@@ -48,6 +49,8 @@ function CareLevelOverview({ profile, timeline }: { profile: Profile; timeline: 
   const [latest, ...earlier] = timeline.applications;
   const careLevel = getCareLevelNumber(profile.careLevel);
   const { adviceVisit } = timeline;
+  // A step can be recorded from far down the page, and its result shows at the top.
+  const stepsRef = useScrollOnChange(latest && `${latest.id}/${getStage(latest, today)}`);
   const isLevelFromEarlierAnswer = earlier.some(
     (application) =>
       isLevelRaisedByAnswer(application) &&
@@ -58,7 +61,9 @@ function CareLevelOverview({ profile, timeline }: { profile: Profile; timeline: 
   return (
     <>
       {latest && !isLevelFromEarlierAnswer && <LevelMismatchNotice profile={profile} application={latest} />}
-      {latest && <ApplicationTimeline key={latest.id} profile={profile} application={latest} />}
+      {latest && (
+        <ApplicationTimeline key={latest.id} ref={stepsRef} profile={profile} application={latest} />
+      )}
       {!latest &&
         (careLevel === null ? (
           <NotAssessedState profile={profile} />
@@ -76,7 +81,7 @@ function CareLevelOverview({ profile, timeline }: { profile: Profile; timeline: 
       {latest?.noticeOn && <JoinSection profile={profile} variant="further" />}
       {earlier.length > 0 && <EarlierApplications profileId={profile.id} applications={earlier} />}
       <Stack gap="xs">
-        <GlossaryLink code={latest?.noticeOn ? 'objection' : 'care_fund'} />
+        <GlossaryLink code={latest?.deadlines.objection ? 'objection' : 'care_fund'} />
         <Note icon="scale-balance" text={t('application.disclaimer')} />
       </Stack>
     </>

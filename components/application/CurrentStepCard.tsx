@@ -11,32 +11,28 @@ import type { ApplicationActions } from '@/hooks/application/useApplicationActio
 import { useWording } from '@/hooks/application/useWording';
 import { useToday } from '@/hooks/useToday';
 import { getStageActions } from '@/lib/application/actions';
-import { type CurrentStep, getCurrentStep, listStepNotes } from '@/lib/application/currentStep';
+import { type CurrentStep, getCurrentStep } from '@/lib/application/currentStep';
 import { describeRemainingDays } from '@/lib/application/explanations';
 import type { CareApplication } from '@/lib/application/stage';
 import { countDaysBetween } from '@/lib/dates/berlin';
 
 import { ExplanationSheet } from './ExplanationSheet';
 import { MissedObjectionOptions } from './MissedObjectionOptions';
+import { StepNotes } from './StepNotes';
 
 interface Props {
+  profileId: string;
   application: CareApplication;
   /** Left out for members, who only read. */
   actions?: ApplicationActions;
 }
 
-export function CurrentStepCard({ application, actions }: Props) {
-  const { t, formatNearDate, getLevelLabel } = useWording();
+export function CurrentStepCard({ profileId, application, actions }: Props) {
+  const { t, formatNearDate } = useWording();
   const today = useToday();
   const [isExplaining, setIsExplaining] = useState(false);
   const step = getCurrentStep(application, today);
   const { variant, date, deadlineKind } = step;
-  const { deadlines, levelStartsOn } = application;
-  const noteValues = {
-    objectionDate: deadlines.objection && formatNearDate(deadlines.objection.dueOn),
-    startDate: levelStartsOn && formatNearDate(levelStartsOn),
-    previousLevel: getLevelLabel(application.previousCareLevel),
-  };
 
   return (
     <Card>
@@ -53,11 +49,6 @@ export function CurrentStepCard({ application, actions }: Props) {
             components={{ b: <Text variant="bodyStrong" /> }}
           />
         </Text>
-        {listStepNotes(application, today).map((note) => (
-          <Text key={note} color="onSurfaceVariant">
-            {t(`application.stepNotes.${note}`, noteValues)}
-          </Text>
-        ))}
         {deadlineKind && (
           <LinkButton
             icon="help-circle-outline"
@@ -66,6 +57,7 @@ export function CurrentStepCard({ application, actions }: Props) {
           />
         )}
       </Stack>
+      <StepNotes profileId={profileId} application={application} />
       {(variant === 'objectionMissed' || variant === 'lateObjection') && <MissedObjectionOptions />}
       {actions && (
         <Stack gap="xs">
@@ -84,7 +76,7 @@ export function CurrentStepCard({ application, actions }: Props) {
         <ExplanationSheet
           entry={{
             kind: deadlineKind,
-            dueOn: deadlines[deadlineKind]?.dueOn ?? null,
+            dueOn: application.deadlines[deadlineKind]?.dueOn ?? null,
             application,
           }}
           onClose={() => setIsExplaining(false)}

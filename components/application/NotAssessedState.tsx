@@ -67,19 +67,24 @@ function ApplyHero({ profile }: { profile: Profile }) {
     label: t(`application.unassessed.letterActions.${letter.status}`),
     onPress: () => openTarget(letter.target),
   };
+  const { canManage } = getCapabilities(profile);
+
+  function getTitle(): string {
+    if (!canManage) return t('application.unassessed.memberTitle');
+    if (letter.status === 'ready' && !letter.arriveBy)
+      return t('application.nextSteps.steps.sendApplicationNow.title');
+    return t('application.unassessed.title', { date: formatNearDate(getApplyByDate(timeline, today)) });
+  }
+
   return (
     <>
       <StatusHero
         label={t(
           letter.status === 'ready' ? 'application.unassessed.prepared' : 'application.unassessed.label',
         )}
-        title={
-          letter.status === 'ready' && !letter.arriveBy
-            ? t('application.nextSteps.steps.sendApplicationNow.title')
-            : t('application.unassessed.title', { date: formatNearDate(getApplyByDate(timeline, today)) })
-        }
+        title={getTitle()}
         text={t('application.unassessed.text')}
-        action={getCapabilities(profile).canManage ? action : undefined}
+        action={canManage ? action : undefined}
       />
       {letter.status !== 'none' && <PermissionNotice kind="deadline" />}
     </>

@@ -7,7 +7,7 @@ import type { ActionId } from '@/lib/application/actions';
 import type { Step } from '@/lib/application/forms';
 import type { CareApplication } from '@/lib/application/stage';
 import { BENEFITS_TARGET } from '@/lib/application/targets';
-import type { TimelineLetterType } from '@/lib/home/careSteps';
+import type { TimelineLetterType } from '@/lib/application/unsentLetters';
 
 import { useNoticePrefill } from './useNoticePrefill';
 import { useTimelineWrites } from './useTimelineWrites';

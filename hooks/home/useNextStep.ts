@@ -29,5 +29,7 @@ export function useNextStep(profile: Profile): NextStep | undefined {
   const otherSteps = [...useBenefitNextSteps(profile), ...useBookingNextSteps(profile.id)];
 
   if (!timeline) return isError ? createUnavailableStep(t) : undefined;
-  return chooseNextStep([...listCareSteps({ ...facts, timeline }), ...otherSteps]) ?? createIdleStep(t);
+  return (
+    chooseNextStep([...listCareSteps({ ...facts, timeline }), ...otherSteps]) ?? createIdleStep(t, profile)
+  );
 }

@@ -1,3 +1,5 @@
+import type { LetterSummary } from '@/services/api/generated/types.gen';
+
 import {
   type CareApplication,
   getLateArrivalDueOn,
@@ -70,4 +72,15 @@ export function listStepNotes(application: CareApplication, today: string): Step
     stage === 'objected' && !objectionReasonsSentOn && isObjectionOpen && 'arrivalCheck',
   ];
   return notes.filter((note) => note !== false);
+}
+
+/** Returns the day of the latest letter that asked about the undecided application. */
+export function findFollowUpDate(
+  { sentOn: appliedOn, noticeOn }: CareApplication,
+  letters: readonly LetterSummary[],
+): string | undefined {
+  const sentOn = letters.find(
+    (letter) => letter.letterType === 'overdue_decision_reminder' && letter.sentOn,
+  )?.sentOn;
+  return !noticeOn && sentOn && sentOn >= (appliedOn ?? '') ? sentOn : undefined;
 }

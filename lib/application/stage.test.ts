@@ -5,7 +5,7 @@ import {
 } from '@/test/applicationFactories';
 
 import { getStageActions } from './actions';
-import { getCurrentStep, listStepNotes } from './currentStep';
+import { findFollowUpDate, getCurrentStep, listStepNotes } from './currentStep';
 import { noticeSchema, parsePoints } from './forms';
 import { getStage } from './stage';
 
@@ -58,6 +58,15 @@ test('an objection sent after the deadline is pointed out', () => {
   const application = createDecidedApplication({ objectionSentOn: '2027-01-26' });
 
   expect(getCurrentStep(application, '2027-01-26').variant).toBe('lateObjection');
+});
+
+test.each([
+  ['2027-01-08', '2027-01-08'],
+  ['2026-10-01', undefined],
+])('a follow-up letter of %s shows as %s', (sentOn, expected) => {
+  expect(findFollowUpDate(createApplication(), [{ letterType: 'overdue_decision_reminder', sentOn }])).toBe(
+    expected,
+  );
 });
 
 test('an expired level offers a new application', () => {

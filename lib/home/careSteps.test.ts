@@ -67,6 +67,7 @@ test.each([
     { ...UNASSESSED, estimateStatus: 'finished', getUnsentLetter: stubLetter('initial_application', null) },
   ],
   ['sendApplicationNow', { getUnsentLetter: stubLetter('upgrade_request', null) }],
+  ['notApplied', { profile: createProfile({ careLevel: 'none', role: 'viewer' }) }],
   ['recordApplication', { profile: createProfile({ careLevel: 'applied' }) }],
   ['awaitVisit', { ...APPLIED, timeline: createTimeline(createApplication()) }],
   ['prepareVisit', { ...APPLIED, timeline: createTimeline(createApplication({ visitOn: '2027-01-20' })) }],

@@ -15,27 +15,13 @@ import {
   isLevelRaisedByAnswer,
 } from '@/lib/application/stage';
 import { BENEFITS_TARGET, getApplicationTarget, TIMELINE_TARGET } from '@/lib/application/targets';
+import type { TimelineLetterType, UnsentLetter } from '@/lib/application/unsentLetters';
 import { countDaysBetween } from '@/lib/dates/berlin';
 import type { NavigationTarget } from '@/lib/navigation/target';
 import { getCareLevelNumber, type Profile } from '@/lib/profiles/profile';
 import type { CareTimeline } from '@/services/api/generated/types.gen';
 
 import type { NextStep, NextStepPriority } from './nextStep';
-
-export type TimelineLetterType =
-  | 'initial_application'
-  | 'upgrade_request'
-  | 'objection'
-  | 'objection_reasons'
-  | 'assessment_report_request'
-  | 'overdue_decision_reminder';
-
-export interface UnsentLetter {
-  status: 'none' | 'draft' | 'ready';
-  /** Null for a draft, and for a finished letter without a last day, where each day counts. */
-  arriveBy: string | null;
-  target: NavigationTarget;
-}
 
 export interface CareStepFacts {
   profile: Profile;
@@ -85,7 +71,7 @@ export function listCareSteps(facts: CareStepFacts): NextStep[] {
     ),
     findLevelEndStep(facts),
     findDistantDeadlineStep(facts, 'adviceVisit', timeline.adviceVisit?.deadline?.dueOn),
-    ...(profile.role === 'owner' ? listPreparationSteps(facts) : []),
+    ...(profile.role === 'owner' ? listPreparationSteps(facts) : [findUnappliedStep(facts)]),
   ].filter((step) => step !== undefined);
 }
 
@@ -208,6 +194,13 @@ function findDistantDeadlineStep(
   return createStep(facts, id, { priority, dueOn, target: TIMELINE_TARGET });
 }
 
+/** A member cannot apply, but should not read that nothing is pending. */
+function findUnappliedStep(facts: CareStepFacts): NextStep | undefined {
+  return facts.profile.careLevel === 'none' && facts.timeline.applications.length === 0
+    ? createStep(facts, 'notApplied', { priority: 'suggestion', target: TIMELINE_TARGET })
+    : undefined;
+}
+
 function listPreparationSteps(facts: CareStepFacts): NextStep[] {
   const { profile, timeline, today, estimateStatus, getUnsentLetter } = facts;
   const steps: NextStep[] = [];
@@ -258,13 +251,14 @@ function listPreparationSteps(facts: CareStepFacts): NextStep[] {
 }
 
 /** What Home offers when nothing is pending. */
-export function createIdleStep(t: TFunction): NextStep {
+export function createIdleStep(t: TFunction, { role }: Profile): NextStep {
+  const audience = role === 'owner' ? 'owner' : 'member';
   return {
     id: 'idle',
     priority: 'suggestion',
-    title: t('application.nextSteps.idle.title'),
-    actionLabel: t('application.nextSteps.idle.action'),
-    target: BENEFITS_TARGET,
+    title: t(`application.nextSteps.idle.${audience}.title`),
+    actionLabel: t(`application.nextSteps.idle.${audience}.action`),
+    target: role === 'owner' ? BENEFITS_TARGET : { screen: 'Main', params: { screen: 'Logbook' } },
   };
 }
 

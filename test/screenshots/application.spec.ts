@@ -12,6 +12,13 @@ const OLD_NOTICE = {
   decidedCareLevel: 2,
 };
 const OBJECTION = { ...OLD_NOTICE, objectionSentOn: '2026-09-14', objectionReasonsSentOn: '2026-09-28' };
+const DOWNGRADE = {
+  kind: 'reassessment',
+  visitOn: '2026-12-08',
+  noticeOn: '2026-12-21',
+  decidedCareLevel: 2,
+  updatesProfile: true,
+};
 
 const STATES = {
   '10-not-assessed': {},
@@ -41,6 +48,16 @@ const STATES = {
       { ...DECEMBER_NOTICE, kind: 'upgrade', levelEndsOn: '2027-11-30', isAccepted: true },
     ],
   },
+  '21-receipt-question': { applications: [{ sentOn: '2026-12-29', needStartedOn: '2026-11-01' }] },
+  '22-upheld': {
+    applications: [{ ...OBJECTION, answerOn: '2027-01-04', answeredCareLevel: 3, updatesProfile: true }],
+  },
+  '23-downgrade': { careLevel: '3', applications: [{ ...DOWNGRADE, levelStartsOn: '2027-02-01' }] },
+  '24-downgrade-suspended': {
+    careLevel: '3',
+    applications: [{ ...DOWNGRADE, objectionSentOn: '2027-01-08' }],
+  },
+  '25-level-ended': { applications: [{ ...OLD_NOTICE, levelEndsOn: '2026-12-31', updatesProfile: true }] },
 };
 
 test('the demo family’s timeline and its sheets', async ({ page, api }) => {
@@ -62,6 +79,9 @@ test('the demo family’s timeline and its sheets', async ({ page, api }) => {
   await pressButton(page, 'Speichern');
   await page.getByRole('alert').waitFor();
   await captureScreen(page, '05-impossible-date');
+  await pressButton(page, 'Schließen');
+  await pressButton(page, /^Neuen Bescheid eintragen/);
+  await captureScreen(page, '09-new-notice');
   await pressButton(page, 'Schließen');
   await goOffline(page);
   await captureScreen(page, '06-offline');

@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
 import { captureScreen } from './support/captureScreen';
-import { fillFields, pressButton } from '../e2e/support/controls';
+import { fillFields, openTab, pressButton } from '../e2e/support/controls';
 import { test } from '../e2e/support/fixtures';
 import {
   answerDetails,
@@ -11,6 +13,13 @@ import {
 import { goOffline } from '../e2e/support/network';
 import { signIn } from '../e2e/support/signIn';
 
+const EXPENSE = {
+  benefitCode: 'relief_amount',
+  providerName: 'Alltagshilfe Muster',
+  serviceDate: '2027-01-05',
+  amountCents: 7250,
+  serviceType: 'everyday_support',
+};
 const CAPTURED_STEPS = ['signer', 'insured', 'insurance', 'fund', 'caregivers', 'urgency'];
 
 test('the first application', async ({ page, api }) => {
@@ -88,4 +97,33 @@ test("the demo family's letters", async ({ page, api }) => {
   await captureScreen(page, '17-receipts');
   await pressButton(page, 'Später weitermachen');
   await captureScreen(page, '18-letters');
+});
+
+test('a claim whose expense changes', async ({ page, api }) => {
+  const account = await api.createAccount();
+  const profile = await api.createProfile(account, { relation: 'parent', careLevel: '2' });
+  const expensePath = `/profiles/${profile.id}/expenses/${randomUUID()}`;
+  await api.send(account, 'PUT', expensePath, EXPENSE);
+  await signIn(page, account);
+  await openTab(page, 'Ansprüche');
+  await pressButton(page, 'Erstattung beantragen');
+  await pressButton(page, 'Brief beginnen');
+  await answerDetails(page);
+  await answerStep(page, /Welche Rechnungen/);
+  await answerStep(page, /nicht reicht/, () => page.getByRole('radio', { name: 'Nein' }).click());
+  await answerStep(page, /Auf welches Konto/, () => fillFields(page, { 'Wem gehört das Konto?': 'Anna 🌷' }));
+  await page.getByText(/„🌷“/).waitFor();
+  await captureScreen(page, '19-unprintable-character');
+  await answerStep(page, /Auf welches Konto/, () => fillFields(page, { 'Wem gehört das Konto?': 'Anna' }));
+  await page.getByText('Ihr Brief ist fertig').waitFor();
+
+  await api.send(account, 'PUT', expensePath, { ...EXPENSE, amountCents: 9900 });
+  await page.reload();
+  await openLetters(page);
+  await pressButton(page, /Bitte aktualisieren/);
+  await page.getByText('nicht mehr aktuell').waitFor();
+  await captureScreen(page, '20-outdated');
+  await pressButton(page, 'Brief aktualisieren');
+  await answerStep(page, /Welche Rechnungen/);
+  await page.getByText(/Unterstützung im Alltag: 99,00/).waitFor();
 });

@@ -13,7 +13,7 @@ export const application = {
   noCareLevel: 'Kein Pflegegrad',
   source: '{{legalBasis}} · Stand: {{date}}',
   disclaimer: 'Nahbei informiert allgemein und ersetzt keine Rechtsberatung.',
-  readOnly: 'Sie können hier mitlesen. Einträge macht, wer das Profil angelegt hat.',
+  readOnly: 'Sie können hier mitlesen. Den Antrag führt, wer das Profil verwaltet.',
   furtherActions: 'Das können Sie auch tun',
   earlierApplications: 'Frühere Anträge',
   deletedApplication: 'Diesen Antrag gibt es nicht mehr',
@@ -31,6 +31,7 @@ export const application = {
       draft: 'Antrag fertigstellen',
       ready: 'Antrag abschicken',
     },
+    memberTitle: 'Den Antrag stellt, wer das Profil verwaltet',
     prepared: 'Antrag vorbereitet',
     pendingTitle: 'Der Antrag ist gestellt',
     pendingText:
@@ -87,7 +88,7 @@ export const application = {
     },
     newNotice: {
       label: 'Neuen Bescheid eintragen',
-      hint: 'Etwa wenn die Kasse den Pflegegrad ändert',
+      hint: 'Etwa bei einer Herabstufung',
     },
     levelLabel: 'Im Profil eingetragen',
     levelText: 'Ist mehr Hilfe nötig geworden? Dann kann ein höherer Pflegegrad in Frage kommen.',
@@ -182,6 +183,7 @@ export const application = {
   stepNotes: {
     arrivalCheck:
       'Der Widerspruch muss bis {{objectionDate}} ankommen. Lassen Sie sich den Eingang bestätigen.',
+    followedUp: 'Sie haben zuletzt am {{followUpDate}} nachgehakt.',
     pending: 'Der Bescheid gilt ab {{startDate}}.',
     canSuspend: 'Ein Widerspruch hält die Herabstufung auf: Bis zur Antwort bleibt es bei {{previousLevel}}.',
     suspended:

@@ -50,7 +50,7 @@ export const deadlines = {
     why_other:
       'Die Frist der Kasse endete am {{date}}. Für jede begonnene Woche danach schuldet sie {{weeklyAmount}}. Wir zählen {{count}} Wochen.',
     conditions:
-      'Die Kasse muss von sich aus zahlen. Das gilt nicht, solange sie nichts für die Verspätung kann, etwa weil Unterlagen fehlten oder Sie den Termin verschoben haben.',
+      'Die Kasse muss von sich aus zahlen. Kommt nichts, fragen Sie nach. Kein Geld gibt es, solange sie nichts für die Verspätung kann, etwa weil Unterlagen fehlten oder Sie den Termin verschoben haben.',
   },
   remedy: {
     delivery:

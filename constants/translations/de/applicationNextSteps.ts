@@ -2,8 +2,11 @@ export const nextSteps = {
   showTimeline: 'Verlauf ansehen',
   unavailable: 'Ihre Fristen ließen sich gerade nicht laden',
   idle: {
-    title: 'Gerade eilt nichts. Nutzen Sie schon alles, was Ihnen zusteht?',
-    action: 'Leistungen ansehen',
+    owner: {
+      title: 'Gerade eilt nichts. Nutzen Sie schon alles, was Ihnen zusteht?',
+      action: 'Leistungen ansehen',
+    },
+    member: { title: 'Gerade eilt nichts. Was gibt es Neues?', action: 'Zum Tagebuch' },
   },
   steps: {
     startEstimate: {
@@ -29,6 +32,10 @@ export const nextSteps = {
     sendApplicationNow: {
       title: 'Antrag abschicken: Jeder Tag kann Geld kosten',
       action: 'Zum Antrag',
+    },
+    notApplied: {
+      title: 'Ein Pflegegrad ist noch nicht beantragt',
+      action: 'Zum Verlauf',
     },
     recordNotice: {
       title: 'Tragen Sie den Bescheid ein. Mit ihm beginnt eine Frist.',

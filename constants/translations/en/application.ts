@@ -14,7 +14,7 @@ export const application: typeof de = {
   noCareLevel: 'No care level',
   source: '{{legalBasis}} · As of {{date}}',
   disclaimer: 'Nahbei gives general information, not legal advice.',
-  readOnly: 'You can read this timeline. Only the person who created the profile can change it.',
+  readOnly: 'You can read this timeline. Only the person who manages the profile can change it.',
   furtherActions: 'You can also',
   earlierApplications: 'Earlier applications',
   deletedApplication: 'This application no longer exists',
@@ -32,6 +32,7 @@ export const application: typeof de = {
       draft: 'Finish the application',
       ready: 'Send the application',
     },
+    memberTitle: 'The person who manages the profile can apply',
     prepared: 'Application prepared',
     pendingTitle: 'The application has been made',
     pendingText: 'With the date of the application we work out every deadline and tell you what comes next.',
@@ -87,7 +88,7 @@ export const application: typeof de = {
     },
     newNotice: {
       label: 'Record a new notice',
-      hint: 'For instance if the fund changes the level',
+      hint: 'For instance after a downgrade',
     },
     levelLabel: 'Recorded in the profile',
     levelText: 'Has more help become necessary? Then a higher level may be possible.',
@@ -181,6 +182,7 @@ export const application: typeof de = {
   overdue: 'The fund is late',
   stepNotes: {
     arrivalCheck: 'The objection must arrive by {{objectionDate}}. Ask the fund to confirm that it has.',
+    followedUp: 'You last followed up on {{followUpDate}}.',
     pending: 'The notice takes effect on {{startDate}}.',
     canSuspend: 'An objection puts the downgrade on hold. {{previousLevel}} stays until the fund answers.',
     suspended:
@@ -242,7 +244,7 @@ export const application: typeof de = {
       hint: 'Enter the new date',
     },
     remindFund: {
-      label: 'Chase the fund',
+      label: 'Follow up with the fund',
       hint: 'A letter for when it drags on or is urgent',
     },
     compareReport: {

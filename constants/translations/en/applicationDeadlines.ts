@@ -51,7 +51,7 @@ export const deadlines: typeof de = {
     why_other:
       'The fund’s limit ended on {{date}}. It owes {{weeklyAmount}} for each week begun after that. We count {{count}} weeks.',
     conditions:
-      'The fund must pay without being asked. This does not apply while the delay is not its fault, for instance if documents were missing or you moved the appointment.',
+      'The fund must pay without being asked. If nothing comes, ask. Nothing is owed while the delay is not its fault, for instance if documents were missing or you moved the appointment.',
   },
   remedy: {
     delivery:

@@ -4,8 +4,11 @@ export const nextSteps: typeof de = {
   showTimeline: 'View the timeline',
   unavailable: 'Your deadlines could not be loaded just now',
   idle: {
-    title: 'Nothing is urgent. Are you using everything you are entitled to?',
-    action: 'View benefits',
+    owner: {
+      title: 'Nothing is urgent. Are you using everything you are entitled to?',
+      action: 'View benefits',
+    },
+    member: { title: 'Nothing is urgent. See what’s new.', action: 'Open the logbook' },
   },
   steps: {
     startEstimate: {
@@ -31,6 +34,10 @@ export const nextSteps: typeof de = {
     sendApplicationNow: {
       title: 'Send the application: each day can cost money',
       action: 'Open the application',
+    },
+    notApplied: {
+      title: 'No care level has been applied for yet',
+      action: 'Open the timeline',
     },
     recordNotice: {
       title: 'Record the notice. It starts a deadline.',

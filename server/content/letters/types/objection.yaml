@@ -16,8 +16,8 @@ calculation: objection_deadline
 
 traps:
   - text:
-      de: Der Widerspruch muss innerhalb eines Monats bei der Kasse ankommen. Den letzten Tag rechnen wir für Sie aus.
-      en: The objection must reach the fund within one month. We work out the last day for you.
+      de: Der Widerspruch muss rechtzeitig bei der Kasse ankommen. Den letzten Tag rechnen wir für Sie aus.
+      en: The objection must reach the fund in time. We work out the last day for you.
   - text:
       de: Warten Sie nicht auf das Gutachten. Die Begründung darf später folgen.
       en: Don't wait for the report. The reasons may follow later.

@@ -50,8 +50,8 @@ steps:
   - id: differences
     title: { de: Wo weicht das Gutachten vom Alltag ab?, en: Where does the report differ from daily life? }
     help:
-      de: Ein Beispiel aus dem Alltag überzeugt am meisten. Ihre Worte kommen unverändert in den Brief.
-      en: An example from daily life is the most convincing. Your words go into the letter unchanged, so write in German if you can.
+      de: Ein Beispiel aus dem Alltag überzeugt am meisten.
+      en: An example from daily life is the most convincing.
     fields:
       - name: differences
         kind: list

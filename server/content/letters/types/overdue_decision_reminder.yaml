@@ -65,7 +65,11 @@ body:
     {% elif visitOn <= today %}Die Begutachtung fand am {{ visitOn | date }} statt.
     {% else %}Die Begutachtung ist erst für den {{ visitOn | date }} vorgesehen.{% endif %}
     Eine Entscheidung liegt mir noch nicht vor.
-  - '{% include "shortLimit" %} {% include "urgency" %}'
+  # The ground may have ended since, so the letter states it for the day of the application.
+  - >-
+    {% if shortLimitReason != "none" %}Für die Begutachtung gilt die verkürzte Frist nach § 18a Abs. 5
+    {% if shortLimitReason == "care_leave" %}oder 6{% endif %} SGB XI. Der Grund bei Antragstellung:
+    {{ labels.shortLimitReason }}.{% endif %} {% include "urgency" %}
   - >-
     {% if latePaymentCents %}Die gesetzliche Frist endete am {{ exceededLimitOn | date }}. Nach § 18c Abs. 5
     SGB XI ist für jede begonnene Woche der Überschreitung eine Zahlung fällig. Bis heute ergibt das für
