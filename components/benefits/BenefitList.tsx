@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
@@ -11,10 +11,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Entitlement } from '@/lib/benefits/entitlements';
 
-import { getBenefitBadge } from './benefitBadges';
-
-// Below this width, a badge and an amount leave too little room for a word like "Entlastungsbetrag".
-const MIN_BADGE_WINDOW_WIDTH = 350;
+import { useBenefitBadge } from './benefitBadges';
 
 /** What a list adds to a benefit's row. */
 export interface RowDetails {
@@ -63,7 +60,7 @@ function BenefitRow({ entitlement, isAlternative, subtitle, pill, onPress }: Row
   const isLargeText = useIsLargeText();
   const { benefit, amountCents, isAmountShared } = entitlement;
   const name = localize(benefit.name);
-  const badge = useWindowDimensions().width < MIN_BADGE_WINDOW_WIDTH ? undefined : getBenefitBadge(benefit);
+  const badge = useBenefitBadge(benefit.code);
 
   if (entitlement.eligibility === 'ineligible') {
     const reason = getReasonText(benefit, entitlement.reason);

@@ -27,7 +27,7 @@ export function ReviewNote({ entitlements }: { entitlements: readonly Entitlemen
   if (!reviewedOn) return null;
   const reviewText = t('common.reviewedOn', { date: formatDate(reviewedOn) });
   const hasSharedBudget = entitlements.some(
-    ({ benefit, eligibility }) => eligibility === 'eligible' && benefit.reducedCode,
+    ({ eligibility, isAmountShared }) => eligibility === 'eligible' && isAmountShared,
   );
   return (
     <Note

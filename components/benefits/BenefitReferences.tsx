@@ -27,7 +27,7 @@ interface Props {
 export function BenefitReferences({ benefit, entitlements, profile, onOpen }: Props) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const { getAmountText } = useBenefitTexts();
+  const { getAmountText, getPeriodText } = useBenefitTexts();
   const related = getRelatedEntitlements(entitlements, benefit);
 
   return (
@@ -39,7 +39,7 @@ export function BenefitReferences({ benefit, entitlements, profile, onOpen }: Pr
       ))}
       {benefit.rates.length > 0 && (
         <Section
-          title={t('benefits.detail.rates')}
+          title={t('benefits.detail.rates', { period: getPeriodText(benefit) })}
           description={getCareFacts(profile).hasBeihilfe ? t('benefits.detail.fullRates') : undefined}
           gap="sm"
         >

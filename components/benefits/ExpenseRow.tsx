@@ -8,7 +8,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { getCostCents, type Settlement } from '@/lib/benefits/budgets';
 import type { ClaimStatus } from '@/lib/benefits/claims';
 
-import { getBenefitBadge } from './benefitBadges';
+import { useBenefitBadge } from './benefitBadges';
 
 const STATUS_STYLES = {
   claimed: { icon: 'check' },
@@ -26,10 +26,11 @@ export function ExpenseRow({ settlement, claimStatus, onPress }: Props) {
   const { t } = useTranslation();
   const { localize, formatEuro, formatDate } = useFormat();
   const { expense, benefit, ownShareCents } = settlement;
+  const badge = useBenefitBadge(expense.benefitCode);
   const date = formatDate(expense.serviceDate, 'numeric');
   return (
     <ListRow
-      {...getBenefitBadge({ code: expense.benefitCode })}
+      {...badge}
       title={expense.providerName}
       subtitle={benefit ? `${date} · ${localize(benefit.name)}` : date}
       value={<Text variant="button">{formatEuro(getCostCents(expense))}</Text>}

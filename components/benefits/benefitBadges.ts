@@ -1,5 +1,10 @@
+import { useWindowDimensions } from 'react-native';
+
 import type { Badge } from '@/components/ui/IconBadge';
 import type { Benefit } from '@/lib/benefits/types';
+
+// Below this width, a badge and an amount leave too little room for a word like "Entlastungsbetrag".
+const MIN_BADGE_WINDOW_WIDTH = 350;
 
 const DEFAULT_BADGE: Badge = { icon: 'hand-heart-outline', tint: 'primary' };
 const RELIEF_BADGE: Badge = { icon: 'broom', tint: 'mood' };
@@ -45,4 +50,9 @@ const BADGES: Record<string, Badge> = {
 
 export function getBenefitBadge({ code }: Pick<Benefit, 'code'>): Badge {
   return BADGES[code] ?? DEFAULT_BADGE;
+}
+
+/** The badge of a row that also shows an amount, if there is room for both. */
+export function useBenefitBadge(code: string): Badge | undefined {
+  return useWindowDimensions().width < MIN_BADGE_WINDOW_WIDTH ? undefined : getBenefitBadge({ code });
 }

@@ -93,7 +93,7 @@ test('a guest, and benefits that fail to load', async ({ page }) => {
   await captureScreen(page, '19-load-failed');
   await page.unroute('**/benefits');
   await page.getByRole('button', { name: 'Erneut versuchen' }).first().click();
-  await page.getByText('Beträge nach Pflegegrad').waitFor();
+  await page.getByText('Beträge im Monat').waitFor();
   await captureScreen(page, '20-guest');
 });
 

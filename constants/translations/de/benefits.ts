@@ -78,7 +78,7 @@ export const benefits = {
     sharingBudget: 'Aus demselben Topf',
     reduced: 'Dadurch sinkt',
     reducing: 'Wird weniger durch',
-    rates: 'Beträge nach Pflegegrad',
+    rates: 'Beträge {{period}}',
     fullRates: 'Die vollen Beträge. Mit Beihilfe zahlt die Pflegekasse davon ihren Anteil.',
     source: '{{legalBasis}} · Stand: {{date}}. Entscheiden wird die zuständige Stelle.',
   },
@@ -90,7 +90,7 @@ export const benefits = {
     combined: 'Neben dem eingetragenen Pflegedienst bleiben diesen Monat {{amount}} Pflegegeld.',
     thisMonth: 'Diesen Monat {{amount}}',
     halved:
-      'Volles Pflegegeld sinkt solange von {{full}} auf {{reduced}} am Tag, in der Regel nicht am ersten und letzten Tag.',
+      'An ganzen Tagen sinkt das volle Pflegegeld von {{full}} auf {{reduced}} am Tag. Der erste und der letzte zählen in der Regel voll.',
   },
   tracking: {
     title: 'Ihr Stand',

@@ -80,9 +80,9 @@ export const benefits: typeof de = {
     sharingBudget: 'From the same budget',
     reduced: 'This reduces',
     reducing: 'Reduced by',
-    rates: 'Amounts by care level',
+    rates: 'What each level pays {{period}}',
     fullRates: 'The full amounts. With Beihilfe, the care fund pays its share of them.',
-    source: '{{legalBasis}} · As of {{date}}. The authority has the final say.',
+    source: '{{legalBasis}} · As of {{date}}. The responsible office decides each case.',
   },
   allowance: {
     partMonth_one: 'The care level began on {{date}}. That one day of the first month pays {{amount}}.',
@@ -91,7 +91,7 @@ export const benefits: typeof de = {
     combined: 'With the care service that you entered, {{amount}} of the care allowance remains this month.',
     thisMonth: '{{amount}} this month',
     halved:
-      'Meanwhile a full care allowance falls from {{full}} to {{reduced}} a day, usually except on the first and last day.',
+      'On whole days of this care, a full care allowance falls from {{full}} to {{reduced}} a day. The first and last day are usually paid in full.',
   },
   tracking: {
     title: 'Your status',
