@@ -70,7 +70,8 @@ test('receiving an invite', async ({ page, api, mailbox }) => {
   await page.getByText(/lädt Sie/).waitFor();
   await captureScreen(page, '12-invite-signed-out');
 
-  await signIn(page, await api.createAccount({ isEmailVerified: false }));
+  const account = await api.createAccount({ isEmailVerified: false });
+  await signIn(page, account);
   await page.getByText('Ich habe eine Einladung').waitFor();
   await captureScreen(page, '13-onboarding');
   await page.getByText('Ich habe eine Einladung').click();
@@ -85,6 +86,11 @@ test('receiving an invite', async ({ page, api, mailbox }) => {
   await pressButton(page, 'Einladung annehmen');
   await page.getByText(/andere Adresse/).waitFor();
   await captureScreen(page, '16-other-address');
+  await api.send(account, 'POST', '/me/email/correct', { email });
+  await page.goto(invitePath);
+  await pressButton(page, 'Einladung annehmen');
+  await page.getByText('Bitte bestätigen Sie erst').waitFor();
+  await captureScreen(page, '19-unverified');
 });
 
 test('an expired invite', async ({ page, api, mailbox, clock }) => {

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { captureScreen } from './support/captureScreen';
 import { openTimeline } from '../e2e/support/careApplication';
 import { addMember, createCircle } from '../e2e/support/circle';
@@ -36,6 +38,8 @@ test('timeline', async ({ page, api }) => {
   await pressButton(page, 'Im Tagebuch suchen');
   await page.getByRole('searchbox').fill('dusch');
   await captureScreen(page, '07-search');
+  await page.getByRole('searchbox').fill('Urlaub');
+  await captureScreen(page, '19-search-empty');
 });
 
 test('editor', async ({ page, api }) => {
@@ -53,6 +57,12 @@ test('editor', async ({ page, api }) => {
   await pressButton(page, 'Für die Begutachtung merken');
   await pressButton(page, 'Selbstversorgung');
   await captureScreen(page, '11-criterion');
+  await selectChoice(page, 'Duschen und Baden');
+  await selectChoice(page, 'Notiz');
+  await fillFields(page, { 'Was möchten Sie festhalten?': 'Heute früh im Bad' });
+  await pressButton(page, 'Schließen');
+  await startEntry(page);
+  await captureScreen(page, '20-resumed-draft');
 });
 
 test('empty, pending and refused', async ({ page, api }) => {
@@ -63,19 +73,55 @@ test('empty, pending and refused', async ({ page, api }) => {
   await captureScreen(page, '12-home-empty');
   await openLogbook(page);
   await captureScreen(page, '13-empty');
+  await pressButton(page, 'Verlauf');
+  await captureScreen(page, '21-trends-empty');
+  await pressButton(page, 'Zurück');
   await goOffline(page);
   await startEntry(page, 'Besuch');
   await saveEntry(page, { 'Wer war da?': 'Jonas', 'Wie war es?': 'Wir waren eine Runde im Park.' });
   await captureScreen(page, '14-pending');
-  await api.send(circle.owner, 'PATCH', `/profiles/${circle.profileId}/members/${editor.id}`, {
-    role: 'viewer',
-  });
+  const memberPath = `${circle.profilePath}/members/${editor.id}`;
+  await api.send(circle.owner, 'PATCH', memberPath, { role: 'viewer' });
   await goOnline(page);
   await expect(page.getByText('Sie lesen mit.')).toBeVisible();
   await page.getByText('Nicht gesendet').last().waitFor();
   await captureScreen(page, '15-viewer');
   await pressButton(page, 'Ansehen');
   await captureScreen(page, '16-unsent');
+  await api.send(circle.owner, 'PATCH', memberPath, { role: 'editor' });
+  await page.getByRole('button', { name: 'Erneut senden' }).waitFor();
+  await captureScreen(page, '22-resendable');
+  await pressButton(page, 'Erneut senden');
+  await page.getByText('Hier ist nichts mehr offen').waitFor();
+  await captureScreen(page, '23-resent');
+  await pressButton(page, 'Fertig');
+  await api.send(circle.owner, 'DELETE', memberPath);
+  await page.getByText('Sie gehören nicht mehr').waitFor();
+  await captureScreen(page, '24-removed');
+});
+
+test('hidden measurements and a conflict note', async ({ page, api }) => {
+  const owner = await api.createAccount({ healthConsent: false });
+  const profile = await api.createProfile(owner);
+  const unseenEntry = { id: randomUUID(), version: randomUUID() };
+  for (const text of ['Termin am Montag', 'Termin am Freitag']) {
+    await sendEntry(api, owner, profile.id, { text }, unseenEntry);
+  }
+  await signIn(page, owner);
+  await openLogbook(page);
+  await pressButton(page, 'Andere Fassung');
+  await captureScreen(page, '25-conflict');
+  await pressButton(page, 'Schließen');
+  await selectChoice(page, 'Gesundheit');
+  await captureScreen(page, '26-health-hidden');
+});
+
+test('a logbook that has not reached the phone', async ({ page, api }) => {
+  await page.route('**/api/sync', (route) => route.abort());
+  await signIn(page, (await createCircle(api)).owner);
+  await openLogbook(page);
+  await page.getByText('noch nicht auf diesem Handy').last().waitFor();
+  await captureScreen(page, '27-unavailable');
 });
 
 test('evidence at a question', async ({ page, api }) => {

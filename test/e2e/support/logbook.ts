@@ -35,7 +35,7 @@ export async function sendEntry(
   account: TestAccount,
   profileId: string,
   fields: Partial<EntryContent>,
-  replacedEntry?: LogEntry,
+  replacedEntry?: Pick<LogEntry, 'id' | 'version'>,
 ): Promise<void> {
   const emptyValues = {
     mood: null,
