@@ -2,7 +2,7 @@
 
 install_debian_packages() {
   local missing_packages=()
-  command -v "${CHROMIUM_PATH:-chromium}" >/dev/null || missing_packages+=(chromium)
+  command -v "${CHROMIUM_PATH:-chromium-headless-shell}" >/dev/null || missing_packages+=(chromium-headless-shell)
   command -v redis-server >/dev/null || missing_packages+=(redis-server)
   command -v curl >/dev/null || missing_packages+=(curl)
   if [ ${#missing_packages[@]} -gt 0 ]; then
