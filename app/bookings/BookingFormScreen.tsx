@@ -6,7 +6,7 @@ import { ProfileBoundary } from '@/components/profiles/ProfileBoundary';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Screen } from '@/components/ui/Screen';
-import { useIsPaymentConfigured } from '@/hooks/bookings/useIsPaymentConfigured';
+import { useIsPaymentConfigured } from '@/hooks/bookings/usePaymentConfiguration';
 import { useProvider } from '@/hooks/providers/useProvider';
 import { useExternalLinks } from '@/hooks/useExternalLinks';
 import { listBookableOffers } from '@/lib/bookings/bookingForm';

@@ -1,6 +1,6 @@
 import type { AppFeature } from '@/app/navigation/types';
 import { useBookingUpdates, useClosedBookings } from '@/hooks/bookings/useBookings';
-import { usePaymentConfiguration } from '@/hooks/bookings/useIsPaymentConfigured';
+import { usePaymentConfiguration } from '@/hooks/bookings/usePaymentConfiguration';
 
 import { BookingConfirmationScreen } from './BookingConfirmationScreen';
 import { BookingFormScreen } from './BookingFormScreen';

@@ -8,15 +8,17 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { useProfiles } from '@/hooks/profiles/useProfiles';
 import { useExternalLinks } from '@/hooks/useExternalLinks';
 import { useOpenTarget } from '@/hooks/useOpenTarget';
 import { type Booking, getBookingStatus, isContactVisible, isOpen } from '@/lib/bookings/booking';
 import { formatPhoneNumber } from '@/lib/format/phoneNumber';
 
 import { BookingCosts } from './BookingCosts';
-import { CancelAction, WithdrawAction } from './BookingEndActions';
+import { BookingEndActions } from './BookingEndActions';
 import { BookingHero } from './BookingHero';
 import { BookingTimeline } from './BookingTimeline';
+import { ReimbursementNotice } from './ReimbursementNotice';
 import { SharedDetails } from './SharedDetails';
 
 export function BookingDetail({ booking }: { booking: Booking }) {
@@ -25,7 +27,8 @@ export function BookingDetail({ booking }: { booking: Booking }) {
   const { callPhoneNumber } = useExternalLinks();
   const { id: bookingId, profileId, providerId } = booking;
   const sharing = isContactVisible(booking, new Date()) ? 'visible' : 'hidden';
-
+  const profile = useProfiles().data?.find(({ id }) => id === profileId);
+  const isPaid = booking.paymentStatus === 'paid';
   const isPayable = getBookingStatus(booking) === 'awaiting_payment';
 
   function renderFooter() {
@@ -56,9 +59,6 @@ export function BookingDetail({ booking }: { booking: Booking }) {
         />
       )}
       {isPayable && booking.paymentStatus === 'failed' && <Notice text={t('bookings.detail.chargeFailed')} />}
-      {booking.withdrawnAt !== null && booking.paymentStatus === 'paid' && (
-        <Notice text={t('bookings.withdrawal.inProgress')} />
-      )}
       <List>
         <ListRow
           title={booking.providerName}
@@ -74,11 +74,13 @@ export function BookingDetail({ booking }: { booking: Booking }) {
         />
         <BookingCosts booking={booking} />
       </List>
+      {isPaid && booking.withdrawnAt === null && profile && (
+        <ReimbursementNotice profile={profile} booking={booking} />
+      )}
       <Section title={t('bookings.detail.timeline')} gap="md">
         <BookingTimeline booking={booking} />
       </Section>
-      <CancelAction booking={booking} />
-      <WithdrawAction booking={booking} />
+      <BookingEndActions booking={booking} />
       <Section
         title={t(`bookings.shared.${sharing}.title`)}
         description={t(`bookings.shared.${sharing}.text`)}
@@ -91,7 +93,7 @@ export function BookingDetail({ booking }: { booking: Booking }) {
 }
 
 function FollowUpActions({
-  booking: { profileId, providerId, offerId, category, state },
+  booking: { profileId, providerId, offerId, category, state, lastEvent },
 }: {
   booking: Booking;
 }) {
@@ -104,7 +106,7 @@ function FollowUpActions({
         label={t('bookings.detail.bookAgain')}
         onPress={() => navigation.navigate('BookingForm', { profileId, providerId, offerId })}
       />
-      {state === 'declined' && (
+      {(state === 'declined' || lastEvent === 'provider_cancelled') && (
         <Button
           label={t('bookings.detail.findOthers')}
           variant="text"

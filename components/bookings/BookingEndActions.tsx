@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/List';
+import { Section } from '@/components/ui/Section';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useCancellation, useWithdrawal } from '@/hooks/bookings/useBookingActions';
@@ -8,22 +11,35 @@ import { useBookingTexts } from '@/hooks/bookings/useBookingTexts';
 import { useFormat } from '@/hooks/useFormat';
 import { type Booking, isCancellable, isOpen, isWithdrawable } from '@/lib/bookings/booking';
 
-export function CancelAction({ booking }: { booking: Booking }) {
+export function BookingEndActions({ booking }: { booking: Booking }) {
+  const { t } = useTranslation();
+  const hasCancelAction = isOpen(booking) && booking.withdrawnAt === null;
+  const withdrawalDeadline = isWithdrawable(booking, new Date()) ? booking.withdrawableUntil : null;
+  if (!hasCancelAction && !withdrawalDeadline) return null;
+
+  return (
+    <Section title={t('bookings.detail.changeOfPlan')} gap="md">
+      <Card>
+        {hasCancelAction && <CancelAction booking={booking} />}
+        {hasCancelAction && withdrawalDeadline && <Divider />}
+        {withdrawalDeadline && <WithdrawAction booking={booking} deadline={withdrawalDeadline} />}
+      </Card>
+    </Section>
+  );
+}
+
+function CancelAction({ booking }: { booking: Booking }) {
   const { t } = useTranslation();
   const { formatInstant } = useBookingTexts();
   const { confirmAndRun, isPending } = useCancellation(booking);
-  if (!isOpen(booking)) return null;
-
   const isAllowed = isCancellable(booking, new Date());
   const deadline = booking.state === 'confirmed' ? booking.cancellableUntil : null;
   return (
     <Stack gap="sm">
-      <Text variant="secondary" color="onSurfaceVariant">
-        {deadline === null
-          ? t('bookings.cancellation.anyTime')
-          : t(`bookings.cancellation.${isAllowed ? 'until' : 'closed'}`, {
-              deadline: formatInstant(deadline),
-            })}
+      <Text color="onSurfaceVariant">
+        {deadline !== null && isAllowed
+          ? t('bookings.cancellation.until', { deadline: formatInstant(deadline) })
+          : t(`bookings.cancellation.${isAllowed ? 'anyTime' : 'closed'}`)}
       </Text>
       <Button
         label={t('bookings.cancellation.action')}
@@ -36,17 +52,13 @@ export function CancelAction({ booking }: { booking: Booking }) {
   );
 }
 
-export function WithdrawAction({ booking }: { booking: Booking }) {
+function WithdrawAction({ booking, deadline }: { booking: Booking; deadline: string }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const { confirmAndRun, isPending } = useWithdrawal(booking);
-  if (!isWithdrawable(booking, new Date()) || booking.withdrawableUntil === null) return null;
-
   return (
     <Stack gap="sm">
-      <Text variant="secondary" color="onSurfaceVariant">
-        {t('bookings.withdrawal.until', { date: formatDate(booking.withdrawableUntil) })}
-      </Text>
+      <Text color="onSurfaceVariant">{t('bookings.withdrawal.until', { date: formatDate(deadline) })}</Text>
       <Button
         label={t('bookings.withdrawal.action')}
         variant="tonal"

@@ -61,7 +61,7 @@ function NoBookings({ group }: { group: 'open' | 'closed' }) {
       title={t(`bookings.list.${group}.emptyTitle`)}
       text={t(`bookings.list.${group}.emptyText`)}
       action={{
-        label: t('bookings.findProviders'),
+        label: t('providers.findProviders'),
         onPress: () => openTarget({ screen: 'Main', params: { screen: 'Providers' } }),
       }}
     />

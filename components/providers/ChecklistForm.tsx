@@ -10,6 +10,7 @@ import { Heading } from '@/components/ui/Heading';
 import { List } from '@/components/ui/List';
 import { Note } from '@/components/ui/Note';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { RoundButton } from '@/components/ui/RoundButton';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Stack } from '@/components/ui/Stack';
@@ -18,6 +19,7 @@ import { spacing } from '@/constants/theme';
 import { usePlaceholderFiller } from '@/hooks/benefits/usePlaceholderFiller';
 import { type Checklist, type ChecklistKey, useChecklistForm } from '@/hooks/providers/useChecklist';
 import { useProviderWithFallback } from '@/hooks/providers/useShortlist';
+import { useExternalLinks } from '@/hooks/useExternalLinks';
 import { useFormat } from '@/hooks/useFormat';
 import { useToast } from '@/hooks/useToast';
 import { toggleValue } from '@/lib/input/toggleValue';
@@ -32,6 +34,7 @@ export function ChecklistForm({ checklistKey, template, savedValues }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showToast } = useToast();
+  const { callPhoneNumber } = useExternalLinks();
   const provider = useProviderWithFallback(checklistKey.profile, checklistKey.providerId).data;
   const form = useChecklistForm(checklistKey, savedValues, () => {
     showToast(t('common.saved'));
@@ -42,6 +45,15 @@ export function ChecklistForm({ checklistKey, template, savedValues }: Props) {
   return (
     <Screen
       title={t('providers.checklist.title')}
+      actions={
+        provider && (
+          <RoundButton
+            icon="phone-outline"
+            label={t('bookings.detail.call')}
+            onPress={() => callPhoneNumber(provider.phone)}
+          />
+        )
+      }
       footer={<Button label={t('common.save')} isLoading={form.isSubmitting} onPress={form.submit} />}
     >
       <Heading

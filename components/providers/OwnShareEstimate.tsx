@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Divider } from '@/components/ui/List';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
@@ -8,6 +8,7 @@ import { Row, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFunding } from '@/hooks/providers/useFunding';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Profile } from '@/lib/profiles/profile';
 import { estimateOwnShare, type PricedOffer } from '@/lib/providers/ownShare';
 
@@ -33,12 +34,22 @@ export function OwnShareEstimate({ profile, offer, quantity, totalLabel }: Props
         const estimate = estimateOwnShare(offer, quantity, funding);
         return (
           <Stack gap="sm">
-            <AmountRow label={totalLabel ?? t('providers.totalLabels.once')} cents={estimate.totalCents} />
+            <AmountRow
+              label={totalLabel ?? t('providers.totalLabels.once')}
+              cents={estimate.totalCents}
+              isResult={!estimate.mainSource}
+            />
             {estimate.mainSource && (
-              <AmountRow label={t('providers.ownShare.covered')} cents={estimate.coveredCents} />
+              <>
+                <AmountRow label={t('providers.ownShare.covered')} cents={estimate.coveredCents} />
+                <Divider />
+                <AmountRow
+                  label={t('providers.ownShare.estimated')}
+                  cents={estimate.ownShareCents}
+                  isResult
+                />
+              </>
             )}
-            <Divider />
-            <AmountRow label={t('providers.ownShare.estimated')} cents={estimate.ownShareCents} isResult />
             <OwnShareNotes profile={profile} funding={funding} columns={[{ estimate }]} />
           </Stack>
         );
@@ -49,19 +60,21 @@ export function OwnShareEstimate({ profile, offer, quantity, totalLabel }: Props
 
 function AmountRow({ label, cents, isResult }: { label: string; cents: number; isResult?: boolean }) {
   const amount = useFormat().formatEuro(cents);
+  const isLargeText = useIsLargeText();
+  const Layout = isLargeText ? View : Row;
   return (
-    <Row accessible role="group" aria-label={`${label}: ${amount}`}>
+    <Layout accessible role="group" aria-label={`${label}: ${amount}`}>
       <Text
         variant={isResult ? 'bodyStrong' : 'body'}
         color={isResult ? 'onSurface' : 'onSurfaceVariant'}
-        style={styles.label}
+        style={!isLargeText && styles.label}
       >
         {label}
       </Text>
       <Text variant={isResult ? 'headline' : 'bodyStrong'} color={isResult ? 'primary' : 'onSurface'}>
         {amount}
       </Text>
-    </Row>
+    </Layout>
   );
 }
 

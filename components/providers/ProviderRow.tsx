@@ -79,7 +79,7 @@ function CostLine({ offer, funding }: { offer: OfferSummary; funding: Funding | 
 
   return (
     <View>
-      {estimate?.coveredCents ? (
+      {estimate?.coveredCents && estimate.ownShareCents > 0 ? (
         <Text>
           {t('providers.ownShare.rowLabel')}{' '}
           <Text variant="bodyStrong">
@@ -87,7 +87,9 @@ function CostLine({ offer, funding }: { offer: OfferSummary; funding: Funding | 
           </Text>
         </Text>
       ) : (
-        <Text variant="bodyStrong">{getPriceText(offer)}</Text>
+        <Text variant="bodyStrong">
+          {estimate?.coveredCents ? t('providers.ownShare.rowCovered') : getPriceText(offer)}
+        </Text>
       )}
       {hint && (
         <Text variant="secondary" color="onSurfaceVariant">

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
-import { useIsPaymentConfigured } from '@/hooks/bookings/useIsPaymentConfigured';
+import { useIsPaymentConfigured } from '@/hooks/bookings/usePaymentConfiguration';
 import { useExternalLinks } from '@/hooks/useExternalLinks';
 import { formatPhoneNumber } from '@/lib/format/phoneNumber';
 import { getCapabilities, type Profile } from '@/lib/profiles/profile';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useNearDateFormatter } from '@/hooks/useNearDateFormatter';
-import { type Booking, getBookingStatus, getMainSlot } from '@/lib/bookings/booking';
+import { type Booking, getExplanationCode, getMainSlot } from '@/lib/bookings/booking';
 import { getBerlinDate, getBerlinTime } from '@/lib/dates/berlin';
 
 interface BookingTexts {
@@ -32,9 +32,6 @@ export function useBookingTexts(): BookingTexts {
       return count === 0 ? slot : t('bookings.slotAlternatives', { slot, count });
     },
     getQuantityText: ({ quantity, unit }) => t(`bookings.quantities.${unit}`, { count: quantity }),
-    getExplanation: (booking) =>
-      getBookingStatus(booking) === 'payment_pending'
-        ? t('bookings.explanations.payment_pending')
-        : t(`bookings.explanations.${booking.lastEvent ?? 'requested'}`),
+    getExplanation: (booking) => t(`bookings.explanations.${getExplanationCode(booking)}`),
   };
 }

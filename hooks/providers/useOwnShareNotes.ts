@@ -24,11 +24,11 @@ export function useNoClaimText(profile: Profile): (benefit: Benefit) => string {
 /** Returns a function that lists where an estimate's figures come from, and the ways to lower them. */
 export function useOwnShareNotes(profile: Profile, funding: Funding): (estimate: OwnShare) => OwnShareNote[] {
   const { t } = useTranslation();
-  const { formatEuro } = useFormat();
+  const { formatEuro, localize } = useFormat();
   const getNoClaimText = useNoClaimText(profile);
 
   function describeSource(source: FundingSource): string {
-    const benefit = source.benefit.officialName;
+    const benefit = localize(source.benefit.name);
     const period = getBudgetPeriod(source);
     if (!period) return t('providers.ownShare.onApproval', { benefit });
     return t('providers.ownShare.source', {
@@ -38,12 +38,17 @@ export function useOwnShareNotes(profile: Profile, funding: Funding): (estimate:
     });
   }
 
-  function listTips({ relief, conversion }: OwnShare): (string | false)[] {
-    const getOptions = ({ availableCents }: FundingSource) => ({ amount: formatEuro(availableCents ?? 0) });
+  function listTips({ ownShareCents, relief, conversion }: OwnShare): (string | false)[] {
+    const reliefCents = relief?.availableCents ?? 0;
+    const conversionCents = conversion?.availableCents ?? 0;
+    const isReliefSufficient = reliefCents >= ownShareCents;
+    const reliefKey = isReliefSufficient ? 'reliefSufficient' : reliefCents > 0 ? 'relief' : 'reliefUsed';
     return [
-      !!relief &&
-        t(`providers.ownShare.${relief.availableCents ? 'relief' : 'reliefUsed'}`, getOptions(relief)),
-      !!conversion?.availableCents && t('providers.ownShare.conversion', getOptions(conversion)),
+      !!relief && t(`providers.ownShare.${reliefKey}`, { amount: formatEuro(reliefCents) }),
+      // The conversion lowers the Pflegegeld, so it comes second.
+      conversionCents > 0 &&
+        !isReliefSufficient &&
+        t('providers.ownShare.conversion', { amount: formatEuro(conversionCents) }),
     ];
   }
 

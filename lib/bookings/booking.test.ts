@@ -1,6 +1,6 @@
 import { createBooking } from '@/test/bookingFactories';
 
-import { isCancellable, isWithdrawable, sortOpenBookings } from './booking';
+import { getExplanationCode, isCancellable, isWithdrawable, sortOpenBookings } from './booking';
 import { listTimelineSteps } from './timeline';
 
 const PAID = {
@@ -62,4 +62,15 @@ test.each([
     ...reachedKinds.map((kind) => [kind, true]),
     ...upcomingKinds.map((kind) => [kind, false]),
   ]);
+});
+
+test('a withdrawal that awaits its refund replaces the explanation of the payment', () => {
+  const booking = createBooking({
+    state: 'confirmed',
+    lastEvent: 'charge_succeeded',
+    paymentStatus: 'paid',
+    withdrawnAt: '2027-01-10T10:00:00Z',
+  });
+
+  expect(getExplanationCode(booking)).toBe('withdrawal_pending');
 });

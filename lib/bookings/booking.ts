@@ -13,6 +13,13 @@ export function getBookingStatus({ state, paymentStatus }: Booking): BookingStat
   return state === 'awaiting_payment' && paymentStatus === 'pending' ? 'payment_pending' : state;
 }
 
+/** Names what the user most needs to know: an open payment or withdrawal, or else the last event. */
+export function getExplanationCode(booking: Booking) {
+  if (getBookingStatus(booking) === 'payment_pending') return 'payment_pending';
+  if (booking.withdrawnAt !== null && booking.paymentStatus === 'paid') return 'withdrawal_pending';
+  return booking.lastEvent ?? 'requested';
+}
+
 export function isOpen({ closedAt }: Booking): boolean {
   return closedAt === null;
 }

@@ -2,7 +2,7 @@ import { listEntitlements } from '@/lib/benefits/entitlements';
 import { getBudgetOverview } from '@/lib/benefits/overview';
 import { createExpense, createFacts, rules } from '@/test/benefitContent';
 
-import { estimateOwnShare } from './ownShare';
+import { estimateOwnShare, findReimbursingBenefit } from './ownShare';
 
 const TODAY = '2027-01-10';
 const DAY_CARE = {
@@ -120,4 +120,11 @@ test('an offer without benefits is paid in full and names no missing claim', () 
     ownShareCents: 8000,
     missingBenefit: undefined,
   });
+});
+
+test.each([
+  [2, 'relief_amount'],
+  [0, undefined],
+])('at care level %i paid household help is reimbursed from %s', (careLevel, expectedCode) => {
+  expect(findReimbursingBenefit(HOUSEHOLD_HELP, createFunding(careLevel))?.code).toBe(expectedCode);
 });

@@ -105,3 +105,11 @@ export function estimateOwnShare(offer: PricedOffer, quantity: number, funding: 
     conversion,
   };
 }
+
+/** Returns the benefit from which the fund can still reimburse `offer` after the family has paid for it. */
+export function findReimbursingBenefit(offer: PricedOffer, funding: Funding): Benefit | undefined {
+  const { mainSource, relief, conversion } = estimateOwnShare(offer, 1, funding);
+  return [mainSource, relief, conversion].find(
+    (source) => source?.benefit.acceptsExpenses && source.availableCents !== 0,
+  )?.benefit;
+}

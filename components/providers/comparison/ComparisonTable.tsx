@@ -33,9 +33,25 @@ export function ComparisonTable({ profile, columns, sharedUnit, quantity }: Prop
   const { t } = useTranslation();
   const { formatEuro } = useFormat();
   const { getUnitAmountText } = useProviderTexts();
-  const highestShareCents = Math.max(...columns.map(({ estimate }) => estimate.ownShareCents));
-  const formatAmount = (cents: number, { offer }: Column) =>
-    sharedUnit ? formatEuro(cents) : getUnitAmountText(cents, offer.unit);
+  const totalLabel = t(`providers.totalLabels.${sharedUnit ?? 'once'}`, { quantity });
+  const isCovered = columns.some(({ estimate }) => estimate.mainSource);
+
+  function renderAmountRow(label: string, field: 'totalCents' | 'coveredCents' | 'ownShareCents') {
+    const isResult = field === (isCovered ? 'ownShareCents' : 'totalCents');
+    const highestCents = Math.max(...columns.map(({ estimate }) => estimate[field]));
+    return (
+      <ComparisonRow label={label} columns={columns}>
+        {({ provider, offer, estimate: { [field]: cents } }) => (
+          <ComparisonCell
+            provider={provider}
+            text={sharedUnit ? formatEuro(cents) : getUnitAmountText(cents, offer.unit)}
+            variant={isResult ? 'headline' : 'bodyStrong'}
+            color={isResult && sharedUnit && cents < highestCents ? 'primary' : 'onSurface'}
+          />
+        )}
+      </ComparisonRow>
+    );
+  }
 
   return (
     <Card isCompact>
@@ -45,39 +61,9 @@ export function ComparisonTable({ profile, columns, sharedUnit, quantity }: Prop
             <ColumnHeader key={column.provider.id} profile={profile} {...column} />
           ))}
         </Columns>
-        <ComparisonRow
-          label={t(`providers.totalLabels.${sharedUnit ?? 'once'}`, { quantity })}
-          columns={columns}
-        >
-          {(column) => (
-            <ComparisonCell
-              provider={column.provider}
-              text={formatAmount(column.estimate.totalCents, column)}
-            />
-          )}
-        </ComparisonRow>
-        {columns.some(({ estimate }) => estimate.mainSource) && (
-          <ComparisonRow label={t('providers.ownShare.covered')} columns={columns}>
-            {(column) => (
-              <ComparisonCell
-                provider={column.provider}
-                text={formatAmount(column.estimate.coveredCents, column)}
-              />
-            )}
-          </ComparisonRow>
-        )}
-        <ComparisonRow label={t('providers.ownShare.estimated')} columns={columns}>
-          {(column) => (
-            <ComparisonCell
-              provider={column.provider}
-              text={formatAmount(column.estimate.ownShareCents, column)}
-              variant="headline"
-              color={
-                sharedUnit && column.estimate.ownShareCents < highestShareCents ? 'primary' : 'onSurface'
-              }
-            />
-          )}
-        </ComparisonRow>
+        {renderAmountRow(totalLabel, 'totalCents')}
+        {isCovered && renderAmountRow(t('providers.ownShare.covered'), 'coveredCents')}
+        {isCovered && renderAmountRow(t('providers.ownShare.estimated'), 'ownShareCents')}
         <ComparisonRow label={t('providers.comparison.availability')} columns={columns}>
           {(column) => <AvailabilityCell {...column} />}
         </ComparisonRow>

@@ -69,7 +69,10 @@ export function HelpFinder({ profile }: { profile: Profile }) {
       <Heading title={title} />
       <ChoiceGroup<Answer>
         label={title}
-        choices={question.answers.map((value) => ({ value, label: t(`providers.finder.answers.${value}`) }))}
+        choices={question.answers.map((value) => ({
+          value,
+          label: t(`providers.finder.answers.${value}`, person),
+        }))}
         value={answers[question.code]}
         onChange={(answer) => void saveDraft({ stepIndex, answers: { ...answers, [question.code]: answer } })}
       />

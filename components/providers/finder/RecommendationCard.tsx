@@ -85,7 +85,8 @@ function Payer({ profile, kind }: { profile: Profile; kind: HelpKind }) {
       <Stack gap="xs">
         <Text variant="bodyStrong">{text}</Text>
         <LinkButton
-          label={benefit.officialName}
+          label={t('providers.finder.benefitLink')}
+          accessibilityLabel={`${t('providers.finder.benefitLink')}: ${benefit.officialName}`}
           trailingIcon="chevron-right"
           onPress={() => openTarget(getBenefitTarget(profile.id, benefit.code))}
         />

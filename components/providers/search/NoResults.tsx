@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { HelpLines } from '@/components/guidance/HelpLines';
-import { Button } from '@/components/ui/Button';
+import type { ButtonProps } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { List } from '@/components/ui/List';
@@ -22,28 +22,25 @@ export function NoResults({ state, isPostcodeKnown }: { state: SearchState; isPo
   const { openUrl } = useExternalLinks();
   const radiusKm = isPostcodeKnown ? findWiderRadiusKm(state.search.radiusKm) : undefined;
 
+  function getAction(): ButtonProps | undefined {
+    if (radiusKm) {
+      return {
+        label: t('providers.empty.widen', { radiusKm }),
+        onPress: () => state.updateFilters({ radiusKm }),
+      };
+    }
+    if (!hasNarrowingFilters(state.search)) return undefined;
+    return { label: t('providers.empty.clearFilters'), onPress: state.clearNarrowingFilters };
+  }
+
   return (
     <>
       <EmptyState
         icon="map-search-outline"
         title={t('providers.empty.title')}
         text={t('providers.empty.text')}
-        action={
-          radiusKm
-            ? {
-                label: t('providers.empty.widen', { radiusKm }),
-                onPress: () => state.updateFilters({ radiusKm }),
-              }
-            : undefined
-        }
+        action={getAction()}
       />
-      {hasNarrowingFilters(state.search) && (
-        <Button
-          variant="text"
-          label={t('providers.empty.clearFilters')}
-          onPress={state.clearNarrowingFilters}
-        />
-      )}
       <Section title={t('providers.empty.directories')}>
         <List>
           {PUBLIC_DIRECTORIES.map(({ code, url }) => (

@@ -21,6 +21,7 @@ import type { ProviderCategory } from '@/lib/providers/types';
 import { FilterChips } from './FilterChips';
 import { FilterSheet } from './FilterSheet';
 import { NoResults } from './NoResults';
+import { PostcodeSheet } from './PostcodeSheet';
 import { ResultList } from './ResultList';
 import { ResultMap } from './ResultMap';
 
@@ -29,14 +30,16 @@ export function ProviderSearchView({ profile }: { profile: Profile }) {
   const navigation = useNavigation();
   const hasMap = useAdapters().PinMap !== null;
   const [isMapShown, setIsMapShown] = useState(false);
-  const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'filters' | 'postcode' | null>(null);
   const state = useSearchState();
   const { category, radiusKm } = state.search;
   const query = useProviderSearch(profile, state.search);
   const shortlistAction = useShortlistAction(profile, category);
   const postcode = state.search.postcode ?? profile.postcode;
   const isNationwide = !postcode || query.data?.isPostcodeKnown === false;
-  const openFilters = () => setIsFilterOpen(true);
+  const { canManage } = getCapabilities(profile);
+  const postcodeSheet = canManage && state.search.postcode === null ? 'postcode' : 'filters';
+  const closeSheet = () => setOpenSheet(null);
 
   function renderResults(results: SearchResults) {
     if (results.providers.length === 0) return <NoResults state={state} isPostcodeKnown={!isNationwide} />;
@@ -60,7 +63,7 @@ export function ProviderSearchView({ profile }: { profile: Profile }) {
               onPress={() => setIsMapShown(!isMapShown)}
             />
           )}
-          {getCapabilities(profile).canManage && (
+          {canManage && (
             <RoundButton
               icon="calendar-check-outline"
               label={t('providers.search.bookings')}
@@ -82,19 +85,23 @@ export function ProviderSearchView({ profile }: { profile: Profile }) {
             />
           </Card>
         )}
-        <FilterChips state={state} onOpenFilters={openFilters} />
+        <FilterChips state={state} onOpenFilters={() => setOpenSheet('filters')} />
         {isNationwide && (
           <Notice
             icon="map-marker-question-outline"
             text={t(postcode ? 'providers.search.unknownPostcode' : 'providers.search.noPostcode', {
               postcode,
             })}
-            action={{ label: t('providers.search.enterPostcode'), onPress: openFilters }}
+            action={{
+              label: t('providers.search.enterPostcode'),
+              onPress: () => setOpenSheet(postcodeSheet),
+            }}
           />
         )}
         <QueryBoundary query={query}>{renderResults}</QueryBoundary>
       </Stack>
-      {isFilterOpen && <FilterSheet profile={profile} state={state} onClose={() => setIsFilterOpen(false)} />}
+      {openSheet === 'filters' && <FilterSheet profile={profile} state={state} onClose={closeSheet} />}
+      {openSheet === 'postcode' && <PostcodeSheet profile={profile} onClose={closeSheet} />}
     </TabScreen>
   );
 }

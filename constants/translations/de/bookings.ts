@@ -3,7 +3,6 @@ export const bookings = {
   slot: 'Termin',
   slotAlternatives_one: '{{slot}} oder ein Ausweichtermin',
   slotAlternatives_other: '{{slot}} oder {{count}} Ausweichtermine',
-  findProviders: 'Anbieter finden',
   nextStep: 'Ihr Termin am {{date}} ist reserviert. Bitte vorher bezahlen',
   quantities: {
     once_one: 'einmalig',
@@ -28,6 +27,7 @@ export const bookings = {
     requested: 'Sobald der Anbieter antwortet, sehen Sie es hier und erhalten eine E-Mail.',
     payment_pending:
       'Die Bank hat noch nicht geantwortet. Wir fragen nach und melden uns. Doppelt abgebucht wird nichts.',
+    withdrawal_pending: 'Ihr Widerruf liegt uns vor. Wir klären die Erstattung und melden uns per E-Mail.',
     provider_confirmed: 'Der Anbieter hat zugesagt. Sie müssen nichts weiter tun.',
     provider_quoted: 'Der Anbieter hat zugesagt. Der Termin gilt, sobald Sie bezahlt haben.',
     provider_declined: 'Der Anbieter kann Ihre Anfrage leider nicht annehmen.',
@@ -134,11 +134,16 @@ export const bookings = {
     title: 'Buchung',
     numberedTitle: 'Buchung {{number}}',
     timeline: 'Verlauf',
+    changeOfPlan: 'Wenn es doch nicht passt',
     call: 'Anbieter anrufen',
     providerMessage: 'Der Anbieter schreibt',
     chargeFailed: 'Ihre letzte Zahlung hat nicht geklappt. Es wurde nichts abgebucht.',
     bookAgain: 'Neuen Termin anfragen',
     findOthers: 'Andere Anbieter finden',
+  },
+  reimbursement: {
+    title: 'Die Pflegekasse kann das erstatten',
+    text: 'Lassen Sie sich nach dem Termin eine Rechnung geben und tragen Sie sie hier ein:',
   },
   timeline: {
     requested: 'Anfrage gesendet',
@@ -213,7 +218,7 @@ export const bookings = {
     anyTime: 'Bis der Termin feststeht, können Sie jederzeit kostenlos stornieren.',
     until: 'Diesen Termin können Sie bis {{deadline}} kostenlos stornieren.',
     closed:
-      'Stornieren geht nur bis 48 Stunden vor dem Termin, das war {{deadline}}. Wenn etwas dazwischenkommt, rufen Sie bitte den Anbieter an.',
+      'Stornieren geht nur bis 48 Stunden vor dem Termin. Wenn etwas dazwischenkommt, rufen Sie bitte den Anbieter an.',
     question: 'Buchung stornieren?',
     consequences: {
       unpaid: 'Wir sagen dem Anbieter Bescheid. Es entstehen keine Kosten.',
@@ -231,10 +236,9 @@ export const bookings = {
     declaration: '„Hiermit widerrufe ich, {{name}}, den Vertrag zur Buchung {{number}} über {{amount}}.“',
     refundedAtOnce: 'Der Termin entfällt, und Sie erhalten Ihr Geld zurück.',
     settledLater: 'Wir klären die Erstattung mit dem Anbieter und melden uns bei Ihnen.',
-    receipt: 'Die Eingangsbestätigung geht an {{email}}.',
+    receipt: 'Den Eingang bestätigen wir an {{email}}.',
     confirm: 'Widerruf bestätigen',
     done: 'Ihr Widerruf ist eingegangen.',
-    inProgress: 'Ihr Widerruf liegt uns vor. Wir klären die Erstattung und melden uns per E-Mail.',
   },
   errors: {
     slot_in_past: 'Dieser Termin liegt in der Vergangenheit.',

@@ -10,6 +10,7 @@ export const helpFinder = {
   edit: 'Antworten ändern',
   paidAmount: 'Die Pflegekasse zahlt {{amount}} {{period}}.',
   paidOnApproval: 'Die Pflegekasse beteiligt sich auf Antrag.',
+  benefitLink: 'Mehr zur Leistung',
   freeService: 'Für Sie kostenlos.',
   questions: {
     bodyCare: 'Braucht {{name}} Hilfe beim Waschen oder Anziehen?',
@@ -25,7 +26,9 @@ export const helpFinder = {
   answers: {
     bodyCareIndependent: 'Nein, das geht allein',
     bodyCareByFamily: 'Ja, aber das schaffen wir gut',
+    bodyCareByFamily_self: 'Ja, aber ich habe genug Hilfe',
     bodyCareNeeded: 'Ja, und wir brauchen Unterstützung',
+    bodyCareNeeded_self: 'Ja, und mir fehlt Hilfe',
     daytimeFine: 'Ja, das geht gut',
     daytimeLonely: 'Ja, aber es fehlt Gesellschaft',
     daytimeSupervised: 'Nein, es sollte jemand da sein',

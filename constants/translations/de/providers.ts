@@ -7,7 +7,7 @@ export const providers = {
   certified: 'Zertifiziert',
   free: 'Kostenlos',
   nearby: 'Ganz in der Nähe',
-  findProviders: 'Anbieter suchen',
+  findProviders: 'Anbieter finden',
   categories: {
     day_care: 'Tagespflege',
     home_care: 'Pflegedienst',
@@ -58,8 +58,8 @@ export const providers = {
   },
   totalLabels: {
     once: 'Kosten',
-    hour: 'Kosten im Monat, bei {{quantity}} Stunden',
-    day: 'Kosten im Monat, bei {{quantity}} Tagen',
+    hour: 'Kosten im Monat, bei {{quantity}}\u00a0Stunden',
+    day: 'Kosten im Monat, bei {{quantity}}\u00a0Tagen',
     month: 'Kosten im Monat',
   },
   weeklyLabels: {
@@ -81,6 +81,9 @@ export const providers = {
     unknownPostcode: 'Die Postleitzahl {{postcode}} kennen wir nicht. Sie sehen deshalb alle Anbieter.',
     noPostcode: 'Ohne Postleitzahl sehen Sie alle Anbieter.',
     enterPostcode: 'Postleitzahl eingeben',
+    postcodeTitle: 'Wo wohnt {{name}}?',
+    postcodeTitle_self: 'Wo wohnen Sie?',
+    postcodeHint: 'Wir speichern sie im Profil und zeigen Anbieter in der Nähe.',
     loadMore: 'Weitere Anbieter zeigen',
     estimateNote:
       'Ihr Anteil ist geschätzt und gilt, solange das Budget reicht. Beim Anbieter sehen Sie die ganze Rechnung.',
@@ -181,6 +184,7 @@ export const providers = {
   ownShare: {
     rowLabel: 'Ihr Anteil:',
     about: 'etwa {{amount}}',
+    rowCovered: 'Voraussichtlich ohne Eigenanteil',
     rowApproval: 'Wenn die Pflegekasse zustimmt',
     rowRelief: 'Entlastungsbetrag nutzbar',
     rowAllowanceLoss: 'Dafür sinkt das Pflegegeld',
@@ -200,6 +204,8 @@ export const providers = {
     allowanceLoss: 'Wenn Sie Pflegegeld bekommen, sinkt es dadurch um etwa {{amount}} im Monat.',
     relief:
       'Ihren Anteil können Sie mit dem Entlastungsbetrag senken. Davon sind in diesem Quartal noch {{amount}} übrig.',
+    reliefSufficient:
+      'Das kann Ihnen die Kasse ganz aus dem Entlastungsbetrag erstatten. Davon sind in diesem Quartal noch {{amount}} übrig.',
     reliefUsed:
       'Der Entlastungsbetrag ist für dieses Quartal aufgebraucht. Im nächsten kann er Ihren Anteil wieder senken.',
     conversion:

@@ -5,7 +5,6 @@ export const bookings: typeof de = {
   slot: 'Appointment',
   slotAlternatives_one: '{{slot}} or one alternative',
   slotAlternatives_other: '{{slot}} or {{count}} alternatives',
-  findProviders: 'Find providers',
   nextStep: 'Your appointment on {{date}} is reserved. Please pay beforehand',
   quantities: {
     once_one: 'one-off',
@@ -30,8 +29,9 @@ export const bookings: typeof de = {
     requested: 'As soon as the provider answers, you will see it here and get an e-mail.',
     payment_pending:
       'The bank has not answered yet. We are checking and will let you know. You will not be charged twice.',
-    provider_confirmed: 'The provider has agreed. There is nothing more to do.',
-    provider_quoted: 'The provider has agreed. The appointment stands once you have paid.',
+    withdrawal_pending: 'We have your withdrawal. We will settle the refund and e-mail you.',
+    provider_confirmed: 'The provider has accepted. There is nothing more to do.',
+    provider_quoted: 'The provider has accepted. The appointment is fixed once you have paid.',
     provider_declined: 'Unfortunately the provider cannot accept your request.',
     provider_cancelled: 'Unfortunately the provider has cancelled the appointment.',
     user_cancelled: 'You cancelled the booking. The provider has been told.',
@@ -47,12 +47,12 @@ export const bookings: typeof de = {
     loadMore: 'Show older',
     open: {
       label: 'Current',
-      emptyTitle: 'No current booking',
+      emptyTitle: 'No current bookings',
       emptyText: 'When you request an appointment with a provider, you can follow it here.',
     },
     closed: {
       label: 'Past',
-      emptyTitle: 'No past booking',
+      emptyTitle: 'No past bookings',
       emptyText: 'Completed, declined and cancelled bookings will be listed here.',
     },
     sections: {
@@ -76,7 +76,7 @@ export const bookings: typeof de = {
     },
     slots: {
       title: 'When suits you?',
-      description: 'Name up to three dates. The provider confirms one of them.',
+      description: 'Suggest up to three dates. The provider confirms one of them.',
       label: 'Choice {{position}}',
       date: 'Date',
       time: 'Time',
@@ -84,7 +84,7 @@ export const bookings: typeof de = {
       remove: 'Remove {{label}}',
     },
     contact: {
-      title: 'How can you be reached?',
+      title: 'How can they reach you?',
       name: 'Your name',
       phone: 'Phone number',
       phoneHint: 'With the area code, for questions about the appointment.',
@@ -106,7 +106,7 @@ export const bookings: typeof de = {
   shared: {
     visible: {
       title: 'What the provider sees',
-      text: 'We hide your contact details from them at once after a cancellation, and otherwise 30 days after the appointment.',
+      text: 'We hide your contact details 30 days after the appointment, or at once if it is cancelled.',
     },
     hidden: {
       title: 'Your request',
@@ -136,15 +136,20 @@ export const bookings: typeof de = {
     title: 'Booking',
     numberedTitle: 'Booking {{number}}',
     timeline: 'Progress',
+    changeOfPlan: 'If plans change',
     call: 'Call the provider',
-    providerMessage: 'The provider writes',
+    providerMessage: 'Message from the provider',
     chargeFailed: 'Your last payment did not go through. Nothing was charged.',
     bookAgain: 'Request a new date',
     findOthers: 'Find other providers',
   },
+  reimbursement: {
+    title: 'The care fund can reimburse this',
+    text: 'Ask for an invoice after the appointment and record it here:',
+  },
   timeline: {
     requested: 'Request sent',
-    accepted: 'Provider agreed',
+    accepted: 'Provider accepted',
     accepted_upcoming: 'Provider’s answer',
     paid: 'Paid',
     paid_upcoming: 'Your payment',
@@ -170,7 +175,7 @@ export const bookings: typeof de = {
     },
     listed: {
       title: '{{amount}} expected',
-      text: 'You pay only once the provider has agreed.',
+      text: 'You pay only once the provider has accepted.',
     },
     due: {
       title: '{{amount}} to pay',
@@ -190,7 +195,7 @@ export const bookings: typeof de = {
     },
     refunded: {
       title: '{{amount}} refunded',
-      text: 'The same way that you paid.',
+      text: 'By the method you paid with.',
     },
   },
   payment: {
@@ -203,7 +208,7 @@ export const bookings: typeof de = {
     noMethod: 'You have not added a payment method yet.',
     addMethod: 'Add a payment method',
     terms: 'Terms',
-    partner: 'Your contract is with: {{provider}}.',
+    partner: 'Your contract is with {{provider}}.',
     notCancellable:
       'The appointment is less than 48 hours away. Once you have paid, you can no longer cancel.',
     withdrawal:
@@ -215,7 +220,7 @@ export const bookings: typeof de = {
     anyTime: 'Until the appointment is confirmed, you can cancel at any time free of charge.',
     until: 'You can cancel this appointment free of charge until {{deadline}}.',
     closed:
-      'You can only cancel up to 48 hours before the appointment, which was {{deadline}}. If something comes up, please call the provider.',
+      'You can only cancel up to 48 hours before the appointment. If something comes up, please call the provider.',
     question: 'Cancel this booking?',
     consequences: {
       unpaid: 'We will tell the provider. It costs you nothing.',
@@ -229,20 +234,19 @@ export const bookings: typeof de = {
   withdrawal: {
     action: 'Withdraw from contract',
     until: 'You have a statutory right of withdrawal until {{date}}.',
-    declaration: '“I, {{name}}, hereby withdraw from the contract for booking {{number}} of {{amount}}.”',
+    declaration: '“I, {{name}}, hereby withdraw from the contract for booking {{number}} ({{amount}}).”',
     refundedAtOnce: 'The appointment is cancelled, and you get your money back.',
     settledLater: 'We will settle the refund with the provider and get back to you.',
-    receipt: 'The receipt goes to {{email}}.',
+    receipt: 'We will confirm receipt to {{email}}.',
     confirm: 'Confirm withdrawal',
     done: 'We have received your withdrawal.',
-    inProgress: 'We have your withdrawal. We will settle the refund and e-mail you.',
   },
   errors: {
     slot_in_past: 'This date and time is in the past.',
     slot_too_far: 'Please choose a date within one year.',
-    duplicate_slot: 'You have already named this date and time.',
+    duplicate_slot: 'You have already suggested this date and time.',
     offer_unavailable: 'Unfortunately this offer no longer exists.',
-    booking_limit_reached: 'You have a great many open bookings. Please cancel one first.',
+    booking_limit_reached: 'You have too many open bookings. Please cancel one first.',
     invalid_booking_transition: 'The booking has changed in the meantime. You now see its new state.',
     cancellation_window_closed: 'The appointment is less than 48 hours away. Please call the provider.',
     withdrawal_unavailable: 'You can no longer withdraw from this contract in the app.',

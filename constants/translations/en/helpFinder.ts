@@ -1,17 +1,18 @@
 import type { helpFinder as de } from '../de/helpFinder';
 
 export const helpFinder: typeof de = {
-  title: 'Which help fits?',
-  subtitle: 'Five questions, and you will know',
+  title: 'What help do you need?',
+  subtitle: 'Find out in five questions',
   privacy: 'Your answers stay on this phone.',
-  showResult: 'Show the help that fits',
-  resultTitle: 'This can help you',
-  resultText: 'Going by your answers, the best fit first.',
+  showResult: 'Show suitable help',
+  resultTitle: 'This could help you',
+  resultText: 'Based on your answers, best match first.',
   facility:
     'The profile says “in a facility”. The care fund pays for most of this help only for care at home.',
   edit: 'Change answers',
   paidAmount: 'The care fund pays {{amount}} {{period}}.',
-  paidOnApproval: 'The care fund contributes on application.',
+  paidOnApproval: 'The care fund contributes if you apply.',
+  benefitLink: 'About this benefit',
   freeService: 'Free of charge for you.',
   questions: {
     bodyCare: 'Does {{name}} need help with washing or dressing?',
@@ -27,9 +28,11 @@ export const helpFinder: typeof de = {
   answers: {
     bodyCareIndependent: 'No, no help is needed',
     bodyCareByFamily: 'Yes, but we manage well',
+    bodyCareByFamily_self: 'Yes, but I have enough help',
     bodyCareNeeded: 'Yes, and we need support',
+    bodyCareNeeded_self: 'Yes, and I need more help',
     daytimeFine: 'Yes, that works well',
-    daytimeLonely: 'Yes, but company is missing',
+    daytimeLonely: 'Yes, but it gets lonely',
     daytimeSupervised: 'No, someone should be there',
     householdFine: 'That is well taken care of',
     householdNeeded: 'Some things are left undone',
@@ -42,7 +45,7 @@ export const helpFinder: typeof de = {
   },
   reasons: {
     bodyCareNeeded: 'You need support with washing or dressing.',
-    daytimeLonely: 'Company is missing during the day.',
+    daytimeLonely: 'The days can be lonely.',
     daytimeSupervised: 'Someone should be there during the day.',
     householdNeeded: 'Some housework is left undone.',
     mobilityAccompanied: 'Walking or getting up is unsteady.',
@@ -54,7 +57,7 @@ export const helpFinder: typeof de = {
     careService: {
       title: 'Care that comes to the home',
       term: 'This is called a home care service',
-      text: 'Carers help with washing, dressing and eating, daily or on single days.',
+      text: 'Carers help with washing, dressing and eating, daily or on certain days.',
       action: 'Find home care',
     },
     dayCare: {
@@ -73,7 +76,7 @@ export const helpFinder: typeof de = {
       title: 'Help at the press of a button',
       term: 'This is called a home emergency call',
       text: 'A button on the wrist calls a centre that sends help, day and night.',
-      action: 'Find an emergency call',
+      action: 'Find a call service',
     },
     aids: {
       title: 'Getting up and walking more safely',
@@ -83,7 +86,7 @@ export const helpFinder: typeof de = {
     },
     substitute: {
       title: 'A stand-in for breaks',
-      term: 'This is called stand-in care',
+      term: 'This is called substitute care',
       text: 'A service takes over for a few hours or days, during appointments, holidays or illness.',
       action: 'Find a stand-in',
     },
