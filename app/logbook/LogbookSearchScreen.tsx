@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ScreenProps } from '@/app/navigation/types';
 import { SearchBox } from '@/components/guidance/SearchBox';
+import { LogbookBoundary } from '@/components/logbook/LogbookBoundary';
 import { Timeline } from '@/components/logbook/Timeline';
 import { useEntrySheets } from '@/components/logbook/useEntrySheets';
 import { ProfileBoundary } from '@/components/profiles/ProfileBoundary';
@@ -34,16 +35,18 @@ function LogbookSearch({ profile }: { profile: Profile }) {
 
   return (
     <Screen title={t('logbook.search.title')} isScrollable={false}>
-      <SearchBox label={t('logbook.search.label')} query={query} onChange={setQuery} />
+      <SearchBox label={t('logbook.search.label')} query={query} onChange={setQuery} autoFocus />
       <Timeline
         profile={profile}
         filter={{ matches: createMatcher(query) }}
         emptyState={
-          <EmptyState
-            icon="magnify"
-            title={t('logbook.search.emptyTitle')}
-            text={t('logbook.search.emptyText')}
-          />
+          <LogbookBoundary profileId={profile.id}>
+            <EmptyState
+              icon="magnify"
+              title={t('logbook.search.emptyTitle')}
+              text={t('logbook.search.emptyText')}
+            />
+          </LogbookBoundary>
         }
         bottomPadding={insets.bottom}
         onOpen={openEntry}

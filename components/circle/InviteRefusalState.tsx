@@ -45,7 +45,7 @@ export function InviteRefusalState({ refusal, maskedEmail, onOpenVerification }:
         <Button variant="tonal" label={t('account.verification.correctAddress')} onPress={openVerification} />
       )}
       {refusal === 'invite_email_unverified' && (
-        <Button variant="tonal" label={t('circle.received.verify')} onPress={openVerification} />
+        <Button label={t('circle.received.verify')} onPress={openVerification} />
       )}
     </>
   );

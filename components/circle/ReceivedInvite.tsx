@@ -37,6 +37,9 @@ export function ReceivedInvite({ token }: { token: string }) {
   }
 
   function renderFooter() {
+    if (refusal === 'invite_email_unverified') {
+      return <Button variant="text" label={t('circle.received.postpone')} onPress={closeInvite} />;
+    }
     if (refusal) return <Button label={t('circle.received.dismiss')} onPress={closeInvite} />;
     if (!preview.data) return undefined;
     return isSignedIn ? (

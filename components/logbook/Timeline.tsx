@@ -35,6 +35,7 @@ export function Timeline({ profile, filter, header, emptyState, bottomPadding, o
         onEndReached={() => setLimit(rows.length + TIMELINE_PAGE_SIZE)}
         refreshing={isRefreshing}
         onRefresh={refresh}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom: bottomPadding }}
       />

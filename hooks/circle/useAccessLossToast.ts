@@ -1,20 +1,17 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { use, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useProfiles } from '@/hooks/profiles/useProfiles';
-import { useToast } from '@/hooks/useToast';
+import { ToastContext } from '@/hooks/useToast';
 
 /** Explains why a shared profile has disappeared from the app. Mount it once. */
 export function useAccessLossToast(): void {
   const { t } = useTranslation();
-  const { showToast, hideToast } = useToast();
+  const setToast = use(ToastContext);
   const { data: profiles } = useProfiles();
   const previousProfilesRef = useRef(profiles);
   const showAccessLoss = useEffectEvent((name: string) =>
-    showToast(t('circle.membership.endedToast', { name }), {
-      label: t('circle.received.dismiss'),
-      onPress: hideToast,
-    }),
+    setToast({ text: t('circle.membership.endedToast', { name }), isError: true }),
   );
 
   useEffect(() => {

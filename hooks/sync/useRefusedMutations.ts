@@ -51,9 +51,9 @@ export function useResendMutations(): Action<[]> | undefined {
   const candidates = useRefusedMutations().filter((mutation) => canResend(mutation, profiles));
 
   const resending = useAction(async () => {
-    const withoutConsentNeed = candidates.filter(({ errorCode }) => errorCode !== 'health_consent_required');
-    const canSendAll = withoutConsentNeed.length === candidates.length || (await requestHealthConsent());
-    const mutations = canSendAll ? candidates : withoutConsentNeed;
+    const nonHealthMutations = candidates.filter(({ errorCode }) => errorCode !== 'health_consent_required');
+    const canSendAll = nonHealthMutations.length === candidates.length || (await requestHealthConsent());
+    const mutations = canSendAll ? candidates : nonHealthMutations;
     for (const mutation of renewMutations(mutations, adapters.createUuid)) {
       await dispatch(enqueueMutation(mutation));
     }

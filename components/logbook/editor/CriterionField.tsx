@@ -40,7 +40,7 @@ function CriterionSheet({ value, onSelect, onClose }: SheetProps) {
         <ListRow
           {...getModuleBadge(number)}
           title={localize(title)}
-          trailingIcon={isOpen ? 'chevron-up' : 'chevron-down'}
+          isExpanded={isOpen}
           onPress={() => setOpenModuleNumber(isOpen ? null : number)}
         />
         {isOpen && (

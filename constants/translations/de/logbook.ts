@@ -132,7 +132,7 @@ export const logbook = {
     assignee: 'Wer übernimmt das?',
     nobody: 'Noch offen',
     myself: 'Ich',
-    resumed: 'Diesen Eintrag haben Sie schon begonnen: {{time}}',
+    resumed: 'Ihr Entwurf: {{time}}',
     discard: 'Entwurf verwerfen',
     discardTitle: 'Entwurf verwerfen?',
     discardText: 'Was Sie noch nicht gespeichert haben, geht verloren.',

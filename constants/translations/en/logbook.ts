@@ -134,7 +134,7 @@ export const logbook: typeof de = {
     assignee: 'Who will do it?',
     nobody: 'Not decided',
     myself: 'Me',
-    resumed: 'You started this entry earlier: {{time}}',
+    resumed: 'Your draft: {{time}}',
     discard: 'Discard draft',
     discardTitle: 'Discard the draft?',
     discardText: 'What you have not saved will be lost.',
