@@ -5,7 +5,7 @@ import gc
 import uvicorn
 from fastapi import FastAPI
 
-from nahbei.core.commands import load_settings
+from nahbei.core.commands import load_settings, verify_schema
 from nahbei.main import create_app
 from nahbei.production.adapters import AdapterFactory, create_production_adapters
 from nahbei.production.logs import configure_logging
@@ -29,7 +29,7 @@ def run_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 2) -> None
 
 def serve_app(app_factory: str, *, host: str, port: int, workers: int) -> None:
     # uvicorn would restart forever a worker process that exits because of a bad setting.
-    load_settings(ProductionSettings)
+    verify_schema(load_settings(ProductionSettings).database_url)
     uvicorn.run(
         app_factory,
         factory=True,

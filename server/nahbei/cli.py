@@ -8,10 +8,15 @@ import typer
 
 from nahbei.asgi import run_api
 from nahbei.core.clock import SystemClock, get_berlin_date
-from nahbei.core.commands import connect_database, open_content_transaction
+from nahbei.core.commands import (
+    connect_database,
+    load_settings,
+    open_content_transaction,
+    verify_schema,
+)
 from nahbei.core.content import ContentError
 from nahbei.core.migrations import apply_migrations
-from nahbei.core.settings import SERVER_DIRECTORY
+from nahbei.core.settings import SERVER_DIRECTORY, DatabaseSettings
 from nahbei.features import FEATURES, find_content_problems, load_all_content
 from nahbei.main import create_api
 from nahbei.worker import run_worker
@@ -33,6 +38,7 @@ def load_content(
     ] = False,
 ) -> None:
     """Validate server/content/ and insert the rows that the database lacks."""
+    verify_schema(load_settings(DatabaseSettings).database_url)
     try:
         with open_content_transaction() as session:
             written_count = load_all_content(session, overwrite=overwrite)

@@ -12,7 +12,7 @@ from arq import Worker, cron, func
 from sqlalchemy.exc import SQLAlchemyError
 
 from nahbei.core.adapters import AppContext
-from nahbei.core.commands import load_settings
+from nahbei.core.commands import load_settings, verify_schema
 from nahbei.core.jobs import run_due_jobs, run_scheduled_tasks
 from nahbei.features import JOB_HANDLERS, SCHEDULED_TASKS
 from nahbei.production.adapters import AdapterFactory, create_production_adapters
@@ -38,17 +38,24 @@ def work_until_stopped(create_adapters: AdapterFactory) -> None:
     configure_logging()
     settings = load_settings(ProductionSettings)
     context = AppContext(settings, create_adapters(settings))
-    # Both signals cancel the loop, after which asyncio waits for the running jobs.
-    signal.signal(signal.SIGTERM, lambda *_: signal.raise_signal(signal.SIGINT))
-    with suppress(KeyboardInterrupt):
-        asyncio.run(_work_forever(context, ArqJobQueue(settings)))
+    verify_schema(settings.database_url)
+    # Before it returns, asyncio waits for the threads of the running jobs.
+    asyncio.run(_work_until_signal(context, ArqJobQueue(settings)))
 
 
-async def _work_forever(context: AppContext, queue: ArqJobQueue) -> None:
+async def _work_until_signal(context: AppContext, queue: ArqJobQueue) -> None:
+    stop_event = asyncio.Event()
+    for stop_signal in (signal.SIGINT, signal.SIGTERM):
+        asyncio.get_running_loop().add_signal_handler(stop_signal, stop_event.set)
     arq_context = {"app_context": context}
-    async with asyncio.TaskGroup() as tasks:
-        tasks.create_task(_poll_jobs(arq_context))
-        tasks.create_task(_run_arq_worker(queue, arq_context))
+    async with asyncio.TaskGroup() as task_group:
+        tasks = [
+            task_group.create_task(_poll_jobs(arq_context)),
+            task_group.create_task(_run_arq_worker(queue, arq_context)),
+        ]
+        await stop_event.wait()
+        for task in tasks:
+            task.cancel()
 
 
 async def _poll_jobs(arq_context: ArqContext) -> None:

@@ -2,6 +2,7 @@ import json
 from datetime import date
 
 import pytest
+from sqlalchemy import make_url
 from typer.testing import CliRunner
 
 from nahbei import cli
@@ -25,6 +26,13 @@ def test_migrate_is_repeatable(run_command):
 
 def test_load_content_is_repeatable(run_command):
     assert run_command("load-content").output == "Wrote 0 rows.\n"
+
+
+def test_load_content_before_migrate_gets_one_line(run_command, empty_database_url):
+    result = run_command("load-content", url=make_url(empty_database_url))
+
+    [line] = result.output.splitlines()
+    assert line.endswith("Run: nahbei migrate")
 
 
 def test_shipped_content_has_no_problems(run_command):

@@ -12,12 +12,13 @@ from sqlalchemy.exc import OperationalError
 from sqlmodel import Session
 
 from nahbei.core.database import create_session
-from nahbei.core.engine import create_database_engine
+from nahbei.core.engine import DEFAULT_TIMEOUT_SECONDS, create_database_engine
+from nahbei.core.migrations import is_schema_current
 from nahbei.core.settings import DatabaseSettings
 
 SettingsType = TypeVar("SettingsType", bound=DatabaseSettings)
 
-ACCESS_DENIED_ERROR_NUMBERS = {1044, 1045, 1698}
+ACCESS_DENIED_ERROR_NUMBERS = {1044, 1045, 1524, 1698}
 UNKNOWN_DATABASE_ERROR_NUMBER = 1049
 
 
@@ -52,9 +53,22 @@ def verify_connection(engine: Engine) -> None:
         else:
             fix = (
                 f"MySQL is not reachable at {url.host}:{url.port or 3306}. Start it, or set "
-                "DATABASE_URL in .env."
+                f"DATABASE_URL in .env. The driver reports {error.orig}."
             )
         raise SystemExit(fix) from None
+
+
+def verify_schema(database_url: str) -> None:
+    """Exit with one line unless the database is reachable and has this release's schema."""
+    engine = create_database_engine(database_url, timeout_seconds=DEFAULT_TIMEOUT_SECONDS)
+    verify_connection(engine)
+    is_current = is_schema_current(engine)
+    engine.dispose()
+    if not is_current:
+        raise SystemExit(
+            f"The database '{engine.url.database}' has the schema of another release. "
+            "Run: nahbei migrate"
+        )
 
 
 def connect_database() -> Engine:

@@ -37,6 +37,8 @@ class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(
         env_file=SERVER_DIRECTORY.parent / ".env",
         env_nested_delimiter="__",
+        # A line that is left blank, such as `SMTP__USERNAME=`, sets nothing.
+        env_ignore_empty=True,
         extra="ignore",
         hide_input_in_errors=True,
     )

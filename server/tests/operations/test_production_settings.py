@@ -23,6 +23,10 @@ def test_complete_settings_are_accepted(load):
     assert load().operator.postcode == "04109"
 
 
+def test_blank_smtp_login_means_no_login(load):
+    assert load(SMTP__USERNAME="", SMTP__PASSWORD="").smtp.username is None
+
+
 @pytest.mark.parametrize(
     ("name", "value", "expected_text"),
     [

@@ -28,9 +28,10 @@ class Deployment:
         self.find_free_port = find_free_port
         self.processes = []
 
-    def start_command(self, *arguments):
+    def start_command(self, *arguments, **options):
         command = [EXECUTABLE_PATH, *arguments]
-        self.processes.append(subprocess.Popen(command, env=os.environ | self.environment))
+        environment = os.environ | self.environment
+        self.processes.append(subprocess.Popen(command, env=environment, **options))
         return self.processes[-1]
 
     def start_worker(self):

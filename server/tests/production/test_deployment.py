@@ -1,9 +1,12 @@
 import json
 import re
+import signal
+import subprocess
 from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
 import httpx2
+import pytest
 from websockets.sync.client import connect
 
 CONNECTION_COUNT = 200
@@ -82,3 +85,25 @@ def test_api_exits_on_an_invalid_setting(deployment):
     deployment.environment["SECRET_KEY"] = "short"
 
     assert deployment.start_command("serve").wait(timeout=60) == 1
+
+
+@pytest.mark.parametrize("command", ["serve", "worker"])
+def test_process_refuses_a_database_that_is_not_migrated(deployment, empty_database_url, command):
+    deployment.environment["DATABASE_URL"] = empty_database_url
+
+    process = deployment.start_command(command, stderr=subprocess.PIPE, text=True)
+
+    assert process.communicate(timeout=60)[1].endswith("Run: nahbei migrate\n")
+
+
+def test_worker_started_in_the_background_stops_on_sigterm(deployment, redis):
+    def ignore_sigint():
+        """As a shell does for a command that ends with `&`."""
+        signal.signal(signal.SIGINT, signal.SIG_IGN)
+
+    worker = deployment.start_command("worker", preexec_fn=ignore_sigint)
+    deployment.wait_until(lambda: redis.keys(f"*{deployment.environment['REDIS_KEY_PREFIX']}*"))
+
+    worker.terminate()
+
+    assert worker.wait(timeout=30) == 0
