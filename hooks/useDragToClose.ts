@@ -16,6 +16,7 @@ export function useDragToClose(onClose: () => void): { dragOffset: Animated.Valu
       onStartShouldSetResponder: () => true,
       onResponderGrant: ({ nativeEvent }) => void (startYRef.current = nativeEvent.pageY),
       onResponderMove: (event) => dragOffset.setValue(getDistance(event)),
+      onResponderTerminationRequest: () => false,
       onResponderTerminate: () => dragOffset.setValue(0),
       onResponderRelease(event) {
         dragOffset.setValue(0);

@@ -22,6 +22,7 @@ export function PasswordChangeSheet({ onClose }: { onClose: () => void }) {
         control={form.control}
         name="password"
         label={t('privacy.password.current')}
+        onOpenReset={onClose}
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('newPassword')}
       />

@@ -56,7 +56,8 @@ export function FieldError({ code }: { code?: string }) {
   return (
     <View role="alert" style={styles.error}>
       <Icon name="alert-circle" size={20} color="error" />
-      <Text variant="label" color="error" style={styles.errorText}>
+      {/* A larger error would push its input out of the space above the keyboard. */}
+      <Text variant="label" maxFontSizeMultiplier={1.6} color="error" style={styles.errorText}>
         {text}
       </Text>
     </View>

@@ -18,6 +18,7 @@ const VARIANTS = {
   dangerText: { background: null, foreground: 'error' },
 } satisfies Record<string, { background: ColorName | null; foreground: ColorName }>;
 
+const MAX_SHORT_LABEL_LENGTH = 14;
 const DISABLED_COLORS = { background: 'track', foreground: 'onSurfaceVariant' } as const;
 
 export interface ButtonProps {
@@ -45,7 +46,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
-  const isLargeText = useIsLargeText();
+  const hasRoomForIcons = !useIsLargeText() || label.length <= MAX_SHORT_LABEL_LENGTH;
   const { background, foreground } = isDisabled ? DISABLED_COLORS : VARIANTS[variant];
   return (
     <Touchable
@@ -56,11 +57,11 @@ export function Button({
       style={[styles.button, background && { backgroundColor: colors[background] }, style]}
     >
       {isLoading && <ActivityIndicator aria-hidden size={20} color={colors[foreground]} />}
-      {icon && !isLoading && !isLargeText && <Icon name={icon} size={22} color={foreground} />}
+      {icon && !isLoading && hasRoomForIcons && <Icon name={icon} size={22} color={foreground} />}
       <Text variant="button" color={foreground} isCentered style={styles.label}>
         {label}
       </Text>
-      {trailingIcon && !isLargeText && <Icon name={trailingIcon} size={22} color={foreground} />}
+      {trailingIcon && hasRoomForIcons && <Icon name={trailingIcon} size={22} color={foreground} />}
     </Touchable>
   );
 }

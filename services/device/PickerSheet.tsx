@@ -2,6 +2,11 @@ import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Button, Text, useTheme } from 'react-native-paper';
 
+import { radius, size, spacing, typography } from '@/constants/theme';
+
+// The calendar does not grow with the text, and needs most of a small phone's height.
+const MAX_LABEL_SCALE = 1.4;
+
 interface PickerSheetProps {
   title: string;
   confirmLabel: string;
@@ -27,16 +32,22 @@ export function PickerSheet({
         <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onCancel} />
         <View style={[styles.sheet, { backgroundColor: colors.surface }]} onAccessibilityEscape={onCancel}>
           <ScrollView bounces={false} contentContainerStyle={styles.content}>
-            <Text role="heading" variant="titleLarge" style={styles.title}>
+            <Text role="heading" maxFontSizeMultiplier={MAX_LABEL_SCALE} style={styles.title}>
               {title}
             </Text>
             {children}
           </ScrollView>
           <View style={styles.actions}>
-            <Button mode="contained-tonal" {...buttonStyles} onPress={onCancel}>
+            <Button
+              mode="contained"
+              buttonColor={colors.primaryContainer}
+              textColor={colors.primary}
+              {...buttonProps}
+              onPress={onCancel}
+            >
               {cancelLabel}
             </Button>
-            <Button mode="contained" {...buttonStyles} onPress={onConfirm}>
+            <Button mode="contained" {...buttonProps} onPress={onConfirm}>
               {confirmLabel}
             </Button>
           </View>
@@ -49,14 +60,15 @@ export function PickerSheet({
 const styles = StyleSheet.create({
   backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   // No horizontal padding: the iOS calendar needs 320 points, the full width of the smallest phone.
-  sheet: { width: '100%', maxWidth: 350, maxHeight: '86%', borderRadius: 22, overflow: 'hidden' },
-  content: { alignItems: 'center', gap: 12, paddingTop: 20 },
-  title: { alignSelf: 'stretch', paddingHorizontal: 20 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, padding: 16 },
+  sheet: { width: '100%', maxWidth: 350, maxHeight: '86%', borderRadius: radius.card, overflow: 'hidden' },
+  content: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.gutter },
+  title: { ...typography.headline, alignSelf: 'stretch', paddingHorizontal: spacing.gutter },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, padding: spacing.lg },
 });
 
-const buttonStyles = StyleSheet.create({
-  style: { flexGrow: 1, borderRadius: 14 },
-  contentStyle: { minHeight: 52 },
-  labelStyle: { marginHorizontal: 12 },
-});
+const buttonProps = {
+  maxFontSizeMultiplier: MAX_LABEL_SCALE,
+  style: { flexGrow: 1, borderRadius: radius.control },
+  contentStyle: { minHeight: size.button },
+  labelStyle: { ...typography.button, marginHorizontal: spacing.md },
+};

@@ -80,6 +80,7 @@ test('a signed-in user corrects a mistyped address and resets a forgotten passwo
   const email = createEmailAddress();
   await openPrivacy(page, account);
   await getButton(page, /^Konto löschen/).click();
+  await page.getByLabel('Ihr Passwort zur Bestätigung').fill('Ein falscher Satz');
   await getButton(page, 'Passwort vergessen?').click();
   await getButton(page, 'Bestätigen oder korrigieren').click();
   await getButton(page, 'Adresse korrigieren').click();
@@ -90,6 +91,7 @@ test('a signed-in user corrects a mistyped address and resets a forgotten passwo
 
   await getButton(page, 'Code senden').click();
   await resetPassword(page, await mailbox.waitForMatch(email, matchOtherCode(verificationCode)));
+  await expect(page.getByLabel('Ihr Passwort zur Bestätigung')).toBeEmpty();
   await page.getByLabel('Ihr Passwort zur Bestätigung').fill(NEW_PASSWORD);
   await getButton(page, /^Konto löschen$/).click();
   await getButton(page, 'Endgültig löschen').click();

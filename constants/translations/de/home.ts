@@ -8,6 +8,6 @@ export const home = {
     letter: 'Antrag schreiben',
     logbook: 'Tagebuch öffnen',
     benefits: 'Leistungen ansehen',
-    providers: 'Hilfe vor Ort finden',
+    providers: 'Anbieter finden',
   },
 };

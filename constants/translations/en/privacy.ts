@@ -3,7 +3,7 @@ import type { privacy as de } from '../de/privacy';
 export const privacy: typeof de = {
   hero: {
     title: 'You decide who sees what',
-    text: 'Names and everything you write are encrypted: on your phone, in transit and in the database.',
+    text: 'Names and free text are encrypted: on your phone, in transit and in the database.',
   },
   day: { today: 'today', yesterday: 'yesterday', other: 'on {{date}}' },
   sharing: {
