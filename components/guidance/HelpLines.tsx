@@ -30,6 +30,7 @@ export function HelpLines({ group }: { group: HelpLineGroup }) {
               <IconBadge icon="phone" tint={group === 'emergency' ? 'error' : 'primary'} isRound />
             )
           }
+          trailingIcon="phone"
           onPress={() => callPhoneNumber(line.phoneNumber)}
         >
           {line.hours && (

@@ -26,12 +26,14 @@ export function ProfileEditor({ profile, onDone }: { profile: Profile; onDone: (
   });
   const { control } = form;
   const careLevel = useWatch({ control, name: 'careLevel' });
+  const management = <ProfileManagement profile={profile} onDone={onDone} />;
 
   return (
     <Screen
       title={t('profiles.edit.title')}
       footer={<Button label={t('common.save')} isLoading={form.isSubmitting} onPress={form.submit} />}
     >
+      {profile.archived && management}
       <Section title={t('profiles.edit.person')} gap="lg">
         <TextField
           control={control}
@@ -100,7 +102,7 @@ export function ProfileEditor({ profile, onDone }: { profile: Profile; onDone: (
           choices={choices.topics}
         />
       </Section>
-      <ProfileManagement profile={profile} onDone={onDone} />
+      {!profile.archived && management}
     </Screen>
   );
 }

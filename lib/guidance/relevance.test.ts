@@ -58,3 +58,10 @@ test.each(['overload', 'leave-from-work'])("%s is never recommended on the user'
 
   expect(recommendArticle([readArticle(slug)], situation, {})).toBeUndefined();
 });
+
+test("on the user's own profile, an article for any reader precedes one addressed to caregivers", () => {
+  const [forCaregivers, forAnyReader] = ['talking-with-dementia', 'powers-of-attorney'].map(readArticle);
+  const situation = { careLevel: '2', topics: [], relation: 'self', role: 'owner' };
+
+  expect(sortByRelevance([forCaregivers, forAnyReader], situation)).toEqual([forAnyReader, forCaregivers]);
+});

@@ -35,11 +35,12 @@ function fitsSituation(article: Article, situation: Situation): boolean {
   return isListed && !isAboutApplying;
 }
 
-/** The care level outranks the topics, and an article's first tag outranks its others. */
+/** The care level outranks the topics, and an article's first tag outranks its others. The audience breaks ties. */
 function getRelevance(article: Article, situation: Situation): number {
   const topic = findMatchingTopic(article, situation);
   const topicRelevance = topic === undefined ? 0 : topic === article.tags[0] ? 2 : 1;
-  return (fitsSituation(article, situation) ? 3 : 0) + topicRelevance;
+  const audienceRelevance = isOwnProfile(situation) && !isAddressedToCaregivers(article) ? 0.5 : 0;
+  return (fitsSituation(article, situation) ? 3 : 0) + topicRelevance + audienceRelevance;
 }
 
 export function sortByRelevance(articles: readonly Article[], situation: Situation): Article[] {

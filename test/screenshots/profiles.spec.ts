@@ -38,6 +38,9 @@ test('archiving the only profile', async ({ page, api }) => {
   await pressButton(page, /^Archivieren$/);
   await page.getByText('Gerade ist kein Profil aktiv').waitFor();
   await captureScreen(page, '07-archive-only');
+  await pressButton(page, /^Helga/);
+  await captureScreen(page, '07-edit-archived');
+  await pressButton(page, 'Zurück');
   await pressButton(page, 'Zurück');
   await page.getByText('Alle Profile liegen im Archiv').waitFor();
   await captureScreen(page, '08-all-archived');

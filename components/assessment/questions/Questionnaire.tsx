@@ -8,6 +8,7 @@ import { SegmentedProgress } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { Columns } from '@/components/ui/Stack';
 import { getExampleDraftKey } from '@/hooks/assessment/useEstimateDraft';
+import { useChangeAnnouncement } from '@/hooks/useChangeAnnouncement';
 import { useFormat } from '@/hooks/useFormat';
 import { useStepBack } from '@/hooks/useStepBack';
 import { setNoHelpNeeded } from '@/lib/assessment/answers';
@@ -60,6 +61,9 @@ export function Questionnaire({
   const { answers } = draft;
   const { module } = step;
   const noteKey = getNoteKey(step);
+  const stepTitle = localize(step.kind === 'criterion' ? step.criterion.title : module.title);
+  // The header's step label is the same for all questions of a module.
+  useChangeAnnouncement(stepTitle, position.stepIndex);
   const previousPosition = moveBack(position);
   const goBack = () => void onChange({ ...draft, position: previousPosition });
   useStepBack(previousPosition ? goBack : undefined);
@@ -115,7 +119,7 @@ export function Questionnaire({
       )}
       <View>
         <ExampleNote
-          title={localize(step.kind === 'criterion' ? step.criterion.title : module.title)}
+          title={stepTitle}
           text={draft.notes[noteKey]}
           addLabel={t('assessment.example.add')}
           draftKey={getExampleDraftKey(profileId, draft.id, noteKey)}

@@ -13,8 +13,8 @@ export const reportComparison = {
   },
   mismatch: {
     title: 'Die Summen passen nicht zum Bescheid',
-    level: 'Die Summen ergeben: {{reportLevel}}, mit {{points}} Punkten. Im Bescheid steht: {{noticeLevel}}.',
-    points: 'Die Summen ergeben {{points}} Punkte, im Bescheid stehen {{noticePoints}}.',
+    level: 'Gutachten: {{reportLevel}}. Bescheid: {{noticeLevel}}.',
+    points: 'Gutachten: {{points}} Punkte. Bescheid: {{noticePoints}} Punkte.',
     otherRuleSet:
       'Das passt zur Punktetabelle eines anderen Jahres. Ist das Datum des Antrags richtig eingetragen?',
     advice: 'Stimmen Ihre Eingaben, fragen Sie die Pflegekasse, wie sie gerechnet hat.',
@@ -28,7 +28,7 @@ export const reportComparison = {
     sum: 'Ihre Eingaben: {{sum}} · Laut Gutachten: {{reportSum}}',
     mismatchTitle: 'Die Summe stimmt noch nicht',
     mismatchText:
-      'Ihre Eingaben ergeben {{sum}} Punkte, im Gutachten stehen {{reportSum}}. So kann der Vergleich Unterschiede übersehen.',
+      'Ihre Eingaben ergeben die Summe {{sum}}, im Gutachten steht {{reportSum}}. So kann der Vergleich Unterschiede übersehen.',
     continueAnyway: 'Trotzdem weiter',
     checkAgain: 'Noch einmal prüfen',
   },

@@ -15,8 +15,8 @@ export const reportComparison: typeof de = {
   },
   mismatch: {
     title: 'The sums do not match the notice',
-    level: 'The sums give: {{reportLevel}}, with {{points}} points. The notice says: {{noticeLevel}}.',
-    points: 'The sums give {{points}} points, but the notice says {{noticePoints}}.',
+    level: 'Report: {{reportLevel}}. Notice: {{noticeLevel}}.',
+    points: 'Report: {{points}} points. Notice: {{noticePoints}} points.',
     otherRuleSet: 'That fits the points table of another year. Is the application date entered correctly?',
     advice: 'If your entries are right, ask the care fund how it reached its result.',
     tooLow:
@@ -29,7 +29,7 @@ export const reportComparison: typeof de = {
     sum: 'Entered: {{sum}} · In the report: {{reportSum}}',
     mismatchTitle: 'The sum does not match yet',
     mismatchText:
-      'Your entries give {{sum}} points, but the report says {{reportSum}}. The comparison may then miss differences.',
+      'Your entries add up to {{sum}}, but the report says {{reportSum}}. The comparison may then miss differences.',
     continueAnyway: 'Continue anyway',
     checkAgain: 'Check again',
   },

@@ -16,7 +16,7 @@ keywords:
   en: fell, fallen, on the floor, hit head, emergency, first aid, falls, falling, slipped, collapsed, fainted, unconscious, broken hip, ambulance
 bodyMarkdown:
   de: |
-    Ziehen Sie die Person nicht hoch. Gehen Sie zu ihr auf den Boden, sprechen Sie sie an und schauen Sie in Ruhe.
+    Ziehen Sie die Person nicht hoch. Gehen Sie zu ihr auf den Boden, sprechen Sie sie an und schauen Sie in Ruhe. **Sind Sie selbst gestürzt und allein?** Drücken Sie den Hausnotruf oder wählen Sie [112](tel:112), wenn Sie Schmerzen haben, auf den Kopf gefallen sind oder nicht hochkommen.
 
     > **Wählen Sie sofort [112](tel:112),** wenn sie bewusstlos ist oder war, auf den Kopf gefallen ist, stark blutet, erbricht oder anders spricht als sonst. Ebenso bei starken Schmerzen in Hüfte, Nacken, Rücken oder Brust, bei Atemnot oder wenn ein Bein verdreht oder kürzer aussieht. Sagen Sie dazu, ob sie Blutverdünner nimmt.
 
@@ -39,7 +39,7 @@ bodyMarkdown:
 
     Berichten Sie der Praxis auch von einem glimpflichen Sturz. Notieren Sie Uhrzeit, Ort und was die Person gerade vorhatte. Daraus ergibt sich oft, [wie Sie den nächsten verhindern](article:preventing-falls).
   en: |
-    Do not pull the person up. Get down to their level, speak to them and take a calm look.
+    Do not pull the person up. Get down to their level, speak to them and take a calm look. **Have you fallen yourself, with nobody there?** Press your home alarm or dial [112](tel:112) if you are in pain, have hit your head or cannot get up.
 
     > **Dial [112](tel:112) at once** if they are or were unconscious, hit their head, are bleeding heavily, vomit or speak differently from usual. Do the same for severe pain in the hip, neck, back or chest, for breathlessness, or if a leg looks twisted or shorter. Say whether they take blood thinners.
 

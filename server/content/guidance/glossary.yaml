@@ -230,8 +230,8 @@
     de: Überbrückungsbetrag
     en: Bridging amount (Überbrückungsbetrag)
   definition:
-    de: Ein gemeinsames Budget von {{benefit:bridging_amount}} im Kalenderjahr für Verhinderungspflege, Kurzzeitpflege und akute Hilfe zu Hause, ab Pflegegrad 2. Bis 2026 hieß es Gemeinsamer Jahresbetrag.
-    en: One shared budget of {{benefit:bridging_amount}} a calendar year for substitute care, short-term care and acute help at home, from care level 2. Until 2026 it was called Gemeinsamer Jahresbetrag.
+    de: Ein gemeinsames Budget von {{benefit:bridging_amount}} im Kalenderjahr für Verhinderungspflege, Kurzzeitpflege und akute Hilfe zu Hause. Es gilt ab Pflegegrad 2 und hieß bis 2026 Gemeinsamer Jahresbetrag.
+    en: One shared budget of {{benefit:bridging_amount}} a calendar year for substitute care, short-term care and acute help at home. It applies from care level 2, and until 2026 it was called Gemeinsamer Jahresbetrag.
   legalBasis: § 39 SGB XI
   articleSlug: taking-a-break
   reviewedOn: 2027-01-10

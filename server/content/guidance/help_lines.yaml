@@ -30,7 +30,7 @@
   name: { de: Pflegetelefon, en: Pflegetelefon }
   description:
     de: Rat vom Familienministerium für Angehörige, auch in einer Krise.
-    en: Advice for relatives from the family ministry, also in a crisis.
+    en: The family ministry’s advice line for relatives, also in a crisis.
   hours: { de: Mo bis Do ab 9 Uhr, en: Mon to Thu from 9:00 }
 - code: dementia
   group: crisis

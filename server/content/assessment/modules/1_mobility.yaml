@@ -37,7 +37,7 @@ criteria:
       - points: 3
         officialLabel: unselbständig
         label: {de: Gar nicht allein, en: Only with full help}
-        example: {de: Jemand lagert ganz ohne Mithilfe um, en: Someone repositions with no help at all}
+        example: {de: Jemand lagert ganz ohne Mithilfe um, en: Someone else does all the turning}
   - number: '1.2'
     kind: choice
     officialLabel: Halten einer stabilen Sitzposition

@@ -35,7 +35,7 @@ criteria:
     officialLabel: Örtliche Orientierung
     title: {de: Sich zurechtfinden, en: Finding the way}
     question: {de: 'Findet {name} sich an vertrauten Orten zurecht?', en: 'Can {name} find the way in familiar places?'}
-    selfQuestion: {de: 'Finden Sie sich an vertrauten Orten zurecht?', en: 'Can you find the way in familiar places?'}
+    selfQuestion: {de: 'Finden Sie sich an vertrauten Orten zurecht?', en: 'Can you find your way in familiar places?'}
     hint: {de: In der Wohnung und in der Nachbarschaft., en: At home and in the neighbourhood.}
     options:
       - points: 0

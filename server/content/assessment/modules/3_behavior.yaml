@@ -251,7 +251,7 @@ criteria:
   - number: '3.11'
     kind: choice
     officialLabel: Antriebslosigkeit bei depressiver Stimmungslage
-    title: {de: Kein Antrieb, en: No drive}
+    title: {de: Kein Antrieb, en: Lack of motivation}
     question: {de: 'Wie oft kommt {name} nur mit viel Zureden in Gang?', en: 'How often does {name} only get going with a lot of encouragement?'}
     selfQuestion: {de: 'Wie oft kommen Sie nur mit viel Zureden in Gang?', en: 'How often do you only get going with a lot of encouragement?'}
     hint: {de: 'Niedergeschlagen sein, ohne Zureden nichts beginnen', en: 'Feeling low, starting nothing without encouragement'}

@@ -27,7 +27,7 @@ criteria:
     officialLabel: Waschen des vorderen Oberkörpers
     title: {de: Oberkörper waschen, en: Washing the upper body}
     question: {de: 'Wie gut kann {name} den Oberkörper waschen?', en: 'How does {name} manage washing the upper body?'}
-    selfQuestion: {de: 'Wie gut können Sie den Oberkörper waschen?', en: 'How do you manage washing the upper body?'}
+    selfQuestion: {de: 'Wie gut können Sie den Oberkörper waschen?', en: 'How do you manage washing your upper body?'}
     hint: {de: 'Gesicht, Hände, Arme, Achseln und Brust.', en: 'Face, hands, arms, armpits and chest.'}
     options:
       - points: 0
@@ -51,7 +51,7 @@ criteria:
     officialLabel: Körperpflege im Bereich des Kopfes (Kämmen, Zahnpflege/Prothesenreinigung, Rasieren)
     title: {de: Kämmen und Zähne putzen, en: Hair and teeth}
     question: {de: 'Wie kommt {name} beim Kämmen und Zähneputzen zurecht?', en: 'How does {name} manage combing hair and brushing teeth?'}
-    selfQuestion: {de: 'Wie kommen Sie beim Kämmen und Zähneputzen zurecht?', en: 'How do you manage combing hair and brushing teeth?'}
+    selfQuestion: {de: 'Wie kommen Sie beim Kämmen und Zähneputzen zurecht?', en: 'How do you manage combing your hair and brushing your teeth?'}
     hint: {de: Auch Rasieren und das Reinigen der Prothese., en: This includes shaving and cleaning dentures.}
     options:
       - points: 0

@@ -1,0 +1,19 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { getEstimateDraftKey } from '@/hooks/assessment/useEstimateDraft';
+import { writeDraft } from '@/redux/draftsSlice';
+import { createFakeApi } from '@/test/fakeApi';
+import { renderWithProviders } from '@/test/render';
+
+import { OnboardingFlow } from './OnboardingFlow';
+
+test('a guest who answered for themselves finds "Ich selbst" selected', async () => {
+  createFakeApi({ 'GET /profiles': { body: [] } });
+  const { adapters, scope, unmount } = await renderWithProviders(<></>);
+  await act(() => scope.store.dispatch(writeDraft(getEstimateDraftKey(undefined), { isSelf: true })));
+  unmount();
+
+  await renderWithProviders(<OnboardingFlow />, { adapters });
+
+  expect(screen.getByRole('radio', { name: 'Ich selbst' })).toBeChecked();
+});
