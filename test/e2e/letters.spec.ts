@@ -57,7 +57,7 @@ test('a newcomer goes from sign-up over the estimate to a sent first application
   await markLetterSent(page);
   await pressButton(page, 'So geht es weiter');
   await openLetters(page);
-  await expect(page.getByText('Abgeschickt am 10.01.2027')).toBeVisible();
+  await expect(page.getByText(/Abgeschickt am 10\.\sJanuar/)).toBeVisible();
   await expect(page.getByText(/^Oma · .*beantragt/i)).toBeVisible();
 });
 
@@ -138,7 +138,7 @@ test.describe('with a profile at level 2', () => {
       fillFields(page, { 'Datum des Bescheids': '21.12.2026' }),
     );
 
-    await expect(page.getByText(/^Ein Zeichen lässt sich nicht drucken/)).toBeVisible();
+    await expect(page.getByText(/„🌷“ lässt sich nicht drucken/)).toBeVisible();
     await expect(page.getByLabel('Vor- und Nachname')).toHaveValue('Anna 🌷');
   });
 });
