@@ -34,10 +34,10 @@ def migrate() -> None:
 @app.command()
 def load_content(
     overwrite: Annotated[
-        bool, typer.Option("--overwrite", help="Also replace rows that already exist.")
+        bool, typer.Option("--overwrite", help="Also replace what editors changed.")
     ] = False,
 ) -> None:
-    """Validate server/content/ and insert the rows that the database lacks."""
+    """Validate server/content/ and write its changes, keeping those of editors."""
     verify_schema(load_settings(DatabaseSettings).database_url)
     try:
         with open_content_transaction() as session:

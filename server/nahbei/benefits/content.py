@@ -1,10 +1,9 @@
 """Loads `content/benefits/`. An entry holds shared fields, and each of its `versions` is a row."""
 
 from pathlib import Path
-from uuid import UUID
 
 from pydantic import BaseModel, Field, ValidationError
-from sqlmodel import Session, col, delete, select
+from sqlmodel import Session, col, select
 
 from nahbei.benefits.models import Benefit, BenefitRate
 from nahbei.benefits.schemas import BenefitFields
@@ -48,22 +47,17 @@ def load_benefits(session: Session, *, overwrite: bool) -> int:
     benefit_count = store_content_rows(
         session, benefits, key_fields=("code", "valid_from"), overwrite=overwrite
     )
-    stored_keys = session.exec(select(Benefit.id, Benefit.code, col(Benefit.valid_from)))
-    ids = {(code, valid_from): benefit_id for benefit_id, code, valid_from in stored_keys}
-    for benefit, content in zip(benefits, contents, strict=True):
-        stored_id = ids.get((benefit.code, benefit.valid_from))
-        # Rates are written with their row only: in a row that an editor owns, they would
-        # take precedence over its `amount_cents`.
-        if stored_id is not None and (overwrite or stored_id == benefit.id):
-            _replace_rates(session, benefit_id=stored_id, rates=content.rates)
-    return benefit_count
-
-
-def _replace_rates(session: Session, *, benefit_id: UUID, rates: dict[int, int]) -> None:
-    session.exec(delete(BenefitRate).where(col(BenefitRate.benefit_id) == benefit_id))
-    session.add_all(
+    # Rates would take precedence over an `amount_cents` that an editor has set.
+    rated_benefits = session.exec(select(Benefit).where(col(Benefit.amount_cents).is_(None)))
+    ids = {(benefit.code, benefit.valid_from): benefit.id for benefit in rated_benefits}
+    rates = [
         BenefitRate(benefit_id=benefit_id, care_level=care_level, amount_cents=amount_cents)
-        for care_level, amount_cents in rates.items()
+        for content in contents
+        if (benefit_id := ids.get((content.code, content.valid_from)))
+        for care_level, amount_cents in content.rates.items()
+    ]
+    return benefit_count + store_content_rows(
+        session, rates, key_fields=("benefit_id", "care_level"), overwrite=overwrite
     )
 
 

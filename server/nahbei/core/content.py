@@ -1,17 +1,22 @@
 """Loads the files in `server/content/` into the tables that content editors own."""
 
 import json
+import logging
 from collections.abc import Callable, Sequence
-from datetime import date
+from datetime import UTC, date, datetime
+from hashlib import sha256
 from pathlib import Path
 from typing import Protocol, TypeVar
 
 import yaml
 from pydantic import TypeAdapter, ValidationError
+from sqlalchemy import JSON
 from sqlmodel import Field, Session, select
 
 from nahbei.core.settings import SERVER_DIRECTORY
 from nahbei.core.tables import TableModel
+
+logger = logging.getLogger(__name__)
 
 CONTENT_DIRECTORY = SERVER_DIRECTORY / "content"
 
@@ -32,10 +37,11 @@ class ContentError(Exception):
 
 
 class LoadedContentKey(TableModel, table=True):
-    """A row that has been loaded once. If it is missing later, an editor has deleted it."""
+    """A row as it was last loaded, which tells an editor's changes from those of a release."""
 
     table_name: str = Field(primary_key=True, max_length=64)
     row_key: str = Field(primary_key=True, max_length=255)
+    column_hashes: dict[str, str] | None = Field(default=None, sa_type=JSON(none_as_null=True))
 
 
 def read_content_file(path: Path, schema: type[Content]) -> Content:
@@ -51,10 +57,10 @@ def read_content_file(path: Path, schema: type[Content]) -> Content:
 def store_content_rows(
     session: Session, rows: Sequence[Row], *, key_fields: Sequence[str], overwrite: bool
 ) -> int:
-    """Insert the `rows` that have not been loaded before and return the count of written rows.
+    """Write what is new in `rows` since the last load, and return the count of written rows.
 
-    `key_fields` identify a row. An editor may have changed or deleted a loaded row, so it is
-    written again only with `overwrite`. An existing row keeps its `id`.
+    `key_fields` identify a row. What an editor has changed or deleted is replaced only with
+    `overwrite`. An existing row keeps its `id`.
     """
     if not rows:
         return 0
@@ -65,11 +71,10 @@ def store_content_rows(
     model = type(rows[0])
     table_name = str(model.__tablename__)
     stored_rows = {get_key(row): row for row in session.exec(select(model))}
-    loaded_keys = set(
-        session.exec(
-            select(LoadedContentKey.row_key).where(LoadedContentKey.table_name == table_name)
-        )
+    records = session.exec(
+        select(LoadedContentKey).where(LoadedContentKey.table_name == table_name)
     )
+    records_by_key = {record.row_key: record for record in records}
     seen_keys = set()
     written_count = 0
     for row in rows:
@@ -77,13 +82,46 @@ def store_content_rows(
         if key in seen_keys:
             raise ContentError(f"Two {model.__name__} rows have the key {key}")
         seen_keys.add(key)
-        if key not in loaded_keys:
-            session.add(LoadedContentKey(table_name=table_name, row_key=key))
-        if key not in stored_rows and (overwrite or key not in loaded_keys):
+        record = records_by_key.get(key) or LoadedContentKey(table_name=table_name, row_key=key)
+        if key in stored_rows:
+            written_count += _update_row(stored_rows[key], row, record, overwrite=overwrite)
+        elif overwrite or key not in records_by_key:
             session.add(row)
             written_count += 1
-        elif overwrite:
-            stored_rows[key].sqlmodel_update(row.model_dump(exclude={"id"}))
-            written_count += 1
+        record.column_hashes = hash_columns(row)
+        session.add(record)
     session.flush()
     return written_count
+
+
+def hash_columns(row: TableModel) -> dict[str, str]:
+    def hash_value(value: object) -> str:
+        if isinstance(value, datetime):
+            value = value.astimezone(UTC)
+        return sha256(json.dumps(value, sort_keys=True, default=str).encode()).hexdigest()
+
+    values = row.model_dump(exclude={"id"}, warnings=False)
+    return {name: hash_value(value) for name, value in values.items()}
+
+
+def _update_row(stored_row: Row, row: Row, record: LoadedContentKey, *, overwrite: bool) -> bool:
+    """Copy the columns that only the release has changed, and return whether there were any."""
+    stored_hashes, loaded_hashes = hash_columns(stored_row), record.column_hashes
+    is_updated = False
+    for name, file_hash in hash_columns(row).items():
+        stored_hash = stored_hashes[name]
+        if file_hash == stored_hash:
+            continue
+        # A row that was never loaded is an editor's. A column that was never loaded is new.
+        loaded_hash = None if loaded_hashes is None else loaded_hashes.get(name, stored_hash)
+        if overwrite or stored_hash == loaded_hash:
+            setattr(stored_row, name, getattr(row, name))
+            is_updated = True
+        elif file_hash != loaded_hash:
+            logger.warning(
+                "%s '%s': kept the stored %s, although the content file has another",
+                record.table_name,
+                record.row_key,
+                name,
+            )
+    return is_updated
