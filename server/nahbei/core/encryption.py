@@ -44,6 +44,7 @@ def attach_keyring(engine: Engine, keyring: Keyring) -> None:
 
 
 def get_keyring(dialect: Dialect) -> Keyring:
-    if dialect not in _keyrings:
+    keyring = _keyrings.get(dialect)
+    if keyring is None:
         raise LookupError("This engine has no keyring; call attach_keyring first")
-    return _keyrings[dialect]
+    return keyring
