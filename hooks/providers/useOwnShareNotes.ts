@@ -7,6 +7,8 @@ import { getCareLevelNumber, type Profile } from '@/lib/profiles/profile';
 import { type Funding, type FundingSource, getBudgetPeriod } from '@/lib/providers/funding';
 import type { OwnShare } from '@/lib/providers/ownShare';
 
+const MONTHS_PER_QUARTER = 3;
+
 interface OwnShareNote {
   icon: IconName;
   text: string;
@@ -38,17 +40,23 @@ export function useOwnShareNotes(profile: Profile, funding: Funding): (estimate:
     });
   }
 
-  function listTips({ ownShareCents, relief, conversion }: OwnShare): (string | false)[] {
-    const reliefCents = relief?.availableCents ?? 0;
-    const conversionCents = conversion?.availableCents ?? 0;
-    const isReliefSufficient = reliefCents >= ownShareCents;
-    const reliefKey = isReliefSufficient ? 'reliefSufficient' : reliefCents > 0 ? 'relief' : 'reliefUsed';
+  function describeRelief({ availableCents }: FundingSource, hasMainSource: boolean): string {
+    if (!availableCents) return t('providers.ownShare.reliefUsed');
+    const amount = formatEuro(availableCents);
     return [
-      !!relief && t(`providers.ownShare.${reliefKey}`, { amount: formatEuro(reliefCents) }),
-      // The conversion lowers the Pflegegeld, so it comes second.
-      conversionCents > 0 &&
+      t(`providers.ownShare.${hasMainSource ? 'reliefLowersShare' : 'reliefReimburses'}`),
+      t(`providers.ownShare.${funding.balances ? 'reliefRemaining' : 'reliefCeiling'}`, { amount }),
+    ].join(' ');
+  }
+
+  function listTips({ ownShareCents, mainSource, relief, conversion }: OwnShare): (string | false)[] {
+    // The conversion lowers the Pflegegeld, so it is no tip while the relief amount lasts.
+    const isReliefSufficient = (relief?.availableCents ?? 0) >= ownShareCents * MONTHS_PER_QUARTER;
+    return [
+      !!relief && describeRelief(relief, Boolean(mainSource)),
+      !!conversion?.availableCents &&
         !isReliefSufficient &&
-        t('providers.ownShare.conversion', { amount: formatEuro(conversionCents) }),
+        t('providers.ownShare.conversion', { amount: formatEuro(conversion.availableCents) }),
     ];
   }
 
@@ -69,7 +77,7 @@ export function useOwnShareNotes(profile: Profile, funding: Funding): (estimate:
       mainSource && funding.facts.hasBeihilfe && t('providers.ownShare.beihilfe'),
       mainSource && profile.insuranceType === 'private' && t('providers.ownShare.privateInsurance'),
       missingBenefit && getNoClaimText(missingBenefit),
-      (mainSource ?? estimate.relief) && !funding.balances && t('providers.ownShare.withoutExpenses'),
+      (mainSource ?? estimate.conversion) && !funding.balances && t('providers.ownShare.withoutExpenses'),
     ];
     return [
       ...createNotes('alert-outline', warnings),

@@ -11,7 +11,7 @@ from nahbei.providers.models import BillingMode, Offer, OfferUnit, Provider, Pro
 def create_provider(session: Session, **fields: Any) -> Provider:
     """Add a day care centre in Leipzig. `fields` replace the defaults."""
     defaults: dict[str, Any] = {
-        "external_id": uuid4().hex,
+        "external_id": f"T-{uuid4().hex.upper()}",
         "name": "Tagespflege am Park",
         "categories": [ProviderCategory.DAY_CARE],
         "street": "Parkweg 1",

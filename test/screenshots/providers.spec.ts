@@ -1,7 +1,9 @@
 import { captureScreen } from './support/captureScreen';
 import { pressButton } from '../e2e/support/controls';
 import { test } from '../e2e/support/fixtures';
+import { goOffline } from '../e2e/support/network';
 import {
+  addToShortlist,
   answerHelpFinder,
   applyFilters,
   AUWALD,
@@ -77,4 +79,35 @@ test('unknown postcode, filters, no results and no care level', async ({ page, a
   await getProviderRow(page, 'Tagestreff am Silbersee').click();
   await page.getByText('ab Pflegegrad 2').waitFor();
   await captureScreen(page, '15-no-care-level');
+});
+
+test('missing postcode, missing start date and three on the shortlist', async ({ page, api }) => {
+  await startOnProvidersTab(page, api, { postcode: null, careLevel: '1' });
+  await pressButton(page, 'Postleitzahl eingeben');
+  await page.getByRole('textbox', { name: 'Postleitzahl' }).fill('04109');
+  await captureScreen(page, '16-postcode');
+  await pressButton(page, 'Speichern');
+  for (const name of [
+    'Nachbarschaftsdienst Reudnitz',
+    'Helfende Hände Waldstraßenviertel',
+    'Alltagshilfe Stötteritz',
+  ]) {
+    await addToShortlist(page, name);
+  }
+  await pressButton(page, '3 vergleichen');
+  await page.getByText('Seit wann hat Helga').waitFor();
+  await captureScreen(page, '17-comparison-of-three');
+});
+
+test('read-only and offline', async ({ page, api }) => {
+  await signIn(page, await api.getDemoAccount('member'));
+  await openProvidersTab(page);
+  await getProviderRow(page, 'Reha-Technik Plagwitz').click();
+  await page.getByText('Anfragen kann nur').waitFor();
+  await captureScreen(page, '18-read-only');
+  await pressButton(page, 'Zurück');
+  await goOffline(page);
+  await page.getByRole('checkbox', { name: 'Beratung' }).click();
+  await page.getByRole('button', { name: 'Erneut versuchen' }).waitFor();
+  await captureScreen(page, '19-offline');
 });

@@ -7,33 +7,19 @@ import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { Columns, Row, Stack } from '@/components/ui/Stack';
+import { Columns, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFunding } from '@/hooks/providers/useFunding';
 import { useShortlist } from '@/hooks/providers/useShortlist';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Profile } from '@/lib/profiles/profile';
-import {
-  COLUMN_COUNT,
-  type ComparisonColumn,
-  createColumns,
-  selectComparable,
-  selectCompared,
-} from '@/lib/providers/comparison';
+import { COLUMN_COUNT, createColumns, selectComparable, selectCompared } from '@/lib/providers/comparison';
 import type { Funding } from '@/lib/providers/funding';
-import { estimateOwnShare } from '@/lib/providers/ownShare';
-import {
-  DEFAULT_WEEKLY_COUNT,
-  getMonthlyQuantity,
-  isWeeklyUnit,
-  WEEKLY_COUNTS,
-} from '@/lib/providers/quantity';
 import type { ProviderCategory } from '@/lib/providers/types';
 
-import { OwnShareNotes } from '../OwnShareNotes';
 import { RequestButton } from '../RequestButton';
 import { ShortlistPrompt } from '../Shortlist';
-import { ComparisonTable } from './ComparisonTable';
+import { CostComparison } from './CostComparison';
 import { DetailsTable } from './DetailsTable';
 
 export function Comparison({ profile, category }: { profile: Profile; category: ProviderCategory }) {
@@ -45,6 +31,7 @@ export function Comparison({ profile, category }: { profile: Profile; category: 
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const candidates = selectComparable(shortlistQuery.data ?? [], category);
   const compared = selectCompared(candidates, selectedIds);
+  const others = candidates.filter((provider) => !compared.includes(provider));
   const columns = createColumns(compared, category);
   const isComplete = columns.length === COLUMN_COUNT;
   const skeleton = <Skeleton cardHeights={[48, 420]} rowCount={0} />;
@@ -64,23 +51,21 @@ export function Comparison({ profile, category }: { profile: Profile; category: 
     if (!isComplete) return <ShortlistPrompt title={t('providers.comparison.tooFew')} category={category} />;
     return (
       <Stack>
-        {candidates.length > COLUMN_COUNT && (
-          <>
-            <Text color="onSurfaceVariant">{t('providers.comparison.choose')}</Text>
-            <Row isWrapping>
-              {candidates.map((provider) => (
+        {others.length > 0 && (
+          <Stack gap="sm">
+            <Text color="onSurfaceVariant">{t('providers.comparison.others')}</Text>
+            <ChipScroller>
+              {others.map((provider) => (
                 <Chip
                   key={provider.id}
+                  role="button"
+                  icon="swap-horizontal"
                   label={provider.name}
-                  isSelected={compared.includes(provider)}
-                  onPress={() => {
-                    if (compared.includes(provider)) return;
-                    setSelectedIds([...compared.slice(1), provider].map(({ id }) => id));
-                  }}
+                  onPress={() => setSelectedIds([...compared.slice(1), provider].map(({ id }) => id))}
                 />
               ))}
-            </Row>
-          </>
+            </ChipScroller>
+          </Stack>
         )}
         <CostComparison profile={profile} funding={funding} columns={columns} />
         <DetailsTable profile={profile} columns={columns} />
@@ -110,48 +95,5 @@ export function Comparison({ profile, category }: { profile: Profile; category: 
         )}
       </QueryBoundary>
     </Screen>
-  );
-}
-
-interface CostProps {
-  profile: Profile;
-  funding: Funding;
-  columns: ComparisonColumn[];
-}
-
-function CostComparison({ profile, funding, columns }: CostProps) {
-  const { t } = useTranslation();
-  const [weeklyCount, setWeeklyCount] = useState(DEFAULT_WEEKLY_COUNT);
-  const firstUnit = columns[0]?.offer.unit ?? null;
-  const sharedUnit = columns.every(({ offer }) => offer.unit === firstUnit) ? firstUnit : null;
-  const quantity = sharedUnit ? getMonthlyQuantity(sharedUnit, weeklyCount) : 1;
-  const estimatedColumns = columns.map((column) => ({
-    ...column,
-    estimate: estimateOwnShare(column.offer, quantity, funding),
-  }));
-
-  return (
-    <>
-      {sharedUnit && isWeeklyUnit(sharedUnit) && (
-        <ChipScroller>
-          {WEEKLY_COUNTS[sharedUnit].choices.map((count) => (
-            <Chip
-              key={count}
-              role="radio"
-              label={t(`providers.weeklyCounts.${sharedUnit}`, { count })}
-              isSelected={count === weeklyCount}
-              onPress={() => setWeeklyCount(count)}
-            />
-          ))}
-        </ChipScroller>
-      )}
-      <ComparisonTable
-        profile={profile}
-        columns={estimatedColumns}
-        sharedUnit={sharedUnit}
-        quantity={quantity}
-      />
-      <OwnShareNotes profile={profile} funding={funding} columns={estimatedColumns} />
-    </>
   );
 }

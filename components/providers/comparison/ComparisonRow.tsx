@@ -6,7 +6,10 @@ import { Columns, Row, Stack } from '@/components/ui/Stack';
 import { Text, type TextProps } from '@/components/ui/Text';
 import { size, spacing } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { hyphenateText } from '@/lib/format/hyphenation';
 import type { ComparisonColumn } from '@/lib/providers/comparison';
+
+const MAX_COLUMN_WORD_LENGTH = 12;
 
 interface Props<Column> {
   label: string;
@@ -38,6 +41,15 @@ export function ComparisonRow<Column extends ComparisonColumn>({ label, columns,
   );
 }
 
+/** `Text` hyphenates for a whole row, and a column is half as wide. */
+export function ColumnText({ children, ...props }: TextProps & { children: string }) {
+  return (
+    <Text aria-label={children} {...props}>
+      {hyphenateText(children, MAX_COLUMN_WORD_LENGTH)}
+    </Text>
+  );
+}
+
 interface CellProps extends Pick<TextProps, 'variant' | 'color'> {
   provider: { name: string };
   text: string;
@@ -58,9 +70,9 @@ export function ComparisonCell({ provider, text, detail, isMet, variant = 'bodyS
             color={isMet ? 'primary' : 'outline'}
           />
         )}
-        <Text variant={variant} color={color} style={styles.text}>
+        <ColumnText variant={variant} color={color} style={styles.text}>
           {text}
-        </Text>
+        </ColumnText>
       </Row>
       {detail ? (
         <Text variant="secondary" color="onSurfaceVariant">

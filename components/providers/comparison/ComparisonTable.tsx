@@ -6,7 +6,6 @@ import { Card } from '@/components/ui/Card';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { List } from '@/components/ui/List';
 import { Columns } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { size, spacing } from '@/constants/theme';
 import { useChecklistSummary } from '@/hooks/providers/useChecklist';
@@ -17,7 +16,7 @@ import type { ComparisonColumn } from '@/lib/providers/comparison';
 import type { OwnShare } from '@/lib/providers/ownShare';
 import type { OfferUnit } from '@/lib/providers/types';
 
-import { ComparisonCell, ComparisonRow } from './ComparisonRow';
+import { ColumnText, ComparisonCell, ComparisonRow } from './ComparisonRow';
 
 type Column = ComparisonColumn & { estimate: OwnShare };
 
@@ -83,10 +82,10 @@ function ColumnHeader({ profile, provider, offer }: ComparisonColumn & { profile
       onPress={() => navigation.navigate('Provider', { profileId: profile.id, providerId, distanceMeters })}
       style={styles.header}
     >
-      <Text variant="button">{provider.name}</Text>
-      <Text variant="secondary" color="onSurfaceVariant">
+      <ColumnText variant="button">{provider.name}</ColumnText>
+      <ColumnText variant="secondary" color="onSurfaceVariant">
         {offer.title}
-      </Text>
+      </ColumnText>
     </Touchable>
   );
 }

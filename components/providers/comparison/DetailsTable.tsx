@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { List } from '@/components/ui/List';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
 import { useChecklistSummary } from '@/hooks/providers/useChecklist';
 import { useProviderTexts } from '@/hooks/providers/useProviderTexts';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
@@ -12,7 +11,7 @@ import type { ComparisonColumn } from '@/lib/providers/comparison';
 import { listLegalStatuses } from '@/lib/providers/legalStatus';
 import type { Provider } from '@/lib/providers/types';
 
-import { ComparisonCell, ComparisonRow } from './ComparisonRow';
+import { ColumnText, ComparisonCell, ComparisonRow } from './ComparisonRow';
 
 export function DetailsTable({
   profile,
@@ -35,7 +34,7 @@ export function DetailsTable({
         <List>
           {!isLargeText && (
             <ComparisonRow label={t('providers.detail.title')} columns={columns}>
-              {({ provider }) => <Text variant="bodyStrong">{provider.name}</Text>}
+              {({ provider }) => <ColumnText variant="bodyStrong">{provider.name}</ColumnText>}
             </ComparisonRow>
           )}
           <ComparisonRow label={t('providers.comparison.location')} columns={columns}>

@@ -35,7 +35,7 @@ export function OfferCard({ profile, provider, offer }: Props) {
   return (
     <Card>
       <View>
-        <Text role="heading" variant="row">
+        <Text role="heading" aria-level={3} variant="row">
           {offer.title}
         </Text>
         <Text variant="bodyStrong" color="primary">

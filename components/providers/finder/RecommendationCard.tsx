@@ -1,17 +1,19 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { MissingFactNotice } from '@/components/benefits/MissingFactNotice';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { IconBadge } from '@/components/ui/IconBadge';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Divider } from '@/components/ui/List';
-import { ListRow } from '@/components/ui/ListRow';
 import { Note } from '@/components/ui/Note';
-import { Stack } from '@/components/ui/Stack';
+import { Row, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useBenefitTexts } from '@/hooks/benefits/useBenefitTexts';
 import { useFunding } from '@/hooks/providers/useFunding';
 import { useNoClaimText } from '@/hooks/providers/useOwnShareNotes';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useOpenTarget } from '@/hooks/useOpenTarget';
 import { findBenefit } from '@/lib/benefits/rules';
 import { getBenefitTarget } from '@/lib/benefits/targets';
@@ -29,17 +31,24 @@ interface Props extends Recommendation {
 export function RecommendationCard({ profile, kind, needs, isFirst }: Props) {
   const { t } = useTranslation();
   const openTarget = useOpenTarget();
+  const isLargeText = useIsLargeText();
   const { category, benefitCodes } = HELP_KINDS[kind];
   // Not every care service stands in for relatives.
   const params = { category, benefitCode: kind === 'substitute' ? benefitCodes[0] : undefined };
 
   return (
     <Card>
-      <ListRow
-        {...CATEGORY_BADGES[category]}
-        title={t(`providers.finder.kinds.${kind}.title`)}
-        subtitle={t(`providers.finder.kinds.${kind}.term`)}
-      />
+      <Row gap="md">
+        {!isLargeText && <IconBadge {...CATEGORY_BADGES[category]} />}
+        <View style={styles.titles}>
+          <Text role="heading" variant="row">
+            {t(`providers.finder.kinds.${kind}.title`)}
+          </Text>
+          <Text variant="secondary" color="onSurfaceVariant">
+            {t(`providers.finder.kinds.${kind}.term`)}
+          </Text>
+        </View>
+      </Row>
       <Text>{t(`providers.finder.kinds.${kind}.text`)}</Text>
       {needs.map((need) => (
         <Note key={need} icon="check-circle-outline" text={t(`providers.finder.reasons.${need}`)} />
@@ -94,3 +103,5 @@ function Payer({ profile, kind }: { profile: Profile; kind: HelpKind }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ titles: { flex: 1 } });

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { HelpLines } from '@/components/guidance/HelpLines';
 import type { ButtonProps } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Icon } from '@/components/ui/Icon';
 import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -50,7 +49,7 @@ export function NoResults({ state, isPostcodeKnown }: { state: SearchState; isPo
               tint="visit"
               title={t(`providers.directories.${code}.name`)}
               subtitle={t(`providers.directories.${code}.description`)}
-              value={<Icon name="open-in-new" size={20} color="outline" />}
+              trailingIcon="open-in-new"
               onPress={() => openUrl(url)}
             />
           ))}

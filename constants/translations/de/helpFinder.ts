@@ -47,7 +47,7 @@ export const helpFinder = {
     daytimeSupervised: 'Tagsüber sollte jemand da sein.',
     householdNeeded: 'Im Haushalt bleibt einiges liegen.',
     mobilityAccompanied: 'Gehen oder Aufstehen ist unsicher.',
-    mobilityAlone: 'Bei einem Sturz wäre oft niemand da.',
+    mobilityAlone: 'Gehen ist unsicher, und oft ist niemand da.',
     respiteOccasional: 'Ab und zu fehlen ein paar freie Stunden.',
     respiteRegular: 'Ganze freie Tage täten gut.',
   },

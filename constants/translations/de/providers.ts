@@ -202,10 +202,10 @@ export const providers = {
     copayment: 'Erwachsene zahlen {{amount}} zu, Kinder nichts.',
     excess: 'Das Budget reicht dafür nicht ganz: {{amount}} liegen darüber und stecken in Ihrem Anteil.',
     allowanceLoss: 'Wenn Sie Pflegegeld bekommen, sinkt es dadurch um etwa {{amount}} im Monat.',
-    relief:
-      'Ihren Anteil können Sie mit dem Entlastungsbetrag senken. Davon sind in diesem Quartal noch {{amount}} übrig.',
-    reliefSufficient:
-      'Das kann Ihnen die Kasse ganz aus dem Entlastungsbetrag erstatten. Davon sind in diesem Quartal noch {{amount}} übrig.',
+    reliefLowersShare: 'Ihren Anteil können Sie mit dem Entlastungsbetrag senken.',
+    reliefReimburses: 'Die Kasse erstattet das aus dem Entlastungsbetrag, solange er reicht.',
+    reliefRemaining: 'Davon sind in diesem Quartal noch {{amount}} übrig.',
+    reliefCeiling: 'Er beträgt bis zu {{amount}} im Quartal.',
     reliefUsed:
       'Der Entlastungsbetrag ist für dieses Quartal aufgebraucht. Im nächsten kann er Ihren Anteil wieder senken.',
     conversion:
@@ -230,7 +230,7 @@ export const providers = {
     open: 'Vergleichen',
     openCount: '{{providerCount}} vergleichen',
     tooFew: 'Zum Vergleichen fehlt ein Anbieter',
-    choose: 'Welche zwei möchten Sie nebeneinander sehen?',
+    others: 'Außerdem gemerkt, zum Vergleichen antippen:',
     availability: 'Freie Plätze',
     location: 'Lage',
     details: 'Mehr im Vergleich',

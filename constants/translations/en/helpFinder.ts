@@ -49,7 +49,7 @@ export const helpFinder: typeof de = {
     daytimeSupervised: 'Someone should be there during the day.',
     householdNeeded: 'Some housework is left undone.',
     mobilityAccompanied: 'Walking or getting up is unsteady.',
-    mobilityAlone: 'Often nobody would be there after a fall.',
+    mobilityAlone: 'Walking is unsteady, and often nobody is there.',
     respiteOccasional: 'Now and then a few free hours would help.',
     respiteRegular: 'Whole days off would help.',
   },

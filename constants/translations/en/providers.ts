@@ -202,10 +202,10 @@ export const providers: typeof de = {
     copayment: 'Adults contribute {{amount}}, children nothing.',
     excess: 'This exceeds the budget by {{amount}}, which is included in your share.',
     allowanceLoss: 'If you receive the care allowance, it falls by about {{amount}} a month.',
-    relief:
-      'You can lower your share with the relief amount (Entlastungsbetrag). You have {{amount}} left this quarter.',
-    reliefSufficient:
-      'The fund can reimburse all of this from the relief amount (Entlastungsbetrag). You have {{amount}} left this quarter.',
+    reliefLowersShare: 'You can lower your share with the relief amount (Entlastungsbetrag).',
+    reliefReimburses: 'The fund reimburses this from the relief amount (Entlastungsbetrag) while it lasts.',
+    reliefRemaining: 'You have {{amount}} left this quarter.',
+    reliefCeiling: 'It is up to {{amount}} a quarter.',
     reliefUsed:
       'The relief amount is used up for this quarter. It can lower your share again in the next one.',
     conversion:
@@ -229,7 +229,7 @@ export const providers: typeof de = {
     open: 'Compare',
     openCount: 'Compare {{providerCount}}',
     tooFew: 'The comparison needs another provider',
-    choose: 'Which two would you like to see side by side?',
+    others: 'Also on your shortlist, tap to compare:',
     availability: 'Availability',
     location: 'Location',
     details: 'More to compare',

@@ -38,7 +38,7 @@ def create_demo_data(session: Session, family: DemoFamily) -> None:
         kind = catalogue["kinds"][fields["categories"][0]]
         provider = create_provider(
             session,
-            external_id=f"demo-{index + 1}",
+            external_id=f"DEMO-{index + 1}",
             description=kind["description"],
             phone=f"{FICTIONAL_PHONE_PREFIX}{index % 100:02}",
             email=f"anbieter{index + 1}@example.org",

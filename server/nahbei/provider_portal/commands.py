@@ -11,6 +11,7 @@ from nahbei.core.database import create_session
 from nahbei.core.engine import enable_encryption
 from nahbei.core.settings import Settings
 from nahbei.provider_portal import accounts
+from nahbei.providers.importing.cell_parsers import normalize_external_id
 from nahbei.providers.models import Provider
 
 
@@ -23,7 +24,8 @@ def create_provider_account(
     settings = load_settings(Settings)
     engine = enable_encryption(connect_database(), settings)
     with create_session(engine) as session, session.begin():
-        provider = session.exec(select(Provider).where(Provider.external_id == external_id)).first()
+        has_external_id = Provider.external_id == normalize_external_id(external_id)
+        provider = session.exec(select(Provider).where(has_external_id)).first()
         if provider is None:
             raise SystemExit(f"No provider has the id '{external_id}'. Import it first.")
         now = SystemClock().get_now()

@@ -6,6 +6,7 @@ from sqlmodel import Session, select
 
 from nahbei.bookings.notifications import ProviderNotice
 from nahbei.core.adapters import AppContext
+from nahbei.core.formatting import format_phone
 from nahbei.core.jobs import JobPayload
 from nahbei.core.mail import enqueue_mail
 from nahbei.core.schemas import Language
@@ -26,6 +27,7 @@ def send_provider_notice(session: Session, context: AppContext, payload: JobPayl
         **payload["values"],
         "notice": payload["notice"],
         "provider": provider,
+        "provider_phone": format_phone(provider.phone),
         "url": context.settings.build_public_url(f"/provider/bookings/{payload['booking_id']}"),
     }
     now = context.adapters.clock.get_now()

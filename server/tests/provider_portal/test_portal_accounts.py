@@ -67,6 +67,14 @@ def test_command_mails_a_link_that_sets_the_password(
     assert is_signed_in(portal_browser)
 
 
+@pytest.mark.parametrize(("stored_id", "typed_id"), [("L-002", "l-002"), ("17", "0017")])
+def test_command_reads_the_id_as_the_import_does(run_command, session, stored_id, typed_id):
+    create_provider(session, external_id=stored_id)
+    session.commit()
+
+    assert run_command("create-provider-account", typed_id, EMAIL).exit_code == 0
+
+
 def test_command_names_an_unknown_provider(run_command):
     assert "No provider has the id 'x'" in run_command("create-provider-account", "x", EMAIL).output
 

@@ -39,10 +39,13 @@ def parse_paragraphs(text: str) -> str:
     return validate_text("\n".join(lines), MAX_TEXT_LENGTH)
 
 
-def parse_external_id(text: str) -> str:
+def normalize_external_id(text: str) -> str:
     """Ignore case, and the leading zeros that Excel drops from a number."""
-    external_id = str(int(text)) if text.isdecimal() else parse_line(text).upper()
-    return validate_text(external_id, MAX_EXTERNAL_ID_LENGTH)
+    return str(int(text)) if text.isdecimal() else " ".join(text.split()).upper()
+
+
+def parse_external_id(text: str) -> str:
+    return validate_text(normalize_external_id(text), MAX_EXTERNAL_ID_LENGTH)
 
 
 def parse_postcode(text: str) -> str:
