@@ -14,11 +14,13 @@ import { useApplicationActions } from '@/hooks/application/useApplicationActions
 import { useWording } from '@/hooks/application/useWording';
 import { useToday } from '@/hooks/useToday';
 import { type ActionId, getStageActions } from '@/lib/application/actions';
+import { getCurrentStep } from '@/lib/application/currentStep';
 import type { Step } from '@/lib/application/forms';
 import { type CareApplication, getStage, type Stage } from '@/lib/application/stage';
 import { getCapabilities, type Profile } from '@/lib/profiles/profile';
 
 import { CurrentStepCard } from './CurrentStepCard';
+import { MissedObjectionOptions } from './MissedObjectionOptions';
 import { RecordedSteps } from './RecordedSteps';
 import { StepSheet } from './StepSheet';
 
@@ -57,6 +59,7 @@ export function ApplicationTimeline({ profile, application, ref }: Props) {
   const stage = getStage(application, today);
   const followingStep = FOLLOWING_STEPS[stage];
   const furtherActions = getStageActions(application, today).further;
+  const { variant } = getCurrentStep(application, today);
   const { assumedReceipt } = application.deadlines;
 
   return (
@@ -83,6 +86,7 @@ export function ApplicationTimeline({ profile, application, ref }: Props) {
           </TimelineItem>
         )}
       </View>
+      {(variant === 'objectionMissed' || variant === 'lateObjection') && <MissedObjectionOptions />}
       {!canManage && <Note icon="eye-outline" text={t('application.readOnly')} />}
       {canManage && assumedReceipt?.isDecisive && stage !== 'closed' && (
         <Notice

@@ -2,12 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { EstimatesSection } from '@/components/assessment/EstimatesSection';
 import { GlossaryLink } from '@/components/guidance/GlossaryLink';
-import { List } from '@/components/ui/List';
-import { ListRow } from '@/components/ui/ListRow';
 import { Note } from '@/components/ui/Note';
 import { Notice } from '@/components/ui/Notice';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
-import { Section } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Stack } from '@/components/ui/Stack';
 import { useCareTimeline } from '@/hooks/application/useCareTimeline';
@@ -30,8 +27,10 @@ import type { CareTimeline } from '@/services/api/generated/types.gen';
 import { AdviceVisitRow } from './AdviceVisitRow';
 import { ApplicationTimeline } from './ApplicationTimeline';
 import { DeadlineSection } from './DeadlineSection';
+import { EarlierApplications } from './EarlierApplications';
+import { ImmediateHelpSection } from './ImmediateHelpSection';
 import { JoinSection } from './JoinSection';
-import { ImmediateHelpSection, NotAssessedState } from './NotAssessedState';
+import { NotAssessedState } from './NotAssessedState';
 import { StatusHero } from './StatusHero';
 import { useScrollOnChange } from './useScrollOnChange';
 
@@ -104,7 +103,7 @@ function KnownLevelState({ profile, careLevel }: { profile: Profile; careLevel: 
       <StatusHero
         label={t('application.join.levelLabel')}
         title={getLevelLabel(careLevel)}
-        text={t('application.join.levelText')}
+        text={t(`application.join.${careLevel < MAX_CARE_LEVEL ? 'levelText' : 'highestLevelText'}`)}
         action={canUpgrade ? { label, onPress: () => openTarget(letter.target) } : undefined}
       />
       <JoinSection profile={profile} variant="known" />
@@ -141,39 +140,5 @@ function InsuranceNotice({ topic }: { topic: 'private' | 'beihilfe' }) {
       title={t(`application.insurance.${topic}.title`)}
       text={t(`application.insurance.${topic}.text`)}
     />
-  );
-}
-
-function EarlierApplications({
-  profileId,
-  applications,
-}: {
-  profileId: string;
-  applications: CareApplication[];
-}) {
-  const { t, formatDate, getLevelLabel } = useWording();
-  const openTarget = useOpenTarget();
-  return (
-    <Section title={t('application.earlierApplications')}>
-      <List>
-        {applications.map(({ id, kind, sentOn, noticeOn, finalCareLevel }) => (
-          <ListRow
-            key={id}
-            icon="history"
-            tint="neutral"
-            title={t(`application.kinds.${kind}`)}
-            subtitle={[
-              formatDate(sentOn ?? noticeOn ?? ''),
-              finalCareLevel !== null && getLevelLabel(finalCareLevel),
-            ]
-              .filter(Boolean)
-              .join(' · ')}
-            onPress={() =>
-              openTarget({ screen: 'CareApplication', params: { profileId, applicationId: id } })
-            }
-          />
-        ))}
-      </List>
-    </Section>
   );
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Trans, useTranslation } from 'react-i18next';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -17,7 +17,6 @@ import type { CareApplication } from '@/lib/application/stage';
 import { countDaysBetween } from '@/lib/dates/berlin';
 
 import { ExplanationSheet } from './ExplanationSheet';
-import { MissedObjectionOptions } from './MissedObjectionOptions';
 import { StepNotes } from './StepNotes';
 
 interface Props {
@@ -33,6 +32,7 @@ export function CurrentStepCard({ profileId, application, actions }: Props) {
   const [isExplaining, setIsExplaining] = useState(false);
   const step = getCurrentStep(application, today);
   const { variant, date, deadlineKind } = step;
+  const [textBeforeDate, textAfterDate] = t(`application.stages.${variant}.text`).split('<date/>');
 
   return (
     <Card>
@@ -42,12 +42,11 @@ export function CurrentStepCard({ profileId, application, actions }: Props) {
           {t(`application.stages.${variant}.title`)}
         </Text>
         <Text color="onSurfaceVariant">
-          <Trans
-            defaults={t(`application.stages.${variant}.text`, {
-              date: date && formatNearDate(date, { hasWeekday: true }),
-            })}
-            components={{ b: <Text variant="bodyStrong" /> }}
-          />
+          {textBeforeDate}
+          {date && textAfterDate !== undefined && (
+            <Text variant="bodyStrong">{formatNearDate(date, { hasWeekday: true })}</Text>
+          )}
+          {textAfterDate}
         </Text>
         {deadlineKind && (
           <LinkButton
@@ -58,7 +57,6 @@ export function CurrentStepCard({ profileId, application, actions }: Props) {
         )}
       </Stack>
       <StepNotes profileId={profileId} application={application} />
-      {(variant === 'objectionMissed' || variant === 'lateObjection') && <MissedObjectionOptions />}
       {actions && (
         <Stack gap="xs">
           {getStageActions(application, today).main.map((id, index) => (

@@ -1,10 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { Stack } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { List } from '@/components/ui/List';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
 import { usePlaceholderFiller } from '@/hooks/benefits/usePlaceholderFiller';
 
-const OPTIONS = ['review', 'notice', 'reinstatement', 'application'] as const;
+const OPTIONS = [
+  { option: 'review', icon: 'file-search-outline' },
+  { option: 'notice', icon: 'email-alert-outline' },
+  { option: 'reinstatement', icon: 'backup-restore' },
+  { option: 'application', icon: 'file-document-edit-outline' },
+] as const;
 
 export function MissedObjectionOptions() {
   const { t } = useTranslation();
@@ -13,12 +19,19 @@ export function MissedObjectionOptions() {
     yearCount: fillPlaceholders('{{number:review_back_payment_years}}'),
     monthCount: fillPlaceholders('{{number:reinstatement_months}}'),
   };
-  return OPTIONS.map((option) => (
-    <Stack key={option} gap="xs">
-      <Text variant="bodyStrong">{t(`application.missedOptions.${option}.title`)}</Text>
-      <Text variant="secondary" color="onSurfaceVariant">
-        {t(`application.missedOptions.${option}.text`, figures)}
-      </Text>
-    </Stack>
-  ));
+  return (
+    <Section title={t('application.missedOptions.title')}>
+      <List>
+        {OPTIONS.map(({ option, icon }) => (
+          <ListRow
+            key={option}
+            icon={icon}
+            tint="task"
+            title={t(`application.missedOptions.${option}.title`)}
+            subtitle={t(`application.missedOptions.${option}.text`, figures)}
+          />
+        ))}
+      </List>
+    </Section>
+  );
 }

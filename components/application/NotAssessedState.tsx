@@ -3,21 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PermissionNotice } from '@/components/reminders/PermissionNotice';
-import { List } from '@/components/ui/List';
-import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { TimelineItem } from '@/components/ui/TimelineItem';
 import { useCareTimeline } from '@/hooks/application/useCareTimeline';
 import { useUnsentLetters } from '@/hooks/application/useUnsentLetters';
 import { useWording } from '@/hooks/application/useWording';
-import { usePlaceholderFiller } from '@/hooks/benefits/usePlaceholderFiller';
 import { useOpenTarget } from '@/hooks/useOpenTarget';
 import { useToday } from '@/hooks/useToday';
 import { getApplyByDate } from '@/lib/application/applyBy';
 import { TIMELINE_TARGET } from '@/lib/application/targets';
 import { getCapabilities, type Profile } from '@/lib/profiles/profile';
 
+import { ImmediateHelpSection } from './ImmediateHelpSection';
 import { JoinSection } from './JoinSection';
 import { StatusHero } from './StatusHero';
 import { StepSheet } from './StepSheet';
@@ -116,34 +114,5 @@ function AppliedHero({ profile, hasApplication }: { profile: Profile; hasApplica
         <StepSheet step="application" profile={profile} onClose={() => setIsRecording(false)} />
       )}
     </>
-  );
-}
-
-export function ImmediateHelpSection() {
-  const { t } = useTranslation();
-  const openTarget = useOpenTarget();
-  const dayCount = usePlaceholderFiller()('{{number:care_support_allowance_days}}');
-  const getTexts = (key: 'hospital' | 'leave' | 'counselling') => ({
-    title: t(`application.unassessed.help.${key}.title`, { dayCount }),
-    subtitle: t(`application.unassessed.help.${key}.text`),
-  });
-  return (
-    <Section title={t('application.unassessed.helpTitle')}>
-      <List>
-        <ListRow {...getTexts('hospital')} icon="hospital-building" tint="health" />
-        <ListRow
-          {...getTexts('leave')}
-          icon="briefcase-clock-outline"
-          tint="task"
-          onPress={() => openTarget({ screen: 'Article', params: { slug: 'leave-from-work' } })}
-        />
-        <ListRow
-          {...getTexts('counselling')}
-          icon="account-voice"
-          tint="visit"
-          onPress={() => openTarget({ screen: 'Help' })}
-        />
-      </List>
-    </Section>
   );
 }

@@ -10,9 +10,12 @@ import { Notice } from '@/components/ui/Notice';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Screen } from '@/components/ui/Screen';
 import { StepScreen } from '@/components/ui/StepScreen';
+import { useDiscardLetterDraft } from '@/hooks/letters/useLetterDrafts';
 import type { LetterFlow } from '@/hooks/letters/useLetterFlow';
 import { useLetterStepForm } from '@/hooks/letters/useLetterStepForm';
 import { useLetterTexts } from '@/hooks/letters/useLetterTexts';
+import { useProfileActions } from '@/hooks/profiles/useProfileActions';
+import { useAction } from '@/hooks/useAction';
 import type { FlowStep } from '@/lib/letters/flow';
 import { isRuledOut, isSatisfied } from '@/lib/letters/values';
 import type { Profile } from '@/lib/profiles/profile';
@@ -35,6 +38,8 @@ export function LetterQuestion({ profile, letterType, flow, flowStep, onCancelEd
   const navigation = useNavigation();
   const texts = useLetterTexts(profile);
   const { control, submit, isSubmitting } = useLetterStepForm(flow, flowStep);
+  const { updateProfile } = useProfileActions();
+  const discardDraft = useDiscardLetterDraft(profile.id);
   const { step, scope } = flowStep;
   // Conditions refer only to choices, whose inputs are already canonical.
   const choiceNames = step.fields
@@ -49,18 +54,29 @@ export function LetterQuestion({ profile, letterType, flow, flowStep, onCancelEd
   const hasFreeText = shownFields.some((field) =>
     [field, ...field.fields].some(({ kind }) => kind === 'long_text'),
   );
-  const finishLabel = onCancelEdit ? t('common.apply') : t('letters.create');
+  const finishLabel = onCancelEdit ? t('letters.applyChange') : t('letters.create');
+
+  // Only answers that the profile stores can rule a letter out, and its deadlines depend on them too.
+  const abandon = useAction(async () => {
+    const changes = Object.entries(stepChoices).filter(([name]) => name in letterType.requires);
+    await updateProfile(profile.id, Object.fromEntries(changes));
+    navigation.goBack();
+    await discardDraft(letterType.code);
+  });
 
   const screenProps = {
     title: texts.getText(letterType.title),
-    footer: (
-      <Button
-        label={flow.isLastQuestion ? finishLabel : t('common.next')}
-        isLoading={isSubmitting}
-        isDisabled={isNotApplicable}
-        onPress={submit}
-      />
-    ),
+    footer:
+      isNotApplicable && !onCancelEdit ? (
+        <Button label={t('letters.abandon')} isLoading={abandon.isPending} onPress={abandon.run} />
+      ) : (
+        <Button
+          label={flow.isLastQuestion ? finishLabel : t('common.next')}
+          isLoading={isSubmitting}
+          isDisabled={isNotApplicable}
+          onPress={submit}
+        />
+      ),
     children: (
       <>
         <Heading title={texts.getStepTitle(step)} description={texts.getStepHelp(step)} />

@@ -105,7 +105,7 @@ export function LetterResult({ profileId, letterType, letter, stepCount, onEdit,
           <Notice icon="translate" tint="note" text={letterType.englishSummary} />
         )}
         <LetterPreview document={letter.document} onEdit={sentOn ? undefined : onEdit} />
-        {!sentOn && <SendingAdvice letterType={letterType} letter={letter} />}
+        {!sentOn && !isOutdated && <SendingAdvice letterType={letterType} letter={letter} />}
         <FollowUpLetters profileId={profileId} letterType={letterType} letter={letter} />
         <LegalNote letterType={letterType} />
         <Button

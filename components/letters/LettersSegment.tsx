@@ -1,13 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { List } from '@/components/ui/List';
 import { Note } from '@/components/ui/Note';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Section } from '@/components/ui/Section';
+import { useBudgets } from '@/hooks/benefits/useBudgets';
 import { useLetterCatalog } from '@/hooks/letters/useLetterCatalog';
 import { useLetterDrafts } from '@/hooks/letters/useLetterDrafts';
 import { useLetters } from '@/hooks/letters/useLetters';
+import { useOpenTarget } from '@/hooks/useOpenTarget';
+import { getClaimTarget } from '@/lib/benefits/targets';
 import { groupLetterTypes } from '@/lib/letters/catalog';
 import type { Profile } from '@/lib/profiles/profile';
 
@@ -16,11 +18,22 @@ import { OwnLetters } from './OwnLetters';
 
 export function LettersSegment({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openTarget = useOpenTarget();
+  const claims = useBudgets(profile).data?.claims ?? [];
   const catalog = useLetterCatalog(profile.id);
   const letters = useLetters(profile.id);
   const drafts = useLetterDrafts(profile.id);
   const usedTypes = [...drafts, ...(letters.data ?? [])].map(({ letterType }) => letterType);
+
+  /** A reimbursement letter starts with the recorded expenses, so that sending it marks them as claimed. */
+  function openLetter(letterType: string): void {
+    const claim = claims.find((candidate) => candidate.letterType === letterType);
+    openTarget(
+      claim
+        ? getClaimTarget(profile.id, claim)
+        : { screen: 'Letter', params: { profileId: profile.id, letterType } },
+    );
+  }
 
   return (
     <QueryBoundary query={catalog}>
@@ -38,9 +51,7 @@ export function LettersSegment({ profile }: { profile: Profile }) {
                   <LetterTypeRow
                     key={letterType.code}
                     letterType={letterType}
-                    onPress={() =>
-                      navigation.navigate('Letter', { profileId: profile.id, letterType: letterType.code })
-                    }
+                    onPress={() => openLetter(letterType.code)}
                   />
                 ))}
               </List>

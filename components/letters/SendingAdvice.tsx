@@ -54,7 +54,7 @@ export function SendingAdvice({
             icon="paperclip"
             tint="visit"
             title={t('letters.advice.enclosures')}
-            subtitle={document.enclosures.map(localize).join(', ')}
+            subtitle={document.enclosures.map(localize).join('\n')}
           />
         )}
       </List>

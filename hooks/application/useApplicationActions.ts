@@ -57,7 +57,7 @@ export function useApplicationActions(
       reapply: openLetter('initial_application'),
       prepareVisit: () => openTarget({ screen: 'VisitPreparation', params: { profileId } }),
       compareReport: () => openTarget({ screen: 'ReportComparison', params: { profileId, applicationId } }),
-      findAdvice: () => openTarget({ screen: 'Help' }),
+      findAdvice: () => openTarget({ screen: 'Help', params: { group: 'advice' } }),
       showBenefits: () => openTarget(BENEFITS_TARGET),
       accept: accept.run,
       reopen: reopen.run,

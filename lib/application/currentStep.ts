@@ -57,14 +57,16 @@ export function getCurrentStep(application: CareApplication, today: string): Cur
   return { variant: stage };
 }
 
-export type StepNote = 'arrivalCheck' | 'canSuspend' | 'suspended' | 'notSuspended' | 'pending';
+export type StepNote =
+  'arrivalCheck' | 'canSuspend' | 'suspended' | 'notSuspended' | 'pending' | 'noObjection';
 
-/** Lists what the card adds to its text: the objection's arrival, and which level applies meanwhile. */
+/** Lists what the card adds to its text: remarks on the objection, and which level applies meanwhile. */
 export function listStepNotes(application: CareApplication, today: string): StepNote[] {
   const stage = getStage(application, today);
   const { levelStatus, objectionReasonsSentOn, deadlines } = application;
   const isObjectionOpen = today <= (deadlines.objection?.dueOn ?? '');
   const notes: (StepNote | false)[] = [
+    stage === 'decidedPrivately' && 'noObjection',
     levelStatus === 'pending' && 'pending',
     levelStatus === 'suspended' && 'suspended',
     isDowngrade(application) && stage === 'decided' && 'canSuspend',

@@ -16,11 +16,13 @@ export function listApplicationEntries(application: CareApplication, today: stri
   const { deadlines, noticeOn, levelStartsOn, finalCareLevel } = application;
   const stage = getStage(application, today);
   const isAwaitingAssessment = stage === 'sent' || stage === 'visitScheduled';
+  const canObject =
+    stage === 'decided' || (stage === 'objectionMissed' && !!getLateArrivalDueOn(application, today));
   // A suspended decision has no due date, so the fund's longest remaining limit marks a long wait.
   const isWaitLong = (deadlines.decision?.dueOn ?? deadlines.assessorList?.dueOn ?? today) < today;
 
   const dueDates: [DeadlineKind, string | null | undefined | false][] = [
-    ['objection', (stage === 'decided' || stage === 'objectionMissed') && deadlines.objection?.dueOn],
+    ['objection', canObject && deadlines.objection?.dueOn],
     ['courtAction', stage === 'answered' && deadlines.courtAction?.dueOn],
     ['latePayment', deadlines.latePayment?.dueOn],
     ['assessment', isAwaitingAssessment && deadlines.assessment?.dueOn],
@@ -48,13 +50,8 @@ export function listTimelineEntries(timeline: CareTimeline, today: string): Dead
   const levelEnd = findLevelEndEntry(timeline);
   const entries = timeline.applications.flatMap((application, index) =>
     listApplicationEntries(application, today).filter(
-      (entry) => index === 0 || isRunningRemedy(entry, today),
+      ({ kind }) => index === 0 || kind === 'objection' || kind === 'courtAction',
     ),
   );
   return levelEnd ? [...entries, levelEnd] : entries;
-}
-
-function isRunningRemedy({ kind, dueOn, application }: DeadlineEntry, today: string): boolean {
-  if (kind === 'objection' && getLateArrivalDueOn(application, today)) return true;
-  return (kind === 'objection' || kind === 'courtAction') && dueOn !== null && today <= dueOn;
 }

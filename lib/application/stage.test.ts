@@ -6,6 +6,7 @@ import {
 
 import { getStageActions } from './actions';
 import { findFollowUpDate, getCurrentStep, listStepNotes } from './currentStep';
+import { listApplicationEntries } from './deadlineEntries';
 import { noticeSchema, parsePoints } from './forms';
 import { getStage } from './stage';
 
@@ -67,6 +68,10 @@ test.each([
   expect(findFollowUpDate(createApplication(), [{ letterType: 'overdue_decision_reminder', sentOn }])).toBe(
     expected,
   );
+});
+
+test('a missed objection deadline is no longer listed', () => {
+  expect(listApplicationEntries(createDecidedApplication(), '2027-01-26')).toEqual([]);
 });
 
 test('an expired level offers a new application', () => {

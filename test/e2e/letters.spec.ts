@@ -142,3 +142,31 @@ test.describe('with a profile at level 2', () => {
     await expect(page.getByLabel('Vor- und Nachname')).toHaveValue('Anna 🌷');
   });
 });
+
+test('a claim starts with the recorded expenses', async ({ page, api }) => {
+  await signIn(page, await api.getDemoAccount());
+  await openLetters(page);
+  await pressButton(page, /^Entlastungsbetrag/);
+  await pressButton(page, 'Brief beginnen');
+
+  await expect(page.getByText(/^Alltagshilfe Sonnenschein/)).toHaveCount(2);
+});
+
+test('private insurance ends an objection and reaches the profile', async ({ page, api }) => {
+  const account = await api.createAccount();
+  await api.createProfile(account, { relation: 'self', careLevel: '2', birthDate: '1941-03-02' });
+  await signIn(page, account);
+  await openLetters(page);
+  await pressButton(page, /^Widerspruch Wenn/);
+  await pressButton(page, 'Brief beginnen');
+  await answerStep(page, /mit vollem Namen/, () => fillFields(page, { 'Vor- und Nachname': 'Erika Muster' }));
+  await answerStep(page, /^Wo wohnen/, () =>
+    fillFields(page, { 'Straße und Hausnummer': 'Am Park 3', Postleitzahl: '04109', Ort: 'Leipzig' }),
+  );
+  await page.getByRole('radio', { name: /^Privat/ }).click();
+
+  await pressButton(page, 'Diesen Brief verwerfen');
+
+  await expect(page.getByRole('button', { name: /^Gutachten anfordern/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Widerspruch/ })).toHaveCount(0);
+});

@@ -91,6 +91,7 @@ export const application = {
       hint: 'Etwa bei einer Herabstufung',
     },
     levelLabel: 'Im Profil eingetragen',
+    highestLevelText: 'Das ist der höchste Pflegegrad.',
     levelText: 'Ist mehr Hilfe nötig geworden? Dann kann ein höherer Pflegegrad in Frage kommen.',
   },
   timeline: {
@@ -120,7 +121,7 @@ export const application = {
     },
     visitScheduled: {
       title: 'Die Begutachtung steht an',
-      text: 'Der Besuch ist am <b>{{date}}</b>. Wer pflegt, sollte dabei sein.',
+      text: 'Der Besuch ist am <date/>. Wer pflegt, sollte dabei sein.',
     },
     visitDone: {
       title: 'Warten auf den Bescheid',
@@ -128,27 +129,27 @@ export const application = {
     },
     overdue: {
       title: 'Die Entscheidung ist fällig',
-      text: 'Nach unserer Rechnung endete die Frist der Kasse am <b>{{date}}</b>. Fragen Sie schriftlich nach, woran es liegt.',
+      text: 'Nach unserer Rechnung endete die Frist der Kasse am <date/>. Fragen Sie schriftlich nach, woran es liegt.',
     },
     decided: {
       title: 'Passt der Bescheid?',
-      text: 'Ein Widerspruch muss bis <b>{{date}}</b> bei der Kasse sein. Die Begründung darf später folgen.',
+      text: 'Ein Widerspruch muss bis <date/> bei der Kasse sein. Die Begründung darf später folgen.',
     },
     decidedPrivately: {
       title: 'Passt die Entscheidung?',
-      text: 'Bei einer privaten Versicherung gibt es in der Regel keinen förmlichen Widerspruch. Nennt sie eine Frist, halten Sie diese ein. Schreiben Sie ihr bald, was nicht stimmt, und bitten Sie um ein zweites Gutachten. Bleibt es beim Streit, entscheidet das Sozialgericht.',
+      text: 'Wenn nicht, schreiben Sie der Versicherung bald und bitten Sie um ein zweites Gutachten. Nennt sie eine Frist, halten Sie diese ein.',
     },
     objectionMissed: {
       title: 'Die Frist ist vorbei',
-      text: 'Sie endete am <b>{{date}}</b>. Wenn der Bescheid nicht passt, bleiben Ihnen diese Wege:',
+      text: 'Sie endete am <date/>. Wenn der Bescheid nicht passt, bleiben Ihnen trotzdem einige Wege.',
     },
     lateArrival: {
       title: 'Ein Widerspruch kann noch gehen',
-      text: 'Die sichere Frist ist vorbei. Weil der Bescheid spät ankam, kann sie bis <b>{{date}}</b> laufen. Nennen Sie der Kasse den Tag der Ankunft.',
+      text: 'Die sichere Frist ist vorbei. Weil der Bescheid spät ankam, kann sie bis <date/> laufen. Nennen Sie der Kasse den Tag der Ankunft.',
     },
     lateObjection: {
       title: 'Der Widerspruch kam vielleicht zu spät',
-      text: 'Die Frist endete am <b>{{date}}</b>. Fragen Sie die Kasse, ob sie ihn annimmt. Wenn nicht, bleiben diese Wege:',
+      text: 'Die Frist endete am <date/>. Fragen Sie die Kasse, ob sie ihn annimmt.',
     },
     objected: {
       title: 'Jetzt fehlt die Begründung',
@@ -160,15 +161,15 @@ export const application = {
     },
     answered: {
       title: 'Passt die Antwort?',
-      text: 'Gegen einen Widerspruchsbescheid können Sie bis <b>{{date}}</b> beim Sozialgericht klagen, ohne Gerichtskosten. Lassen Sie sich vorher beraten.',
+      text: 'Gegen einen Widerspruchsbescheid können Sie bis <date/> beim Sozialgericht klagen, ohne Gerichtskosten. Lassen Sie sich vorher beraten.',
     },
     upheld: {
       title: 'Ihr Widerspruch hatte Erfolg',
-      text: 'Passt der Pflegegrad jetzt? Wenn nicht, lassen Sie sich bald beraten. Die Frist für eine Klage endet am <b>{{date}}</b>.',
+      text: 'Passt der Pflegegrad jetzt? Wenn nicht, lassen Sie sich bald beraten. Die Frist für eine Klage endet am <date/>.',
     },
     levelEnded: {
       title: 'Der Pflegegrad ist abgelaufen',
-      text: 'Er war bis <b>{{date}}</b> befristet, deshalb rechnen wir nicht mehr mit ihm. Ist weiter Hilfe nötig? Fragen Sie gleich bei der Kasse, was jetzt gilt.',
+      text: 'Er war bis <date/> befristet, deshalb rechnen wir nicht mehr mit ihm. Ist weiter Hilfe nötig? Fragen Sie gleich bei der Kasse, was jetzt gilt.',
     },
     closed: {
       title: 'Geschafft',
@@ -188,6 +189,8 @@ export const application = {
     canSuspend: 'Ein Widerspruch hält die Herabstufung auf: Bis zur Antwort bleibt es bei {{previousLevel}}.',
     suspended:
       'Bis zur Antwort bleibt es bei {{previousLevel}}. Fragen Sie die Kasse, ob sie bei einer Ablehnung Geld zurückfordert.',
+    noObjection:
+      'Privat versichert gibt es in der Regel keinen förmlichen Widerspruch. Bleibt es beim Streit, entscheidet das Sozialgericht.',
     notSuspended: 'Eine Klage hält die Herabstufung nicht auf.',
   },
   receiptQuestion: {
@@ -196,9 +199,10 @@ export const application = {
     action: 'Eingang eintragen',
   },
   missedOptions: {
+    title: 'Das geht noch',
     review: {
       title: 'Überprüfung beantragen',
-      text: 'War der Bescheid falsch, zahlt die Kasse bis zu {{yearCount}} Jahre nach. Bitten Sie sie schriftlich um Überprüfung nach § 44 SGB X.',
+      text: 'War der Bescheid falsch, zahlt die Kasse bis zu {{yearCount}} Jahre nach. Bitten Sie sie schriftlich um Überprüfung nach §\u00a044 SGB\u00a0X.',
     },
     reinstatement: {
       title: 'Ohne Schuld verpasst?',

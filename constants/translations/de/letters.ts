@@ -34,6 +34,8 @@ export const letters = {
   },
   start: 'Brief beginnen',
   create: 'Brief erstellen',
+  applyChange: 'Übernehmen',
+  abandon: 'Diesen Brief verwerfen',
   continueLater: 'Später weitermachen',
   editItem: '{{title}} ändern',
   removeItem: { label: '{{title}} entfernen', title: '{{title}} entfernen?', confirm: 'Entfernen' },

@@ -91,6 +91,7 @@ export const application: typeof de = {
       hint: 'For instance after a downgrade',
     },
     levelLabel: 'Recorded in the profile',
+    highestLevelText: 'This is the highest care level.',
     levelText: 'Has more help become necessary? Then a higher level may be possible.',
   },
   timeline: {
@@ -120,7 +121,7 @@ export const application: typeof de = {
     },
     visitScheduled: {
       title: 'The assessment visit is coming up',
-      text: 'The visit is on <b>{{date}}</b>. The caregiver should be there.',
+      text: 'The visit is on <date/>. The caregiver should be there.',
     },
     visitDone: {
       title: 'Waiting for the notice',
@@ -128,27 +129,27 @@ export const application: typeof de = {
     },
     overdue: {
       title: 'The decision is due',
-      text: 'By our count, the fund’s time ran out on <b>{{date}}</b>. Ask in writing what is holding it up.',
+      text: 'By our count, the fund’s time ran out on <date/>. Ask in writing what is holding it up.',
     },
     decided: {
       title: 'Is the notice right?',
-      text: 'An objection must reach the fund by <b>{{date}}</b>. The reasons can follow later.',
+      text: 'An objection must reach the fund by <date/>. The reasons can follow later.',
     },
     decidedPrivately: {
       title: 'Is the decision right?',
-      text: 'With a private insurer there is normally no formal objection. If it names a time limit, keep to it. Write to it soon about what is wrong and ask for a second assessment. If you still disagree, the social court decides.',
+      text: 'If not, write to the insurer soon and ask for a second assessment. If it names a time limit, keep to it.',
     },
     objectionMissed: {
       title: 'The deadline has passed',
-      text: 'It ended on <b>{{date}}</b>. If the notice is wrong, you still have these options:',
+      text: 'It ended on <date/>. If the notice is wrong, you still have options.',
     },
     lateArrival: {
       title: 'You may still be able to object',
-      text: 'The safe deadline has passed. Because the notice arrived late, it may run until <b>{{date}}</b>. Tell the fund the day it arrived.',
+      text: 'The safe deadline has passed. Because the notice arrived late, it may run until <date/>. Tell the fund the day it arrived.',
     },
     lateObjection: {
       title: 'The objection may have been late',
-      text: 'The deadline was <b>{{date}}</b>. Ask the fund whether it accepts the objection. If not, you have these options:',
+      text: 'The deadline was <date/>. Ask the fund whether it accepts the objection.',
     },
     objected: {
       title: 'Now give your reasons',
@@ -160,15 +161,15 @@ export const application: typeof de = {
     },
     answered: {
       title: 'Is the answer right?',
-      text: 'You can challenge the decision on your objection at the social court until <b>{{date}}</b>, with no court fees. Get advice first.',
+      text: 'You can challenge the decision on your objection at the social court until <date/>, with no court fees. Get advice first.',
     },
     upheld: {
       title: 'Your objection succeeded',
-      text: 'Are you happy with the new level? If not, get advice soon. The time for a court action ends on <b>{{date}}</b>.',
+      text: 'Are you happy with the new level? If not, get advice soon. The time for a court action ends on <date/>.',
     },
     levelEnded: {
       title: 'The care level has expired',
-      text: 'It was limited until <b>{{date}}</b>, so our amounts no longer include it. Is help still needed? Ask the fund straight away what applies now.',
+      text: 'It was limited until <date/>, so our amounts no longer include it. Is help still needed? Ask the fund straight away what applies now.',
     },
     closed: {
       title: 'All done',
@@ -187,6 +188,8 @@ export const application: typeof de = {
     canSuspend: 'An objection puts the downgrade on hold. {{previousLevel}} stays until the fund answers.',
     suspended:
       '{{previousLevel}} stays until the fund answers. Ask whether it would reclaim money if it refuses.',
+    noObjection:
+      'Private insurance normally has no formal objection. If you still disagree, the social court decides.',
     notSuspended: 'A court action does not put the downgrade on hold.',
   },
   receiptQuestion: {
@@ -195,9 +198,10 @@ export const application: typeof de = {
     action: 'Enter the date',
   },
   missedOptions: {
+    title: 'What is still possible',
     review: {
       title: 'Ask for a review',
-      text: 'If the notice was wrong, the fund pays arrears for up to {{yearCount}} years. Ask it in writing for a review under § 44 SGB X.',
+      text: 'If the notice was wrong, the fund pays arrears for up to {{yearCount}} years. Ask it in writing for a review under §\u00a044 SGB\u00a0X.',
     },
     reinstatement: {
       title: 'Missed through no fault of yours?',

@@ -31,6 +31,8 @@ export const letters: typeof de = {
   },
   start: 'Start the letter',
   create: 'Create the letter',
+  applyChange: 'Save the change',
+  abandon: 'Discard this letter',
   continueLater: 'Continue later',
   editItem: 'Change {{title}}',
   removeItem: { label: 'Remove {{title}}', title: 'Remove {{title}}?', confirm: 'Remove' },
@@ -56,7 +58,7 @@ export const letters: typeof de = {
     tooLateForPost: 'The post may be too slow now. Fax the letter, or hand it in at the fund’s office.',
     enclosures: 'Put in the envelope too',
   },
-  followUps: 'Send this too',
+  followUps: 'Related letters',
   sharePdf: 'Print or share the PDF',
   markSent: 'I have sent it',
   sending: {

@@ -13,7 +13,7 @@
       label: { de: Unterschrift, en: Signature }
       options:
         - value: insured
-          label: { de: "{name} selbst", en: "{name} in person" }
+          label: { de: "{name} selbst", en: "{name} will" }
           help: { de: "Am einfachsten, wenn das möglich ist", en: "The simplest way, if it is possible" }
         - value: attorney
           label: { de: Ich mit Vollmacht, en: "I will, with a power of attorney" }

@@ -45,7 +45,7 @@
         en: Usually next to the date, often as “Unser Zeichen”
 
 - id: urgency
-  title: { de: Muss es besonders schnell gehen?, en: Does it have to be especially quick? }
+  title: { de: Muss es besonders schnell gehen?, en: Is it urgent? }
   help:
     de: In diesen Fällen muss die Begutachtung früher stattfinden.
     en: In these cases the assessment has to take place sooner.
@@ -80,7 +80,7 @@
       isHealthData: true
       when: { isUrgent: [true] }
       label: { de: Warum ist es dringend?, en: Why is it urgent? }
-      help: { de: Ein oder zwei Sätze genügen., en: "One or two sentences are enough, in German if you can." }
+      help: { de: Ein oder zwei Sätze genügen., en: "One or two sentences are enough." }
 
 - id: leave
   title: { de: An welchen Tagen fehlen Sie bei der Arbeit?, en: On which days are you off work? }

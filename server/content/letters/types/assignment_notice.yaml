@@ -15,7 +15,7 @@ traps:
       en: Since 2027 an assignment takes effect only once the insured person notifies the fund. Write before the provider sends its bill.
   - text:
       de: Treten Sie nur den Betrag ab, den der Anbieter wirklich braucht. Er fehlt Ihnen sonst für andere Hilfen.
-      en: Assign only the amount that the provider really needs. Otherwise it is missing for other help.
+      en: Assign only the amount that the provider really needs. The rest then stays available for other help.
 
 steps:
   - id: assignee

@@ -16,7 +16,7 @@ traps:
   - validTo: 2027-07-01
     text:
       de: Ob ein Rest des Entlastungsbetrags aus 2026 noch genutzt werden kann, ist offen. Fragen Sie am besten gleich mit.
-      en: Whether a rest of the 2026 relief amount can still be used is an open question. It is best to ask about it too.
+      en: Whether what is left of the 2026 relief amount can still be used is an open question. It is best to ask about it too.
 
 steps:
   - id: statement

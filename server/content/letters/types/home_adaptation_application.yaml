@@ -37,7 +37,7 @@ steps:
         label: { de: Was geht heute nicht?, en: What is not possible today? }
         help:
           de: Beschreiben Sie das Hindernis und wie der Umbau die Pflege erleichtert.
-          en: Describe the barrier and how the alteration will ease care, in German if you can.
+          en: Describe the barrier and how the alteration will ease care.
       - name: costCents
         kind: euro
         minimum: 1

@@ -21,11 +21,11 @@ traps:
   - validTo: 2027-05-01
     text:
       de: Bis 30. April 2027 ist die Entscheidungsfrist der Kasse ausgesetzt, außer in dringenden Fällen. Sagen Sie es deshalb, wenn es eilt.
-      en: Until 30 April 2027 the fund's time limit is suspended, except in urgent cases. So say so if it is urgent.
+      en: Until 30 April 2027 the fund's time limit is suspended, except in urgent cases. If yours is urgent, say so.
 
 steps:
   - id: need
-    title: { de: Seit wann ist Hilfe nötig?, en: Since when has help been needed? }
+    title: { de: Seit wann ist Hilfe nötig?, en: When did help become necessary? }
     fields:
       - name: needStartedOn
         kind: date
@@ -86,7 +86,7 @@ steps:
             maximum: 7
             label: { de: Tage pro Woche, en: Days a week }
   - id: contacts
-    title: { de: Wen darf die Kasse ansprechen?, en: Whom may the fund contact? }
+    title: { de: Wen darf die Kasse ansprechen?, en: Who can the fund contact? }
     help: { de: Beides können Sie leer lassen., en: You can leave both empty. }
     fields:
       - name: visitContact

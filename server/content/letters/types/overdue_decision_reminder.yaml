@@ -17,7 +17,7 @@ calculation: decision_delay
 traps:
   - text:
       de: Ist die Kasse zu spät, schuldet sie für jede begonnene Woche Geld. Wir rechnen nach und fordern es im Brief nur, wenn es nach Ihren Angaben fällig ist.
-      en: If the fund is late, it owes money for each week begun. We do the sum, and the letter claims it only if it is due according to your answers.
+      en: If the fund is late, it owes money for each week begun. We work it out, and the letter claims it only if it is due according to your answers.
   - validTo: 2027-05-01
     text:
       de: Bis 30. April 2027 ist die übliche Frist ausgesetzt. Ausnahmen sind dringende Fälle, verkürzte Begutachtungsfristen und Fristen, die schon 2026 überschritten waren.
@@ -28,7 +28,7 @@ traps:
 
 steps:
   - id: receipt
-    title: { de: Seit wann liegt der Antrag bei der Kasse?, en: Since when has the fund had the application? }
+    title: { de: Seit wann liegt der Antrag bei der Kasse?, en: When did the fund receive the application? }
     fields:
       - name: receivedOn
         kind: date

@@ -17,7 +17,7 @@ traps:
       en: The fund refunds only invoices from approved or recognised providers. The invoice must name the type of service.
   - text:
       de: Der Betrag gilt je Kalendervierteljahr. Reichen Sie Rechnungen zügig ein, und rechnen Sie nicht damit, dass ein Rest übertragen wird.
-      en: The amount is per calendar quarter. Send invoices promptly, and don't count on a rest being carried over.
+      en: The amount is per calendar quarter. Send invoices promptly, and don't count on the remainder being carried over.
   - when: { careLevel: ["1"] }
     text:
       de: Mit Pflegegrad 1 gibt es den Betrag nur, wenn der Pflegegrad schon am 31. Dezember 2026 bestand.

@@ -47,7 +47,7 @@ steps:
         label: { de: Begründung, en: Reason }
         help:
           de: Es muss die Pflege erleichtern, Beschwerden lindern oder selbstständiger machen.
-          en: It must ease care, relieve discomfort or add independence. Write in German if you can.
+          en: It must ease care, relieve discomfort or add independence.
       - name: hoursAlonePerDay
         kind: number
         minimum: 1
@@ -59,7 +59,7 @@ steps:
         kind: text
         isOptional: true
         label: { de: Gewünschter Anbieter, en: Preferred supplier }
-        help: { de: Sonst nennt die Kasse einen Vertragspartner., en: Otherwise the fund names one under contract. }
+        help: { de: Sonst nennt die Kasse einen Vertragspartner., en: Otherwise the fund names one of its suppliers. }
       - name: enclosures
         kind: multiple_choice
         isOptional: true

@@ -12,7 +12,7 @@ requires: { careLevel: ["1", "2", "3", "4"] }
 traps:
   - text:
       de: Begutachtet wird nach den strengeren Regeln von 2027. Der bisherige Pflegegrad ist nur davor geschützt, allein wegen der neuen Regeln zu sinken.
-      en: The assessment follows the stricter rules of 2027. The current level is protected only against falling because of the new rules alone.
+      en: The assessment follows the stricter rules of 2027. The new rules alone cannot lower the current level, but a real improvement can.
   - text:
       de: Dieser Antrag ersetzt keinen Widerspruch. Ist ein neuer Bescheid zu niedrig, widersprechen Sie ihm.
       en: This request does not replace an objection. If a recent notice is too low, object to it.
@@ -27,7 +27,7 @@ steps:
         label: { de: Wobei ist jetzt mehr Hilfe nötig?, en: What needs more help now? }
         help:
           de: Beschreiben Sie den Alltag, nicht die Diagnose. Zum Beispiel „Aufstehen geht nur noch mit Hilfe.“
-          en: Describe daily life, not the diagnosis, in German if you can. For example “Aufstehen geht nur noch mit Hilfe.”
+          en: Describe daily life, not the diagnosis. For example “Aufstehen geht nur noch mit Hilfe.”
       - name: needStartedOn
         kind: date
         dateRange: past
