@@ -235,7 +235,7 @@ test('an accepted answer closes the application, and wrong entries can be taken 
   await saveSheet(page, { 'Datum der Antwort': '8.1.2027' });
   await pressButton(page, 'Ja, übernehmen');
   await expect(page.getByText('Mama · Pflegegrad 3')).toBeVisible();
-  await expect(page.getByRole('heading', { name: 'Passt die Antwort?' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Ihr Widerspruch hatte Erfolg' })).toBeVisible();
   await pressButton(page, 'Bescheid passt');
   await pressButton(page, 'Meldung ausblenden');
   await expect(page.getByRole('heading', { name: 'Geschafft' })).toBeVisible();
