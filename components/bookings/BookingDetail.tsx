@@ -29,7 +29,8 @@ export function BookingDetail({ booking }: { booking: Booking }) {
   const sharing = isContactVisible(booking, new Date()) ? 'visible' : 'hidden';
   const profile = useProfiles().data?.find(({ id }) => id === profileId);
   const isPaid = booking.paymentStatus === 'paid';
-  const isPayable = getBookingStatus(booking) === 'awaiting_payment';
+  const status = getBookingStatus(booking);
+  const isPayable = status === 'awaiting_payment';
 
   function renderFooter() {
     if (isPayable) {
@@ -47,6 +48,7 @@ export function BookingDetail({ booking }: { booking: Booking }) {
   return (
     <Screen
       title={t('bookings.detail.numberedTitle', { number: booking.number })}
+      contentKey={status}
       isRefreshable
       footer={renderFooter()}
     >

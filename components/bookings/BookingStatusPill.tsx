@@ -9,6 +9,7 @@ export const STATUS_BADGES: Record<BookingStatus, Badge> = {
   requested: { icon: 'send-clock-outline', tint: 'visit' },
   awaiting_payment: { icon: 'credit-card-outline', tint: 'task' },
   payment_pending: { icon: 'timer-sand', tint: 'task' },
+  withdrawal_pending: { icon: 'undo-variant', tint: 'task' },
   confirmed: { icon: 'calendar-check-outline', tint: 'primary' },
   declined: { icon: 'close-circle-outline', tint: 'neutral' },
   cancelled: { icon: 'calendar-remove-outline', tint: 'neutral' },

@@ -11,7 +11,7 @@ const APPOINTMENT_LEAD_DAYS = [3, 1];
 export function useBookingReminders(): Reminder[] {
   const profiles = useUnarchivedProfiles();
   return (useOpenBookings().data ?? [])
-    .filter(({ confirmedSlot }) => confirmedSlot !== null)
+    .filter(({ confirmedSlot, withdrawnAt }) => confirmedSlot !== null && withdrawnAt === null)
     .filter(({ profileId }) => profiles.some(({ id }) => id === profileId))
     .map((booking) => ({
       id: `booking/${booking.id}`,

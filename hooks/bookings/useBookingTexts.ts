@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useNearDateFormatter } from '@/hooks/useNearDateFormatter';
-import { type Booking, getExplanationCode, getMainSlot } from '@/lib/bookings/booking';
+import { type Booking, getBookingStatus, getMainSlot } from '@/lib/bookings/booking';
 import { getBerlinDate, getBerlinTime } from '@/lib/dates/berlin';
 
 interface BookingTexts {
@@ -32,6 +32,10 @@ export function useBookingTexts(): BookingTexts {
       return count === 0 ? slot : t('bookings.slotAlternatives', { slot, count });
     },
     getQuantityText: ({ quantity, unit }) => t(`bookings.quantities.${unit}`, { count: quantity }),
-    getExplanation: (booking) => t(`bookings.explanations.${getExplanationCode(booking)}`),
+    getExplanation(booking) {
+      const status = getBookingStatus(booking);
+      const isPending = status === 'payment_pending' || status === 'withdrawal_pending';
+      return t(`bookings.explanations.${isPending ? status : (booking.lastEvent ?? 'requested')}`);
+    },
   };
 }

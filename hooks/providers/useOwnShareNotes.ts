@@ -63,6 +63,7 @@ export function useOwnShareNotes(profile: Profile, funding: Funding): (estimate:
   return (estimate) => {
     const { mainSource, missingBenefit, copaymentCents, excessCents, allowanceLossCents } = estimate;
     if (estimate.totalCents === 0) return [];
+    const hasBudget = Boolean(estimate.conversion ?? (mainSource && getBudgetPeriod(mainSource)));
     const warnings = [
       excessCents > 0 && t('providers.ownShare.excess', { amount: formatEuro(excessCents) }),
       allowanceLossCents > 0 &&
@@ -77,7 +78,7 @@ export function useOwnShareNotes(profile: Profile, funding: Funding): (estimate:
       mainSource && funding.facts.hasBeihilfe && t('providers.ownShare.beihilfe'),
       mainSource && profile.insuranceType === 'private' && t('providers.ownShare.privateInsurance'),
       missingBenefit && getNoClaimText(missingBenefit),
-      (mainSource ?? estimate.conversion) && !funding.balances && t('providers.ownShare.withoutExpenses'),
+      hasBudget && !funding.balances && t('providers.ownShare.withoutExpenses'),
     ];
     return [
       ...createNotes('alert-outline', warnings),

@@ -1,6 +1,6 @@
 import { createBooking } from '@/test/bookingFactories';
 
-import { getExplanationCode, isCancellable, isWithdrawable, sortOpenBookings } from './booking';
+import { getBookingStatus, isCancellable, isWithdrawable, sortOpenBookings } from './booking';
 import { listTimelineSteps } from './timeline';
 
 const PAID = {
@@ -64,13 +64,12 @@ test.each([
   ]);
 });
 
-test('a withdrawal that awaits its refund replaces the explanation of the payment', () => {
+test('a withdrawn booking no longer counts as confirmed while its refund is open', () => {
   const booking = createBooking({
     state: 'confirmed',
-    lastEvent: 'charge_succeeded',
     paymentStatus: 'paid',
     withdrawnAt: '2027-01-10T10:00:00Z',
   });
 
-  expect(getExplanationCode(booking)).toBe('withdrawal_pending');
+  expect(getBookingStatus(booking)).toBe('withdrawal_pending');
 });

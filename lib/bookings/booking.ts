@@ -3,21 +3,21 @@ import type { BookingPublic, BookingState } from '@/services/api/generated/types
 
 export type Booking = BookingPublic;
 
-/** The state as the user sees it: a charge without an outcome needs no action from them. */
-export type BookingStatus = BookingState | 'payment_pending';
+/** The state as the user sees it: they wait for the outcome of a charge, or for the refund after a withdrawal. */
+export type BookingStatus = BookingState | 'payment_pending' | 'withdrawal_pending';
 
 /** The order in which open bookings are listed: first what the user must do. */
-const OPEN_STATUSES = ['awaiting_payment', 'payment_pending', 'requested', 'confirmed'] as const;
+const OPEN_STATUSES = [
+  'awaiting_payment',
+  'payment_pending',
+  'requested',
+  'confirmed',
+  'withdrawal_pending',
+] as const;
 
-export function getBookingStatus({ state, paymentStatus }: Booking): BookingStatus {
+export function getBookingStatus({ state, paymentStatus, withdrawnAt }: Booking): BookingStatus {
+  if (withdrawnAt !== null && paymentStatus === 'paid') return 'withdrawal_pending';
   return state === 'awaiting_payment' && paymentStatus === 'pending' ? 'payment_pending' : state;
-}
-
-/** Names what the user most needs to know: an open payment or withdrawal, or else the last event. */
-export function getExplanationCode(booking: Booking) {
-  if (getBookingStatus(booking) === 'payment_pending') return 'payment_pending';
-  if (booking.withdrawnAt !== null && booking.paymentStatus === 'paid') return 'withdrawal_pending';
-  return booking.lastEvent ?? 'requested';
 }
 
 export function isOpen({ closedAt }: Booking): boolean {

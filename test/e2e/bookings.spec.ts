@@ -4,13 +4,13 @@ import {
   confirmRequest,
   createBooking,
   createOwner,
+  createPaidBooking,
   declineRequest,
   fillBookingForm,
   fillSlot,
   openBookingForm,
   openBookingFromHome,
   openProviderPage,
-  payBooking,
   payWithCard,
   signInProvider,
 } from './support/bookings';
@@ -66,10 +66,7 @@ test('acceptance 9: 24 hours before a confirmed booking, cancelling is disabled 
   servers,
 }) => {
   const owner = await createOwner(api);
-  const booking = await createBooking(api, owner, { slots: ['2027-01-11T09:00:00Z'] });
-  await openProviderPage(page, api, servers.apiUrl, booking);
-  await confirmRequest(page);
-  await payBooking(api, owner.account, booking);
+  await createPaidBooking(page, api, servers.apiUrl, owner, { slots: ['2027-01-11T09:00:00Z'] });
 
   await signIn(page, owner.account);
   await openBookingFromHome(page);
@@ -80,10 +77,7 @@ test('acceptance 9: 24 hours before a confirmed booking, cancelling is disabled 
 
 test('cancelling a paid booking shows its refund', async ({ page, api, servers }) => {
   const owner = await createOwner(api);
-  const booking = await createBooking(api, owner);
-  await openProviderPage(page, api, servers.apiUrl, booking);
-  await confirmRequest(page);
-  await payBooking(api, owner.account, booking);
+  await createPaidBooking(page, api, servers.apiUrl, owner);
   await signIn(page, owner.account);
   await openBookingFromHome(page);
 

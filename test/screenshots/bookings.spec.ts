@@ -5,12 +5,12 @@ import {
   confirmRequest,
   createBooking,
   createOwner,
+  createPaidBooking,
   declineRequest,
   fillSlot,
   openBookingForm,
   openBookingFromHome,
   openProviderPage,
-  payBooking,
   payWithCard,
 } from '../e2e/support/bookings';
 import { openTab, pressButton } from '../e2e/support/controls';
@@ -76,10 +76,7 @@ test('an imminent and a declined booking', async ({ page, api, servers }) => {
   const owner = await createOwner(api);
   await openProviderPage(page, api, servers.apiUrl, await createBooking(api, owner));
   await declineRequest(page, 'Im Januar sind wir leider ausgebucht. Ab Februar haben wir wieder Zeit.');
-  const booking = await createBooking(api, owner, { slots: ['2027-01-11T09:00:00Z'] });
-  await openProviderPage(page, api, servers.apiUrl, booking);
-  await confirmRequest(page);
-  await payBooking(api, owner.account, booking);
+  await createPaidBooking(page, api, servers.apiUrl, owner, { slots: ['2027-01-11T09:00:00Z'] });
 
   await signIn(page, owner.account);
   await openBookingFromHome(page);
@@ -97,10 +94,7 @@ test('an imminent and a declined booking', async ({ page, api, servers }) => {
 
 test('a paid booking and its cancellation', async ({ page, api, servers }) => {
   const owner = await createOwner(api);
-  const booking = await createBooking(api, owner);
-  await openProviderPage(page, api, servers.apiUrl, booking);
-  await confirmRequest(page);
-  await payBooking(api, owner.account, booking);
+  await createPaidBooking(page, api, servers.apiUrl, owner);
 
   await signIn(page, owner.account);
   await openBookingFromHome(page);

@@ -2,12 +2,11 @@ import type { Page } from '@playwright/test';
 
 import { captureScreen } from './support/captureScreen';
 import {
-  confirmRequest,
   createBooking,
   createOwner,
+  createPaidBooking,
   declineRequest,
   openProviderPage,
-  payBooking,
   signInProvider,
 } from '../e2e/support/bookings';
 import { createCircle, waitForInvitePath } from '../e2e/support/circle';
@@ -48,7 +47,7 @@ test("a provider's sign-in and password", async ({ page, api, mailbox, servers }
   await page.goto(servers.apiUrl + (await mailbox.waitForMatch(email, /\/provider\/password\/\S+/)));
   await page.getByLabel('Neues Passwort').fill('kurz');
   await pressButton(page, 'Speichern und anmelden');
-  await capturePage(page, 'Das Passwort braucht', 'provider-04-password');
+  await capturePage(page, 'ist zu kurz', 'provider-04-password');
   await page.goto(`${servers.apiUrl}/provider/password/expired`);
   await capturePage(page, 'gilt nicht mehr', 'provider-05-expired-link');
 });
@@ -75,10 +74,7 @@ test("a provider's bookings on a phone", async ({ page, api, servers }) => {
 test("a provider's paid booking on a desktop", async ({ page, api, servers }) => {
   await page.setViewportSize(DESKTOP_VIEWPORT);
   const owner = await createOwner(api);
-  const booking = await createBooking(api, owner);
-  await openProviderPage(page, api, servers.apiUrl, booking);
-  await confirmRequest(page);
-  await payBooking(api, owner.account, booking);
+  await createPaidBooking(page, api, servers.apiUrl, owner);
   await page.reload();
   await page.getByText('Termin absagen').click();
   await capturePage(page, 'Die Familie erhält', 'provider-11-cancellation');

@@ -11,7 +11,9 @@ import type { TestAccount, TestApi } from './testApi';
 const REUDNITZ = 'Nachbarschaftsdienst Reudnitz';
 const HOUSEHOLD_HELP = 'Hilfe im Haushalt';
 
-export async function createOwner(api: TestApi) {
+type Owner = { account: TestAccount; profileId: string };
+
+export async function createOwner(api: TestApi): Promise<Owner> {
   const account = await api.createAccount();
   const profile = await api.createProfile(account, { careLevel: '2', postcode: '04109' });
   return { account, profileId: profile.id };
@@ -19,7 +21,7 @@ export async function createOwner(api: TestApi) {
 
 export async function createBooking(
   api: TestApi,
-  { account, profileId }: { account: TestAccount; profileId: string },
+  { account, profileId }: Owner,
   fields: Partial<BookingCreate> = {},
 ): Promise<BookingPublic> {
   const search = new URLSearchParams({ name: REUDNITZ, postcode: '04109' });
@@ -97,6 +99,20 @@ export async function confirmRequest(portal: Page): Promise<void> {
   await portal.getByRole('radio').first().check();
   await pressButton(portal, 'Termin bestätigen');
   await expect(portal.getByRole('status')).toContainText('bestätigt');
+}
+
+/** Creates a booking, confirms it on `portal` and pays it. */
+export async function createPaidBooking(
+  portal: Page,
+  api: TestApi,
+  apiUrl: string,
+  owner: Owner,
+  fields: Partial<BookingCreate> = {},
+): Promise<void> {
+  const booking = await createBooking(api, owner, fields);
+  await openProviderPage(portal, api, apiUrl, booking);
+  await confirmRequest(portal);
+  await payBooking(api, owner.account, booking);
 }
 
 export async function declineRequest(portal: Page, reason: string): Promise<void> {

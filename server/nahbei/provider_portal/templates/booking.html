@@ -38,6 +38,7 @@
         {% elif booking.billing_mode == "care_fund" %}{{ booking.amount_cents | euro }} laut Angebot
           {% if booking.state not in ("declined", "cancelled") %}<div class="secondary multiline">Sie rechnen selbst mit Pflegekasse und Familie ab.</div>{% endif %}
         {% else %}{{ booking.amount_cents | euro }}, {{ PAYMENT_LABELS.get(booking.payment_status, "nicht bezahlt" if booking.closed_at else "Zahlung über die App") }}
+          {% if booking.payment_status == "paid" %}<div class="secondary multiline">Bitte geben Sie der Familie nach dem Termin eine Rechnung, auch für die Pflegekasse.</div>{% endif %}
         {% endif %}
       </dd>
       {% if booking.provider_message %}<dt>Ihre Begründung</dt><dd class="multiline">{{ booking.provider_message }}</dd>{% endif %}

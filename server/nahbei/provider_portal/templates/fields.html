@@ -1,6 +1,6 @@
 {% set ERROR_TEXTS = {
   "required": "Diese Angabe brauchen wir noch.",
-  "too_short": "Das Passwort braucht mindestens 10 Zeichen.",
+  "too_short": "Dieses Passwort ist zu kurz.",
   "too_long": "Diese Angabe ist zu lang. Bitte kürzen Sie sie.",
   "too_small": "Der Betrag muss größer als 0 sein.",
   "invalid_email": "Das ist keine vollständige E-Mail-Adresse, etwa name@beispiel.de.",
