@@ -39,6 +39,6 @@
     </form>
     <p class="notice">{{ texts.note }}</p>
   {% else %}
-    <p>{{ texts.expired_text }}</p>
+    <p class="card">{{ texts.expired_text }}</p>
   {% endif %}
 {% endblock %}
