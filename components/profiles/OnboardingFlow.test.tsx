@@ -15,5 +15,5 @@ test('a guest who answered for themselves finds "Ich selbst" selected', async ()
 
   await renderWithProviders(<OnboardingFlow />, { adapters });
 
-  expect(screen.getByRole('radio', { name: 'Ich selbst' })).toBeChecked();
+  expect(await screen.findByRole('radio', { name: 'Ich selbst' })).toBeChecked();
 });
