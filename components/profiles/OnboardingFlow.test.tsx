@@ -7,6 +7,9 @@ import { renderWithProviders } from '@/test/render';
 
 import { OnboardingFlow } from './OnboardingFlow';
 
+// The progress bar's animation would otherwise update outside act().
+jest.useFakeTimers();
+
 test('a guest who answered for themselves finds "Ich selbst" selected', async () => {
   createFakeApi({ 'GET /profiles': { body: [] } });
   const { adapters, scope, unmount } = await renderWithProviders(<></>);
