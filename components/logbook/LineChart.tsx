@@ -11,6 +11,7 @@ const HEIGHT = 132;
 /** Half a label's height, so that each label is centred on its grid line. */
 const INSET = typography.tab.lineHeight / 2;
 const MAX_DOT_COUNT = 40;
+const MAX_FONT_SCALE = 1.2;
 
 interface Props {
   series: Series;
@@ -54,7 +55,7 @@ export function LineChart({ series: { points, ticks }, tint, start, end, formatT
   }
 
   const renderLabel = (text: string) => (
-    <Text key={text} variant="tab" color="onSurfaceVariant">
+    <Text key={text} variant="tab" maxFontSizeMultiplier={MAX_FONT_SCALE} color="onSurfaceVariant">
       {text}
     </Text>
   );

@@ -9,7 +9,8 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 
 const ICON_SIZE = 30;
-// Below this window width the five German entry types do not fit into one line.
+const MAX_FONT_SCALE = 1.2;
+// Below this window width, at the default text size, the five German entry types do not fit into one line.
 const MIN_SINGLE_LINE_WIDTH = 375;
 
 interface Props<Value> extends Omit<ChoiceGroupProps<Value>, 'layout'> {
@@ -23,7 +24,8 @@ export function TileChoices<Value extends string | number>({ hasEqualWidths, ...
   const { tints } = useTheme();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const isWrapping = useWindowDimensions().width < MIN_SINGLE_LINE_WIDTH && !hasEqualWidths;
+  const { width, fontScale } = useWindowDimensions();
+  const isWrapping = width / fontScale < MIN_SINGLE_LINE_WIDTH && !hasEqualWidths;
 
   if (isLargeText) return <ChoiceGroup {...groupProps} layout="chips" />;
   return (
@@ -48,7 +50,7 @@ export function TileChoices<Value extends string | number>({ hasEqualWidths, ...
             ]}
           >
             {icon && <Icon name={icon} size={ICON_SIZE} tint={tint} />}
-            <Text variant="tab" isCentered>
+            <Text variant="tab" maxFontSizeMultiplier={MAX_FONT_SCALE} isCentered>
               {choice.label}
             </Text>
           </Touchable>
