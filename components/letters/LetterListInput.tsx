@@ -69,7 +69,7 @@ function ListItem({
   if (hasShownError && !isOpen) setIsOpen(true);
 
   const title = `${texts.getText(field.label)} ${index + 1}`;
-  const summary = texts.summarizeAnswers(field.fields, item);
+  const summary = texts.summarizeItem(field.fields, item);
 
   async function confirmRemove() {
     const isConfirmed =

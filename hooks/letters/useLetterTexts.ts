@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/hooks/useFormat';
 import { formatTypedValue } from '@/lib/letters/inputs';
-import { getItems, type LetterValue } from '@/lib/letters/values';
+import { getItems, type LetterItem, type LetterValue } from '@/lib/letters/values';
 import { getPersonOptions, type Profile } from '@/lib/profiles/profile';
 import type {
   LetterField,
@@ -19,6 +19,8 @@ export interface LetterTexts {
   getStepHelp: (step: LetterStep) => string | undefined;
   /** Sums up the answers to `fields` in one line. */
   summarizeAnswers: (fields: readonly LetterItemField[], values: Record<string, LetterValue>) => string;
+  /** Like `summarizeAnswers`. An item with free text gets a labelled line for each answer. */
+  summarizeItem: (fields: readonly LetterItemField[], item: LetterItem) => string;
 }
 
 const SUMMARY_MAX_LENGTH = 80;
@@ -52,15 +54,27 @@ export function useLetterTexts(profile: Profile): LetterTexts {
     return typeof value === 'number' ? `${getText(field.label)}: ${text}` : text;
   }
 
+  function summarizeAnswers(fields: readonly LetterItemField[], values: Record<string, LetterValue>): string {
+    return fields
+      .map((field) => summarizeAnswer(field, values[field.name] ?? null))
+      .filter(Boolean)
+      .join(' · ');
+  }
+
+  function summarizeItem(fields: readonly LetterItemField[], item: LetterItem): string {
+    if (!fields.some(({ kind }) => kind === 'long_text')) return summarizeAnswers(fields, item);
+    return fields
+      .filter(({ name }) => item[name])
+      .map((field) => `${getText(field.label).replace(/\??$/, ':')} ${summarizeAnswers([field], item)}`)
+      .join('\n');
+  }
+
   return {
     getText,
     getHint,
     getStepTitle: ({ title, selfTitle }) => getText(context === 'self' && selfTitle ? selfTitle : title),
     getStepHelp: ({ help, selfHelp }) => getHint(context === 'self' && selfHelp ? selfHelp : help),
-    summarizeAnswers: (fields, values) =>
-      fields
-        .map((field) => summarizeAnswer(field, values[field.name] ?? null))
-        .filter(Boolean)
-        .join(' · '),
+    summarizeAnswers,
+    summarizeItem,
   };
 }
