@@ -23,8 +23,11 @@ from nahbei.provider_portal.feature import feature as provider_portal
 from nahbei.providers.feature import feature as providers
 from nahbei.sync.feature import feature as sync
 
-# Content is loaded in this order.
+# Content is loaded and routes are matched in this order, so the busiest routes come first.
 FEATURES = (
+    sync,
+    bookings,
+    providers,
     operations,
     pages,
     accounts,
@@ -35,13 +38,10 @@ FEATURES = (
     letters,
     applications,
     benefits,
-    providers,
-    bookings,
     provider_portal,
     privacy,
     circle,
     logbook,
-    sync,
     guidance,
 )
 

@@ -1,20 +1,22 @@
 from typing import Annotated
 
 from fastapi import Depends
+from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from nahbei.accounts.access_tokens import AuthenticatedUser, authenticate_access_token
 from nahbei.accounts.errors import HealthConsentRequiredError
 from nahbei.accounts.models import User
 from nahbei.accounts.service import lock_user
-from nahbei.core.dependencies import Context, DatabaseSession
+from nahbei.core.dependencies import DatabaseSession, read_context
 
 BearerCredentials = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
 
 
 def get_current_user(
-    credentials: BearerCredentials, session: DatabaseSession, context: Context
+    credentials: BearerCredentials, session: DatabaseSession, connection: HTTPConnection
 ) -> AuthenticatedUser:
+    context = read_context(connection)
     return authenticate_access_token(
         session,
         access_token=credentials.credentials,

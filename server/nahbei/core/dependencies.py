@@ -19,14 +19,18 @@ from nahbei.core.database import commit_session, create_session, has_pending_wor
 from nahbei.core.session_slots import hold_session_slot
 
 
-async def get_context(connection: HTTPConnection) -> AppContext:
+def read_context(connection: HTTPConnection) -> AppContext:
+    """For dependencies: FastAPI would resolve the parameter `Context` anew for each of them."""
     context: AppContext = connection.app.state.context
     return context
 
 
+async def get_context(connection: HTTPConnection) -> AppContext:
+    return read_context(connection)
+
+
 async def get_now(connection: HTTPConnection) -> datetime:
-    context = await get_context(connection)
-    return context.adapters.clock.get_now()
+    return read_context(connection).adapters.clock.get_now()
 
 
 async def get_today(connection: HTTPConnection) -> date:
@@ -38,7 +42,7 @@ async def get_client_ip(connection: HTTPConnection) -> str:
 
 
 async def provide_session(connection: HTTPConnection) -> AsyncIterator[Session]:
-    context = await get_context(connection)
+    context = read_context(connection)
     async with hold_session_slot():
         session = create_session(context.adapters.engine)
         try:
