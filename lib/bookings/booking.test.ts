@@ -73,3 +73,18 @@ test('a withdrawn booking no longer counts as confirmed while its refund is open
 
   expect(getBookingStatus(booking)).toBe('withdrawal_pending');
 });
+
+test('after a withdrawal the next step is the refund, not the appointment', () => {
+  const paidAt = '2027-01-10T10:00:00Z';
+  const booking = createBooking({
+    state: 'confirmed',
+    paymentStatus: 'paid',
+    acceptedAt: paidAt,
+    paidAt,
+    withdrawnAt: paidAt,
+  });
+
+  expect(listTimelineSteps(booking).filter(({ reachedAt }) => reachedAt === null)).toEqual([
+    { kind: 'refunded', reachedAt: null },
+  ]);
+});

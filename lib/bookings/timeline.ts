@@ -1,4 +1,4 @@
-import type { Booking } from './booking';
+import { type Booking, getBookingStatus } from './booking';
 
 export type TimelineStepKind =
   'requested' | 'accepted' | 'paid' | 'withdrawn' | 'declined' | 'cancelled' | 'refunded' | 'appointment';
@@ -14,6 +14,7 @@ export function listTimelineSteps(booking: Booking): TimelineStep[] {
   const { state, closedAt, confirmedSlot, paymentStatus } = booking;
   const isEndedEarly = state === 'declined' || state === 'cancelled';
   const isOngoing = closedAt === null;
+  const isWithdrawn = getBookingStatus(booking) === 'withdrawal_pending';
   const candidates: (TimelineStep & { isExpected?: boolean })[] = [
     { kind: 'requested', reachedAt: booking.createdAt },
     { kind: 'accepted', reachedAt: booking.acceptedAt, isExpected: isOngoing },
@@ -21,8 +22,12 @@ export function listTimelineSteps(booking: Booking): TimelineStep[] {
     { kind: 'withdrawn', reachedAt: booking.withdrawnAt },
     isEndedEarly
       ? { kind: state, reachedAt: closedAt }
-      : { kind: 'appointment', reachedAt: isOngoing ? null : confirmedSlot, isExpected: true },
-    { kind: 'refunded', reachedAt: booking.refundedAt, isExpected: paymentStatus === 'refund_pending' },
+      : { kind: 'appointment', reachedAt: isOngoing ? null : confirmedSlot, isExpected: !isWithdrawn },
+    {
+      kind: 'refunded',
+      reachedAt: booking.refundedAt,
+      isExpected: isWithdrawn || paymentStatus === 'refund_pending',
+    },
   ];
   const getTime = ({ reachedAt }: TimelineStep) =>
     reachedAt === null ? Number.MAX_SAFE_INTEGER : Date.parse(reachedAt);
