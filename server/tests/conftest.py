@@ -3,6 +3,7 @@ pytest_plugins = [
     "tests.fixtures.application",
     "tests.fixtures.family",
     "tests.fixtures.bookings",
+    "tests.fixtures.commands",
     "tests.fixtures.logbook",
     "tests.fixtures.network",
     "tests.fixtures.production",

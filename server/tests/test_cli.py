@@ -3,21 +3,8 @@ from datetime import date
 
 import pytest
 from sqlalchemy import make_url
-from typer.testing import CliRunner
 
-from nahbei import cli
 from nahbei.legal_parameters.models import LegalParameter
-
-
-@pytest.fixture
-def run_command(engine, clock, monkeypatch):
-    monkeypatch.setattr(cli, "SystemClock", lambda: clock)
-
-    def run(*arguments, url=engine.url):
-        database_url = url.render_as_string(hide_password=False)
-        return CliRunner().invoke(cli.app, arguments, env={"DATABASE_URL": database_url})
-
-    return run
 
 
 def test_migrate_is_repeatable(run_command):

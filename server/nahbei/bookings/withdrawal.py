@@ -8,9 +8,10 @@ from nahbei.accounts.models import User
 from nahbei.applications.working_days import roll_to_working_day
 from nahbei.bookings import notifications
 from nahbei.bookings.errors import WithdrawalUnavailableError
-from nahbei.bookings.models import Booking, BookingState
+from nahbei.bookings.models import Booking, BookingEvent, BookingState, PaymentStatus
+from nahbei.bookings.refunds import refund_booking
 from nahbei.bookings.rules import is_cancellable, is_withdrawable
-from nahbei.bookings.transitions import cancel_booking
+from nahbei.bookings.transitions import apply_event, cancel_booking
 from nahbei.core.clock import get_berlin_date
 from nahbei.core.formatting import format_instant
 from nahbei.core.mail import enqueue_mail
@@ -62,3 +63,15 @@ def declare_withdrawal(
         (operator.email, "bookings/withdrawal_declaration", Language.GERMAN),
     ]:
         enqueue_mail(session, to=to, template=template, language=language, values=values, now=now)
+
+
+def is_withdrawal_pending(booking: Booking) -> bool:
+    return booking.withdrawn_at is not None and booking.payment_status == PaymentStatus.PAID
+
+
+def settle_withdrawal(session: Session, *, booking: Booking, now: datetime) -> None:
+    """Queue the full refund of `booking`. A confirmed booking is cancelled too."""
+    if booking.state == BookingState.CONFIRMED:
+        apply_event(session, booking=booking, event=BookingEvent.USER_CANCELLED, now=now)
+    else:
+        refund_booking(session, booking=booking, now=now)

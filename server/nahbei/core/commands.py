@@ -12,9 +12,9 @@ from sqlalchemy.exc import OperationalError
 from sqlmodel import Session
 
 from nahbei.core.database import create_session
-from nahbei.core.engine import DEFAULT_TIMEOUT_SECONDS, create_database_engine
+from nahbei.core.engine import DEFAULT_TIMEOUT_SECONDS, create_database_engine, enable_encryption
 from nahbei.core.migrations import is_schema_current
-from nahbei.core.settings import DatabaseSettings
+from nahbei.core.settings import DatabaseSettings, Settings
 
 SettingsType = TypeVar("SettingsType", bound=DatabaseSettings)
 
@@ -82,6 +82,14 @@ def connect_database() -> Engine:
 def open_content_transaction() -> Iterator[Session]:
     """Yield a session for content tables, which needs no setting but DATABASE_URL."""
     with create_session(connect_database()) as session, session.begin():
+        yield session
+
+
+@contextmanager
+def open_personal_data_transaction(settings: Settings) -> Iterator[Session]:
+    """Yield a session that can use encrypted columns."""
+    engine = enable_encryption(connect_database(), settings)
+    with create_session(engine) as session, session.begin():
         yield session
 
 

@@ -6,9 +6,11 @@ from sqlmodel import select
 from nahbei.accounts.errors import EmailTakenError
 from nahbei.accounts.schemas import normalize_email
 from nahbei.core.clock import SystemClock
-from nahbei.core.commands import connect_database, load_settings, open_content_transaction
-from nahbei.core.database import create_session
-from nahbei.core.engine import enable_encryption
+from nahbei.core.commands import (
+    load_settings,
+    open_content_transaction,
+    open_personal_data_transaction,
+)
 from nahbei.core.settings import Settings
 from nahbei.provider_portal import accounts
 from nahbei.providers.importing.cell_parsers import normalize_external_id
@@ -22,8 +24,7 @@ def create_provider_account(
     """Create a login for the provider's pages, and mail a link to set its password."""
     address = _parse_email(email)
     settings = load_settings(Settings)
-    engine = enable_encryption(connect_database(), settings)
-    with create_session(engine) as session, session.begin():
+    with open_personal_data_transaction(settings) as session:
         has_external_id = Provider.external_id == normalize_external_id(external_id)
         provider = session.exec(select(Provider).where(has_external_id)).first()
         if provider is None:

@@ -194,6 +194,33 @@ def test_withdrawal_period_that_ends_on_a_sunday_runs_to_monday(
     assert owner_client.post(f"/bookings/{booking.id}/withdraw").status_code == status_code
 
 
+@pytest.mark.parametrize(("day_count", "expected_state"), [(0, "cancelled"), (3, "completed")])
+def test_command_refunds_a_late_withdrawal(
+    owner_client,
+    create_paid_booking,
+    clock,
+    run_scheduled_tasks,
+    run_command,
+    day_count,
+    expected_state,
+):
+    booking = create_paid_booking(slots=[clock.get_now() + timedelta(hours=24)])
+    clock.advance(days=day_count)
+    run_scheduled_tasks()
+    owner_client.post(f"/bookings/{booking.id}/withdraw")
+
+    run_command("refund-withdrawal", str(booking.id))
+
+    public = owner_client.get(f"/bookings/{booking.id}").json()
+    assert get_statuses(public) == (expected_state, "refund_pending")
+
+
+def test_command_refuses_a_booking_that_is_not_withdrawn(create_paid_booking, run_command):
+    result = run_command("refund-withdrawal", str(create_paid_booking().id))
+
+    assert "is not withdrawn" in result.output
+
+
 def test_unpaid_booking_cannot_be_withdrawn(owner_client, booking):
     response = owner_client.post(f"/bookings/{booking.id}/withdraw")
 

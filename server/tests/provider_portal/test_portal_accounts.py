@@ -2,12 +2,9 @@ import re
 from datetime import UTC, datetime
 
 import pytest
-from typer.testing import CliRunner
 
 from dev.provider_factories import create_provider
-from nahbei import cli
-from nahbei.core import commands as core_commands
-from nahbei.provider_portal import accounts, commands
+from nahbei.provider_portal import accounts
 
 EMAIL = "leitung@anbieter.example.org"
 PASSWORD = "Tee um halb vier"
@@ -37,14 +34,6 @@ def account(session, invitation_path, settings):
     accounts.set_password(session, account=account, password=PASSWORD, settings=settings)
     session.commit()
     return account
-
-
-@pytest.fixture
-def run_command(engine, settings, monkeypatch):
-    monkeypatch.setattr(commands, "load_settings", lambda settings_class: settings)
-    for module in (commands, core_commands):
-        monkeypatch.setattr(module, "connect_database", lambda: engine)
-    return lambda *arguments: CliRunner().invoke(cli.app, arguments)
 
 
 def sign_in(browser, password=PASSWORD, path="/provider/sign-in"):
