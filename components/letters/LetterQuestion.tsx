@@ -16,6 +16,7 @@ import { useLetterStepForm } from '@/hooks/letters/useLetterStepForm';
 import { useLetterTexts } from '@/hooks/letters/useLetterTexts';
 import { useProfileActions } from '@/hooks/profiles/useProfileActions';
 import { useAction } from '@/hooks/useAction';
+import { useConfirm } from '@/hooks/useConfirm';
 import type { FlowStep } from '@/lib/letters/flow';
 import { isRuledOut, isSatisfied } from '@/lib/letters/values';
 import type { Profile } from '@/lib/profiles/profile';
@@ -38,6 +39,7 @@ export function LetterQuestion({ profile, letterType, flow, flowStep, onCancelEd
   const navigation = useNavigation();
   const texts = useLetterTexts(profile);
   const { control, submit, isSubmitting } = useLetterStepForm(flow, flowStep);
+  const confirm = useConfirm();
   const { updateProfile } = useProfileActions();
   const discardDraft = useDiscardLetterDraft(profile.id);
   const { step, scope } = flowStep;
@@ -58,6 +60,12 @@ export function LetterQuestion({ profile, letterType, flow, flowStep, onCancelEd
 
   // Only answers that the profile stores can rule a letter out, and its deadlines depend on them too.
   const abandon = useAction(async () => {
+    const isConfirmed = await confirm({
+      title: t('letters.abandon.title'),
+      text: t('letters.abandon.text'),
+      confirmLabel: t('letters.abandon.confirm'),
+    });
+    if (!isConfirmed) return;
     const changes = Object.entries(stepChoices).filter(([name]) => name in letterType.requires);
     await updateProfile(profile.id, Object.fromEntries(changes));
     navigation.goBack();
@@ -68,7 +76,7 @@ export function LetterQuestion({ profile, letterType, flow, flowStep, onCancelEd
     title: texts.getText(letterType.title),
     footer:
       isNotApplicable && !onCancelEdit ? (
-        <Button label={t('letters.abandon')} isLoading={abandon.isPending} onPress={abandon.run} />
+        <Button label={t('letters.abandon.label')} isLoading={abandon.isPending} onPress={abandon.run} />
       ) : (
         <Button
           label={flow.isLastQuestion ? finishLabel : t('common.next')}

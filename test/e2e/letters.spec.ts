@@ -166,6 +166,7 @@ test('private insurance ends an objection and reaches the profile', async ({ pag
   await page.getByRole('radio', { name: /^Privat/ }).click();
 
   await pressButton(page, 'Diesen Brief verwerfen');
+  await pressButton(page, 'Ja, sie stimmt');
 
   await expect(page.getByRole('button', { name: /^Gutachten anfordern/ })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Widerspruch/ })).toHaveCount(0);

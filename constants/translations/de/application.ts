@@ -190,7 +190,7 @@ export const application = {
     suspended:
       'Bis zur Antwort bleibt es bei {{previousLevel}}. Fragen Sie die Kasse, ob sie bei einer Ablehnung Geld zurückfordert.',
     noObjection:
-      'Privat versichert gibt es in der Regel keinen förmlichen Widerspruch. Bleibt es beim Streit, entscheidet das Sozialgericht.',
+      'Bei einer privaten Versicherung gibt es in der Regel keinen förmlichen Widerspruch. Bleibt es beim Streit, entscheidet das Sozialgericht.',
     notSuspended: 'Eine Klage hält die Herabstufung nicht auf.',
   },
   receiptQuestion: {

@@ -35,7 +35,12 @@ export const letters = {
   start: 'Brief beginnen',
   create: 'Brief erstellen',
   applyChange: 'Übernehmen',
-  abandon: 'Diesen Brief verwerfen',
+  abandon: {
+    label: 'Diesen Brief verwerfen',
+    title: 'Stimmt Ihre Antwort?',
+    text: 'Wir übernehmen sie ins Profil und löschen diesen Entwurf. Fristen und Erinnerungen richten sich dann danach.',
+    confirm: 'Ja, sie stimmt',
+  },
   continueLater: 'Später weitermachen',
   editItem: '{{title}} ändern',
   removeItem: { label: '{{title}} entfernen', title: '{{title}} entfernen?', confirm: 'Entfernen' },

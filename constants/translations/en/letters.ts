@@ -32,7 +32,12 @@ export const letters: typeof de = {
   start: 'Start the letter',
   create: 'Create the letter',
   applyChange: 'Save the change',
-  abandon: 'Discard this letter',
+  abandon: {
+    label: 'Discard this letter',
+    title: 'Is your answer correct?',
+    text: 'We will save it in the profile and delete this draft. Deadlines and reminders will then follow it.',
+    confirm: 'Yes, it is correct',
+  },
   continueLater: 'Continue later',
   editItem: 'Change {{title}}',
   removeItem: { label: 'Remove {{title}}', title: 'Remove {{title}}?', confirm: 'Remove' },
