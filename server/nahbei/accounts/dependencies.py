@@ -1,8 +1,10 @@
+from collections.abc import Callable
 from typing import Annotated
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlmodel import Session
 
 from nahbei.accounts.access_tokens import AuthenticatedUser, authenticate_access_token
 from nahbei.accounts.errors import HealthConsentRequiredError
@@ -25,7 +27,16 @@ def get_current_user(
     )
 
 
+async def get_authenticator(
+    credentials: BearerCredentials, connection: HTTPConnection
+) -> Callable[[Session], AuthenticatedUser]:
+    return lambda session: get_current_user(credentials, session, connection)
+
+
 CurrentUser = Annotated[AuthenticatedUser, Depends(get_current_user)]
+# Calling this in a busy handler saves the thread switch of `CurrentUser`. FastAPI validates the
+# input before the handler runs, so a route with a body must use `CurrentUser`.
+Authenticator = Annotated[Callable[[Session], AuthenticatedUser], Depends(get_authenticator)]
 
 
 def lock_current_user(user: CurrentUser, session: DatabaseSession) -> User:

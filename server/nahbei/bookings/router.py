@@ -5,7 +5,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query
 
-from nahbei.accounts.dependencies import CurrentUser
+from nahbei.accounts.dependencies import Authenticator, CurrentUser
 from nahbei.accounts.service import lock_user
 from nahbei.bookings import charges, queries, service, transitions, withdrawal
 from nahbei.bookings.errors import PaymentServiceUnavailableError
@@ -45,9 +45,10 @@ OwnBooking = Annotated[Booking, Depends(lock_own_booking)]
 
 @router.get("/bookings")
 def list_bookings(
-    query: Annotated[BookingQuery, Query()], user: CurrentUser, session: DatabaseSession
+    query: Annotated[BookingQuery, Query()], authenticate: Authenticator, session: DatabaseSession
 ) -> BookingPage:
     """List the user's bookings for all their profiles, newest first."""
+    user = authenticate(session)
     return queries.list_public_bookings(session, user_id=user.id, query=query)
 
 

@@ -38,7 +38,7 @@ export async function createBooking(
   });
 }
 
-export function payBooking(api: TestApi, account: TestAccount, { id }: BookingPublic): Promise<void> {
+function payBooking(api: TestApi, account: TestAccount, { id }: BookingPublic): Promise<void> {
   return api.send(account, 'POST', `/bookings/${id}/pay`, { paymentMethodToken: 'test_success' });
 }
 
