@@ -23,6 +23,8 @@ const RULE_TESTS = '<rootDir>/lib/**/*.test.ts';
 
 module.exports = {
   testTimeout: 30_000,
+  // The default leaves one core idle, which is half of a small machine.
+  maxWorkers: '100%',
   projects: [
     // The rules in lib/ are free of React Native, so they skip its slow test environment.
     { ...common, displayName: 'rules', testMatch: [RULE_TESTS] },
