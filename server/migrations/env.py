@@ -34,5 +34,5 @@ def run_migrations(connection: sa.Connection) -> None:
 if "connection" in context.config.attributes:
     run_migrations(context.config.attributes["connection"])
 else:
-    with connect_database().begin() as new_connection:
+    with connect_database().connect() as new_connection:
         run_migrations(new_connection)

@@ -14,7 +14,8 @@ from nahbei.core.settings import SERVER_DIRECTORY
 
 @contextmanager
 def open_alembic_config(engine: Engine) -> Iterator[Config]:
-    with engine.begin() as connection:
+    # Outside a transaction Alembic commits each revision, so a failed upgrade can be resumed.
+    with engine.connect() as connection:
         yield Config(SERVER_DIRECTORY / "alembic.ini", attributes={"connection": connection})
 
 
