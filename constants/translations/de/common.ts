@@ -64,6 +64,8 @@ export const common = {
     health_consent_required: 'Dafür brauchen wir Ihre Einwilligung zu Gesundheitsdaten.',
     role_required: 'Das kann nur die Person, die das Profil verwaltet.',
     unauthorized: 'Bitte melden Sie sich noch einmal an.',
+    legal_parameter_missing:
+      'Bei uns fehlt gerade eine gesetzliche Angabe. Fragen Sie bei Fristen bitte die Kasse.',
     internal_error: 'Bei uns ist etwas schiefgegangen. Ihre Eingaben bleiben erhalten.',
     owner_health_consent_required:
       'Die Person, die das Profil verwaltet, hat Gesundheitsdaten nicht freigegeben.',

@@ -64,6 +64,7 @@ export const common: typeof de = {
     health_consent_required: 'For this we need your consent to store health data.',
     role_required: 'Only the person who manages the profile can do this.',
     unauthorized: 'Please sign in again.',
+    legal_parameter_missing: 'A legal figure is missing on our side. Please ask the fund about deadlines.',
     internal_error: 'Something went wrong on our side. Nothing you entered is lost.',
     owner_health_consent_required:
       'The person who manages the profile has not consented to storing health data.',

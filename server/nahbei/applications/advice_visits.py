@@ -16,9 +16,10 @@ from nahbei.profiles.models import CareProfile, LivingSituation
 def build_advice_visit(
     session: Session, parameters: LegalParameters, *, profile: CareProfile, today: date
 ) -> AdviceVisitPublic | None:
-    min_level = parameters.get_value("advice_visit_min_care_level", on=today)
+    min_level = parameters.find_row("advice_visit_min_care_level", on=today)
     if (
-        profile.care_level.number < min_level
+        min_level is None
+        or profile.care_level.number < min_level.value
         or profile.living_situation == LivingSituation.FACILITY
     ):
         return None

@@ -41,8 +41,10 @@ def calculate_application_deadlines(
         result.late_payment = min(payments, key=lambda row: row.amount_cents if row else 0)
         if application.received_on is None:
             is_month_open = earliest_on.month != latest_on.month and not application.level_starts_on
+            # Assessment rule sets change with the year.
+            is_year_open = earliest_on.year != latest_on.year
             result.assumed_receipt = AssumedReceipt(
-                received_on=latest_on, is_decisive=is_month_open or any(payments)
+                received_on=latest_on, is_decisive=is_month_open or is_year_open or any(payments)
             )
     # A private insurer issues no administrative notice, so the remedies of the SGG do not apply.
     if profile.insurance_type != InsuranceType.PRIVATE:

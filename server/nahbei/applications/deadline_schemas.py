@@ -57,7 +57,7 @@ class AssumedReceipt(ApiModel):
 
     received_on: date
     is_decisive: bool
-    """The true day can change the first month of benefits or the late payment."""
+    """The true day can change the first month of benefits, the rule set or the late payment."""
 
 
 class ApplicationDeadlines(ApiModel):

@@ -6,9 +6,24 @@ from sqlmodel import Session
 
 from nahbei.applications.deadlines import ONE_DAY
 from nahbei.applications.decisions import Decision, find_limited_application
-from nahbei.applications.models import CareApplication
+from nahbei.applications.models import ApplicationKind, CareApplication
 from nahbei.profiles.care_levels import edit_care_level, get_care_level_history, record_care_level
 from nahbei.profiles.models import CareLevel, CareProfile
+
+
+def get_previous_level(
+    session: Session, *, profile: CareProfile, application: CareApplication
+) -> int:
+    """Return the level before `application`, even if the profile has its lower one already."""
+    if application.kind == ApplicationKind.INITIAL:
+        return 0
+    started_on = application.sent_on or application.visit_on or application.notice_on or date.max
+    earlier_levels = [
+        period.care_level.number
+        for period in get_care_level_history(session, profile_id=profile.id)
+        if (period.start_date or date.min) < started_on
+    ]
+    return max([profile.care_level.number, *earlier_levels[-1:]])
 
 
 def move_recorded_start(

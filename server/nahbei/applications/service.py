@@ -14,6 +14,7 @@ from nahbei.applications.decisions import (
 )
 from nahbei.applications.level_history import (
     end_expired_level,
+    get_previous_level,
     move_recorded_start,
     record_earlier_answer,
     record_latest_decision,
@@ -66,10 +67,11 @@ def build_timeline(session: Session, *, access: ProfileAccess, today: date) -> C
     ]
     if limited := find_limited_application(rows):
         applications[rows.index(limited)].deadlines.level_end = limited.level_ends_on
-    # The reason is a health detail, such as palliative care. Members get only its deadline.
+    # Members get no health details: neither a reason such as palliative care, nor the points.
     if access.role != CircleRole.OWNER:
         for public_application in applications:
             public_application.short_limit_reason = ShortLimitReason.NONE
+            public_application.decided_points = None
     advice_visit = build_advice_visit(session, parameters, profile=profile, today=today)
     return CareTimeline(
         applications=applications,
@@ -89,6 +91,7 @@ def save_application(
     """Apply the fields that `changes` sets, and create the application if it is new."""
     lock_profile(session, profile_id=profile.id)
     application = session.get(CareApplication, application_id)
+    old_kind = application and application.kind
     if application is None:
         application = add_application(
             session, profile=profile, application_id=application_id, kind=changes.kind, now=now
@@ -98,12 +101,14 @@ def save_application(
     parameters, today = get_legal_parameters(session), get_berlin_date(now)
     old_decision = get_decision(parameters, application, profile=profile)
     values = changes.model_dump(by_alias=False, exclude_unset=True, exclude={"updates_profile"})
-    if values.get("kind", application.kind) != application.kind:
-        application.previous_care_level = get_previous_level(profile, kind=changes.kind)
     if values.get("level_ends_on", application.level_ends_on) != application.level_ends_on:
         application.is_level_end_pending = changes.level_ends_on is not None
     application.sqlmodel_update(values)
     validate_application(application, changed_fields=values, parameters=parameters, today=today)
+    if application.kind != old_kind:
+        application.previous_care_level = get_previous_level(
+            session, profile=profile, application=application
+        )
     follow_changed_decision(
         session, profile=profile, application=application, old_decision=old_decision, today=today
     )
@@ -130,15 +135,13 @@ def add_application(
         id=application_id,
         profile_id=profile.id,
         kind=kind,
-        previous_care_level=get_previous_level(profile, kind=kind),
         created_at=now,
+    )
+    application.previous_care_level = get_previous_level(
+        session, profile=profile, application=application
     )
     session.add(application)
     return application
-
-
-def get_previous_level(profile: CareProfile, *, kind: ApplicationKind) -> int:
-    return 0 if kind == ApplicationKind.INITIAL else profile.care_level.number
 
 
 def follow_changed_decision(

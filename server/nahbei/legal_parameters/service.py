@@ -1,10 +1,19 @@
+import logging
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from datetime import date
 
 from sqlmodel import Session, col, select
 
+from nahbei.core.errors import AppError
 from nahbei.legal_parameters.models import LegalParameter
+
+logger = logging.getLogger(__name__)
+
+
+class LegalParameterMissingError(AppError):
+    status_code = 503
+    code = "legal_parameter_missing"
 
 
 class LegalParameters:
@@ -27,7 +36,8 @@ class LegalParameters:
     def get_row(self, code: str, *, on: date) -> LegalParameter:
         row = self.find_row(code, on=on)
         if row is None:
-            raise LookupError(f"No legal parameter '{code}' is valid on {on}")
+            logger.error("The legal parameter '%s' has a gap. Run: nahbei check-content", code)
+            raise LegalParameterMissingError(f"No legal parameter '{code}' is valid on {on}")
         return row
 
     def get_value(self, code: str, *, on: date) -> int:

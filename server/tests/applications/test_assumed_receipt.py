@@ -46,7 +46,8 @@ def test_decision_limit_counts_from_the_sending(get_deadlines):
     [
         ({"sentOn": "2027-01-04"}, False),
         ({"sentOn": "2026-12-29"}, True),
-        ({"sentOn": "2026-12-29", "levelStartsOn": "2026-12-01"}, False),
+        ({"sentOn": "2026-11-27", "levelStartsOn": "2026-11-01"}, False),
+        ({"sentOn": "2026-12-29", "levelStartsOn": "2026-12-01"}, True),
         ({"sentOn": "2026-11-23"}, True),
     ],
 )

@@ -76,3 +76,15 @@ def test_start_corrected_into_the_future_restores_the_level(save_application, ge
     save_application(levelStartsOn="2027-02-01", updatesProfile=True)
 
     assert get_history(profile) == KEPT
+
+
+def test_objection_restores_a_level_that_was_lowered_in_the_profile_first(
+    owner_client, save_application, get_history, profile
+):
+    changes = {"careLevel": "2", "careLevelStartDate": "2026-12-21"}
+    owner_client.patch(f"/profiles/{profile.id}", json=changes).raise_for_status()
+    save_application(**DOWNGRADE, updatesProfile=True)
+
+    save_application(objectionSentOn="2027-01-08")
+
+    assert get_history(profile) == KEPT

@@ -276,3 +276,11 @@ def test_reason_for_a_shortened_limit_is_encrypted_in_the_database(save_applicat
     [row] = session.execute(text("SELECT * FROM care_application"))
 
     assert "palliative_care" not in str(row)
+
+
+def test_only_the_owner_gets_the_points(save_application, viewer_client, profile):
+    save_application(noticeOn="2027-01-04", decidedCareLevel=2, decidedPoints=41.25)
+
+    [shared] = viewer_client.get(f"/profiles/{profile.id}/care-timeline").json()["applications"]
+
+    assert (shared["decidedCareLevel"], shared["decidedPoints"]) == (2, None)

@@ -7,7 +7,11 @@ from nahbei.core.content import ContentError
 from nahbei.legal_parameters import content
 from nahbei.legal_parameters.checks import check_legal_parameters
 from nahbei.legal_parameters.models import LegalParameter
-from nahbei.legal_parameters.service import get_legal_parameters, list_parameter_rows
+from nahbei.legal_parameters.service import (
+    LegalParameterMissingError,
+    get_legal_parameters,
+    list_parameter_rows,
+)
 
 FILE_TEMPLATE = """
 - {{code: test_days, value: 3, valid_from: 2020-01-01, valid_to: {first_valid_to}, {source}}}
@@ -50,7 +54,7 @@ def test_get_value_prefers_the_newer_of_overlapping_rows(load, session):
 def test_get_value_names_a_date_without_a_row(load, session):
     load()
 
-    with pytest.raises(LookupError, match="'test_days' is valid on 2019-12-31"):
+    with pytest.raises(LegalParameterMissingError, match="'test_days' is valid on 2019-12-31"):
         get_legal_parameters(session).get_value("test_days", on=date(2019, 12, 31))
 
 
