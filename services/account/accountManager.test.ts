@@ -152,3 +152,23 @@ test('a new sign-in of the current user keeps the scope and uses the new tokens'
   expect(manager.getScope()).toBe(scope);
   expect((await launchApp()).getAccessToken()).toBe('access-2');
 });
+
+test('a refresh that is refused after a new sign-in of the current user signs nobody out', async () => {
+  const manager = await launchSignedIn();
+  api.routes['POST /auth/refresh'] = async () => {
+    await manager.signIn({ ...createSignInResult(), ...NEW_TOKENS.body });
+    return UNAUTHORIZED;
+  };
+
+  await expect(getMe()).resolves.toMatchObject({ status: 200 });
+});
+
+test('a new sign-in of the current user repeats the push registration, which ended with the old one', async () => {
+  const manager = await launchSignedIn();
+  const { queryClient } = manager.getScope();
+  queryClient.setQueryData(['pushRegistration'], true);
+
+  await manager.signIn({ ...createSignInResult(), ...NEW_TOKENS.body });
+
+  expect(queryClient.getQueryState(['pushRegistration']).isInvalidated).toBe(true);
+});

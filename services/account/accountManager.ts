@@ -92,8 +92,11 @@ export function createAccountManager({ adapters, apiUrl }: { adapters: DeviceAda
   async function signIn({ user, ...tokens }: SignInResult): Promise<void> {
     // A password reset replaces the sign-in of the current user, whose screens stay open.
     if (credentials && scope?.userId === user.id) {
-      scope.queryClient.setQueryData(getMeQueryKey(), user);
-      return credentials.saveTokens(tokens);
+      const { queryClient } = scope;
+      await credentials.saveTokens(tokens);
+      queryClient.setQueryData(getMeQueryKey(), user);
+      // The push registration and the list of devices belong to the ended sign-in.
+      return void queryClient.invalidateQueries();
     }
     const session = { userId: user.id, ...tokens };
     await storeSession(session);

@@ -42,11 +42,13 @@ function addAuthentication(instance: AxiosInstance, credentials: Credentials): v
   let pendingRefresh: Promise<void> | null = null;
 
   async function renewTokens(): Promise<void> {
+    const { refreshToken } = credentials.getTokens();
     try {
-      const body = { refreshToken: credentials.getTokens().refreshToken };
-      const { data } = await refreshTokens({ body, axios: plainInstance });
+      const { data } = await refreshTokens({ body: { refreshToken }, axios: plainInstance });
       await credentials.saveTokens(data);
     } catch (error) {
+      // A password reset has replaced the sign-in meanwhile.
+      if (credentials.getTokens().refreshToken !== refreshToken) return;
       if (isUnauthorized(error)) credentials.onExpired();
       throw error;
     } finally {
