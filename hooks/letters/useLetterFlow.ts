@@ -2,7 +2,9 @@ import { useState } from 'react';
 
 import { useDraftActions } from '@/hooks/forms/useDraft';
 import { useAdapters } from '@/hooks/useAdapters';
+import type { Claim } from '@/lib/benefits/claims';
 import { applyPrefill, getDraftKey, getResumableDraft, type LetterDraft } from '@/lib/letters/draft';
+import { refreshExpenseValues } from '@/lib/letters/expenses';
 import { findStepOfField, type FlowStep, getAskedSteps, isAnswered, resolveFlow } from '@/lib/letters/flow';
 import type { LetterValues } from '@/lib/letters/values';
 import { isRefusal } from '@/services/api/errors';
@@ -17,6 +19,8 @@ export interface LetterFlowOptions {
   letterType: LetterTypePublic;
   context: LetterContext;
   prefill: LetterValues;
+  /** The expenses as they are now, which a resumed draft follows. Undefined until they have loaded. */
+  claims: readonly Claim[] | undefined;
   /** Changes one step of a finished letter, and asks only what that change makes necessary. */
   edit?: { letterId: string; stepId: string };
   onSaved: (letterId: string, stepCount: number) => void;
@@ -44,6 +48,7 @@ export function useLetterFlow({
   letterType,
   context,
   prefill,
+  claims,
   edit,
   onSaved,
 }: LetterFlowOptions): LetterFlow {
@@ -55,19 +60,16 @@ export function useLetterFlow({
   const { saveLetter } = useLetterActions(profileId);
   const letters = useLetters(profileId).data ?? [];
   const [fieldErrors, setFieldErrors] = useState<Record<string, string>>({});
-  const [draft, setDraft] = useState<LetterDraft>(() =>
-    edit
-      ? { ...edit, prefill, answers: {} }
-      : applyPrefill(
-          getResumableDraft(getDraft(), letters) ?? {
-            letterId: createUuid(),
-            stepId: null,
-            prefill,
-            answers: {},
-          },
-          prefill,
-        ),
-  );
+  const [draft, setDraft] = useState(openDraft);
+
+  function openDraft(): LetterDraft {
+    if (edit) return { ...edit, prefill, answers: {} };
+    const stored = getResumableDraft(getDraft(), letters);
+    if (!stored) return { letterId: createUuid(), stepId: null, prefill, answers: {} };
+    const expenseValues =
+      claims && refreshExpenseValues({ letterType: letterType.code, values: stored.prefill }, claims);
+    return applyPrefill(stored, { ...expenseValues, ...prefill });
+  }
 
   function resolveDraft(answers: LetterValues) {
     const values = { ...context.knownValues, ...draft.prefill, ...answers };

@@ -1,4 +1,4 @@
-/** Brings the answers of an outdated reimbursement letter in line with the expenses. */
+/** Brings the answers of a reimbursement letter or its draft in line with the expenses. */
 import { type Claim, getLetterPrefill } from '@/lib/benefits/claims';
 
 import { getItems, type LetterValues } from './values';
