@@ -67,6 +67,7 @@ function useRecordedSteps(application: CareApplication): RecordedStep[] {
   const { formatNumber } = useFormat();
   const today = useToday();
   const year = useRuleSetYear(getRuleSetDate(application));
+  const laterYear = useRuleSetYear(application.deadlines.assumedReceipt?.receivedOn ?? null) ?? year;
   const {
     sentOn,
     visitOn,
@@ -91,7 +92,8 @@ function useRecordedSteps(application: CareApplication): RecordedStep[] {
       title: t(`application.timeline.${application.kind}`),
       details: [
         describeDate(isReassessment ? visitOn : sentOn),
-        year !== undefined && t('application.timeline.ruleSet', { year }),
+        year !== undefined &&
+          t(`application.timeline.${laterYear === year ? 'ruleSet' : 'openRuleSet'}`, { year, laterYear }),
       ],
     },
   ];

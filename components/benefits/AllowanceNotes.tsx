@@ -5,9 +5,13 @@ import { useBenefitRules } from '@/hooks/benefits/useBenefitRules';
 import { useBudgets } from '@/hooks/benefits/useBudgets';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
-import { findCombinedAllowanceCents, findDailyAllowance, findPartMonth } from '@/lib/benefits/allowance';
+import {
+  findCombinedAllowanceCents,
+  findDailyAllowance,
+  findLevelChangeDate,
+  findPartMonth,
+} from '@/lib/benefits/allowance';
 import { SUBSTITUTE_CARE_CODE } from '@/lib/benefits/budgets';
-import type { Entitlement } from '@/lib/benefits/entitlements';
 import { getCareFacts } from '@/lib/benefits/facts';
 import { ALLOWANCE_CODE, IN_KIND_CODE } from '@/lib/benefits/rules';
 import type { Profile } from '@/lib/profiles/profile';
@@ -17,11 +21,10 @@ const HALVING_CODES = [SUBSTITUTE_CARE_CODE, 'short_term_care'];
 interface Props {
   profile: Profile;
   benefitCode: string;
-  entitlements: readonly Entitlement[];
 }
 
 /** Says where less than the monthly care allowance is paid, on the pages of the benefits concerned. */
-export function AllowanceNotes({ profile, benefitCode, entitlements }: Props) {
+export function AllowanceNotes({ profile, benefitCode }: Props) {
   const { t } = useTranslation();
   const { formatEuro, formatDate } = useFormat();
   const today = useToday();
@@ -31,9 +34,10 @@ export function AllowanceNotes({ profile, benefitCode, entitlements }: Props) {
 
   const facts = getCareFacts(profile);
   const partMonth = benefitCode === ALLOWANCE_CODE && findPartMonth(rules, facts, today);
+  const changeDate = benefitCode === ALLOWANCE_CODE && !partMonth && findLevelChangeDate(facts, today);
   const daily = HALVING_CODES.includes(benefitCode) && findDailyAllowance(rules, facts, today);
   const combinedCents = [ALLOWANCE_CODE, IN_KIND_CODE].includes(benefitCode)
-    ? findCombinedAllowanceCents(entitlements, balances)
+    ? findCombinedAllowanceCents(rules, facts, balances, today)
     : null;
 
   return (
@@ -46,6 +50,12 @@ export function AllowanceNotes({ profile, benefitCode, entitlements }: Props) {
             count: partMonth.dayCount,
             amount: formatEuro(partMonth.amountCents),
           })}
+        />
+      )}
+      {changeDate && (
+        <Note
+          icon="calendar-start-outline"
+          text={t('benefits.allowance.levelChange', { date: formatDate(changeDate, 'dayMonth') })}
         />
       )}
       {combinedCents !== null && (

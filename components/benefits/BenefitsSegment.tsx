@@ -5,15 +5,17 @@ import { NotAssessedState } from '@/components/application/NotAssessedState';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { useBenefitRules } from '@/hooks/benefits/useBenefitRules';
 import { useBenefitTexts } from '@/hooks/benefits/useBenefitTexts';
 import { useBenefitTrackings } from '@/hooks/benefits/useBenefitTracking';
 import { useBudgets } from '@/hooks/benefits/useBudgets';
 import { useEntitlements } from '@/hooks/benefits/useEntitlements';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
-import { findCombinedAllowanceCents } from '@/lib/benefits/allowance';
+import { findCombinedAllowanceCents, findLevelChangeDate } from '@/lib/benefits/allowance';
 import { findCombinationLimits } from '@/lib/benefits/combination';
 import type { Entitlement } from '@/lib/benefits/entitlements';
+import { getCareFacts } from '@/lib/benefits/facts';
 import { findFeaturedEntitlement } from '@/lib/benefits/grouping';
 import { findBalance } from '@/lib/benefits/overview';
 import { ALLOWANCE_CODE } from '@/lib/benefits/rules';
@@ -51,13 +53,18 @@ function BenefitOverview({ profile, entitlements }: { profile: Profile; entitlem
   const { balances = [], claims = [], settlements = [] } = useBudgets(profile).data ?? {};
   const profileId = profile.id;
   const featured = findFeaturedEntitlement(entitlements);
-  const combinedAllowanceCents = findCombinedAllowanceCents(entitlements, balances);
+  const rules = useBenefitRules().data;
+  const facts = getCareFacts(profile);
+  const combinedAllowanceCents = rules ? findCombinedAllowanceCents(rules, facts, balances, today) : null;
   const openBenefit = (code: string) => navigation.navigate('Benefit', { code, profileId });
 
   function getRowDetails(entitlement: Entitlement): RowDetails {
     const { benefit, isAmountShared } = entitlement;
     if (entitlement.eligibility === 'unknown') {
       return { pill: <Pill tint="task" label={t(`benefits.missingFact.${entitlement.missingFact}.pill`)} /> };
+    }
+    if (benefit.code === ALLOWANCE_CODE && findLevelChangeDate(facts, today)) {
+      return { subtitle: t('benefits.allowance.prorated') };
     }
     if (benefit.code === ALLOWANCE_CODE && combinedAllowanceCents !== null) {
       return { subtitle: t('benefits.allowance.thisMonth', { amount: formatEuro(combinedAllowanceCents) }) };

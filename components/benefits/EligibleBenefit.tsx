@@ -46,7 +46,7 @@ export function EligibleBenefit({ profile, entitlement, entitlements, onOpen }: 
         balance={findBalance(balances, code)}
       />
       {amountCents !== null && <InsuranceNote profile={profile} />}
-      <AllowanceNotes profile={profile} benefitCode={code} entitlements={entitlements} />
+      <AllowanceNotes profile={profile} benefitCode={code} />
       <ClaimNotices profileId={profile.id} claims={ownClaims} />
       <BenefitExplanation benefit={benefit} />
       {otherActions.length > 0 && (

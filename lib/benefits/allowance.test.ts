@@ -1,7 +1,11 @@
 import { createExpense, createFacts, rules } from '@/test/benefitContent';
 
-import { findCombinedAllowanceCents, findDailyAllowance, findPartMonth } from './allowance';
-import { listEntitlements } from './entitlements';
+import {
+  findCombinedAllowanceCents,
+  findDailyAllowance,
+  findLevelChangeDate,
+  findPartMonth,
+} from './allowance';
 import { getBudgetOverview } from './overview';
 
 const TODAY = '2027-03-10';
@@ -47,5 +51,23 @@ test.each([
   const expense = createExpense({ benefitCode: 'home_care_in_kind', serviceDate: TODAY, amountCents: 74850 });
   const { balances } = getBudgetOverview(rules, facts, [expense], TODAY);
 
-  expect(findCombinedAllowanceCents(listEntitlements(rules, facts, TODAY), balances)).toBe(expected);
+  expect(findCombinedAllowanceCents(rules, facts, balances, TODAY)).toBe(expected);
+});
+
+test('a month in which the level changes has no combined allowance', () => {
+  const facts = createFacts(0, { careLevelHistory: [{ careLevel: 3, startDate: '2027-03-05' }] });
+  const expense = createExpense({ benefitCode: 'home_care_in_kind', serviceDate: TODAY, amountCents: 74850 });
+  const { balances } = getBudgetOverview(rules, facts, [expense], TODAY);
+
+  expect(findCombinedAllowanceCents(rules, facts, balances, TODAY)).toBeNull();
+});
+
+test.each([
+  ['2027-03-05', '2027-03-05'],
+  ['2027-03-01', null],
+  ['2027-02-15', null],
+])('a level from %s changes within the month on %s', (startDate, expected) => {
+  const facts = createFacts(0, { careLevelHistory: [{ careLevel: 3, startDate }] });
+
+  expect(findLevelChangeDate(facts, TODAY)).toBe(expected);
 });

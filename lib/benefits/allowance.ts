@@ -3,7 +3,7 @@ import { addCalendarDays, countDaysBetween } from '@/lib/dates/berlin';
 
 import type { Balance } from './budgets';
 import { calculateCombination, findCombinationLimits } from './combination';
-import { type Entitlement, findEntitlement } from './entitlements';
+import { findEntitlement, listEntitlements } from './entitlements';
 import { findBalance } from './overview';
 import { getPeriodEnd } from './periods';
 import { ALLOWANCE_CODE, findParameter, IN_KIND_CODE } from './rules';
@@ -48,13 +48,26 @@ export function findDailyAllowance(
   return { fullCents: Math.round(dailyCents), reducedCents: Math.round((dailyCents * percent) / 100) };
 }
 
-/** Returns this month's allowance beside the recorded care service, or null if none is recorded. */
+/** Returns the day after the first of this month on which the level changed. */
+export function findLevelChangeDate({ careLevelHistory }: CareFacts, today: string): string | null {
+  const monthStart = `${today.slice(0, 7)}-01`;
+  return careLevelHistory.findLast(({ startDate }) => (startDate ?? '') > monthStart)?.startDate ?? null;
+}
+
+/**
+ * Returns the most that is left of this month's allowance beside the recorded care service. Null if none is
+ * recorded, or if the month has two levels.
+ */
 export function findCombinedAllowanceCents(
-  entitlements: readonly Entitlement[],
+  rules: BenefitRules,
+  facts: CareFacts,
   balances: readonly Balance[],
+  today: string,
 ): number | null {
-  const limits = findCombinationLimits(entitlements);
   const careServiceCents = findBalance(balances, IN_KIND_CODE)?.usedCents;
-  if (!limits || !careServiceCents) return null;
-  return calculateCombination({ ...limits, careServiceCents, everydaySupportCents: 0 }).allowanceCents;
+  if (!careServiceCents || findLevelChangeDate(facts, today)) return null;
+  const limits = findCombinationLimits(listEntitlements(rules, facts, today));
+  return (
+    limits && calculateCombination({ ...limits, careServiceCents, everydaySupportCents: 0 }).allowanceCents
+  );
 }

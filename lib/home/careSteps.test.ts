@@ -138,3 +138,9 @@ test('of two urgent steps the earlier one wins', () => {
 
   expect(chooseNextStep(steps).id).toBe('earlier');
 });
+
+test('a member is not asked to record the notice', () => {
+  const facts = { timeline: createTimeline(createApplication()), profile: createProfile({ role: 'viewer' }) };
+
+  expect(findNextStep(facts).title).toBe('Der Bescheid ist noch nicht eingetragen');
+});

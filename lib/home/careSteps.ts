@@ -49,7 +49,11 @@ function createStep(
   { priority, dueOn, target }: { priority: NextStepPriority; dueOn?: string; target: NavigationTarget },
 ): NextStep {
   const remaining = dueOn && describeRemainingDays(countDaysBetween(today, dueOn), t);
-  const title = t(`application.nextSteps.steps.${id}.title`, { remaining, date: dueOn && formatDate(dueOn) });
+  const title = t(`application.nextSteps.steps.${id}.title`, {
+    remaining,
+    date: dueOn && formatDate(dueOn),
+    context: profile.role === 'owner' ? undefined : 'member',
+  });
   // Members can read the timeline, but only the owner can act on it.
   return profile.role === 'owner'
     ? { id, priority, dueOn, title, actionLabel: t(`application.nextSteps.steps.${id}.action`), target }

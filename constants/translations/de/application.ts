@@ -99,6 +99,7 @@ export const application = {
     upgrade: 'Höherstufung beantragt',
     reassessment: 'Erneute Begutachtung',
     ruleSet: 'Es gelten die Regeln von {{year}}',
+    openRuleSet: 'Je nach Eingang gelten die Regeln von {{year}} oder {{laterYear}}',
     noDate: 'Datum nicht eingetragen',
     visit: 'Begutachtung',
     notice: 'Bescheid',
@@ -191,7 +192,8 @@ export const application = {
       'Bis zur Antwort bleibt es bei {{previousLevel}}. Fragen Sie die Kasse, ob sie bei einer Ablehnung Geld zurückfordert.',
     noObjection:
       'Bei einer privaten Versicherung gibt es in der Regel keinen förmlichen Widerspruch. Bleibt es beim Streit, entscheidet das Sozialgericht.',
-    notSuspended: 'Eine Klage hält die Herabstufung nicht auf.',
+    notSuspended:
+      'Eine Klage hält die Herabstufung nicht auf. Wir nehmen an, dass sie rückwirkend gilt. Fragen Sie die Kasse, ob sie Geld zurückfordert.',
   },
   receiptQuestion: {
     title: 'Wann kam der Antrag bei der Kasse an?',

@@ -39,6 +39,7 @@ export const nextSteps = {
     },
     recordNotice: {
       title: 'Tragen Sie den Bescheid ein. Mit ihm beginnt eine Frist.',
+      title_member: 'Der Bescheid ist noch nicht eingetragen',
       action: 'Zum Verlauf',
     },
     recordLevel: {
@@ -47,6 +48,7 @@ export const nextSteps = {
     },
     askAfterSuspension: {
       title: 'Noch kein Bescheid? Fragen Sie jetzt bei der Kasse nach.',
+      title_member: 'Der Bescheid steht noch aus',
       action: 'Brief schreiben',
     },
     levelEnded: {
@@ -63,6 +65,7 @@ export const nextSteps = {
     },
     overdueAssessment: {
       title: 'Noch kein Termin zur Begutachtung? Haken Sie nach.',
+      title_member: 'Der Termin zur Begutachtung steht noch aus',
       action: 'Zum Verlauf',
     },
     prepareVisit: {
@@ -79,6 +82,7 @@ export const nextSteps = {
     },
     compareReport: {
       title: 'Bescheid prüfen: {{remaining}} für einen Widerspruch',
+      title_member: 'Der Bescheid ist da. {{remaining}} für einen Widerspruch',
       action: 'Gutachten vergleichen',
     },
     decideOnObjection: {
@@ -107,10 +111,12 @@ export const nextSteps = {
     },
     objectionUpheld: {
       title: 'Ihr Widerspruch hatte Erfolg. Passt der Pflegegrad jetzt?',
+      title_member: 'Der Widerspruch hatte Erfolg',
       action: 'Zum Verlauf',
     },
     courtAction: {
       title: 'Antwort prüfen: {{remaining}} für eine Klage',
+      title_member: 'Die Antwort ist da. {{remaining}} für eine Klage',
       action: 'Möglichkeiten ansehen',
     },
     levelEnd: {

@@ -84,11 +84,14 @@ export const benefits = {
   },
   allowance: {
     partMonth_one:
-      'Der Pflegegrad gilt seit dem {{date}}. Für diesen einen Tag des ersten Monats gibt es {{amount}}.',
+      'Laut Profil gilt der Pflegegrad seit dem {{date}}. Für diesen einen Tag beträgt das volle Pflegegeld {{amount}}.',
     partMonth_other:
-      'Der Pflegegrad gilt seit dem {{date}}. Für die {{count}} Tage des ersten Monats gibt es {{amount}}.',
-    combined: 'Neben dem eingetragenen Pflegedienst bleiben diesen Monat {{amount}} Pflegegeld.',
-    thisMonth: 'Diesen Monat {{amount}}',
+      'Laut Profil gilt der Pflegegrad seit dem {{date}}. Für die {{count}} Tage des ersten Monats beträgt das volle Pflegegeld {{amount}}.',
+    levelChange:
+      'Der Pflegegrad hat sich am {{date}} geändert. Den Betrag für diesen Monat nennt Ihnen die Kasse.',
+    prorated: 'Diesen Monat anteilig',
+    combined: 'Neben dem eingetragenen Pflegedienst bleiben diesen Monat bis zu {{amount}} Pflegegeld.',
+    thisMonth: 'Diesen Monat bis {{amount}}',
     halved:
       'An ganzen Tagen sinkt das volle Pflegegeld von {{full}} auf {{reduced}} am Tag. Der erste und der letzte zählen in der Regel voll.',
   },

@@ -99,6 +99,7 @@ export const application: typeof de = {
     upgrade: 'Higher level requested',
     reassessment: 'Repeat assessment',
     ruleSet: 'The rules of {{year}} apply',
+    openRuleSet: 'The day it arrived decides between the rules of {{year}} and {{laterYear}}',
     noDate: 'No date recorded',
     visit: 'Assessment visit',
     notice: 'Notice',
@@ -190,7 +191,8 @@ export const application: typeof de = {
       '{{previousLevel}} stays until the fund answers. Ask whether it would reclaim money if it refuses.',
     noObjection:
       'Private insurance normally has no formal objection. If you still disagree, the social court decides.',
-    notSuspended: 'A court action does not put the downgrade on hold.',
+    notSuspended:
+      'A court action does not put the downgrade on hold. We assume that it applies from its original date. Ask the fund whether it will reclaim money.',
   },
   receiptQuestion: {
     title: 'When did the fund receive the application?',

@@ -41,6 +41,7 @@ export const nextSteps: typeof de = {
     },
     recordNotice: {
       title: 'Record the notice. It starts a deadline.',
+      title_member: 'The notice is not recorded yet',
       action: 'Open the timeline',
     },
     recordLevel: {
@@ -49,6 +50,7 @@ export const nextSteps: typeof de = {
     },
     askAfterSuspension: {
       title: 'Still no notice? Ask the fund now.',
+      title_member: 'There is no notice yet',
       action: 'Write the letter',
     },
     levelEnded: {
@@ -65,6 +67,7 @@ export const nextSteps: typeof de = {
     },
     overdueAssessment: {
       title: 'Still no date for the assessment? Follow it up.',
+      title_member: 'There is no date for the assessment yet',
       action: 'Open the timeline',
     },
     prepareVisit: {
@@ -81,6 +84,7 @@ export const nextSteps: typeof de = {
     },
     compareReport: {
       title: 'Check the notice: {{remaining}} to object',
+      title_member: 'The notice has come. {{remaining}} to object',
       action: 'Compare the report',
     },
     decideOnObjection: {
@@ -109,10 +113,12 @@ export const nextSteps: typeof de = {
     },
     objectionUpheld: {
       title: 'Your objection succeeded. Are you happy with the new level?',
+      title_member: 'The objection succeeded',
       action: 'Open the timeline',
     },
     courtAction: {
       title: 'Check the answer: {{remaining}} to go to court',
+      title_member: 'The answer has come. {{remaining}} to go to court',
       action: 'See the options',
     },
     levelEnd: {

@@ -85,11 +85,15 @@ export const benefits: typeof de = {
     source: '{{legalBasis}} · As of {{date}}. The responsible office decides each case.',
   },
   allowance: {
-    partMonth_one: 'The care level began on {{date}}. That one day of the first month pays {{amount}}.',
+    partMonth_one:
+      'The profile has this level from {{date}}. The full care allowance for that one day is {{amount}}.',
     partMonth_other:
-      'The care level began on {{date}}. The {{count}} days of the first month pay {{amount}}.',
-    combined: 'With the care service that you entered, {{amount}} of the care allowance remains this month.',
-    thisMonth: '{{amount}} this month',
+      'The profile has this level from {{date}}. The full care allowance for the {{count}} days of the first month is {{amount}}.',
+    levelChange: 'The care level changed on {{date}}. The fund will tell you the amount for this month.',
+    prorated: 'Pro rata this month',
+    combined:
+      'With the care service that you entered, up to {{amount}} of the care allowance remains this month.',
+    thisMonth: 'Up to {{amount}} this month',
     halved:
       'On whole days of this care, a full care allowance falls from {{full}} to {{reduced}} a day. The first and last day are usually paid in full.',
   },
