@@ -10,6 +10,12 @@ async function isAvailable(): Promise<boolean> {
   return (await getEnrolledLevelAsync()) !== SecurityLevel.NONE;
 }
 
+async function setAndroidWindowSecure(isSecure: boolean): Promise<void> {
+  // The library skips a repeated call, but an activity that Android has recreated has lost the flag.
+  await ScreenCapture.allowScreenCaptureAsync();
+  if (isSecure) await ScreenCapture.preventScreenCaptureAsync();
+}
+
 export const appLock: AppLock = {
   isAvailable,
 
@@ -21,9 +27,7 @@ export const appLock: AppLock = {
   },
 
   setPreviewHidden(isHidden) {
-    if (Platform.OS === 'android') {
-      return isHidden ? ScreenCapture.preventScreenCaptureAsync() : ScreenCapture.allowScreenCaptureAsync();
-    }
+    if (Platform.OS === 'android') return setAndroidWindowSecure(isHidden);
     return isHidden
       ? ScreenCapture.enableAppSwitcherProtectionAsync(FULL_BLUR_INTENSITY)
       : ScreenCapture.disableAppSwitcherProtectionAsync();

@@ -130,6 +130,14 @@ describe('app lock', () => {
       }),
     ).toHaveBeenCalled();
   });
+
+  test('resets the protection first on Android, so that a recreated activity gets it too', async () => {
+    ScreenCapture.allowScreenCaptureAsync.mockClear();
+
+    await adapters.appLock.setPreviewHidden(true);
+
+    expect(ScreenCapture.allowScreenCaptureAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+  });
 });
 
 describe('network', () => {
