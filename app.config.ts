@@ -6,16 +6,19 @@ const DARK_PRIMARY_COLOR = '#7AD4A9';
 const BACKGROUND_COLOR = '#EDF2EA';
 const DARK_BACKGROUND_COLOR = '#131A16';
 
+// The App Store refuses a build without NSMotionUsageDescription, because expo-location links Core Motion.
 const PERMISSION_TEXTS = {
   de: {
     NSLocationWhenInUseUsageDescription:
       'Nahbei zeigt Ihren Standort auf der Karte der Anbieter. Er wird nicht gespeichert und nicht an uns gesendet.',
     NSFaceIDUsageDescription: 'Mit Face ID öffnen nur Sie Nahbei.',
+    NSMotionUsageDescription: 'Nahbei liest keine Bewegungs- und Fitnessdaten.',
   },
   en: {
     NSLocationWhenInUseUsageDescription:
       'Nahbei shows your position on the provider map. It is not stored and not sent to us.',
     NSFaceIDUsageDescription: 'With Face ID, only you can open Nahbei.',
+    NSMotionUsageDescription: 'Nahbei does not read motion or fitness data.',
   },
 };
 
@@ -27,6 +30,23 @@ const BLOCKED_ANDROID_PERMISSIONS = [
   'android.permission.READ_MEDIA_IMAGES',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.WRITE_EXTERNAL_STORAGE',
+  // expo-notifications brings these for a count on the app icon.
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
 const applicationId = process.env.APP_ID || 'org.nahbei.app';
@@ -84,7 +104,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: PERMISSION_TEXTS.de.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: PERMISSION_TEXTS.de.NSMotionUsageDescription,
       },
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: PRIMARY_COLOR }],
