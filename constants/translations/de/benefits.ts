@@ -88,7 +88,7 @@ export const benefits = {
     partMonth_other:
       'Laut Profil gilt der Pflegegrad seit dem {{date}}. Für die {{count}} Tage des ersten Monats beträgt das volle Pflegegeld {{amount}}.',
     levelChange:
-      'Der Pflegegrad hat sich am {{date}} geändert. Den Betrag für diesen Monat nennt Ihnen die Kasse.',
+      'Laut Profil gilt dieser Pflegegrad seit dem {{date}}. Den Betrag für diesen Monat nennt Ihnen die Kasse.',
     prorated: 'Diesen Monat anteilig',
     combined: 'Neben dem eingetragenen Pflegedienst bleiben diesen Monat bis zu {{amount}} Pflegegeld.',
     thisMonth: 'Diesen Monat bis {{amount}}',

@@ -89,7 +89,8 @@ export const benefits: typeof de = {
       'The profile has this level from {{date}}. The full care allowance for that one day is {{amount}}.',
     partMonth_other:
       'The profile has this level from {{date}}. The full care allowance for the {{count}} days of the first month is {{amount}}.',
-    levelChange: 'The care level changed on {{date}}. The fund will tell you the amount for this month.',
+    levelChange:
+      'The profile has this level from {{date}}. The fund will tell you the amount for this month.',
     prorated: 'Pro rata this month',
     combined:
       'With the care service that you entered, up to {{amount}} of the care allowance remains this month.',
