@@ -67,7 +67,7 @@ export const application: typeof de = {
       },
       counselling: {
         title: 'Free care counselling',
-        text: 'From the fund or a care support centre (Pflegestützpunkt), at home if you wish.',
+        text: 'From the fund or a care advice centre (Pflegestützpunkt), at home if you wish.',
       },
     },
   },

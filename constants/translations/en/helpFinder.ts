@@ -76,7 +76,7 @@ export const helpFinder: typeof de = {
       title: 'Help at the press of a button',
       term: 'This is called a home emergency call',
       text: 'A button on the wrist calls a centre that sends help, day and night.',
-      action: 'Find a call service',
+      action: 'Find an emergency call service',
     },
     aids: {
       title: 'Getting up and walking more safely',
@@ -85,10 +85,10 @@ export const helpFinder: typeof de = {
       action: 'Find assistive devices',
     },
     substitute: {
-      title: 'A stand-in for breaks',
+      title: 'Someone to cover your breaks',
       term: 'This is called substitute care',
       text: 'A service takes over for a few hours or days, during appointments, holidays or illness.',
-      action: 'Find a stand-in',
+      action: 'Find substitute care',
     },
     counselling: {
       title: 'Talking it all through',

@@ -127,7 +127,7 @@ export const providers: typeof de = {
       description: 'Providers, prices and inspection reports, from the AOK',
     },
     zqp: {
-      name: 'Care advice (ZQP)',
+      name: 'Care counselling (ZQP)',
       description: 'Advice centres by postcode',
     },
   },

@@ -39,7 +39,7 @@ bodyMarkdown:
 
     Berichten Sie der Praxis auch von einem glimpflichen Sturz. Notieren Sie Uhrzeit, Ort und was die Person gerade vorhatte. Daraus ergibt sich oft, [wie Sie den nächsten verhindern](article:preventing-falls).
   en: |
-    Do not pull the person up. Get down to their level, speak to them and take a calm look. **Have you fallen yourself, with nobody there?** Press your home alarm or dial [112](tel:112) if you are in pain, have hit your head or cannot get up.
+    Do not pull the person up. Get down to their level, speak to them and take a calm look. **Have you fallen yourself, with nobody there?** Press your emergency call button or dial [112](tel:112) if you are in pain, have hit your head or cannot get up.
 
     > **Dial [112](tel:112) at once** if they are or were unconscious, hit their head, are bleeding heavily, vomit or speak differently from usual. Do the same for severe pain in the hip, neck, back or chest, for breathlessness, or if a leg looks twisted or shorter. Say whether they take blood thinners.
 

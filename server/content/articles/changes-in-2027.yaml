@@ -13,7 +13,7 @@ summary:
   en: 'New point thresholds, a quarterly relief amount, less substitute care: the essentials.'
 keywords:
   de: Pflegereform, neues Gesetz, Änderungen, neu, Entlastungsbetrag, Pflegebox, Bestandsschutz, Überbrückungsbetrag, Reform, Kürzung, gestrichen, Pflegehilfsmittel, Handschuhe, Erhöhung
-  en: reform, new law, changes, relief amount, consumables, bridging amount, cuts, gloves, increase
+  en: reform, new law, changes, relief amount, consumables, bridging budget, cuts, gloves, increase
 bodyMarkdown:
   de: |
     Seit dem 1. Januar 2027 gilt neues Pflegerecht. Viele Broschüren zeigen noch die alten Regeln oder Zahlen aus dem Gesetzentwurf, die nie Gesetz wurden. Das Wichtigste zuerst: **Ein bestehender Pflegegrad bleibt.** Er darf nicht allein wegen der neuen Punktgrenzen entzogen werden. Auch die Höhe des Pflegegelds ist unverändert.
@@ -52,7 +52,7 @@ bodyMarkdown:
 
     ## Substitute care has its own cap
 
-    The yearly budget of {{benefit:bridging_amount}} is now called the [bridging amount](glossary:bridging_amount). Only part of it may go on [substitute care](glossary:substitute_care): from {{benefit:substitute_care:2}} at level 2 to {{benefit:substitute_care:5}} at level 5. What is new is that the budget also pays for acute help at home, for example in a crisis.
+    The yearly budget of {{benefit:bridging_amount}} is now called the [bridging budget](glossary:bridging_amount). Only part of it may go on [substitute care](glossary:substitute_care): from {{benefit:substitute_care:2}} at level 2 to {{benefit:substitute_care:5}} at level 5. What is new is that the budget also pays for acute help at home, for example in a crisis.
 
     ## What has gone
 

@@ -58,7 +58,7 @@ bodyMarkdown:
 
     Does the care level still fit? Are you using the [relief amount](glossary:relief_amount) and [day care](glossary:day_night_care)? On request the fund sends a statement of benefits used and a list of providers' prices in the region. In a care home, its [supplement](glossary:residential_supplement) rises with the length of the stay.
 
-    > **You need not fill this in alone:** the fund's care counselling and the [care support centres](glossary:care_support_centre) advise free of charge.
+    > **You need not fill this in alone:** the fund's care counselling and the [care advice centres](glossary:care_support_centre) advise free of charge.
 steps:
   - n: 1
     text:

@@ -56,7 +56,7 @@ bodyMarkdown:
 
     ## Help that can start quickly
 
-    Since 2027, acute overload of the caregiver has expressly been a ground for help. From care level 2, an approved care or support service can step in at home. It is paid from the [bridging amount](glossary:bridging_amount) of {{benefit:bridging_amount}} a year. For more than {{number:acute_home_care_consent_days}} calendar days the service needs the fund's consent. [Short-term care](glossary:short_term_care) in a facility is possible from the same budget.
+    Since 2027, acute overload of the caregiver has expressly been a ground for help. From care level 2, an approved care or support service can step in at home. It is paid from the [bridging budget](glossary:bridging_amount) of {{benefit:bridging_amount}} a year. For more than {{number:acute_home_care_consent_days}} calendar days the service needs the fund's consent. [Short-term care](glossary:short_term_care) in a facility is possible from the same budget.
 
     ## After that: hand over one thing for good
 

@@ -43,7 +43,7 @@ bodyMarkdown:
   en: |
     Do not put off a break until you need it urgently. A stand-in who has already spent two afternoons there can also step in when you suddenly fall ill. So start small, with three hours on a fixed day.
 
-    ## A stand-in at home
+    ## Substitute care at home
 
     From care level 2, the fund pays for [substitute care](glossary:substitute_care) when you are away through holiday, illness or other reasons, for at most {{number:substitute_care_max_weeks}} weeks a year. Since 2027 the cap depends on the care level:
 
@@ -58,7 +58,7 @@ bodyMarkdown:
 
     For a trip, [short-term care](glossary:short_term_care) often fits. Ask about a place months ahead and apply before the stay. The fund pays only the care costs. Lodging, meals and investment costs remain with you.
 
-    Both benefits come from the same [bridging amount](glossary:bridging_amount) of {{benefit:bridging_amount}} a year. Any rest lapses at the end of the year. Divide your remaining budget by the facility's daily care rate to see how many days it covers. It is often well under {{number:short_term_care_max_weeks}} weeks. During this time {{number:care_allowance_continuation_percent}} percent of the care allowance continues.
+    Both benefits come from the same [bridging budget](glossary:bridging_amount) of {{benefit:bridging_amount}} a year. Any rest lapses at the end of the year. Divide your remaining budget by the facility's daily care rate to see how many days it covers. It is often well under {{number:short_term_care_max_weeks}} weeks. During this time {{number:care_allowance_continuation_percent}} percent of the care allowance continues.
 
     ## The handover
 
@@ -73,11 +73,11 @@ steps:
   - n: 2
     text:
       de: Prüfen, wie viel vom Überbrückungsbetrag übrig ist.
-      en: Check how much of the bridging amount is left.
+      en: Check how much of the bridging budget is left.
   - n: 3
     text:
       de: Eine Vertretung oder einen Kurzzeitpflegeplatz anfragen.
-      en: Ask for a stand-in or a short-term care place.
+      en: Ask for substitute care or a short-term care place.
   - n: 4
     text:
       de: Eine Seite für die Übergabe schreiben.

@@ -1,5 +1,5 @@
 - code: bridging_amount
-  name: { de: Überbrückung, en: Bridging care }
+  name: { de: Überbrückung, en: Bridging budget }
   section: additional
   payment_mode: reimbursed
   period: year
@@ -48,7 +48,7 @@
   provider_category: home_care
   reviewed_on: 2027-01-10
   review_due_on: 2027-07-01
-  summary: { de: 'Verhinderungspflege, aus dem Topf Überbrückung', en: From the bridging care budget }
+  summary: { de: 'Verhinderungspflege, aus dem Topf Überbrückung', en: 'Verhinderungspflege, from the bridging budget' }
   description:
     de: Jemand anderes pflegt, während die Pflegeperson Urlaub macht, krank ist oder einen Termin hat. Das kann ein Pflegedienst, die Nachbarin oder jemand aus der Familie sein.
     en: Someone else gives the care while the caregiver is on holiday, ill or at an appointment. That can be a care service, a neighbour or a relative.
@@ -91,7 +91,7 @@
   letter_type: short_term_care_application
   reviewed_on: 2027-01-10
   review_due_on: 2027-07-01
-  summary: { de: Aus dem Topf Überbrückung, en: From the bridging care budget }
+  summary: { de: Aus dem Topf Überbrückung, en: From the bridging budget }
   description:
     de: Einige Tage oder Wochen in einer Pflegeeinrichtung, etwa nach dem Krankenhaus oder wenn es zu Hause gerade nicht geht.
     en: A few days or weeks in a care facility, for instance after hospital or when care at home is not possible for a while.
@@ -126,7 +126,7 @@
   legal_basis: § 39 Abs. 2 und 6 SGB XI
   reviewed_on: 2027-01-10
   review_due_on: 2027-07-01
-  summary: { de: Aus dem Topf Überbrückung, en: From the bridging care budget }
+  summary: { de: Aus dem Topf Überbrückung, en: From the bridging budget }
   description:
     de: Ein Pflege- oder Betreuungsdienst springt zu Hause ein, wenn plötzlich etwas passiert oder die Pflegeperson nicht mehr kann.
     en: A care or support service steps in at home when something happens suddenly or the caregiver cannot go on.

@@ -228,7 +228,7 @@
 - code: bridging_amount
   term:
     de: Überbrückungsbetrag
-    en: Bridging amount (Überbrückungsbetrag)
+    en: Bridging budget (Überbrückungsbetrag)
   definition:
     de: Ein gemeinsames Budget von {{benefit:bridging_amount}} im Kalenderjahr für Verhinderungspflege, Kurzzeitpflege und akute Hilfe zu Hause. Es gilt ab Pflegegrad 2 und hieß bis 2026 Gemeinsamer Jahresbetrag.
     en: One shared budget of {{benefit:bridging_amount}} a calendar year for substitute care, short-term care and acute help at home. It applies from care level 2, and until 2026 it was called Gemeinsamer Jahresbetrag.
@@ -242,7 +242,7 @@
     en: Substitute care (Verhinderungspflege)
   definition:
     de: Die Kasse zahlt eine Vertretung, wenn die Pflegeperson ausfällt, etwa durch Urlaub oder Krankheit. Das gilt ab Pflegegrad 2, mit einer Obergrenze je Grad, und geht vom Überbrückungsbetrag ab.
-    en: The fund pays for a stand-in when the caregiver is away, for example on holiday or ill. It applies from care level 2, has a cap for each level and comes out of the bridging amount.
+    en: The fund pays for a stand-in when the caregiver is away, for example on holiday or ill. It applies from care level 2, has a cap for each level and comes out of the bridging budget.
   legalBasis: § 39b SGB XI
   articleSlug: taking-a-break
   reviewedOn: 2027-01-10
@@ -253,7 +253,7 @@
     en: Short-term care (Kurzzeitpflege)
   definition:
     de: Ein vorübergehender Aufenthalt in einer Pflegeeinrichtung, etwa nach dem Krankenhaus. Ab Pflegegrad 2 zahlt die Kasse die Pflegekosten aus dem Überbrückungsbetrag. Unterkunft und Essen zahlen Sie selbst.
-    en: A temporary stay in a care facility, for example after hospital. From care level 2 the fund pays the care costs from the bridging amount. You pay for lodging and meals.
+    en: A temporary stay in a care facility, for example after hospital. From care level 2 the fund pays the care costs from the bridging budget. You pay for lodging and meals.
   legalBasis: § 42 SGB XI
   articleSlug: taking-a-break
   reviewedOn: 2027-01-10
@@ -362,7 +362,7 @@
     en: Care counselling (Pflegeberatung)
   definition:
     de: Kostenlose persönliche Beratung mit einem Versorgungsplan, auf Wunsch zu Hause. Sie steht Ihnen schon ab dem Antrag zu. Fragen Sie die Pflegekasse oder einen Pflegestützpunkt.
-    en: Free personal advice with a care plan, at home on request. You are entitled to it as soon as you apply. Ask the care fund or a care support centre.
+    en: Free personal advice with a care plan, at home on request. You are entitled to it as soon as you apply. Ask the care fund or a care advice centre.
   legalBasis: § 144 SGB XI
   reviewedOn: 2027-01-10
 
@@ -379,7 +379,7 @@
 - code: care_support_centre
   term:
     de: Pflegestützpunkt
-    en: Care support centre (Pflegestützpunkt)
+    en: Care advice centre (Pflegestützpunkt)
   definition:
     de: Eine Stelle vor Ort, die kostenlos und unabhängig zur Pflege berät. Es gibt sie dort, wo das Bundesland sie eingerichtet hat.
     en: A local office that gives free, independent advice on care. They exist where the federal state has set them up.

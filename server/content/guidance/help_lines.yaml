@@ -55,7 +55,7 @@
   group: advice
   position: 80
   phoneNumber: '0800 101 88 00'
-  name: { de: compass Pflegeberatung, en: compass care advice }
+  name: { de: compass Pflegeberatung, en: compass care counselling }
   description:
     de: Die Beratung der privaten Versicherer, offen für alle.
     en: The private insurers' advice service, open to everyone.

@@ -252,7 +252,7 @@
       legal_basis: § 144 Abs. 4 SGB XI
     - text:
         de: Pflegestützpunkte beraten unabhängig. Es gibt sie nicht in jedem Bundesland.
-        en: Care support centres advise independently. Not every federal state has them.
+        en: Care advice centres advise independently. Not every federal state has them.
       legal_basis: § 7e SGB XI
     - text:
         de: Pflegekurse sind für Angehörige kostenlos, auch ohne Pflegegrad.

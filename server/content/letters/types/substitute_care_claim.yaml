@@ -6,7 +6,7 @@ icon: substitute
 legalBasis: § 39b SGB XI
 reviewedOn: 2027-01-10
 title: { de: Verhinderungspflege, en: Substitute care }
-summary: { de: Kosten einer Vertretung zurückholen, en: Claim back the cost of a stand-in (Verhinderungspflege) }
+summary: { de: Kosten einer Vertretung zurückholen, en: Claim back the cost of substitute care (Verhinderungspflege) }
 requires: { careLevel: ["2", "3", "4", "5"], livingSituation: [home] }
 calculation: substitute_care_deadline
 
