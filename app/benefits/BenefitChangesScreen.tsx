@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useEntitlements } from '@/hooks/benefits/useEntitlements';
@@ -29,7 +30,7 @@ export function BenefitChangesScreen({ route, navigation }: ScreenProps<'Benefit
 
   return (
     <Screen title={t('benefits.changes.title', { year: today.slice(0, 4) })}>
-      <QueryBoundary query={query}>
+      <QueryBoundary query={query} skeleton={<Skeleton cardHeights={[180, 180, 180]} rowCount={0} />}>
         {(entitlements) => {
           const changes = listChangedEntitlements(entitlements, today);
           if (changes.length === 0) return <EmptyState icon="check" title={t('benefits.changes.none')} />;

@@ -6,6 +6,7 @@ import { EligibleBenefit } from '@/components/benefits/EligibleBenefit';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { useBenefitRules } from '@/hooks/benefits/useBenefitRules';
 import { useEntitlements } from '@/hooks/benefits/useEntitlements';
 import { useActiveProfile, useProfile } from '@/hooks/profiles/useProfiles';
@@ -26,7 +27,10 @@ export function BenefitScreen({ route, navigation }: ScreenProps<'Benefit'>) {
   if (!benefit) {
     return (
       <Screen title={t('benefits.detail.title')}>
-        <QueryBoundary query={rulesQuery}>
+        <QueryBoundary
+          query={rulesQuery}
+          skeleton={<Skeleton cardHeights={[148]} lineCount={5} rowCount={0} />}
+        >
           {() => (
             <EmptyState
               icon="calendar-remove-outline"

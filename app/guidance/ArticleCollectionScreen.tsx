@@ -6,6 +6,7 @@ import { CollectionIllustration } from '@/components/guidance/illustrations/Coll
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { useArticleProgress } from '@/hooks/guidance/useArticleProgress';
 import { useCollectionTitle } from '@/hooks/guidance/useCollectionTitle';
 import { useArticles } from '@/hooks/guidance/useLibrary';
@@ -48,7 +49,9 @@ export function ArticleCollectionScreen({ navigation, route }: ScreenProps<'Arti
 
   return (
     <Screen title={getCollectionTitle(collection)} isRefreshable>
-      <QueryBoundary query={articlesQuery}>{renderArticles}</QueryBoundary>
+      <QueryBoundary query={articlesQuery} skeleton={<Skeleton cardHeights={[140]} rowCount={5} />}>
+        {renderArticles}
+      </QueryBoundary>
     </Screen>
   );
 }

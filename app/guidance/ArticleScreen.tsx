@@ -30,7 +30,10 @@ export function ArticleScreen({ navigation, route }: ScreenProps<'Article'>) {
         )
       }
     >
-      <QueryBoundary query={articlesQuery} skeleton={<Skeleton cardHeights={[140]} />}>
+      <QueryBoundary
+        query={articlesQuery}
+        skeleton={<Skeleton cardHeights={[140]} lineCount={9} rowCount={0} />}
+      >
         {() =>
           article ? (
             <ArticleView article={article} />

@@ -41,7 +41,10 @@ export function GuidanceScreen({ profile }: TabProps) {
         query={query}
         onChange={setQuery}
       />
-      <QueryBoundary query={articlesQuery} skeleton={<Skeleton cardHeights={[140, 140]} />}>
+      <QueryBoundary
+        query={articlesQuery}
+        skeleton={<Skeleton cardHeights={[146, 146, 146]} columnCount={2} rowCount={0} />}
+      >
         {(articles) =>
           results ? (
             <SearchResults results={results} articles={articles} />

@@ -30,7 +30,7 @@ export function DataExportScreen() {
           <Button
             icon="email-outline"
             label={t('privacy.export.mail')}
-            variant="tonal"
+            variant="text"
             isLoading={mailLink.isPending}
             isDisabled={!user?.emailVerifiedAt}
             onPress={mailLink.run}

@@ -136,7 +136,7 @@ function InsuranceNotice({ topic }: { topic: 'private' | 'beihilfe' }) {
   const { t } = useTranslation();
   return (
     <Notice
-      tint="visit"
+      tint="neutral"
       title={t(`application.insurance.${topic}.title`)}
       text={t(`application.insurance.${topic}.text`)}
     />

@@ -16,7 +16,7 @@ export function UploadNotice({ upload }: { upload: DraftUpload }) {
     return (
       <Notice
         icon="cellphone-lock"
-        tint="note"
+        tint="primary"
         title={t('assessment.saving.consentTitle')}
         text={t('assessment.saving.consentText')}
         action={{ label: t('assessment.saving.consentAction'), onPress: consentRequest.run }}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { GlossaryLink } from '@/components/guidance/GlossaryLink';
+import { BulletItem } from '@/components/ui/BulletItem';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
@@ -11,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { usePlaceholderFiller } from '@/hooks/benefits/usePlaceholderFiller';
 import { useFormat } from '@/hooks/useFormat';
 import type { Benefit } from '@/lib/benefits/types';
+import { splitSentences } from '@/lib/format/sentences';
 
 /** What a benefit is for, its conditions, the steps to get it, and what the law leaves open. */
 export function BenefitExplanation({ benefit, hasSteps = true }: { benefit: Benefit; hasSteps?: boolean }) {
@@ -37,8 +39,12 @@ export function BenefitExplanation({ benefit, hasSteps = true }: { benefit: Bene
           </Card>
         </Section>
       )}
-      <Section title={t('benefits.detail.conditions')}>
-        <Text>{getText(benefit.conditions)}</Text>
+      <Section title={t('benefits.detail.conditions')} gap="sm">
+        <Card>
+          {splitSentences(getText(benefit.conditions)).map((sentence) => (
+            <BulletItem key={sentence} text={sentence} />
+          ))}
+        </Card>
       </Section>
       {benefit.openQuestion && (
         <Notice

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { Heading } from '@/components/ui/Heading';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useBenefitTexts } from '@/hooks/benefits/useBenefitTexts';
@@ -13,6 +12,7 @@ import { BenefitExplanation } from './BenefitExplanation';
 import { BenefitHero } from './BenefitHero';
 import { InsuranceNote } from './BenefitNotes';
 import { BenefitReferences } from './BenefitReferences';
+import { IneligibilityCard } from './IneligibilityCard';
 import { MissingFactNotice } from './MissingFactNotice';
 
 interface Props {
@@ -36,24 +36,18 @@ export function BenefitInformation({ benefit, entitlements, profile, careLevel, 
     (careLevel ?? 0) < benefit.careLevelMin
       ? t('benefits.ineligible.belowLevel', { level: benefit.careLevelMin })
       : t('benefits.ineligible.aboveLevel', { level: benefit.careLevelMax });
+  const reasonText =
+    entitlement?.eligibility === 'ineligible' ? getReasonText(benefit, entitlement.reason) : levelText;
 
   return (
     <Screen title={localize(benefit.name)} isRefreshable>
       {isRuledOut ? (
-        <Heading title={benefit.officialName} />
+        <IneligibilityCard benefit={benefit} reasonText={reasonText} />
       ) : (
         <BenefitHero benefit={benefit} amountCents={entitlement?.amountCents ?? null} careLevel={careLevel} />
       )}
-      {isObtainable ? (
-        entitlement.amountCents !== null && <InsuranceNote profile={profile} />
-      ) : (
-        <Notice
-          title={isRuledOut ? t('benefits.ineligible.title') : undefined}
-          text={
-            entitlement?.eligibility === 'ineligible' ? getReasonText(benefit, entitlement.reason) : levelText
-          }
-        />
-      )}
+      {isObtainable && entitlement.amountCents !== null && <InsuranceNote profile={profile} />}
+      {!isObtainable && !isRuledOut && <Notice tint="neutral" text={reasonText} />}
       {entitlement?.eligibility === 'unknown' && profile && (
         <MissingFactNotice profile={profile} benefit={benefit} fact={entitlement.missingFact} />
       )}

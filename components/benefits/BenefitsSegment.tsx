@@ -6,6 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { useBenefitRules } from '@/hooks/benefits/useBenefitRules';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { useBenefitTexts } from '@/hooks/benefits/useBenefitTexts';
 import { useBenefitTrackings } from '@/hooks/benefits/useBenefitTracking';
 import { useBudgets } from '@/hooks/benefits/useBudgets';
@@ -36,7 +37,7 @@ export function BenefitsSegment({ profile }: { profile: Profile }) {
   return (
     <>
       {getCareLevelNumber(profile.careLevel) === null && <NotAssessedState profile={profile} />}
-      <QueryBoundary query={query}>
+      <QueryBoundary query={query} skeleton={<Skeleton cardHeights={[176]} rowCount={4} />}>
         {(entitlements) => <BenefitOverview profile={profile} entitlements={entitlements} />}
       </QueryBoundary>
     </>

@@ -11,6 +11,7 @@ import { Note } from '@/components/ui/Note';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { Stack } from '@/components/ui/Stack';
 import { useBudgets } from '@/hooks/benefits/useBudgets';
 import { useVisibleItems } from '@/hooks/useVisibleItems';
@@ -44,7 +45,7 @@ export function BudgetsView({ profile }: { profile: Profile }) {
         )
       }
     >
-      <QueryBoundary query={query}>
+      <QueryBoundary query={query} skeleton={<Skeleton cardHeights={[96, 96, 96, 96]} rowCount={0} />}>
         {({ balances, claims, settlements }) => (
           <>
             <ClaimNotices profileId={profile.id} claims={claims} />

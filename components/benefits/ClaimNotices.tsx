@@ -18,7 +18,7 @@ export function ClaimNotices({ profileId, claims }: { profileId: string; claims:
       name: localize(claim.benefit.name),
       count: claim.expenses.length,
       provider: providerName,
-      date: formatDate(serviceDate, 'numeric'),
+      date: formatDate(serviceDate),
     });
     return (
       <Notice

@@ -8,6 +8,7 @@ import { HeroCard } from '@/components/ui/HeroCard';
 import { Note } from '@/components/ui/Note';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { useEntitlements } from '@/hooks/benefits/useEntitlements';
 import { usePlaceholderFiller } from '@/hooks/benefits/usePlaceholderFiller';
 import { useFormat } from '@/hooks/useFormat';
@@ -39,7 +40,7 @@ export function CombinationCalculator({ profile }: { profile: Profile }) {
   if (!limits) {
     return (
       <Screen title={title}>
-        <QueryBoundary query={query}>
+        <QueryBoundary query={query} skeleton={<Skeleton cardHeights={[120, 56, 170]} rowCount={0} />}>
           {() => (
             <EmptyState
               icon="scale-balance"

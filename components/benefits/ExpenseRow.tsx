@@ -27,7 +27,7 @@ export function ExpenseRow({ settlement, claimStatus, onPress }: Props) {
   const { localize, formatEuro, formatDate } = useFormat();
   const { expense, benefit, ownShareCents } = settlement;
   const badge = useBenefitBadge(expense.benefitCode);
-  const date = formatDate(expense.serviceDate, 'numeric');
+  const date = formatDate(expense.serviceDate);
   return (
     <ListRow
       {...badge}

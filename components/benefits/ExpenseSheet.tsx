@@ -4,6 +4,7 @@ import { CheckboxField } from '@/components/sheets/CheckboxField';
 import { ChoiceField } from '@/components/sheets/ChoiceField';
 import { PastDateField } from '@/components/sheets/DateField';
 import { FormSheet } from '@/components/sheets/FormSheet';
+import { SelectField } from '@/components/sheets/SelectField';
 import { TextField } from '@/components/sheets/TextField';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
@@ -26,6 +27,8 @@ import {
 } from '@/lib/benefits/expenseForm';
 import type { BenefitRules, Expense } from '@/lib/benefits/types';
 import type { Profile } from '@/lib/profiles/profile';
+
+import { getBenefitBadge } from './benefitBadges';
 
 interface Props {
   profile: Profile;
@@ -64,12 +67,11 @@ function ExpenseForm({ profile, expense, rules, onClose }: Props & { rules: Bene
       form={form}
       onClose={onClose}
     >
-      <ChoiceField
+      <SelectField
         control={control}
         name="benefitCode"
         label={t('benefits.expenses.benefit')}
-        layout="chips"
-        choices={benefitChoices}
+        choices={benefitChoices.map((choice) => ({ ...choice, ...getBenefitBadge({ code: choice.value }) }))}
       />
       <TextField control={control} name="providerName" kind="name" label={t('benefits.expenses.provider')} />
       {recentProviders.length > 0 && (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { useBooking } from '@/hooks/bookings/useBookings';
 import type { Booking } from '@/lib/bookings/booking';
 
@@ -18,7 +19,9 @@ export function BookingBoundary({ bookingId, children }: Props) {
   if (query.data) return children(query.data);
   return (
     <Screen title={t('bookings.detail.title')}>
-      <QueryBoundary query={query}>{children}</QueryBoundary>
+      <QueryBoundary query={query} skeleton={<Skeleton cardHeights={[170]} />}>
+        {children}
+      </QueryBoundary>
     </Screen>
   );
 }

@@ -56,6 +56,7 @@ export function BookingDetail({ booking }: { booking: Booking }) {
       {booking.providerMessage !== null && (
         <Notice
           icon="message-text-outline"
+          tint="neutral"
           title={t('bookings.detail.providerMessage')}
           text={booking.providerMessage}
         />

@@ -48,7 +48,7 @@ export function CircleView({ profile }: { profile: Profile }) {
 
   return (
     <Screen title={t('circle.title')} isRefreshable footer={canManage && !isFull ? footer : undefined}>
-      <QueryBoundary query={membersQuery} skeleton={<Skeleton cardHeights={[150, 200]} />}>
+      <QueryBoundary query={membersQuery} skeleton={<Skeleton cardHeights={[150]} />}>
         {(members) => (
           <>
             <CircleHero profile={profile} members={members} />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
+import type { ButtonProps } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { IconName } from '@/components/ui/Icon';
 import { useMe } from '@/hooks/account/useMe';
@@ -34,19 +34,19 @@ export function InviteRefusalState({ refusal, maskedEmail, onOpenVerification }:
     navigation.navigate('VerifyEmail');
   }
 
+  function getAction(): ButtonProps | undefined {
+    if (refusal === 'invite_email_unverified')
+      return { label: t('circle.received.verify'), onPress: openVerification };
+    if (refusal !== 'invite_email_mismatch' || user?.emailVerifiedAt) return undefined;
+    return { variant: 'tonal', label: t('account.verification.correctAddress'), onPress: openVerification };
+  }
+
   return (
-    <>
-      <EmptyState
-        icon={ICONS[refusal]}
-        title={t(`circle.refusals.${refusal}.title`)}
-        text={t(`circle.refusals.${refusal}.text`, { maskedEmail, email: user?.email })}
-      />
-      {refusal === 'invite_email_mismatch' && !user?.emailVerifiedAt && (
-        <Button variant="tonal" label={t('account.verification.correctAddress')} onPress={openVerification} />
-      )}
-      {refusal === 'invite_email_unverified' && (
-        <Button label={t('circle.received.verify')} onPress={openVerification} />
-      )}
-    </>
+    <EmptyState
+      icon={ICONS[refusal]}
+      title={t(`circle.refusals.${refusal}.title`)}
+      text={t(`circle.refusals.${refusal}.text`, { maskedEmail, email: user?.email })}
+      action={getAction()}
+    />
   );
 }

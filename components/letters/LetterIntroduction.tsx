@@ -2,10 +2,10 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { BulletItem } from '@/components/ui/BulletItem';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Heading } from '@/components/ui/Heading';
-import { Icon } from '@/components/ui/Icon';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { Note } from '@/components/ui/Note';
 import { Notice } from '@/components/ui/Notice';
@@ -77,10 +77,7 @@ export function LetterIntroduction({ profileId, letterType, facts, flow }: Props
           </Text>
         </Row>
         {traps.map(({ text }) => (
-          <Row key={text.de} gap="md" style={styles.trap}>
-            <Icon name="check" size={22} color="primary" />
-            <Text style={styles.text}>{fillPlaceholders(localize(text))}</Text>
-          </Row>
+          <BulletItem key={text.de} text={fillPlaceholders(localize(text))} />
         ))}
       </Card>
       <Note icon="lock-outline" text={t('letters.introduction.privacy')} />
@@ -90,6 +87,5 @@ export function LetterIntroduction({ profileId, letterType, facts, flow }: Props
 }
 
 const styles = StyleSheet.create({
-  trap: { alignItems: 'flex-start' },
   text: { flex: 1 },
 });

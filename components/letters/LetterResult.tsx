@@ -102,7 +102,7 @@ export function LetterResult({ profileId, letterType, letter, stepCount, onEdit,
       <>
         <Heading {...getHeading()} />
         {i18n.language === 'en' && letterType.englishSummary && (
-          <Notice icon="translate" tint="note" text={letterType.englishSummary} />
+          <Notice icon="translate" tint="neutral" text={letterType.englishSummary} />
         )}
         <LetterPreview document={letter.document} onEdit={sentOn ? undefined : onEdit} />
         {!sentOn && !isOutdated && <SendingAdvice letterType={letterType} letter={letter} />}

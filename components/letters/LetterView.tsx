@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { useLetterCatalog } from '@/hooks/letters/useLetterCatalog';
 import { useFormat } from '@/hooks/useFormat';
 import type { LetterValues } from '@/lib/letters/values';
@@ -50,7 +51,10 @@ export function LetterView({ profile, code, letterId, prefill = {} }: Props) {
   return (
     <Screen title={letterType ? localize(letterType.title) : t('letters.title')}>
       {canManage ? (
-        <QueryBoundary query={catalog}>
+        <QueryBoundary
+          query={catalog}
+          skeleton={<Skeleton cardHeights={[80, 320]} lineCount={2} rowCount={0} />}
+        >
           {() => (
             <EmptyState
               icon="email-off-outline"

@@ -4,6 +4,7 @@ import { List } from '@/components/ui/List';
 import { Note } from '@/components/ui/Note';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { Section } from '@/components/ui/Section';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { useBudgets } from '@/hooks/benefits/useBudgets';
 import { useLetterCatalog } from '@/hooks/letters/useLetterCatalog';
 import { useLetterDrafts } from '@/hooks/letters/useLetterDrafts';
@@ -36,7 +37,7 @@ export function LettersSegment({ profile }: { profile: Profile }) {
   }
 
   return (
-    <QueryBoundary query={catalog}>
+    <QueryBoundary query={catalog} skeleton={<Skeleton rowCount={7} />}>
       {({ letterTypes, context }) => (
         <>
           <QueryBoundary query={letters} skeleton={null}>

@@ -16,7 +16,7 @@ test('a failed PDF keeps the chosen period', async () => {
   const sheet = <DiarySheet profileId={profile.id} onClose={() => {}} />;
   const { adapters, unmount } = await renderWithProviders(sheet);
   fireEvent.changeText(screen.getByLabelText('Von'), '01.11.2026');
-  fireEvent.press(screen.getByRole('button', { name: 'PDF teilen oder drucken' }));
+  fireEvent.press(screen.getByRole('button', { name: 'PDF drucken oder teilen' }));
   await screen.findByRole('button', { name: 'Erneut versuchen' });
 
   unmount();

@@ -102,7 +102,7 @@ function EntryDetails({ profile, entry, onEdit, onClose }: DetailsProps) {
         )}
         <EntryPills profileId={profile.id} entry={entry} />
       </Stack>
-      {entry.isConflictNote && <Notice tint="visit" text={t('logbook.details.conflict')} />}
+      {entry.isConflictNote && <Notice tint="neutral" text={t('logbook.details.conflict')} />}
     </Sheet>
   );
 }

@@ -19,7 +19,7 @@ export function HiddenHealthNotice({ profile }: { profile: Profile }) {
   return (
     <Notice
       icon="eye-off-outline"
-      tint="health"
+      tint="neutral"
       text={t('logbook.healthHidden')}
       action={{ label: t('logbook.showHealth'), onPress: consenting.run }}
     />

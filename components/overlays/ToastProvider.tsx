@@ -71,13 +71,14 @@ function ToastView({ toast: { text, isError, action }, bottomInset, onClose }: T
     >
       {!isLargeText && (
         <View style={styles.icon}>
-          <Icon name={isError ? 'alert-circle-outline' : 'check-circle'} color="inversePrimary" />
+          <Icon
+            name={isError ? 'alert-circle' : 'check-circle'}
+            color={isError ? 'inverseError' : 'inversePrimary'}
+          />
         </View>
       )}
       <View style={styles.texts}>
-        <Text color="inverseOnSurface" maxFontSizeMultiplier={1.6}>
-          {text}
-        </Text>
+        <Text color="inverseOnSurface">{text}</Text>
         {action && (
           <Touchable onPress={runAction} style={styles.action}>
             <Text variant="button" color="inversePrimary">

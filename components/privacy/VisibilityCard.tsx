@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { BulletItem } from '@/components/ui/BulletItem';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { Divider } from '@/components/ui/List';
-import { Row, Stack } from '@/components/ui/Stack';
+import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 
 const ITEMS = {
@@ -27,14 +26,12 @@ export function VisibilityCard({ viewer }: { viewer: keyof typeof ITEMS }) {
           {t(`privacy.sharing.${group}`)}
         </Text>
         {ITEMS[viewer][group].map((item) => (
-          <Row key={item} style={styles.item}>
-            <Icon
-              name={isVisible ? 'eye-outline' : 'eye-off-outline'}
-              size={22}
-              color={isVisible ? 'primary' : 'onSurfaceVariant'}
-            />
-            <Text style={styles.text}>{t(`privacy.sharing.items.${item}`)}</Text>
-          </Row>
+          <BulletItem
+            key={item}
+            icon={isVisible ? 'eye-outline' : 'eye-off-outline'}
+            color={isVisible ? 'primary' : 'onSurfaceVariant'}
+            text={t(`privacy.sharing.items.${item}`)}
+          />
         ))}
       </Stack>
     );
@@ -48,8 +45,3 @@ export function VisibilityCard({ viewer }: { viewer: keyof typeof ITEMS }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  item: { alignItems: 'flex-start' },
-  text: { flex: 1 },
-});

@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useChangeAnnouncement } from '@/hooks/useChangeAnnouncement';
 import { useErrorText } from '@/hooks/useErrorText';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { FieldContainer, type FieldContainerProps } from './FieldContainer';
 
@@ -50,14 +51,14 @@ export function FieldFrame({ label, hint, isOptional, errorCode, children, ...re
 
 export function FieldError({ code }: { code?: string }) {
   const { getFieldErrorText } = useErrorText();
+  const isLargeText = useIsLargeText();
   const text = code === undefined ? undefined : getFieldErrorText(code);
   useChangeAnnouncement(text);
   if (text === undefined) return null;
   return (
     <View role="alert" style={styles.error}>
-      <Icon name="alert-circle" size={20} color="error" />
-      {/* A larger error would push its input out of the space above the keyboard. */}
-      <Text variant="label" maxFontSizeMultiplier={1.6} color="error" style={styles.errorText}>
+      {!isLargeText && <Icon name="alert-circle" size={20} color="error" />}
+      <Text variant="label" color="error" style={styles.errorText}>
         {text}
       </Text>
     </View>

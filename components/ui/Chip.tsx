@@ -60,7 +60,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexShrink: 1,
     minHeight: size.touchTarget,
     minWidth: size.touchTarget,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radius.control,
     backgroundColor: colors.surface,

@@ -15,7 +15,7 @@ interface Props {
   action?: ButtonProps;
 }
 
-/** An illustration, one sentence and one action. Also serves done and read-only states. */
+/** An illustration, one sentence and one action, centred in the free space. Also for done and read-only states. */
 export function EmptyState({ icon, title, text, action }: Props) {
   return (
     <Stack gap="lg" style={styles.state}>
@@ -36,5 +36,5 @@ export function EmptyState({ icon, title, text, action }: Props) {
 }
 
 const styles = StyleSheet.create({
-  state: { paddingVertical: spacing.xl },
+  state: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.xl },
 });

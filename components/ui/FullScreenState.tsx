@@ -23,5 +23,5 @@ export function FullScreenState(props: ComponentProps<typeof EmptyState>) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  content: { flexGrow: 1, justifyContent: 'center' },
+  content: { flexGrow: 1 },
 }));

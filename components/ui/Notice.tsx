@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radius, size, spacing, type TintName } from '@/constants/theme';
+import { radius, size, spacing } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -12,7 +12,8 @@ interface Props {
   text: string;
   title?: string;
   icon?: IconName;
-  tint?: TintName;
+  /** `task` warns or asks for an action, `primary` is good news or an offer, and `neutral` only informs. */
+  tint?: 'task' | 'primary' | 'neutral';
   action?: { label: string; onPress: () => void };
 }
 
@@ -22,7 +23,6 @@ export function Notice({ text, title, icon = 'information-outline', tint = 'task
   const isLargeText = useIsLargeText();
   return (
     <View
-      role={tint === 'error' ? 'alert' : undefined}
       style={[styles.notice, !isLargeText && styles.horizontal, { backgroundColor: tints[tint].background }]}
     >
       <Icon name={icon} size={22} tint={tint} />

@@ -25,8 +25,6 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   title: 1.4,
   headline: 1.65,
   section: 1.8,
-  // Two buttons in a footer must leave room for the content on a small phone.
-  button: 1.6,
 };
 
 // The gutters, a card's padding and a control beside the text.

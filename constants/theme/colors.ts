@@ -23,6 +23,7 @@ export const lightColors = {
   inverseSurface: '#2B2A28',
   inverseOnSurface: '#FFFDF9',
   inversePrimary: '#8FDDB8',
+  inverseError: '#F2A59D',
   backdrop: 'rgba(24, 32, 27, 0.5)',
   shadow: 'rgba(43, 42, 40, 0.12)',
 };
@@ -47,6 +48,7 @@ export const darkColors: Colors = {
   inverseSurface: '#F1EEE7',
   inverseOnSurface: '#2B2A28',
   inversePrimary: '#1B7350',
+  inverseError: '#A5443C',
   backdrop: 'rgba(0, 0, 0, 0.65)',
   shadow: 'rgba(0, 0, 0, 0.4)',
 };

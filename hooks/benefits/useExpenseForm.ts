@@ -60,9 +60,10 @@ export function useExpenseForm(
     findBenefit(rules, benefitCode, serviceDate);
   // The choice stays selected when another date swaps the regular and the transitional relief amount.
   const benefitChoices = (datedBenefits.length > 0 ? datedBenefits : currentBenefits).map(
-    ({ code, name }) => ({
+    ({ code, name, summary }) => ({
       value: code === benefit?.code ? benefitCode : code,
       label: localize(name),
+      description: localize(summary),
     }),
   );
   return { form, benefitChoices, benefit, substituteKind };

@@ -218,7 +218,7 @@ test('a tagged entry is found by its activity and printed in the care diary', as
   await pressButton(page, 'Zurück');
   await pressButton(page, 'Als PDF');
 
-  const text = await downloadPdfText(page, () => pressButton(page, 'PDF teilen oder drucken'));
+  const text = await downloadPdfText(page, () => pressButton(page, 'PDF drucken oder teilen'));
 
   expect(text).toMatch(/Haare gewaschen\.\s+4\.4 Duschen und Baden/);
 });

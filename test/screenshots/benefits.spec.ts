@@ -56,6 +56,8 @@ test('budgets and expenses', async ({ page, api }) => {
   await pressButton(page, 'Speichern');
   await page.getByRole('alert').first().waitFor();
   await captureScreen(page, '11-new-expense-refused');
+  await pressButton(page, /^Entlastungsbetrag Für Haushalt/);
+  await captureScreen(page, '11-new-expense-budgets');
 });
 
 test('level 1 with missing facts, and no expenses', async ({ page, api }) => {

@@ -1,4 +1,5 @@
 import { captureScreen } from './support/captureScreen';
+import { openTab } from '../e2e/support/controls';
 import { expect, test } from '../e2e/support/fixtures';
 import { getStep, openArticle, searchGuidance } from '../e2e/support/guidance';
 import { goOffline } from '../e2e/support/network';
@@ -6,7 +7,7 @@ import { signIn } from '../e2e/support/signIn';
 
 test('library', async ({ page, api }) => {
   await signIn(page, await api.getDemoAccount());
-  await searchGuidance(page, '');
+  await openTab(page, 'Ratgeber');
   await expect(page.getByText('Weitermachen')).toBeVisible();
   await captureScreen(page, '01-tab');
 
@@ -43,7 +44,7 @@ test('help, empty and finished states', async ({ page, api }) => {
   const account = await api.createAccount();
   await api.createProfile(account, { displayName: 'Helga', relation: 'self' });
   await signIn(page, account);
-  await searchGuidance(page, '');
+  await openTab(page, 'Ratgeber');
   await page.getByRole('button', { name: /^Gemerkt/ }).click();
   await captureScreen(page, '08-no-bookmarks');
   await page.getByRole('button', { name: 'Zurück' }).click();
@@ -61,7 +62,7 @@ test('help, empty and finished states', async ({ page, api }) => {
 test('library that never loaded', async ({ page, api }) => {
   await page.route('**/articles', (route) => route.abort());
   await signIn(page, await api.getDemoAccount());
-  await searchGuidance(page, '');
+  await openTab(page, 'Ratgeber');
   await expect(page.getByRole('button', { name: 'Erneut versuchen' })).toBeVisible();
   await captureScreen(page, '11-error');
 });

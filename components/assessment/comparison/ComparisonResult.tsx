@@ -160,7 +160,7 @@ export function ComparisonResult({
         <Notice text={t('assessment.comparison.result.reportHigher')} />
       )}
       {hasObjectionGrounds(comparison) && profile.insuranceType === 'private' && (
-        <Notice tint="visit" text={t('assessment.comparison.result.privateInsurance')} />
+        <Notice tint="neutral" text={t('assessment.comparison.result.privateInsurance')} />
       )}
       <Note
         icon="scale-balance"

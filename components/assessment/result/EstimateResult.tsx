@@ -83,7 +83,7 @@ export function EstimateResult({ profile, rules, estimate, editor, earlierCreate
         />
       )}
       {officialLevel === null && score.careLevel.max === 0 && (
-        <Notice tint="visit" text={t('assessment.result.noLevelText')} />
+        <Notice tint="neutral" text={t('assessment.result.noLevelText')} />
       )}
       {!isLevelAbovePoints(ruleSet, score) && <AreaBars rules={rules} score={score} />}
       <List>
@@ -105,6 +105,7 @@ export function EstimateResult({ profile, rules, estimate, editor, earlierCreate
         </>
       )}
       <Note
+        icon="scale-balance"
         text={t('assessment.result.source', {
           source: ruleSet.source,
           date: formatDate(ruleSet.reviewedOn),

@@ -81,7 +81,7 @@ export function Introduction({ profile, ruleSets, onStart }: Props) {
       {subject === 'young_child' ? (
         <Notice
           icon="human-child"
-          tint="visit"
+          tint="neutral"
           title={t('assessment.intro.childTitle', { age })}
           text={t('assessment.intro.childText')}
         />

@@ -7,7 +7,7 @@ import { TimeField } from '@/components/sheets/TimeField';
 import { Button } from '@/components/ui/Button';
 import { Heading } from '@/components/ui/Heading';
 import { RoundButton } from '@/components/ui/RoundButton';
-import { Row, Stack } from '@/components/ui/Stack';
+import { Columns, Row, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { BookingForm } from '@/hooks/bookings/useBookingForm';
 import { useFormat } from '@/hooks/useFormat';
@@ -65,14 +65,16 @@ function SlotFields({ form, index, onRemove }: { form: BookingForm; index: numbe
           />
         )}
       </Row>
-      <DateField
-        control={control}
-        name={`slots.${index}.date`}
-        label={t('bookings.form.slots.date')}
-        minimumDate={today}
-        maximumDate={getLastBookableDate()}
-      />
-      <TimeField control={control} name={`slots.${index}.time`} label={t('bookings.form.slots.time')} />
+      <Columns>
+        <DateField
+          control={control}
+          name={`slots.${index}.date`}
+          label={t('bookings.form.slots.date')}
+          minimumDate={today}
+          maximumDate={getLastBookableDate()}
+        />
+        <TimeField control={control} name={`slots.${index}.time`} label={t('bookings.form.slots.time')} />
+      </Columns>
     </Stack>
   );
 }

@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
 import { RoundButton } from '@/components/ui/RoundButton';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { Stack } from '@/components/ui/Stack';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { type SearchResults, useProviderSearch } from '@/hooks/providers/useProviderSearch';
@@ -98,7 +99,9 @@ export function ProviderSearchView({ profile }: { profile: Profile }) {
             }}
           />
         )}
-        <QueryBoundary query={query}>{renderResults}</QueryBoundary>
+        <QueryBoundary query={query} skeleton={<Skeleton rowCount={6} />}>
+          {renderResults}
+        </QueryBoundary>
       </Stack>
       {openSheet === 'filters' && <FilterSheet profile={profile} state={state} onClose={closeSheet} />}
       {openSheet === 'postcode' && <PostcodeSheet profile={profile} onClose={closeSheet} />}

@@ -101,7 +101,7 @@ export const assessment = {
     rulesUntil: 'Nach den Regeln für Anträge bis {{date}}.',
     fundDecides: 'Entscheiden wird die Pflegekasse.',
     source:
-      'Quelle: {{source}}. Stand: {{date}}. Der Hilfebedarf muss voraussichtlich mindestens {{monthCount}} Monate dauern.',
+      '{{source}} · Stand: {{date}}. Der Hilfebedarf muss voraussichtlich mindestens {{monthCount}} Monate dauern.',
     breakdown: 'So kommt das zustande',
     cognitionAndBehavior: 'Denken und Verhalten',
     areaOpen: 'Noch offen',

@@ -204,7 +204,7 @@ export const logbook = {
     private: 'Meine privaten Einträge aufnehmen',
     privateHint: 'Private Einträge der anderen stehen nie darin.',
     pending: 'Änderungen, die noch nicht gesendet sind, fehlen im PDF.',
-    submit: 'PDF teilen oder drucken',
+    submit: 'PDF drucken oder teilen',
   },
   unsent: {
     title: 'Nicht gesendet',

@@ -37,5 +37,5 @@ export const visitPreparation = {
     withdrawalText:
       'Seit 2027 kann man Ihnen das vorab anbieten. Sie müssen nicht zustimmen, und Ihr Antragsdatum ginge wohl verloren.',
   },
-  source: 'Quelle: §§ 18, 18a, 142a SGB XI. Stand: 10. Januar 2027.',
+  source: '§§ 18, 18a, 142a SGB XI · Stand: 10. Januar 2027',
 };

@@ -100,7 +100,7 @@ export const assessment: typeof de = {
     rulesUntil: 'Under the rules for applications up to {{date}}.',
     fundDecides: 'The care fund makes the decision.',
     source:
-      'Source: {{source}}. As of {{date}}. The need for help must be expected to last at least {{monthCount}} months.',
+      '{{source}} · As of {{date}}. The need for help must be expected to last at least {{monthCount}} months.',
     breakdown: 'How this adds up',
     cognitionAndBehavior: 'Thinking and behaviour',
     areaOpen: 'Still open',

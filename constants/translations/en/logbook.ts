@@ -205,7 +205,7 @@ export const logbook: typeof de = {
     private: 'Include my private entries',
     privateHint: 'Other people’s private entries are never included.',
     pending: 'Changes that have not been sent yet are missing from the PDF.',
-    submit: 'Share or print the PDF',
+    submit: 'Print or share the PDF',
   },
   unsent: {
     title: 'Not sent',

@@ -39,5 +39,5 @@ export const visitPreparation: typeof de = {
     withdrawalText:
       'Since 2027 you may be invited to withdraw before the visit. You do not have to agree, and you would probably lose your application date.',
   },
-  source: 'Source: §§ 18, 18a, 142a SGB XI. As of 10 January 2027.',
+  source: '§§ 18, 18a, 142a SGB XI · As of 10 January 2027',
 };
