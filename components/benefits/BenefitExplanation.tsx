@@ -5,7 +5,6 @@ import { GlossaryLink } from '@/components/guidance/GlossaryLink';
 import { BulletItem } from '@/components/ui/BulletItem';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { Pill } from '@/components/ui/Pill';
 import { Section } from '@/components/ui/Section';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -31,8 +30,12 @@ export function BenefitExplanation({ benefit, hasSteps = true }: { benefit: Bene
         <Section title={t('benefits.detail.howTo')} gap="sm">
           <Card>
             {benefit.howTo.map((step, index) => (
-              <Row key={step.de} gap="md" style={styles.step}>
-                {benefit.howTo.length > 1 && <Pill label={String(index + 1)} />}
+              <Row key={step.de} style={styles.step}>
+                {benefit.howTo.length > 1 && (
+                  <Text variant="button" color="primary" isCentered style={styles.stepNumber}>
+                    {index + 1}
+                  </Text>
+                )}
                 <Text style={styles.stepText}>{getText(step)}</Text>
               </Row>
             ))}
@@ -58,4 +61,8 @@ export function BenefitExplanation({ benefit, hasSteps = true }: { benefit: Bene
   );
 }
 
-const styles = StyleSheet.create({ step: { alignItems: 'flex-start' }, stepText: { flex: 1 } });
+const styles = StyleSheet.create({
+  step: { alignItems: 'flex-start' },
+  stepNumber: { minWidth: 22 },
+  stepText: { flex: 1 },
+});

@@ -3,14 +3,17 @@ import Svg, { Circle, Ellipse, Path, Rect } from 'react-native-svg';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { radius } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { palette } from './palette';
 
 const WIDTH = 168;
 const HEIGHT = 120;
 
-/** A small landscape with `icon` on a sign, for empty, error and done states. */
+/** A small landscape with `icon` on a sign, for empty, error and done states. Large text needs its space. */
 export function SpotIllustration({ icon }: { icon: IconName }) {
+  const isLargeText = useIsLargeText();
+  if (isLargeText) return null;
   return (
     <View aria-hidden style={styles.frame}>
       <Svg width={WIDTH} height={HEIGHT} style={StyleSheet.absoluteFill}>

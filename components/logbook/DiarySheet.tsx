@@ -2,14 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { CheckboxField } from '@/components/sheets/CheckboxField';
 import { PastDateField } from '@/components/sheets/DateField';
+import { DateTimeColumns } from '@/components/sheets/DateTimeColumns';
 import { FormSheet } from '@/components/sheets/FormSheet';
 import { Notice } from '@/components/ui/Notice';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useDiaryForm } from '@/hooks/logbook/useDiaryForm';
 import { useLogbook } from '@/hooks/logbook/useLogbook';
-
-import { DateTimeColumns } from './editor/DateTimeColumns';
 
 export function DiarySheet({ profileId, onClose }: { profileId: string; onClose: () => void }) {
   const { t } = useTranslation();

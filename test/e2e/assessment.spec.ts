@@ -74,7 +74,7 @@ test('without the health consent the answers stay on the phone until it is given
   }
   await expect(page.getByText('Nur auf diesem Handy gespeichert')).toBeVisible();
 
-  await pressButton(page, 'Einwilligung geben');
+  await pressButton(page, 'Jetzt einwilligen');
   await pressButton(page, 'Ja, ich willige ein');
 
   await expect(page.getByText('Nur auf diesem Handy gespeichert')).toBeHidden();

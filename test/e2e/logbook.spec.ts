@@ -52,7 +52,7 @@ test('acceptance 2: without the health consent a health entry is blocked and ask
   await fillFields(page, { 'Gewicht in kg': '72,5 kg' });
 
   await pressButton(page, 'Speichern');
-  await pressButton(page, 'Nicht jetzt');
+  await pressButton(page, 'Jetzt nicht');
 
   await expect(page.getByText('Dafür brauchen wir Ihre Einwilligung')).toBeVisible();
   expect(await listEntries(api, account, profile.id)).toEqual([]);

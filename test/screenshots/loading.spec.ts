@@ -7,13 +7,14 @@ import { signIn } from '../e2e/support/signIn';
 
 // Every request except those for signing in, the user and the list of profiles.
 const CONTENT_PATTERN = /\/api\/(?!auth\/|me$|profiles$)/;
-const TABS = {
-  Ratgeber: '02-guidance',
-  Ansprüche: '03-entitlements',
-  Leistungen: '04-benefits',
-  Briefe: '05-letters',
-  Anbieter: '06-providers',
-  Tagebuch: '07-logbook',
+const TAB_PATHS = {
+  '01-home': [],
+  '02-guidance': ['Ratgeber'],
+  '03-benefits': ['Ansprüche'],
+  '04-care-level': ['Ansprüche', 'Pflegegrad'],
+  '05-letters': ['Ansprüche', 'Briefe'],
+  '06-providers': ['Anbieter'],
+  '07-logbook': ['Tagebuch'],
 };
 
 async function captureSkeleton(page: Page, name: string): Promise<void> {
@@ -23,14 +24,14 @@ async function captureSkeleton(page: Page, name: string): Promise<void> {
 
 test.beforeEach(({ page }) => page.route(CONTENT_PATTERN, () => {}));
 
-test('the tabs while they load', async ({ page, api }) => {
-  await signIn(page, await api.getDemoAccount());
-  await captureSkeleton(page, '01-home');
-  for (const [tab, name] of Object.entries(TABS)) {
-    await openTab(page, tab);
+// Each tab starts the app anew, because a pending request fails after 15 seconds.
+for (const [name, tabs] of Object.entries(TAB_PATHS)) {
+  test(name, async ({ page, api }) => {
+    await signIn(page, await api.getDemoAccount());
+    for (const tab of tabs) await openTab(page, tab);
     await captureSkeleton(page, name);
-  }
-});
+  });
+}
 
 test('the circle and the bookings while they load', async ({ page, api }) => {
   await signIn(page, await api.getDemoAccount());

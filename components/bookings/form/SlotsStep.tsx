@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { DateField } from '@/components/sheets/DateField';
+import { DateTimeColumns } from '@/components/sheets/DateTimeColumns';
 import { TimeField } from '@/components/sheets/TimeField';
 import { Button } from '@/components/ui/Button';
 import { Heading } from '@/components/ui/Heading';
 import { RoundButton } from '@/components/ui/RoundButton';
-import { Columns, Row, Stack } from '@/components/ui/Stack';
+import { Row, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { BookingForm } from '@/hooks/bookings/useBookingForm';
 import { useFormat } from '@/hooks/useFormat';
@@ -65,7 +66,7 @@ function SlotFields({ form, index, onRemove }: { form: BookingForm; index: numbe
           />
         )}
       </Row>
-      <Columns>
+      <DateTimeColumns>
         <DateField
           control={control}
           name={`slots.${index}.date`}
@@ -74,7 +75,7 @@ function SlotFields({ form, index, onRemove }: { form: BookingForm; index: numbe
           maximumDate={getLastBookableDate()}
         />
         <TimeField control={control} name={`slots.${index}.time`} label={t('bookings.form.slots.time')} />
-      </Columns>
+      </DateTimeColumns>
     </Stack>
   );
 }

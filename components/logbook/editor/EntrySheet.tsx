@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@/components/sheets/ChoiceField';
 import { PastDateField } from '@/components/sheets/DateField';
+import { DateTimeColumns } from '@/components/sheets/DateTimeColumns';
 import { FieldFrame } from '@/components/sheets/FieldFrame';
 import { FormSheet } from '@/components/sheets/FormSheet';
 import { TextField } from '@/components/sheets/TextField';
@@ -20,7 +21,6 @@ import { TYPE_ICONS } from '../badges';
 import { MoodPicker } from '../MoodPicker';
 import { TileChoices } from '../TileChoices';
 import { CriterionField } from './CriterionField';
-import { DateTimeColumns } from './DateTimeColumns';
 import { HealthFields } from './HealthFields';
 import { TaskFields } from './TaskFields';
 

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { PermissionNotice } from '@/components/reminders/PermissionNotice';
 import { ChoiceField } from '@/components/sheets/ChoiceField';
 import { DateField } from '@/components/sheets/DateField';
+import { DateTimeColumns } from '@/components/sheets/DateTimeColumns';
 import { TimeField } from '@/components/sheets/TimeField';
 import { useSignedInUserId } from '@/hooks/account/useAuthState';
 import { useMembers } from '@/hooks/circle/useMembers';
 import type { EntryForm } from '@/hooks/logbook/useEntryForm';
 import { getCapabilities } from '@/lib/profiles/profile';
-
-import { DateTimeColumns } from './DateTimeColumns';
 
 export function TaskFields({ control, profileId }: Pick<EntryForm, 'control'> & { profileId: string }) {
   const { t } = useTranslation();

@@ -33,7 +33,7 @@ export const account = {
     text: 'Freiwillig und jederzeit widerrufbar. Damit speichern wir Einschätzungen, Briefe mit Angaben zur Gesundheit und Messwerte im Tagebuch.',
     title: 'Dürfen wir Gesundheitsdaten speichern?',
     confirm: 'Ja, ich willige ein',
-    decline: 'Nicht jetzt',
+    decline: 'Jetzt nicht',
   },
   signIn: {
     title: 'Anmelden',

@@ -125,7 +125,7 @@ export const nextSteps = {
     },
     adviceVisit: {
       title: 'Bis {{date}} ist der Beratungsbesuch fällig',
-      action: 'Mehr dazu',
+      action: 'Mehr erfahren',
     },
   },
 };

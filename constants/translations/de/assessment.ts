@@ -138,7 +138,7 @@ export const assessment = {
     failedText: '{{cause}} Ihre Antworten sind auf diesem Handy sicher.',
     consentTitle: 'Nur auf diesem Handy gespeichert',
     consentText: 'Ohne Ihre Einwilligung zu Gesundheitsdaten speichern wir die Antworten nicht im Profil.',
-    consentAction: 'Einwilligung geben',
+    consentAction: 'Jetzt einwilligen',
   },
   history: {
     title: 'Ihre Einschätzungen',

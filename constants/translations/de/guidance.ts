@@ -76,7 +76,7 @@ export const guidance = {
     emergencyTitle: 'Ist jemand in Gefahr?',
     emergencyText: 'Bei Atemnot, Brustschmerz, Lähmung, Bewusstlosigkeit oder nach einem schweren Sturz.',
     callEmergency: 'Notruf {{phoneNumber}} anrufen',
-    call: 'Anrufen: {{phoneNumber}}',
+    call: '{{phoneNumber}} anrufen',
     groups: {
       emergency: 'Wenn es nicht warten kann',
       crisis: 'Wenn Sie reden möchten',

@@ -114,7 +114,7 @@ export const providers = {
     widen: 'Bis {{radiusKm}} km suchen',
     clearFilters: 'Filter entfernen',
     directories: 'Öffentliche Verzeichnisse',
-    helpLines: 'Rat am Telefon',
+    helpLines: 'Beratung am Telefon',
   },
   directories: {
     vdek: {

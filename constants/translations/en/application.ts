@@ -193,7 +193,7 @@ export const application: typeof de = {
       hint: 'If it did not come with the notice',
     },
     writeObjection: {
-      label: 'Write an objection',
+      label: 'Write the objection',
       hint: 'The reasons can follow later',
     },
     recordObjection: {
@@ -217,11 +217,11 @@ export const application: typeof de = {
       hint: 'If more help has become necessary',
     },
     findAdvice: {
-      label: 'Find advice',
+      label: 'Find counselling',
       hint: 'Free services that can help',
     },
     showBenefits: {
-      label: 'View benefits',
+      label: 'See benefits',
       hint: 'What you are now entitled to',
     },
     accept: {

@@ -6,7 +6,7 @@ export const nextSteps: typeof de = {
   idle: {
     owner: {
       title: 'Nothing is urgent. Are you using everything you are entitled to?',
-      action: 'View benefits',
+      action: 'See benefits',
     },
     member: { title: 'Nothing is urgent. See what’s new.', action: 'Open the logbook' },
   },

@@ -40,7 +40,7 @@ export const assessment: typeof de = {
     childTitle: 'There is no estimate here for children under {{age}}',
     childText:
       'For children only the gap to others of the same age counts, and these questions cannot measure that reliably. You can still apply. The care fund, a care advice centre (Pflegestützpunkt) or your paediatrician will advise you free of charge.',
-    childAction: 'Find advice',
+    childAction: 'Find counselling',
   },
   resume: {
     unfinishedTitle: 'You have already started',

@@ -59,7 +59,8 @@ export const benefits: typeof de = {
     careLevelStartDate: {
       question: 'Since when has {{name}} had the care level?',
       question_self: 'Since when have you had the care level?',
-      reason: 'That decides whether “{{benefit}}” is still available. The date is in the decision notice.',
+      reason:
+        'That decides whether the benefit “{{benefit}}” is still available. The date is in the decision notice.',
       label: 'Care level since',
       pill: 'Start date needed',
     },
@@ -75,7 +76,7 @@ export const benefits: typeof de = {
     openQuestion: 'Not settled yet',
     open: 'Learn more',
     writeApplication: 'Write the application',
-    findProvider: 'Find a provider',
+    findProvider: 'Find providers',
     findHouseholdHelp: 'Find household help',
     sharingBudget: 'From the same budget',
     reduced: 'This reduces',
@@ -154,7 +155,7 @@ export const benefits: typeof de = {
     edit: 'Edit expense',
     emptyTitle: 'No expenses yet',
     emptyText: 'Enter the first invoice. Nahbei then keeps count and fills in the letter to the fund.',
-    showOlder: 'Show older ones',
+    showOlder: 'Show older',
     ownShare: 'Your share: {{amount}}',
     claimed: 'Claimed',
     unclaimed: 'Not claimed yet',

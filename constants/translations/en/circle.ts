@@ -91,7 +91,7 @@ export const circle: typeof de = {
   },
   code: {
     open: 'I have an invite',
-    openDescription: 'Enter its code',
+    openDescription: 'Enter the code',
     label: 'Invite code',
     hint: '16 letters and digits. You can also paste the whole link.',
     submit: 'View invite',

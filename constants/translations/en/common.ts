@@ -54,7 +54,7 @@ export const common: typeof de = {
     unknown: 'Sorry, that did not work. Nothing you entered is lost.',
     network: 'No connection. Please check your internet.',
     timeout: 'This is taking too long. Please try again.',
-    unexpected_response: 'Nahbei cannot be reached right now. On public Wi-Fi you may have to log in first.',
+    unexpected_response: 'Nahbei cannot be reached right now. On public Wi-Fi you may have to sign in first.',
     storage_write: 'Your phone could not save your input. Please check that it has free space.',
     not_found: 'This no longer exists, or you have no access to it.',
     forbidden: 'You do not have permission to do this.',

@@ -10,6 +10,6 @@ export const home: typeof de = {
     letter: 'Write an application',
     logbook: 'Open the logbook',
     benefits: 'See benefits',
-    providers: 'Find services',
+    providers: 'Find providers',
   },
 };

@@ -67,7 +67,7 @@ steps:
   - n: 3
     text:
       de: Den gesamten monatlichen Eigenanteil schriftlich geben lassen.
-      en: Get the total monthly own share in writing.
+      en: Get your total monthly share in writing.
   - n: 4
     text:
       de: Die Leistung bei der Pflegekasse beantragen und nötigenfalls das Sozialamt informieren.

@@ -67,7 +67,7 @@ steps:
   - n: 2
     text:
       de: Eigenanteil pro Tag und Fahrzeit schriftlich geben lassen.
-      en: Get the daily own share and the travel time in writing.
+      en: Get your daily share and the travel time in writing.
   - n: 3
     text:
       de: Einen Probetag vereinbaren.

@@ -97,7 +97,7 @@
     en: You pay the remaining care costs, lodging, meals and investment costs yourself.
   how_to:
     - de: Lassen Sie sich vom Heim den gesamten Eigenanteil schriftlich geben.
-      en: Ask the home to put your total own share in writing.
+      en: Ask the home to put your total share in writing.
     - de: Beantragen Sie die vollstationäre Pflege bei der Kasse.
       en: Apply to the fund for residential care.
   versions:

@@ -25,7 +25,7 @@
     - code: own_share
       text:
         de: Bekommen wir den Eigenanteil pro Tag schriftlich?
-        en: Will we get the daily own share in writing?
+        en: Will we get our daily share in writing?
     - code: absence
       text:
         de: Ist geregelt, was Fehltage kosten?

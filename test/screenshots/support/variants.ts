@@ -26,7 +26,11 @@ async function applyEnglish(page: Page) {
 
 async function applyLargeText(page: Page) {
   const setFontScale = (scale: number) =>
-    page.evaluate((value) => window.nahbeiPreview.setFontScale(value), scale);
+    page.evaluate((value) => {
+      // A page that the server renders has no preview and follows the browser's font size.
+      if (window.nahbeiPreview) window.nahbeiPreview.setFontScale(value);
+      else document.documentElement.style.fontSize = `${value * 100}%`;
+    }, scale);
   await setFontScale(LARGE_TEXT_SCALE);
   return () => setFontScale(1);
 }
