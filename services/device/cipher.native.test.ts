@@ -44,3 +44,13 @@ test('passes bytes to fromCombined, as the Android module requires', async () =>
 
   expect(fromCombined).toHaveBeenCalledWith(expect.any(Uint8Array));
 });
+
+test('ignores the 16 zero bytes that Android 8 appends to the plaintext', async () => {
+  const { key, ciphertext } = await encryptWithNewKey();
+  const { default: nativeModule } = jest.requireMock('expo-crypto/build/aes/ExpoCryptoAES');
+  jest
+    .spyOn(nativeModule, 'decryptAsync')
+    .mockResolvedValueOnce(new TextEncoder().encode(PLAINTEXT + '\0'.repeat(16)));
+
+  expect(await key.decrypt(ciphertext, 'draft')).toBe(PLAINTEXT);
+});

@@ -30,7 +30,9 @@ export const cipher: Cipher = {
         // The type of fromCombined allows a base64 string, but the Android module accepts bytes only.
         const sealedData = AESSealedData.fromCombined(decodeBase64(ciphertext));
         const bytes = await aesDecryptAsync(sealedData, key, { additionalData: encodeUtf8(associatedData) });
-        return new TextDecoder().decode(bytes);
+        // Android 8 and earlier return a buffer that is longer by the tag's size.
+        const plaintextSize = sealedData.combinedSize - sealedData.ivSize - sealedData.tagSize;
+        return new TextDecoder().decode(bytes.subarray(0, plaintextSize));
       },
     };
   },
