@@ -86,6 +86,8 @@ const config: ExpoConfig = {
   },
   extra: { hasGoogleMapsKey: Boolean(googleMapsApiKey) },
   plugins: [
+    // An app built with Xcode 27 stops at launch without the scene life cycle. Expo 58 makes it the default.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       {
