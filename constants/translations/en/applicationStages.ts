@@ -1,4 +1,6 @@
-export const stages = {
+import type { stages as de } from '../de/applicationStages';
+
+export const stages: typeof de = {
   sent: {
     title: 'Waiting for the appointment',
     text: 'The assessor will contact you. Until then, note down where help is needed in everyday life.',
