@@ -55,7 +55,6 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
                 color={isActive ? 'primary' : 'onSurfaceVariant'}
                 maxFontSizeMultiplier={isNarrow ? 1 : 1.1}
                 numberOfLines={1}
-                adjustsFontSizeToFit
               >
                 {t(`common.tabs.${name}`)}
               </Text>
