@@ -1,8 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
 
-import { ANDROID_DELETION_DELAY_MS, files } from './files';
+import { DELETION_DELAY_MS, files } from './files';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
@@ -30,11 +29,11 @@ test('hands the bytes and their type to the share sheet', async () => {
   expect(shareAsync.mock.lastCall[1]).toEqual({ mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
 });
 
-test('deletes the copy at once on iOS and after a delay on Android', async () => {
+test('deletes the copy only after a delay', async () => {
   await files.shareFile(LETTER);
-  expect(getSharedFile().exists).toBe(Platform.OS === 'android');
+  expect(getSharedFile().exists).toBe(true);
 
-  jest.advanceTimersByTime(ANDROID_DELETION_DELAY_MS);
+  jest.advanceTimersByTime(DELETION_DELAY_MS);
   expect(getSharedFile().exists).toBe(false);
 });
 

@@ -1,12 +1,14 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
 
 import type { ExportedFile, Files } from './types';
 
-/** On Android the receiving app may read the file after the share sheet has closed. */
-export const ANDROID_DELETION_DELAY_MS = 60_000;
+/**
+ * The file is still needed after `shareAsync` has resolved. On Android the receiving app may read it later,
+ * and on iOS the share sheet stays open when the user cancels one of its actions.
+ */
+export const DELETION_DELAY_MS = 60_000;
 
 const SHARE_DIRECTORY_NAME = 'outgoing';
 const UNIFORM_TYPE_IDENTIFIERS = { 'application/pdf': 'com.adobe.pdf', 'application/json': 'public.json' };
@@ -51,8 +53,7 @@ export const files: Files = {
         UTI: UNIFORM_TYPE_IDENTIFIERS[file.mimeType],
       });
     } finally {
-      if (Platform.OS === 'android') setTimeout(() => deleteDirectory(directory), ANDROID_DELETION_DELAY_MS);
-      else deleteDirectory(directory);
+      setTimeout(() => deleteDirectory(directory), DELETION_DELAY_MS);
     }
   },
 
