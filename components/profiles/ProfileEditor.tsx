@@ -5,6 +5,7 @@ import { CheckboxField } from '@/components/sheets/CheckboxField';
 import { ChoiceField } from '@/components/sheets/ChoiceField';
 import { PastDateField } from '@/components/sheets/DateField';
 import { MultiChoiceField } from '@/components/sheets/MultiChoiceField';
+import { SelectField } from '@/components/sheets/SelectField';
 import { TextField } from '@/components/sheets/TextField';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
@@ -41,10 +42,9 @@ export function ProfileEditor({ profile, onDone }: { profile: Profile; onDone: (
           kind="name"
           label={t('profiles.fields.displayName')}
         />
-        <ChoiceField
+        <SelectField
           control={control}
           name="relation"
-          layout="chips"
           label={t('profiles.fields.relation')}
           choices={choices.relations}
         />

@@ -77,7 +77,7 @@ function SheetPanel({ title, onClose, footer, children }: SheetProps) {
         <View {...handleProps}>
           <View style={styles.handle} />
           <Row gap="md" style={styles.header}>
-            <Text role="heading" variant="headline" maxFontSizeMultiplier={1.3} style={styles.title}>
+            <Text role="heading" variant="headline" maxFontSizeMultiplier={1.5} style={styles.title}>
               {title}
             </Text>
             <RoundButton icon="close" label={t('common.close')} onPress={onClose} />

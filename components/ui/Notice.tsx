@@ -21,6 +21,7 @@ interface Props {
 export function Notice({ text, title, icon = 'information-outline', tint = 'task', action }: Props) {
   const { tints } = useTheme();
   const isLargeText = useIsLargeText();
+  const actionTint = tint === 'neutral' ? 'primary' : tint;
   return (
     <View
       style={[styles.notice, !isLargeText && styles.horizontal, { backgroundColor: tints[tint].background }]}
@@ -31,10 +32,10 @@ export function Notice({ text, title, icon = 'information-outline', tint = 'task
         <Text>{text}</Text>
         {action && (
           <Touchable aria-label={action.label} onPress={() => action.onPress()} style={styles.action}>
-            <Text variant="bodyStrong" tint={tint} style={styles.actionLabel}>
+            <Text variant="bodyStrong" tint={actionTint} style={styles.actionLabel}>
               {action.label}
             </Text>
-            <Icon name="arrow-right" size={20} tint={tint} />
+            <Icon name="arrow-right" size={20} tint={actionTint} />
           </Touchable>
         )}
       </View>
