@@ -13,7 +13,6 @@ import { TabScreen } from '@/components/ui/TabScreen';
 import { size, spacing } from '@/constants/theme';
 import { useMemberNames } from '@/hooks/logbook/useMemberNames';
 import { useLogbookVisit } from '@/hooks/logbook/useNewEntries';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTabBarInset } from '@/hooks/useTabBarInset';
 import { createBerlinInstant, getBerlinTime } from '@/lib/dates/berlin';
 import type { LogEntry } from '@/lib/logbook/types';
@@ -24,7 +23,6 @@ export function LogbookScreen({ profile }: TabProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const bottomPadding = useTabBarInset() + size.button + spacing.md;
-  const isLargeText = useIsLargeText();
   const names = useMemberNames(profile.id).formatOthers(MAX_SUBTITLE_NAME_COUNT);
   const { sheet, openEntry, createEntry } = useEntrySheets(profile);
   const [selection, setSelection] = useState<TimelineSelection>({});
@@ -64,8 +62,7 @@ export function LogbookScreen({ profile }: TabProps) {
       floatingAction={
         addEntry && {
           icon: 'plus',
-          // With large text a button has no icon, and "Eintrag" alone names no action.
-          label: t(isLargeText ? 'logbook.editor.newTitle' : 'logbook.add'),
+          label: t('logbook.add'),
           accessibilityLabel: t('logbook.editor.newTitle'),
           onPress: addEntry,
         }
