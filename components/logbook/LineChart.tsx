@@ -55,7 +55,13 @@ export function LineChart({ series: { points, ticks }, tint, start, end, formatT
   }
 
   const renderLabel = (text: string) => (
-    <Text key={text} variant="tab" maxFontSizeMultiplier={MAX_FONT_SCALE} color="onSurfaceVariant">
+    <Text
+      key={text}
+      variant="tab"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      color="onSurfaceVariant"
+      style={styles.label}
+    >
       {text}
     </Text>
   );
@@ -83,4 +89,5 @@ const styles = StyleSheet.create({
   valueAxis: { height: HEIGHT, alignItems: 'flex-end', justifyContent: 'space-between' },
   plot: { flex: 1 },
   timeAxis: { flexDirection: 'row', justifyContent: 'space-between' },
+  label: { flexShrink: 1 },
 });
