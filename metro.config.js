@@ -15,13 +15,4 @@ config.resolver.blockList = [
   ...ignoredDirectories.map((directory) => new RegExp(`^${directory.replace(/\W/g, '\\$&')}`)),
 ];
 
-// @hookform/resolvers loads react-hook-form with `require`, which would bundle its CommonJS build as a second copy.
-const { resolveRequest } = config.resolver;
-config.resolver.resolveRequest = (context, moduleName, platform) =>
-  resolveRequest(
-    moduleName === 'react-hook-form' ? { ...context, isESMImport: true } : context,
-    moduleName,
-    platform,
-  );
-
 module.exports = config;
