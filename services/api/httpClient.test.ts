@@ -12,5 +12,8 @@ test('a call times out after 15 seconds, with an error that differs from an abor
 
   await signOut();
 
-  expect(adapter.mock.lastCall[0]).toMatchObject({ timeout: 15_000, transitional: { clarifyTimeoutError: true } });
+  expect(adapter.mock.lastCall[0]).toMatchObject({
+    timeout: 15_000,
+    transitional: { clarifyTimeoutError: true },
+  });
 });
