@@ -85,7 +85,7 @@ export const common: typeof de = {
     amount_too_large: 'This amount is too high. Is the decimal point missing?',
     invalid_date: 'Please enter day, month and year: DD.MM.YYYY.',
     incomplete_year: 'Please write the year with four digits.',
-    nonexistent_date: 'This day does not exist. Please check the date.',
+    nonexistent_date: 'This day does not exist. Please write the day first, then the month.',
     date_in_future: 'This date is in the future.',
     invalid_time: 'Please enter a time, such as 9:30.',
     invalid_insurance_number: 'The number consists of one letter and nine digits.',
