@@ -8,6 +8,9 @@ import { useTheme } from '@/hooks/useTheme';
 
 export type IconName = MaterialDesignIconsIconName;
 
+// The most that still fits the badges and round buttons, whose size is fixed.
+const MAX_FONT_SCALE = 1.3;
+
 interface Props {
   name: IconName;
   size?: number;
@@ -22,6 +25,8 @@ export function Icon({ name, size = sizes.icon, color = 'onSurface', tint }: Pro
   return (
     <MaterialDesignIcons
       aria-hidden
+      allowFontScaling
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       name={name}
       size={size}
       color={tint ? tints[tint].foreground : colors[color]}
